@@ -1,0 +1,2 @@
+import './src/runtime'
+import 'expo-router/entry'

@@ -1,0 +1,43 @@
+import type { ReadableAtom } from 'nanostores'
+import type { GenericSchema } from 'valibot'
+import type { Unsubscribe } from '../model/signal'
+import type { MediaSource } from '../ports'
+
+export interface ServerRequest<Reply> {
+  method?: 'GET' | 'POST' | 'PATCH' | 'DELETE'
+  /** Encode each id that goes into it. */
+  path: string
+  query?: Record<string, string | number>
+  body?: object
+  /** Checks the JSON reply. Without one the body is ignored, unless it is a web page. */
+  schema?: GenericSchema<unknown, Reply>
+  /** How long the server may stay silent; 10 s unless given. A slow, steady reply never times out. */
+  timeoutMs?: number
+  signal?: AbortSignal
+}
+
+export type ConnectionStatus = 'online' | 'offline' | 'unreachable' | 'signed-out'
+
+/** One account's line to its server. It refreshes tokens and picks the address; it never repeats a write. */
+export interface Connection {
+  /** Also the id of its network route. */
+  accountId: string
+  /** While not online, it keeps probing and turns online by itself. */
+  status: ReadableAtom<ConnectionStatus>
+  /** Rejects with a ServerError. */
+  request<Reply = void>(request: ServerRequest<Reply>): Promise<Reply>
+  /** Null when the server says that nothing changed since `etag`. */
+  requestIfChanged<Reply>(
+    request: ServerRequest<Reply>,
+    etag: string | null,
+  ): Promise<{ reply: Reply; etag: string | null } | null>
+  media(path: string): MediaSource
+  /** Resolves once the route has a working address and a token with life in it. `renew` follows a 401. */
+  ready(options?: { renew?: boolean }): Promise<void>
+  /** Counts changes of address or token, after which media sources may differ. */
+  routeVersion: ReadableAtom<number>
+  /** The server's present time, by the last measured difference between the clocks. Works offline. */
+  serverNowMs(): number
+  /** The socket's events, unchecked, and `connected` after each (re)connection, when some may have been missed. */
+  onLive(event: string, listener: (payload: unknown) => void): Unsubscribe
+}

@@ -1,0 +1,28 @@
+export type UnreachableCause = 'name-not-found' | 'refused' | 'timed-out' | 'certificate' | 'other'
+
+export type ServerFailure =
+  | { kind: 'offline' }
+  | { kind: 'unreachable'; cause: UnreachableCause }
+  | { kind: 'signed-out' }
+  /** The server answered with an error status. `text` is its short reason, if it gave one. */
+  | { kind: 'status'; status: number; text: string }
+  /** Something answered, but not as the server would: a proxy's page, a redirect or a wrong shape. */
+  | { kind: 'bad-reply'; cause: 'web-page' | 'redirect' | 'shape' }
+  | { kind: 'too-large' }
+  | { kind: 'cancelled' }
+
+export class ServerError extends Error {
+  constructor(readonly failure: ServerFailure) {
+    super(Object.values(failure).join(' '))
+  }
+}
+
+/** Null for an error that did not come from a request. */
+export function failureOf(error: unknown): ServerFailure | null {
+  return error instanceof ServerError ? error.failure : null
+}
+
+export function hasStatus(error: unknown, ...statuses: number[]): boolean {
+  const failure = failureOf(error)
+  return failure?.kind === 'status' && statuses.includes(failure.status)
+}

@@ -1,0 +1,17 @@
+import type { PlayableRef } from '../model/refs'
+import type { Rows } from '../store/table'
+
+export interface Bookmark {
+  /** Whole seconds. With the item, it identifies the bookmark. */
+  timeSec: number
+  title: string
+}
+
+export interface Bookmarks {
+  /** By `keyOf(ref)`, in order of time. */
+  rows: Rows<{ marks: Bookmark[] }>
+  /** Leaves a bookmark that is already at that second as it is. */
+  add(ref: PlayableRef, positionSec: number, title: string): void
+  rename(ref: PlayableRef, timeSec: number, title: string): void
+  remove(ref: PlayableRef, timeSec: number): void
+}

@@ -1,0 +1,84 @@
+import type { PlayableRef } from './refs'
+
+export type MediaType = 'book' | 'podcast'
+
+export interface Library {
+  id: string
+  name: string
+  mediaType: MediaType
+  folders: { id: string; path: string }[]
+}
+
+export interface SeriesEntry {
+  name: string
+  sequence: string | null
+}
+
+/** What lists need. The whole library is held in this form, so it stays small. */
+export interface ItemSummary {
+  id: string
+  libraryId: string
+  mediaType: MediaType
+  title: string
+  subtitle: string | null
+  authors: string[]
+  narrators: string[]
+  series: SeriesEntry[]
+  genres: string[]
+  durationSec: number
+  addedAtMs: number
+  /** Changes when the cover may have changed; null when there is no cover. */
+  coverVersion: number | null
+  unplayable: 'ebook-only' | 'missing' | null
+  show: { feedUrl: string | null; directoryId: string | null; episodeCount: number } | null
+}
+
+export interface Chapter {
+  title: string
+  startSec: number
+  endSec: number
+}
+
+export interface Track {
+  /** The server's file number. It changes when the file is replaced. */
+  fileId: string
+  startSec: number
+  durationSec: number
+  mimeType: string
+  codec: string | null
+  sizeBytes: number
+}
+
+export interface Episode {
+  id: string
+  guid: string | null
+  enclosureUrl: string | null
+  title: string
+  publishedAtMs: number | null
+  durationSec: number
+  descriptionHtml: string | null
+  chapters: Chapter[]
+  track: Track | null
+}
+
+export interface ItemDetail extends ItemSummary {
+  descriptionHtml: string | null
+  publishedYear: string | null
+  chapters: Chapter[]
+  tracks: Track[]
+  episodes: Episode[]
+  serverFetchesEpisodes: boolean
+}
+
+/** All that is needed to play or download one book or episode. */
+export interface Playable {
+  ref: PlayableRef
+  libraryId: string
+  title: string
+  /** A book's authors, or an episode's show. */
+  byline: string
+  coverVersion: number | null
+  durationSec: number
+  chapters: Chapter[]
+  tracks: Track[]
+}

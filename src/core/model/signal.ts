@@ -1,0 +1,20 @@
+export type Unsubscribe = () => void
+
+export interface Signal<Event> {
+  listen(listener: (event: Event) => void): Unsubscribe
+  emit(event: Event): void
+}
+
+/** For things that happen, as opposed to state, which lives in atoms and tables. */
+export function createSignal<Event>(): Signal<Event> {
+  const listeners = new Set<(event: Event) => void>()
+  return {
+    listen(listener) {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
+    },
+    emit(event) {
+      for (const listener of [...listeners]) listener(event)
+    },
+  }
+}

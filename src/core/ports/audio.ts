@@ -1,0 +1,54 @@
+import type { Unsubscribe } from '../model/signal'
+import type { MediaSource } from './network'
+
+export interface AudioSource extends MediaSource {
+  mimeType: string
+  durationSec: number
+}
+
+export interface AudioPlace {
+  index: number
+  offsetSec: number
+}
+
+export interface NowPlaying {
+  title: string
+  byline: string
+  chapterTitle: string | null
+  artwork: MediaSource | null
+  skipBackSec: number
+  skipForwardSec: number
+}
+
+export type AudioPhase = 'waiting' | 'playing' | 'paused' | 'ended'
+
+export type RemoteCommand =
+  | { name: 'play' | 'pause' | 'skip-back' | 'skip-forward' | 'previous' | 'next' }
+  | { name: 'seek'; to: AudioPlace }
+
+export type AudioEvent =
+  /**
+   * At least twice a second while sound is wanted, waiting included, and on every change. `cue` is that of the
+   * last load or seek that has taken effect. A call, another app or an unplugged cable shows as `paused`,
+   * and a start that the system made by itself as `playing`. `ended` is the end of the last source only.
+   */
+  | ({ type: 'status'; cue: number; phase: AudioPhase } & AudioPlace)
+  | { type: 'failed'; cue: number; reason: 'network' | 'decode' | 'unknown'; detail: string }
+  /** From the lock screen, a headset or a media key. The core carries it out. */
+  | { type: 'command'; command: RemoteCommand }
+
+/** Plays a list of files in order, moving from one to the next by itself. */
+export interface Audio {
+  canDecode(mimeType: string, codec: string | null): boolean
+  load(cue: number, sources: AudioSource[], from: AudioPlace, playing: boolean): void
+  seek(cue: number, to: AudioPlace): void
+  play(): void
+  pause(): void
+  /** Rate and volume outlast a load. */
+  setRate(rate: number): void
+  setVolume(volume: number): void
+  setNowPlaying(nowPlaying: NowPlaying): void
+  /** Lets go of the files and the lock screen. */
+  unload(): void
+  listen(listener: (event: AudioEvent) => void): Unsubscribe
+}

@@ -1,0 +1,22 @@
+import type { ReadableAtom } from 'nanostores'
+
+export interface Clock {
+  nowMs(): number
+  /** Never goes back, whatever is done to the wall clock. */
+  monotonicMs(): number
+  /** May not fire while a phone is locked; the core uses it through its scheduler. */
+  setTimer(delayMs: number, run: () => void): () => void
+}
+
+export type ConnectionType = 'none' | 'cellular' | 'unmetered'
+
+export interface Device {
+  platform: 'ios' | 'android' | 'desktop'
+  appVersion: string
+  /** A name for the server's list of sessions, such as "iPhone" or "Linux". */
+  model: string
+  connection: ReadableAtom<ConnectionType>
+  inForeground: ReadableAtom<boolean>
+  /** A random UUID from a secure source. */
+  newId(): string
+}

@@ -1,0 +1,40 @@
+import type { Unsubscribe } from '../model/signal'
+import type { MediaSource } from './network'
+
+export interface Transfer {
+  /** Relative to the downloads folder, made of our own ids. It also names the transfer. */
+  path: string
+  routeId: string
+  sourcePath: string
+  allowCellular: boolean
+}
+
+export type TransferFailure =
+  { reason: 'no-space' } | { reason: 'refused'; status: number } | { reason: 'network'; detail: string }
+
+export type TransferEvent =
+  /** The first one comes when the transfer leaves the platform's queue. It counts bytes from earlier tries. */
+  | { type: 'progressed'; path: string; receivedBytes: number }
+  | { type: 'finished'; path: string }
+  | ({ type: 'failed'; path: string } & TransferFailure)
+
+export interface Files {
+  /** How many transfers to hand over at once. High where the platform queues them while the app is away. */
+  transferLimit: number
+  /**
+   * Uses the route's present headers, and continues a partial file by byte range unless the source has changed.
+   * A file appears at `path` only when its transfer has finished.
+   */
+  start(transfer: Transfer): Promise<void>
+  /** Keeps what has arrived. */
+  pause(path: string): Promise<void>
+  /** Picks up the transfers that went on while the app was away, and names them. */
+  reattach(): Promise<string[]>
+  /** A finished file's size and first 64 bytes; null when there is none. */
+  inspect(path: string): Promise<{ sizeBytes: number; head: Uint8Array } | null>
+  /** Removes a file or folder, with its transfers and partial files. */
+  remove(path: string): Promise<void>
+  freeBytes(): Promise<number>
+  source(path: string): MediaSource
+  listen(listener: (event: TransferEvent) => void): Unsubscribe
+}

@@ -1,0 +1,24 @@
+/** What the user owns, as keys and JSON texts. */
+export interface Storage {
+  /** `setAside` names the place where a damaged store was kept, when one was found. */
+  load(): Promise<{ entries: [key: string, json: string][]; setAside: string | null }>
+  /** All or nothing, and durable once it resolves. Null deletes a key. Rejects when the save fails. */
+  write(changes: [key: string, json: string | null][]): Promise<void>
+}
+
+/** Disposable copies of the server's data. Anything in it may vanish. */
+export interface Cache {
+  read(key: string): Promise<string | null>
+  write(key: string, text: string): Promise<void>
+  /** Removes every key that starts with `prefix`. */
+  remove(prefix: string): Promise<void>
+}
+
+/** Keys hold only letters, digits, dots, hyphens and underscores. */
+export interface Secrets {
+  /** False on a desktop without a keychain, where secrets last for one run. */
+  survivesRestart: boolean
+  get(key: string): Promise<string | null>
+  set(key: string, value: string): Promise<void>
+  remove(key: string): Promise<void>
+}

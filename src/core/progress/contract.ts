@@ -1,0 +1,47 @@
+import type { ReadableAtom } from 'nanostores'
+import type { Progress } from '../model/progress'
+import type { PlayableRef } from '../model/refs'
+import type { Rows } from '../store/table'
+
+export type HistoryKind = 'paused' | 'jumped' | 'replaced' | 'elsewhere' | 'finished' | 'unfinished'
+
+export interface HistoryEntry {
+  kind: HistoryKind
+  /** The place to go back to: for a jump, where it began. */
+  positionSec: number
+  toSec: number | null
+  atMs: number
+}
+
+/** The player's pen for one loaded item. It decides when to save and when to wake the sync. */
+export interface Recorder {
+  /** Play was pressed. It records nothing, but asks the server whether another device has gone further. */
+  started(): void
+  /** Audio was heard up to here. `listenedSec` is the real time spent playing since the last call. */
+  advanced(positionSec: number, listenedSec: number): void
+  /** The listener chose a place. A rewind that the app makes by itself is not reported. */
+  moved(fromSec: number, toSec: number): void
+  /** Playback paused or the item is being unloaded. It records nothing unless something was heard. */
+  stopped(): void
+  /** The true end was reached. */
+  ended(): void
+}
+
+/** The only writer of positions and listening time. */
+export interface ProgressBook {
+  /** By `keyOf(ref)`. The playing row changes every second. */
+  rows: Rows<Progress>
+  /** Counts the changes that can alter a list: status, order and hiding, but not a position tick. */
+  outline: ReadableAtom<number>
+  /** By `keyOf(ref)`, newest first. */
+  history: Rows<{ entries: HistoryEntry[] }>
+  record(ref: PlayableRef, durationSec: number): Recorder
+  markFinished(ref: PlayableRef, durationSec: number): void
+  markUnfinished(ref: PlayableRef): void
+  setHidden(ref: PlayableRef, hidden: boolean): void
+  /**
+   * Settles a conflict; the other place stays in the history. While the other device's place is the newer one
+   * and unsettled, what is heard here does not replace it.
+   */
+  choose(ref: PlayableRef, side: 'here' | 'there'): void
+}
