@@ -1,0 +1,7 @@
+export type { Fault } from './faults/fault'
+export type { DirectoryEntry, Feed, FeedEpisode } from './library/directory'
+export type { BookSpec, EpisodeSpec, FileSpec, LibrarySpec, ShowSpec } from './library/specs'
+export { type RunningStandIn, type StartOptions, startStandIn } from './network/start'
+export { ACCOUNTS, DEMO_ACCOUNT, type StandInOptions, type UserSpec } from './options'
+export { createStandIn, type LoggedRequest, type StandIn } from './stand-in'
+export type { ServerEvent } from './state/state'

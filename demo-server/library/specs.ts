@@ -1,0 +1,106 @@
+/** Chromium decodes `mp3` and `aac`. `alac` is a real file that it cannot decode; `wma` is only a header. */
+export type Codec = 'mp3' | 'aac' | 'alac' | 'wma'
+
+export interface FileSpec {
+  durationSec?: number
+  /** Without a duration, makes an MP3 of about this size. */
+  sizeBytes?: number
+  /** May hold folders. */
+  name?: string
+  codec?: Codec
+  kbps?: number
+  /** A file on disk to serve in place of generated silence. */
+  recording?: string
+}
+
+/** A count gives chapters of equal length. */
+export type ChaptersSpec = number | { title: string; startSec: number }[]
+
+export interface BookDetails {
+  title: string
+  subtitle?: string
+  authors?: string[]
+  narrators?: string[]
+  series?: { name: string; sequence?: string | null }[]
+  genres?: string[]
+  description?: string
+  publishedYear?: string
+  publisher?: string
+  language?: string
+  explicit?: boolean
+  missing?: boolean
+  /** `false` for none, or an image on disk. Otherwise one is drawn. */
+  cover?: false | string
+  /** Rewrites the item as it is sent in lists, to make odd data. */
+  patchRow?: (row: Record<string, unknown>) => unknown
+}
+
+export interface BookSpec extends BookDetails {
+  id?: string
+  durationSec?: number
+  /** A number is a duration in seconds. */
+  files?: (number | FileSpec)[]
+  codec?: Codec
+  chapters?: ChaptersSpec
+  ebookOnly?: boolean
+  addedAtMs?: number
+}
+
+export interface EpisodeSpec extends Omit<FileSpec, 'name'> {
+  id?: string
+  title: string
+  description?: string
+  guid?: string | null
+  url?: string
+  publishedAtMs?: number | null
+  chapters?: ChaptersSpec
+}
+
+export interface ShowSpec {
+  id?: string
+  title: string
+  author?: string | null
+  description?: string | null
+  genres?: string[]
+  feedUrl?: string | null
+  imageUrl?: string | null
+  itunesId?: string | null
+  cover?: false | string
+  episodes?: number | EpisodeSpec[]
+  addedAtMs?: number
+}
+
+export interface LibrarySpec {
+  books?: number | BookSpec[]
+  shows?: ShowSpec[]
+  /** Books are named by id or title. */
+  collections?: { name: string; description?: string; books: string[] }[]
+  seed?: number
+  script?: 'latin' | 'mixed'
+  longNames?: boolean
+}
+
+export const SMALL_LIBRARY: LibrarySpec = {
+  books: [
+    {
+      title: 'The Ferry Ledger',
+      authors: ['Odile Marchbank'],
+      narrators: ['Noël Ashgrove', 'Barnaby Finch, Jr.'],
+      series: [{ name: 'Estuary', sequence: '1' }],
+      description: '<p>A <b>ferry</b> &amp; its last passenger.</p>',
+      durationSec: 3600,
+      chapters: 6,
+    },
+    {
+      title: 'Low Water',
+      authors: ['Odile Marchbank'],
+      narrators: ['Noël Ashgrove'],
+      series: [{ name: 'Estuary', sequence: '2' }],
+      files: [100, 100, 100],
+      chapters: 4,
+    },
+    { title: 'Étude in Slate', authors: ['Rafi Tennant'], durationSec: 600, cover: false },
+  ],
+  shows: [{ title: 'Field Margins', author: 'Hedgerow Sound', episodes: 3 }],
+  collections: [{ name: 'By the Water', books: ['Low Water', 'The Ferry Ledger'] }],
+}

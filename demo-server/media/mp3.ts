@@ -1,0 +1,13 @@
+import { type Bytes, stampedFrames } from './bytes'
+
+const KBPS = [8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160]
+const FRAME_MS = 24
+const HEADER_AND_SIDE_INFO_BYTES = 13
+
+/** MPEG-2 layer III, 24 kHz mono: at this rate every frame has the same whole number of bytes. */
+export function silentMp3(durationSec: number, kbps: number, mark: number): Bytes {
+  if (!KBPS.includes(kbps)) throw new RangeError(`An MP3's kbps must be one of ${KBPS.join(', ')}`)
+  const frame = Buffer.alloc((kbps * FRAME_MS) / 8)
+  frame.set([0xff, 0xf3, ((KBPS.indexOf(kbps) + 1) << 4) | 0x04, 0xc0])
+  return stampedFrames(frame, Math.ceil((durationSec * 1000) / FRAME_MS), HEADER_AND_SIDE_INFO_BYTES, mark)
+}

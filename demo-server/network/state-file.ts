@@ -1,0 +1,42 @@
+import { readFileSync, renameSync, writeFileSync } from 'node:fs'
+import type { State } from '../state/state'
+
+const FORMAT = 1
+
+type Saved = { format: number } & Pick<State, 'tokenSecret' | 'serial' | 'users'>
+
+function read(path: string): Saved | undefined {
+  try {
+    return JSON.parse(readFileSync(path, 'utf8'))
+  } catch {
+    // Without a readable file the demo starts afresh.
+    return undefined
+  }
+}
+
+/** Restores the accounts from a file, and gives the function that saves them when they have changed. */
+export function keepAccounts(state: State, path: string): () => void {
+  const saved = read(path)
+  if (saved?.format === FORMAT) {
+    Object.assign(state, {
+      tokenSecret: saved.tokenSecret,
+      serial: Math.max(state.serial, saved.serial),
+      users: saved.users,
+    })
+    // Shows added in an earlier run are not kept.
+    const exists = ({ libraryItemId }: { libraryItemId: string }) => state.items.has(libraryItemId)
+    for (const user of state.users) {
+      user.progress = user.progress.filter(exists)
+      for (const playlist of user.playlists) playlist.items = playlist.items.filter(exists)
+    }
+  }
+  let written = ''
+  return () => {
+    const { tokenSecret, serial, users } = state
+    const text = JSON.stringify({ format: FORMAT, tokenSecret, serial, users } satisfies Saved)
+    if (text === written) return
+    writeFileSync(`${path}.new`, text, { mode: 0o600 })
+    renameSync(`${path}.new`, path)
+    written = text
+  }
+}

@@ -1,0 +1,84 @@
+import { readFileSync } from 'node:fs'
+import { posix } from 'node:path'
+import { getMimeType } from 'hono/utils/mime'
+import { audioBytes } from '../media/audio'
+import { inMemory } from '../media/bytes'
+import { drawCover } from '../media/drawn-cover'
+import { FORMATS } from '../media/formats'
+import { hlsPlaylist, hlsSegment, SEGMENT_SEC, segmentCount } from '../media/hls'
+import { filesOf } from '../state/catalogue'
+import type { AudioFile, Item } from '../state/model'
+import { type OpenSession, PLAY_METHOD } from '../state/sessions'
+import { emit, type State } from '../state/state'
+import { HLS_TYPE } from '../wire/session'
+import { type Call, itemOf, refuse, router, text } from './http'
+import { sendFile } from './send-file'
+
+const SEGMENTS_AHEAD = 10
+
+function sendAudio(c: Call, item: Item, file: AudioFile | undefined, asDownload = false): Response {
+  const gone = !c.env.state.items.has(item.id) || (item.mediaType === 'book' && item.missing)
+  if (!file || gone || !filesOf(item).includes(file)) refuse(404)
+  return sendFile(c, audioBytes(file), {
+    type: FORMATS[file.codec].mimeType,
+    modifiedAtMs: file.modifiedAtMs,
+    downloadName: asDownload ? posix.basename(file.name) : undefined,
+  })
+}
+
+function sendItemFile(c: Call, asDownload: boolean): Response {
+  const item = itemOf(c)
+  const file = filesOf(item).find(({ ino }) => ino === c.req.param('ino')) ?? refuse(404)
+  if (asDownload && !c.var.user.download) refuse(403)
+  return sendAudio(c, item, file, asDownload)
+}
+
+function segmentIsReady(state: State, open: OpenSession, index: number): boolean {
+  if (index < open.transcoder.from || index > open.transcoder.to + SEGMENTS_AHEAD) {
+    open.transcoder = { from: index, to: index, missesLeft: state.settings.hlsMisses }
+    const reset = { startTime: index * SEGMENT_SEC, streamId: open.record.id }
+    if (state.settings.hlsMisses) emit(state, 'stream_reset', () => reset)
+  }
+  open.transcoder.to = Math.max(open.transcoder.to, index)
+  return open.transcoder.missesLeft-- <= 0
+}
+
+const sessionOf = (c: Call) => c.env.state.memory.openSessions.get(c.req.param('id') ?? '') ?? refuse(404)
+
+/** These need no token. */
+export const publicMediaRoutes = router()
+  .get('/api/items/:id/cover', (c) => {
+    const item = c.env.state.items.get(c.req.param('id'))
+    const cache = c.req.query('ts') ? { 'cache-control': 'private, max-age=86400' } : undefined
+    if (!item || item.cover === false) return text(404, undefined, cache)
+    const image = item.cover
+      ? readFileSync(item.cover)
+      : drawCover(item.id, Number(c.req.query('width')) || 400)
+    const type = getMimeType(item.cover ?? '') ?? 'image/png'
+    if (c.req.query('raw')) return sendFile(c, inMemory(image), { type, modifiedAtMs: item.addedAtMs })
+    return new Response(new Uint8Array(image), { headers: { 'content-type': type, ...cache } })
+  })
+  .get('/api/authors/:id/image', () => text(404))
+  .get('/public/session/:id/track/:index', (c) => {
+    const { item, playable, record } = sessionOf(c)
+    const index = Number(c.req.param('index'))
+    if (Number.isNaN(index)) refuse(400)
+    if (record.playMethod === PLAY_METHOD.transcode && index === 1)
+      return c.redirect(`/hls/${record.id}/output.m3u8`)
+    return sendAudio(c, item, playable.files[record.episodeId && index === 0 ? 0 : index - 1])
+  })
+  .get('/hls/:id/:file', (c) => {
+    const open = sessionOf(c)
+    const { duration, playMethod, startedAt: modifiedAtMs } = open.record
+    if (playMethod !== PLAY_METHOD.transcode) refuse(404)
+    if (c.req.param('file') === 'output.m3u8') {
+      return sendFile(c, inMemory(Buffer.from(hlsPlaylist(duration))), { type: HLS_TYPE, modifiedAtMs })
+    }
+    const index = Number(c.req.param('file').match(/^output-(\d+)\.ts$/)?.[1] ?? refuse(400))
+    if (index >= segmentCount(duration) || !segmentIsReady(c.env.state, open, index)) refuse(404)
+    return sendFile(c, inMemory(hlsSegment(index, duration)), { type: 'video/mp2t', modifiedAtMs })
+  })
+
+export const fileRoutes = router()
+  .get('/items/:id/file/:ino', (c) => sendItemFile(c, false))
+  .get('/items/:id/file/:ino/download', (c) => sendItemFile(c, true))

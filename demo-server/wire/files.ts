@@ -1,0 +1,98 @@
+import { posix } from 'node:path'
+import { audioBytes } from '../media/audio'
+import { FORMATS } from '../media/formats'
+import { durationOf, filesOf } from '../state/catalogue'
+import type { AudioFile, Item, Playable } from '../state/model'
+
+export const sizeOf = (files: AudioFile[]) => files.reduce((sum, file) => sum + audioBytes(file).size, 0)
+
+function fileMetadata(item: Item, name: string, size: number, atMs: number) {
+  return {
+    filename: posix.basename(name),
+    ext: posix.extname(name),
+    path: `${item.path}/${name}`,
+    relPath: name,
+    size,
+    mtimeMs: atMs,
+    ctimeMs: atMs,
+    birthtimeMs: atMs,
+  }
+}
+
+const fileJson = (item: Item, file: AudioFile) => ({
+  ino: file.ino,
+  metadata: fileMetadata(item, file.name, sizeOf([file]), file.modifiedAtMs),
+  addedAt: file.modifiedAtMs,
+  updatedAt: file.modifiedAtMs,
+})
+
+export const libraryFilesJson = (item: Item) =>
+  filesOf(item).map((file) => ({ ...fileJson(item, file), isSupplementary: null, fileType: 'audio' }))
+
+export const ebookJson = (item: Item) => ({
+  ino: `${item.ino}0`,
+  metadata: fileMetadata(item, `${item.title}.epub`, 1024, item.addedAtMs),
+  isSupplementary: null,
+  addedAt: item.addedAtMs,
+  updatedAt: item.addedAtMs,
+  fileType: 'ebook',
+  ebookFormat: 'epub',
+})
+
+export function audioFilesJson(item: Item, { files }: Playable) {
+  return files.map((file, index) => ({
+    index: index + 1,
+    ...fileJson(item, file),
+    trackNumFromMeta: null,
+    discNumFromMeta: null,
+    trackNumFromFilename: null,
+    discNumFromFilename: null,
+    manuallyVerified: false,
+    exclude: false,
+    error: null,
+    format: FORMATS[file.codec].format,
+    duration: file.durationSec,
+    bitRate: file.kbps * 1000,
+    language: null,
+    codec: FORMATS[file.codec].codec,
+    timeBase: '1/14112000',
+    channels: 1,
+    channelLayout: 'mono',
+    chapters: [],
+    embeddedCoverArt: null,
+    metaTags: {},
+    mimeType: FORMATS[file.codec].mimeType,
+  }))
+}
+
+export function tracksJson(item: Item, playable: Playable) {
+  let reachedSec = 0
+  return audioFilesJson(item, playable).map((file) => {
+    const startOffset = reachedSec
+    reachedSec += file.duration
+    return {
+      ...file,
+      title: file.metadata.filename,
+      startOffset,
+      contentUrl: `/api/items/${item.id}/file/${file.ino}`,
+    }
+  })
+}
+
+export function chaptersJson(playable: Playable) {
+  const { chapters } = playable
+  const durationSec = durationOf(playable)
+  const starts =
+    typeof chapters === 'number'
+      ? Array.from({ length: chapters }, (_, index) => ({
+          title: `Chapter ${index + 1}`,
+          startSec: (durationSec * index) / chapters,
+        }))
+      : chapters
+  return starts.map(({ title, startSec }, id) => ({
+    id,
+    start: startSec,
+    end: starts[id + 1]?.startSec ?? durationSec,
+    title,
+  }))
+}
