@@ -1,0 +1,26 @@
+import common from './common'
+import downloads from './downloads'
+import item from './item'
+import library from './library'
+import player from './player'
+import playlists from './playlists'
+import podcasts from './podcasts'
+import servers from './servers'
+import settings from './settings'
+import stats from './stats'
+import sync from './sync'
+
+// The German text is model-made.
+export const de = {
+  common,
+  downloads,
+  item,
+  library,
+  player,
+  playlists,
+  podcasts,
+  servers,
+  settings,
+  stats,
+  sync,
+}

@@ -1,0 +1,25 @@
+import common from './common'
+import downloads from './downloads'
+import item from './item'
+import library from './library'
+import player from './player'
+import playlists from './playlists'
+import podcasts from './podcasts'
+import servers from './servers'
+import settings from './settings'
+import stats from './stats'
+import sync from './sync'
+
+export const en = {
+  common,
+  downloads,
+  item,
+  library,
+  player,
+  playlists,
+  podcasts,
+  servers,
+  settings,
+  stats,
+  sync,
+}

@@ -1,0 +1,155 @@
+import { useRef, useState } from 'react'
+import {
+  View,
+  type GestureResponderEvent,
+  type KeyDownEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
+import { host } from '../host'
+import { makeStyles } from '../theme/theme'
+import { TARGET, radius } from '../theme/tokens'
+import { clampFraction, percentOf } from './progress'
+
+interface Props {
+  label: string
+  value: number
+  min?: number
+  max: number
+  /** How far an arrow key or a screen reader's swipe moves. */
+  step: number
+  /** Makes dragging stop at multiples of the step. */
+  snap?: boolean
+  valueText: (value: number) => string
+  /** The value under the finger, and null once it lifts. */
+  onPreview?: (value: number | null) => void
+  /** Called on release and for each key press. */
+  onChange: (value: number) => void
+  disabled?: boolean
+  style?: StyleProp<ViewStyle>
+}
+
+const KEY_STEPS: Partial<Record<string, number>> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  PageDown: -5,
+  PageUp: 5,
+  Home: -Infinity,
+  End: Infinity,
+}
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+const BROWSER_DRAG = host.isDesktop && { touchAction: 'none', userSelect: 'none' as const }
+
+const useStyles = makeStyles(({ colors }) => ({
+  slider: {
+    height: TARGET,
+    justifyContent: 'center',
+    cursor: 'pointer',
+    borderRadius: radius.md,
+    ...BROWSER_DRAG,
+  },
+  disabled: { opacity: 0.45 },
+  track: { height: 4, backgroundColor: colors.track, pointerEvents: 'none' },
+  fill: { height: 4, backgroundColor: colors.accent },
+  thumb: {
+    position: 'absolute',
+    top: -8,
+    width: 6,
+    height: 20,
+    marginLeft: -3,
+    borderRadius: radius.sm,
+    backgroundColor: colors.accent,
+  },
+  held: { transform: [{ scale: 1.4 }] },
+}))
+
+export function Slider({
+  label,
+  value,
+  min = 0,
+  max,
+  step,
+  snap,
+  valueText,
+  onPreview,
+  onChange,
+  disabled,
+  style,
+}: Props) {
+  const styles = useStyles()
+  const frame = useRef({ left: 0, width: 1 })
+  const [dragged, setDragged] = useState<number | null>(null)
+  const shown = dragged ?? value
+  const fraction = clampFraction((shown - min) / (max - min))
+
+  function settle(raw: number) {
+    const snapped = snap ? Number((Math.round(raw / step) * step).toFixed(6)) : raw
+    return Math.min(max, Math.max(min, snapped))
+  }
+  const valueAt = ({ nativeEvent }: GestureResponderEvent) =>
+    settle(min + clampFraction((nativeEvent.pageX - frame.current.left) / frame.current.width) * (max - min))
+
+  function preview(next: number | null) {
+    setDragged(next)
+    onPreview?.(next)
+  }
+
+  function nudge(steps: number) {
+    if (!disabled) onChange(settle(value + steps * step))
+  }
+
+  function onKeyDown(event: KeyDownEvent) {
+    const steps = KEY_STEPS[event.nativeEvent.key]
+    if (steps === undefined) return
+    event.preventDefault()
+    nudge(steps)
+  }
+
+  // Phones take whole numbers only, so they are given a percentage.
+  const range = host.isDesktop
+    ? { min, max, now: Number(shown.toFixed(2)) }
+    : { min: 0, max: 100, now: Math.round(fraction * 100) }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      accessibilityRole="adjustable"
+      tabIndex={disabled ? -1 : 0}
+      aria-label={label}
+      aria-disabled={disabled}
+      aria-valuemin={range.min}
+      aria-valuemax={range.max}
+      aria-valuenow={range.now}
+      aria-valuetext={valueText(shown)}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName === 'increment' ? 1 : -1)}
+      onKeyDown={onKeyDown}
+      onLayout={({ nativeEvent }) =>
+        void (frame.current.width = nativeEvent.layout.width || frame.current.width)
+      }
+      onStartShouldSetResponder={() => !disabled}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={(event) => {
+        frame.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX
+        preview(valueAt(event))
+        // Keeps an Android scroll view from taking the drag.
+        return true
+      }}
+      onResponderMove={(event) => preview(valueAt(event))}
+      onResponderRelease={(event) => {
+        onChange(valueAt(event))
+        preview(null)
+      }}
+      onResponderTerminate={() => preview(null)}
+      style={[styles.slider, disabled && styles.disabled, style]}
+    >
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: percentOf(fraction) }]} />
+        <View style={[styles.thumb, dragged !== null && styles.held, { left: percentOf(fraction) }]} />
+      </View>
+    </View>
+  )
+}

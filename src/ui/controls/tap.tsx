@@ -1,0 +1,78 @@
+import type { ReactNode, Ref } from 'react'
+import {
+  Pressable,
+  type KeyDownEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewInstance,
+  type ViewStyle,
+} from 'react-native'
+import { host } from '../host'
+import { makeStyles } from '../theme/theme'
+
+export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'ref'> {
+  onPress?: () => void
+  /** `wash` shades the background; `dim` fades the whole, for covers and filled shapes. */
+  feedback?: 'wash' | 'dim'
+  /** Marks the one current entry of a list, such as the chapter that is playing. */
+  current?: boolean
+  style?: StyleProp<ViewStyle>
+  children?: ReactNode
+  ref?: Ref<ViewInstance>
+}
+
+/** The keys that react-native-web leaves out: it only knows Space on buttons, and Enter on real anchors. */
+const EXTRA_KEY: Partial<Record<string, string>> = {
+  link: 'Enter',
+  switch: ' ',
+  radio: ' ',
+  checkbox: ' ',
+  tab: ' ',
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  washHovered: { backgroundColor: colors.hover },
+  washPressed: { backgroundColor: colors.pressed },
+  dimHovered: { opacity: 0.9 },
+  dimPressed: { opacity: 0.72 },
+  disabled: { opacity: 0.45 },
+}))
+
+/** The base of everything that can be pressed. */
+export function Tap({
+  feedback = 'wash',
+  role = 'button',
+  current,
+  style,
+  onPress,
+  onKeyDown,
+  ...rest
+}: TapProps) {
+  const styles = useStyles()
+
+  function handleKey(event: KeyDownEvent) {
+    onKeyDown?.(event)
+    if (rest.disabled || event.nativeEvent.key !== EXTRA_KEY[role]) return
+    event.preventDefault()
+    onPress?.()
+  }
+
+  const platformProps = host.isDesktop
+    ? { 'aria-current': current || undefined, onKeyDown: handleKey }
+    : { 'aria-selected': current }
+
+  return (
+    <Pressable
+      role={role}
+      onPress={onPress && (() => onPress())}
+      style={(state) => [
+        style,
+        'hovered' in state && state.hovered === true && styles[`${feedback}Hovered`],
+        state.pressed && styles[`${feedback}Pressed`],
+        rest.disabled && styles.disabled,
+      ]}
+      {...platformProps}
+      {...rest}
+    />
+  )
+}

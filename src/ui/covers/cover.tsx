@@ -1,0 +1,89 @@
+import { useState } from 'react'
+import { StyleSheet, Text as NativeText, View } from 'react-native'
+import { host } from '../host'
+import { FOIL, clothFor } from '../theme/palette'
+import { makeStyles } from '../theme/theme'
+import { radius } from '../theme/tokens'
+import { Artwork } from './artwork'
+import type { CoverSource } from './source'
+
+export interface CoverProps {
+  source: CoverSource | null | undefined
+  title: string
+  /** The side of the square that the cover stands in. */
+  size: number
+  kind?: 'book' | 'podcast'
+  /** Casts a shadow, for the one large cover of a screen. */
+  raised?: boolean
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  stand: { alignItems: 'center', justifyContent: 'flex-end' },
+  boards: { overflow: 'hidden', backgroundColor: colors.sunken, borderRadius: radius.md },
+  book: { borderTopLeftRadius: radius.sm, borderBottomLeftRadius: radius.sm },
+  raised: { boxShadow: '0 12px 32px rgba(0,0,0,0.28), 0 2px 6px rgba(0,0,0,0.18)' },
+  spine: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: '7%',
+    backgroundImage:
+      'linear-gradient(90deg, rgba(0,0,0,0.22) 0%, rgba(255,255,255,0.2) 22%, rgba(0,0,0,0.26) 52%, rgba(255,255,255,0.14) 68%, rgba(255,255,255,0) 100%)',
+  },
+}))
+
+/** Decoration only: whatever holds a cover gives the name. */
+export function Cover({ source, title, size, kind = 'book', raised }: CoverProps) {
+  const styles = useStyles()
+  // Kept with its address, because a list reuses this component for other covers.
+  const [seen, setSeen] = useState<{ uri: string; ratio: number | 'failed' }>()
+  const outcome = seen && seen.uri === source?.uri ? seen.ratio : 1
+  const ratio = outcome === 'failed' ? 1 : outcome
+  const shape = { width: size * Math.min(1, ratio), height: size / Math.max(1, ratio) }
+
+  return (
+    <View aria-hidden style={[styles.stand, { width: size, height: size }]}>
+      <View style={[styles.boards, kind === 'book' && styles.book, raised && styles.raised, shape]}>
+        {source && outcome !== 'failed' ? (
+          <Artwork
+            source={source}
+            onError={() => setSeen({ uri: source.uri, ratio: 'failed' })}
+            onLoad={(width, height) => {
+              if (Math.abs(width / height - 1) > 0.04)
+                setSeen({ uri: source.uri, ratio: Math.min(2, Math.max(0.5, width / height)) })
+            }}
+          />
+        ) : (
+          <Cloth title={title} size={size} />
+        )}
+        {kind === 'book' && <View style={styles.spine} />}
+      </View>
+    </View>
+  )
+}
+
+function Cloth({ title, size }: { title: string; size: number }) {
+  const small = size < 88
+  const fontSize = size * (small ? 0.46 : title.length > 36 ? 0.088 : 0.108)
+  return (
+    <View style={[cloth.cloth, { backgroundColor: clothFor(title), padding: small ? 0 : size * 0.1 }]}>
+      <View style={[cloth.stamp, !small && cloth.framed]}>
+        <NativeText
+          allowFontScaling={false}
+          numberOfLines={4}
+          style={[cloth.title, { fontSize, lineHeight: fontSize * 1.3 }]}
+        >
+          {small ? Array.from(title.trim())[0]?.toUpperCase() : title}
+        </NativeText>
+      </View>
+    </View>
+  )
+}
+
+const cloth = StyleSheet.create({
+  cloth: { flex: 1 },
+  stamp: { flex: 1, justifyContent: 'center' },
+  framed: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: `${FOIL}66`, marginLeft: '4%' },
+  title: { color: FOIL, fontFamily: host.serifFamily, textAlign: 'center' },
+})

@@ -1,0 +1,23 @@
+import type { Theme } from '../theme/palette'
+
+export interface KeyPress {
+  key: string
+  shift: boolean
+}
+
+/** What the interface needs from the window or the phone that shows it. */
+export interface Host {
+  isDesktop: boolean
+  serifFamily: string
+  /** The reader's text size where the platform does not apply it by itself. */
+  textScale: number
+  loadFonts(): void
+  applyTheme(theme: Theme, followsSystem: boolean): void
+  setLanguage(language: string): void
+  setTitle(title: string): void
+  openLink(url: string): Promise<unknown>
+  /** Speaks a message where live regions do not. */
+  announce(message: string): void
+  /** Reports keys that the focused control has no use for. The listener says whether it took the key. */
+  onShortcut(listener: (press: KeyPress) => boolean): () => void
+}

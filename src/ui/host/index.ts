@@ -1,0 +1,24 @@
+import { setBackgroundColorAsync } from 'expo-system-ui'
+import { AccessibilityInfo, Appearance, Linking, Platform } from 'react-native'
+import type { Host } from './contract'
+
+const nothing = () => {}
+
+export const host: Host = {
+  isDesktop: false,
+  // The font is built into the app. iOS knows it by its PostScript name, Android by its file name.
+  serifFamily: Platform.OS === 'ios' ? 'Literata-SemiBold' : 'Literata_600SemiBold',
+  textScale: 1,
+  loadFonts: nothing,
+  applyTheme({ dark, colors }, followsSystem) {
+    Appearance.setColorScheme(followsSystem ? 'auto' : dark ? 'dark' : 'light')
+    void setBackgroundColorAsync(colors.ground)
+  },
+  setLanguage: nothing,
+  setTitle: nothing,
+  openLink: (url) => Linking.openURL(url),
+  announce(message) {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message)
+  },
+  onShortcut: () => nothing,
+}

@@ -1,0 +1,122 @@
+import { router, useFocusEffect } from 'expo-router'
+import { createContext, useCallback, useContext, type ReactNode } from 'react'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useTranslation } from '@/i18n'
+import { IconButton } from '../controls/icon-button'
+import { host } from '../host'
+import { Text } from '../text/text'
+import { makeStyles } from '../theme/theme'
+import { READING_WIDTH, TARGET, space } from '../theme/tokens'
+import { useLayout } from './layout'
+
+/** True inside the tabs, whose bars already keep clear of the sides and the bottom of the display. */
+export const InShellContext = createContext(false)
+
+/** Goes back, or to Home on a screen that was opened by its address. */
+export function goBack() {
+  if (router.canGoBack()) router.back()
+  else router.replace('/')
+}
+
+export function useWindowTitle(title: string) {
+  const appName = useTranslation().t('appName')
+  useFocusEffect(
+    useCallback(
+      () => host.setTitle(title && title !== appName ? `${title} – ${appName}` : appName),
+      [title, appName],
+    ),
+  )
+}
+
+interface Props {
+  title: string
+  /** Names the window only, where the content shows the title itself. */
+  hideTitle?: boolean
+  /** Stands in the header in place of the title, as a search field does. */
+  header?: ReactNode
+  back?: boolean | (() => void)
+  actions?: ReactNode
+  /** False when the content scrolls by itself, as a `List` does. */
+  scroll?: boolean
+  /** Keeps the content to a readable width. */
+  narrow?: boolean
+  children?: ReactNode
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: {
+    minHeight: TARGET + space.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+  },
+  wideHeader: { marginTop: space.lg },
+  title: { flex: 1, minWidth: 0, paddingRight: space.md },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, paddingBottom: space.xxl },
+}))
+
+export function Screen({ title, hideTitle, header, back, actions, scroll = true, narrow, children }: Props) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const { gutter, wide } = useLayout()
+  const { top, left, right, bottom } = useSafeAreaInsets()
+  const inShell = useContext(InShellContext)
+  useWindowTitle(title)
+
+  const edges = inShell
+    ? { paddingTop: top }
+    : { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: bottom }
+  const measure =
+    narrow &&
+    ({
+      width: '100%',
+      maxWidth: READING_WIDTH + 2 * gutter,
+      alignSelf: inShell ? 'flex-start' : 'center',
+    } as const)
+  const hasHeader = !hideTitle || back || actions || header
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View role={inShell ? undefined : 'main'} style={[styles.fill, edges]}>
+        {hasHeader ? (
+          <View
+            style={[
+              styles.header,
+              wide && styles.wideHeader,
+              measure,
+              { paddingLeft: back ? gutter - space.lg : gutter, paddingRight: gutter - space.md },
+            ]}
+          >
+            {back && (
+              <IconButton icon="back" size={26} label={t('back')} onPress={back === true ? goBack : back} />
+            )}
+            <View style={styles.title}>
+              {header ??
+                (!hideTitle && (
+                  <Text
+                    variant={back ? 'title' : 'display'}
+                    heading={1}
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.4}
+                  >
+                    {title}
+                  </Text>
+                ))}
+            </View>
+            {actions}
+          </View>
+        ) : null}
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, measure]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, measure]}>{children}</View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}

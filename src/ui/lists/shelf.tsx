@@ -1,0 +1,93 @@
+import { useRef, useState, type ReactNode } from 'react'
+import { ScrollView, View, type ScrollViewInstance } from 'react-native'
+import { useTranslation } from '@/i18n'
+import { IconButton } from '../controls/icon-button'
+import { host } from '../host'
+import { useGutter, useLayout } from '../layout/layout'
+import { useReducedMotion } from '../theme/motion'
+import { makeStyles } from '../theme/theme'
+import { RAISED, TARGET, radius, space } from '../theme/tokens'
+
+interface Props<T> {
+  data: readonly T[]
+  keyOf: (item: T) => string
+  /** Draws one `Tile` of the given size. */
+  renderItem: (item: T, size: number) => ReactNode
+  size?: number
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  shelf: { flexDirection: 'row', paddingVertical: 6 },
+  arrow: {
+    position: 'absolute',
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+    boxShadow: RAISED,
+  },
+}))
+
+/** A row of covers that scrolls sideways. Covers are drawn as they come near. */
+export function Shelf<T>({ data, keyOf, renderItem, size: givenSize }: Props<T>) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const { wide, contentWidth } = useLayout()
+  const gutter = useGutter()
+  const animated = !useReducedMotion()
+  const scroller = useRef<ScrollViewInstance>(null)
+  const [hovered, setHovered] = useState(false)
+  const [passed, setPassed] = useState({ now: 0, most: 0 })
+
+  const size = givenSize ?? (wide ? 160 : 128)
+  const gap = wide ? 24 : space.lg
+  const stride = size + gap
+  const perPage = Math.max(1, Math.floor((contentWidth - 2 * gutter + gap) / stride))
+  const width = data.length * stride - gap + 2 * gutter
+
+  function onScroll(offset: number) {
+    const now = Math.ceil((offset - 1) / stride)
+    if (now !== passed.now) setPassed({ now, most: Math.max(now, passed.most) })
+  }
+
+  const arrow = (direction: 1 | -1) => (
+    <View
+      style={[
+        styles.arrow,
+        { top: 6 + (size - TARGET) / 2 },
+        direction > 0 ? { right: space.sm } : { left: space.sm },
+      ]}
+    >
+      <IconButton
+        icon={direction > 0 ? 'forward' : 'back'}
+        label={t(direction > 0 ? 'scrollOn' : 'scrollBack')}
+        tabIndex={-1}
+        onPress={() =>
+          scroller.current?.scrollTo({ x: (passed.now + direction * perPage) * stride, animated })
+        }
+      />
+    </View>
+  )
+  const arrows = host.isDesktop && hovered
+
+  return (
+    <View
+      onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
+      onPointerLeave={() => setHovered(false)}
+    >
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.x)}
+      >
+        <View style={[styles.shelf, { gap, width, paddingHorizontal: gutter }]}>
+          {data.slice(0, passed.most + perPage + 3).map((item) => (
+            <View key={keyOf(item)}>{renderItem(item, size)}</View>
+          ))}
+        </View>
+      </ScrollView>
+      {arrows && passed.now > 0 && arrow(-1)}
+      {arrows && passed.now + perPage < data.length && arrow(1)}
+    </View>
+  )
+}

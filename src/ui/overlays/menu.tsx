@@ -1,0 +1,84 @@
+import { Platform, View } from 'react-native'
+import type { IconName } from '../controls/glyphs'
+import { Icon } from '../controls/icon'
+import { List } from '../lists/list'
+import { Row } from '../lists/row'
+import { Sheet, type SheetProps } from './sheet'
+
+type Shared = Pick<SheetProps, 'open' | 'onClose' | 'title'>
+
+export interface MenuAction {
+  title: string
+  subtitle?: string
+  icon?: IconName
+  danger?: boolean
+  disabled?: boolean
+  onPress: () => void
+}
+
+const IOS_DISMISS_MS = 60
+const LONG_LIST = 40
+
+export function Menu({
+  actions,
+  ...sheet
+}: Shared & { actions: readonly (MenuAction | false | null | undefined)[] }) {
+  function run(action: () => void) {
+    sheet.onClose()
+    // iOS refuses to present a sheet or an alert while this one is still leaving.
+    if (Platform.OS === 'ios') setTimeout(action, IOS_DISMISS_MS)
+    else action()
+  }
+  return (
+    <Sheet {...sheet}>
+      {actions.map(
+        (action) => action && <Row key={action.title} {...action} onPress={() => run(action.onPress)} />,
+      )}
+    </Sheet>
+  )
+}
+
+export interface Choice<T> {
+  value: T
+  label: string
+  detail?: string
+  icon?: IconName
+}
+
+interface ChoiceProps<T> extends Shared, Pick<SheetProps, 'footer'> {
+  options: readonly Choice<T>[]
+  value: T | undefined
+  onChange: (value: T) => void
+}
+
+export function ChoiceSheet<T extends string | number | boolean | null>({
+  options,
+  value,
+  onChange,
+  ...sheet
+}: ChoiceProps<T>) {
+  const long = options.length > LONG_LIST
+  const keyOf = (option: Choice<T>) => String(option.value)
+  const row = (option: Choice<T>) => (
+    <Row
+      key={keyOf(option)}
+      role="radio"
+      aria-checked={option.value === value}
+      title={option.label}
+      subtitle={option.detail}
+      icon={option.icon}
+      accessory={option.value === value && <Icon name="check" tone="accent" />}
+      onPress={() => {
+        sheet.onClose()
+        onChange(option.value)
+      }}
+    />
+  )
+  return (
+    <Sheet {...sheet} scroll={!long}>
+      <View role="radiogroup" aria-label={sheet.title} style={long && { flex: 1 }}>
+        {long ? <List data={options} keyOf={keyOf} renderItem={row} /> : options.map(row)}
+      </View>
+    </Sheet>
+  )
+}

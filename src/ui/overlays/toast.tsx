@@ -1,0 +1,96 @@
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react'
+import { Animated, View } from 'react-native'
+import { useTranslation } from '@/i18n'
+import { Button } from '../controls/button'
+import { IconButton } from '../controls/icon-button'
+import { host } from '../host'
+import { Text } from '../text/text'
+import { useEntrance } from '../theme/motion'
+import { themes } from '../theme/palette'
+import { ThemeContext, makeStyles, useTheme } from '../theme/theme'
+import { RAISED, radius, space } from '../theme/tokens'
+
+export interface Toast {
+  message: string
+  action?: { title: string; onPress: () => void }
+}
+
+const SHOWN_MS = { plain: 4000, withAction: 10_000 }
+
+const ShowContext = createContext<(toast: Toast | null) => void>(() => {})
+const CurrentContext = createContext<Toast | null>(null)
+
+/** Returns a function that shows a toast in place of the current one. */
+export const useToast = () => useContext(ShowContext)
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<Toast | null>(null)
+  useEffect(() => {
+    if (!toast) return
+    host.announce(toast.message)
+    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain)
+    return () => clearTimeout(timer)
+  }, [toast])
+  return (
+    <ShowContext value={setToast}>
+      <CurrentContext value={toast}>{children}</CurrentContext>
+    </ShowContext>
+  )
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  outlet: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+    boxShadow: RAISED,
+  },
+  message: { flex: 1, paddingVertical: space.md },
+}))
+
+/** Where toasts appear: `bottom` above the lower edge of its parent. */
+export function ToastOutlet({ bottom }: { bottom: number }) {
+  const toast = useContext(CurrentContext)
+  const inverse = themes[useTheme().dark ? 'light' : 'dark']
+  return (
+    <View aria-live="polite" style={[useStyles().outlet, { bottom }]}>
+      <ThemeContext value={inverse}>{toast && <ToastView key={toast.message} {...toast} />}</ThemeContext>
+    </View>
+  )
+}
+
+function ToastView({ message, action }: Toast) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const show = useToast()
+  const translateY = useEntrance(16)
+  return (
+    <Animated.View style={[styles.toast, { transform: [{ translateY }] }]}>
+      <Text variant="small" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          variant="quiet"
+          title={action.title}
+          onPress={() => {
+            show(null)
+            action.onPress()
+          }}
+        />
+      )}
+      <IconButton icon="close" size={18} tone="soft" label={t('dismiss')} onPress={() => show(null)} />
+    </Animated.View>
+  )
+}
