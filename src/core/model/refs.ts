@@ -1,3 +1,5 @@
+import * as v from 'valibot'
+
 /** An account is one user on one server. Two accounts on the same server share nothing. */
 export interface ItemRef {
   accountId: string
@@ -19,3 +21,6 @@ export function keyOf(ref: ItemRef & { episodeId?: string | null }): string {
 export function refOf(source: ItemRef & { episodeId?: string | null }): PlayableRef {
   return { accountId: source.accountId, itemId: source.itemId, episodeId: source.episodeId ?? null }
 }
+
+/** For the schemas of stored rows. */
+export const refFields = { accountId: v.string(), itemId: v.string(), episodeId: v.nullable(v.string()) }

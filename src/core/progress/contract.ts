@@ -36,6 +36,10 @@ export interface ProgressBook {
   /** By `keyOf(ref)`, newest first. */
   history: Rows<{ entries: HistoryEntry[] }>
   record(ref: PlayableRef, durationSec: number): Recorder
+  /** Asks the server whether another device has moved this item. */
+  check(ref: PlayableRef): void
+  /** Whether a position, mark or listening time for it has yet to reach the server. */
+  hasUnsent(ref: PlayableRef): boolean
   markFinished(ref: PlayableRef, durationSec: number): void
   markUnfinished(ref: PlayableRef): void
   setHidden(ref: PlayableRef, hidden: boolean): void

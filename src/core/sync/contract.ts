@@ -14,6 +14,8 @@ export interface OutboxPart {
   count(accountId: string): Pick<SyncState, 'waiting' | 'refused'>
   /** Reads the server's side. Called at launch, on reconnecting and when the app comes to the front. */
   pull?(connection: Connection): Promise<void>
+  /** A live event after which `pull` runs. */
+  changedElsewhere?: string
   /** Sends all that waits. When it rejects, the sync tries again later. */
   push(connection: Connection): Promise<void>
 }
@@ -21,6 +23,8 @@ export interface OutboxPart {
 export interface Sync {
   state(accountId: string): ReadableAtom<SyncState>
   add(part: OutboxPart): void
+  /** Updates the counts without sending. */
+  recount(accountId: string): void
   /** Call after changing a part's rows. Resolves when the run that covers the change is over; never rejects. */
   push(accountId: string): Promise<void>
   /** Pulls everything, then pushes. Never rejects. */

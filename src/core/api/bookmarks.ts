@@ -1,0 +1,30 @@
+import * as v from 'valibot'
+import type { Connection } from './connection'
+import { hasStatus } from './errors'
+import { fetchOwnList, listOf } from './own-lists'
+
+const bookmarksSchema = v.pipe(
+  v.object({
+    bookmarks: listOf(v.object({ libraryItemId: v.string(), time: v.number(), title: v.string() })),
+  }),
+  v.transform(({ bookmarks }) =>
+    bookmarks.map(({ libraryItemId, time, title }) => ({ itemId: libraryItemId, timeSec: time, title })),
+  ),
+)
+
+export const fetchBookmarks = (connection: Connection, etag: string | null) =>
+  fetchOwnList(connection, 'bookmarks', bookmarksSchema, etag)
+
+/** Safe to repeat: posting a time again renames it, and a null title deletes. */
+export async function sendBookmark(
+  connection: Connection,
+  itemId: string,
+  timeSec: number,
+  title: string | null,
+) {
+  const path = `/api/me/item/${encodeURIComponent(itemId)}/bookmark`
+  if (title !== null) return connection.request({ method: 'POST', path, body: { time: timeSec, title } })
+  await connection.request({ method: 'DELETE', path: `${path}/${timeSec}` }).catch((error: unknown) => {
+    if (!hasStatus(error, 404)) throw error
+  })
+}

@@ -1,0 +1,49 @@
+import * as v from 'valibot'
+import type { Connection } from './connection'
+
+export interface SessionReport {
+  id: string
+  itemId: string
+  episodeId: string | null
+  startSec: number
+  positionSec: number
+  /** The session's total, which replaces what the server has, so a repeat counts nothing twice. */
+  listenedSec: number
+  startedAtMs: number
+  updatedAtMs: number
+}
+
+const LOCAL_PLAY_METHOD = 3
+
+const resultsSchema = v.object({
+  results: v.array(
+    v.object({ id: v.string(), success: v.boolean(), progressSynced: v.optional(v.boolean()) }),
+  ),
+})
+
+export async function reportSessions(connection: Connection, deviceInfo: object, reports: SessionReport[]) {
+  const sessions = reports.map((report) => ({
+    id: report.id,
+    libraryItemId: report.itemId,
+    episodeId: report.episodeId,
+    mediaType: report.episodeId ? 'podcast' : 'book',
+    playMethod: LOCAL_PLAY_METHOD,
+    mediaPlayer: 'audiobook-client',
+    startTime: report.startSec,
+    currentTime: report.positionSec,
+    timeListening: report.listenedSec,
+    startedAt: report.startedAtMs,
+    updatedAt: report.updatedAtMs,
+  }))
+  const { results } = await connection.request({
+    method: 'POST',
+    path: '/api/session/local-all',
+    body: { deviceInfo, sessions },
+    schema: resultsSchema,
+  })
+  return results.map(({ id, success, progressSynced }) => ({
+    id,
+    accepted: success,
+    movedPosition: progressSynced === true,
+  }))
+}

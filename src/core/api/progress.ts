@@ -1,0 +1,120 @@
+import * as v from 'valibot'
+import type { PlayableRef } from '../model/refs'
+import type { Connection } from './connection'
+import { hasStatus } from './errors'
+import { fetchOwnList, listOf } from './own-lists'
+
+/** The server's record for one book or episode. */
+export interface ServerProgress {
+  itemId: string
+  episodeId: string | null
+  positionSec: number
+  durationSec: number
+  finishedAtMs: number | null
+  hidden: boolean
+  updatedAtMs: number
+}
+
+const seconds = v.fallback(v.pipe(v.number(), v.minValue(0)), 0)
+
+const recordSchema = v.pipe(
+  v.object({
+    libraryItemId: v.string(),
+    episodeId: v.nullish(v.string(), null),
+    currentTime: seconds,
+    duration: seconds,
+    isFinished: v.fallback(v.boolean(), false),
+    hideFromContinueListening: v.fallback(v.boolean(), false),
+    lastUpdate: v.number(),
+    finishedAt: v.fallback(v.nullable(v.number()), null),
+  }),
+  v.transform((record): ServerProgress => ({
+    itemId: record.libraryItemId,
+    episodeId: record.episodeId,
+    positionSec: record.currentTime,
+    durationSec: record.duration,
+    finishedAtMs: record.isFinished ? (record.finishedAt ?? record.lastUpdate) : null,
+    hidden: record.hideFromContinueListening,
+    updatedAtMs: record.lastUpdate,
+  })),
+)
+
+const allRecordsSchema = v.pipe(
+  v.object({ mediaProgress: listOf(recordSchema) }),
+  v.transform((reply) => reply.mediaProgress),
+)
+
+const idPath = (...ids: (string | null)[]) =>
+  ids.flatMap((id) => (id ? [encodeURIComponent(id)] : [])).join('/')
+
+const nullWhenMissing = (error: unknown) => (hasStatus(error, 404) ? null : Promise.reject(error))
+
+export const fetchAllProgress = (connection: Connection, etag: string | null) =>
+  fetchOwnList(connection, 'progress', allRecordsSchema, etag)
+
+export function fetchProgress(connection: Connection, ref: PlayableRef): Promise<ServerProgress | null> {
+  const path = `/api/me/progress/${idPath(ref.itemId, ref.episodeId)}`
+  return connection.request({ path, schema: recordSchema }).catch(nullWhenMissing)
+}
+
+/** False for an item that was deleted, or that the account may no longer open. */
+export async function isOnServer(connection: Connection, { itemId, episodeId }: PlayableRef) {
+  const path = episodeId
+    ? `/api/podcasts/${idPath(itemId, 'episode', episodeId)}`
+    : `/api/items/${idPath(itemId)}`
+  return connection.request({ path }).then(
+    () => true,
+    (error: unknown) => (hasStatus(error, 403, 404) ? false : Promise.reject(error)),
+  )
+}
+
+export function progressInUserEvent(payload: unknown): ServerProgress[] | null {
+  const parsed = v.safeParse(allRecordsSchema, payload)
+  return parsed.success ? parsed.output : null
+}
+
+export function progressInSessionEvent(payload: unknown): ServerProgress | null {
+  const parsed = v.safeParse(v.object({ data: recordSchema }), payload)
+  return parsed.success ? parsed.output.data : null
+}
+
+/**
+ * Makes the server's record equal `wanted`, in one request so that no kill can come between its steps.
+ * The server stamps a new record with its own time, zeroes the position when un-finishing,
+ * and un-finishes when the position moves: each of those takes a step of its own.
+ */
+export async function overwriteProgress(
+  connection: Connection,
+  wanted: ServerProgress,
+  present: Pick<ServerProgress, 'finishedAtMs'> | null,
+) {
+  const shared = {
+    libraryItemId: wanted.itemId,
+    episodeId: wanted.episodeId,
+    lastUpdate: wanted.updatedAtMs,
+    hideFromContinueListening: wanted.hidden,
+    markAsFinishedTimeRemaining: 0,
+  }
+  const place = {
+    ...shared,
+    currentTime: wanted.positionSec,
+    duration: wanted.durationSec,
+    progress: wanted.durationSec > 0 ? wanted.positionSec / wanted.durationSec : 0,
+  }
+  const steps: object[] = []
+  if (!present) steps.push(place)
+  else if (present.finishedAtMs !== null) steps.push({ ...shared, isFinished: false })
+  steps.push(place)
+  if (wanted.finishedAtMs !== null)
+    steps.push({ ...shared, isFinished: true, finishedAt: wanted.finishedAtMs })
+  await connection.request({ method: 'PATCH', path: '/api/me/progress/batch/update', body: steps })
+}
+
+/** Names the record's own time, which the server would otherwise move as if someone had listened. */
+export async function sendHidden(connection: Connection, ref: PlayableRef, hidden: boolean, atMs: number) {
+  await connection.request({
+    method: 'PATCH',
+    path: `/api/me/progress/${idPath(ref.itemId, ref.episodeId)}`,
+    body: { hideFromContinueListening: hidden, lastUpdate: atMs, markAsFinishedTimeRemaining: 0 },
+  })
+}

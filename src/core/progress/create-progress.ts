@@ -1,0 +1,72 @@
+import type { Accounts } from '../accounts/contract'
+import type { Foundation } from '../foundation'
+import { isNearlyOver } from '../model/progress'
+import { keyOf, type PlayableRef } from '../model/refs'
+import type { Sync } from '../sync/contract'
+import type { ProgressBook } from './contract'
+import { openLedger } from './ledger'
+import { createOutbox } from './outbox'
+import { changedHere, type ProgressRow } from './progress-row'
+import { createRecorder } from './recorder'
+
+export function createProgress(
+  base: Foundation,
+  { accounts, sync }: { accounts: Accounts; sync: Sync },
+): ProgressBook {
+  const ledger = openLedger(base, accounts)
+  const outbox = createOutbox(base, accounts, sync, ledger)
+  base.ports.device.inForeground.listen(() => ledger.change())
+
+  function edit(ref: PlayableRef, apply: (row: ProgressRow, atMs: number) => void) {
+    ledger.change(() => apply(ledger.rowOf(ref), ledger.nowMs(ref.accountId)))
+    void sync.push(ref.accountId)
+  }
+
+  function mark(row: ProgressRow, atMs: number, change: Partial<ProgressRow>) {
+    const marked = changedHere(row, atMs, { ...change, needsOverwrite: true, conflict: null })
+    const kind = marked.finishedAtMs === null ? 'unfinished' : 'finished'
+    ledger.put(marked, { kind, positionSec: row.positionSec, toSec: null, atMs })
+  }
+
+  return {
+    rows: ledger.rows,
+    outline: ledger.outline,
+    history: ledger.history.rows,
+    check: outbox.check,
+    hasUnsent: outbox.hasUnsent,
+
+    record(ref, durationSec) {
+      const forItem = {
+        send: () => void sync.push(ref.accountId),
+        recount: () => sync.recount(ref.accountId),
+        verify: () => outbox.verify(ref),
+      }
+      return createRecorder(ledger, forItem, ref, durationSec)
+    },
+
+    markFinished: (ref, durationSec) =>
+      edit(ref, (row, atMs) => {
+        if (row.finishedAtMs !== null) return
+        mark(row, atMs, { finishedAtMs: atMs, durationSec: durationSec || row.durationSec })
+      }),
+
+    markUnfinished: (ref) =>
+      edit(ref, (row, atMs) =>
+        mark(row, atMs, { finishedAtMs: null, positionSec: isNearlyOver(row) ? 0 : row.positionSec }),
+      ),
+
+    setHidden: (ref, hidden) => edit(ref, (row) => ledger.put({ ...row, hidden, hiddenUnsent: true })),
+
+    choose: (ref, side) =>
+      edit(ref, (row, atMs) => {
+        if (!row.conflict) return
+        const { here, there, newer } = row.conflict
+        const chosen = side === 'here' && here ? here : there
+        if (chosen === here) ledger.history.add(keyOf(ref), { kind: 'elsewhere', ...there, toSec: null })
+        else if (here) ledger.history.add(keyOf(ref), { kind: 'replaced', ...here, toSec: there.positionSec })
+        const alreadyStands = chosen === row.conflict[newer]
+        const settled = { ...row, conflict: null }
+        ledger.put(alreadyStands ? settled : changedHere(settled, atMs, { positionSec: chosen.positionSec }))
+      }),
+  }
+}

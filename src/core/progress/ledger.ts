@@ -1,0 +1,99 @@
+import { atom } from 'nanostores'
+import type { Accounts } from '../accounts/contract'
+import type { Foundation } from '../foundation'
+import { statusOf } from '../model/progress'
+import { keyOf, type PlayableRef } from '../model/refs'
+import type { HistoryEntry } from './contract'
+import { openHistory } from './history'
+import { blankRow, changedHere, progressRowSchema, type ProgressRow } from './progress-row'
+import { openSessions, toMilliseconds } from './sessions'
+
+export interface Heard {
+  ref: PlayableRef
+  durationSec: number
+  positionSec: number
+  listenedSec: number
+  atMs: number
+}
+
+export type Ledger = ReturnType<typeof openLedger>
+
+/** The tables of progress, and the single path by which they change. */
+export function openLedger(base: Foundation, accounts: Accounts) {
+  const { store } = base
+  const rows = store.table('progress', progressRowSchema)
+  const history = openHistory(store)
+  const sessions = openSessions(base, accounts)
+  const outline = atom(0)
+  const isUnsent = (row: ProgressRow) => row.dirty || row.hiddenUnsent
+  const unsentKeys = new Set(rows.all().filter(isUnsent).map(keyOf))
+  let unsaved: Heard | null = null
+  let lastChangedKey: string | null = null
+  let outlineChanged = false
+
+  function transaction(change: () => void) {
+    store.transaction(change)
+    if (!outlineChanged) return
+    outlineChanged = false
+    outline.set(outline.get() + 1)
+  }
+
+  function put(row: ProgressRow, entry: HistoryEntry | null = null) {
+    const key = keyOf(row)
+    if (!accounts.rows.get(row.accountId)) return
+    const before = rows.get(key)
+    const reordered = row.updatedAtMs !== before?.updatedAtMs && key !== lastChangedKey
+    if (reordered) lastChangedKey = key
+    outlineChanged ||= reordered || statusOf(before) !== statusOf(row) || before?.hidden !== row.hidden
+    if (isUnsent(row)) unsentKeys.add(key)
+    else unsentKeys.delete(key)
+    rows.set(key, row)
+    if (entry) history.add(key, entry)
+  }
+
+  const rowOf = (ref: PlayableRef) => rows.get(keyOf(ref)) ?? blankRow(ref)
+
+  function saveHeard() {
+    const heard = unsaved
+    unsaved = null
+    if (!heard || !accounts.rows.get(heard.ref.accountId)) return
+    const { ref, durationSec, listenedSec, atMs } = heard
+    const positionSec = toMilliseconds(heard.positionSec)
+    const row = rowOf(ref)
+    sessions.extend(ref, row.positionSec, positionSec, listenedSec, atMs)
+    const here = { positionSec, atMs }
+    if (row.conflict?.here && row.conflict.newer === 'there')
+      put({ ...row, conflict: { ...row.conflict, here } })
+    else {
+      const conflict = row.conflict?.newer === 'here' ? { ...row.conflict, here } : null
+      put(changedHere(row, atMs, { positionSec, durationSec, finishedAtMs: null, hidden: false, conflict }))
+    }
+  }
+
+  /** Every change first saves what was heard before it, so that a late save cannot undo it. */
+  function change(apply: () => void = () => {}) {
+    transaction(() => {
+      saveHeard()
+      apply()
+    })
+  }
+
+  return {
+    rows,
+    history,
+    sessions,
+    outline,
+    rowOf,
+    change,
+    /** Only inside `change`. */
+    put,
+    nowMs: (accountId: string) => Math.round(accounts.connection(accountId).serverNowMs()),
+    unsentRows: (accountId: string) =>
+      [...unsentKeys].flatMap((key) => rows.get(key) ?? []).filter((row) => row.accountId === accountId),
+    /** Held in memory until the next `change`. */
+    hear(heard: Heard) {
+      if (unsaved && keyOf(unsaved.ref) !== keyOf(heard.ref)) change()
+      unsaved = { ...heard, listenedSec: heard.listenedSec + (unsaved?.listenedSec ?? 0) }
+    },
+  }
+}

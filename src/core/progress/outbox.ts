@@ -1,0 +1,116 @@
+import type { Accounts } from '../accounts/contract'
+import type { Connection } from '../api/connection'
+import { progressInSessionEvent, progressInUserEvent, type ServerProgress } from '../api/progress'
+import type { Foundation } from '../foundation'
+import { keyOf, refOf, type PlayableRef } from '../model/refs'
+import type { Sync } from '../sync/contract'
+import { sendEach } from '../sync/each-record'
+import type { Ledger } from './ledger'
+import { isOwnWrite } from './merge'
+import type { ProgressRow } from './progress-row'
+import { createPuller, isNews, newestByKey } from './puller'
+import { createPusher } from './pusher'
+
+/** Beyond this many, one request for all records is cheaper than one for each. */
+const MOST_SINGLE_CHECKS = 5
+/** A Play or seek that the server has not confirmed by then counts as the listener's newest place. */
+const VERIFY_WITHIN_MS = 12_000
+
+/** Progress as a part of the sync: each item is pulled, merged and then pushed, oldest first. */
+export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, ledger: Ledger) {
+  const puller = createPuller(base, ledger)
+  const pushItem = createPusher(base, accounts, ledger)
+  const toCheck = new Map<string, PlayableRef>()
+  const watched = new Set<string>()
+
+  function unsentRows(accountId: string): ProgressRow[] {
+    const refs = [...ledger.unsentRows(accountId), ...ledger.sessions.unsent(accountId)]
+    const rows = new Map(refs.map((ref) => [keyOf(ref), ledger.rowOf(ref)]))
+    return [...rows.values()].sort((a, b) => a.updatedAtMs - b.updatedAtMs)
+  }
+
+  const hasUnsent = (ref: PlayableRef) => unsentRows(ref.accountId).some((row) => keyOf(row) === keyOf(ref))
+  const setRefused = (ref: PlayableRef, refused: boolean) =>
+    ledger.change(() => ledger.put({ ...ledger.rowOf(ref), refused }))
+
+  function check(ref: PlayableRef) {
+    toCheck.set(keyOf(ref), refOf(ref))
+    void sync.push(ref.accountId)
+  }
+
+  async function syncItem(connection: Connection, ref: PlayableRef) {
+    const key = keyOf(ref)
+    toCheck.delete(key)
+    await puller.pullOne(connection, ref)
+    puller.uninformedSince.delete(key)
+    if (!hasUnsent(ref) || ledger.rowOf(ref).refused) return
+    if (!(await pushItem(connection, ref))) check(ref)
+  }
+
+  function checkNews(accountId: string, records: ServerProgress[], complete: boolean) {
+    const byKey = newestByKey(accountId, records)
+    const news = [...byKey].flatMap(([key, record]) => {
+      const row = ledger.rows.get(key)
+      const ours = row && isOwnWrite(row, record) && row.hidden === record.hidden
+      return isNews(row, record) && !ours ? [refOf({ accountId, ...record })] : []
+    })
+    const isGone = (row: ProgressRow) => row.accountId === accountId && row.seen && !byKey.has(keyOf(row))
+    const refs = complete ? [...news, ...ledger.rows.all().filter(isGone)] : news
+    if (refs.length > MOST_SINGLE_CHECKS) void sync.refresh(accountId)
+    else refs.forEach(check)
+  }
+
+  /** An event only prompts a pull, because it may be older than a write that is under way. */
+  function watch(connection: Connection) {
+    const { accountId } = connection
+    if (watched.has(accountId)) return
+    watched.add(accountId)
+    connection.onLive('user_item_progress_updated', (payload) => {
+      const record = progressInSessionEvent(payload)
+      if (record) checkNews(accountId, [record], false)
+    })
+    connection.onLive('user_updated', (payload) => {
+      const records = progressInUserEvent(payload)
+      if (records) checkNews(accountId, records, true)
+    })
+  }
+
+  sync.add({
+    count(accountId) {
+      const rows = unsentRows(accountId)
+      const refused = rows.filter((row) => row.refused).length
+      return { waiting: rows.length - refused, refused }
+    },
+    async pull(connection) {
+      watch(connection)
+      await puller.pullAll(connection)
+      for (const row of unsentRows(connection.accountId)) if (row.refused) setRefused(row, false)
+    },
+    push(connection) {
+      const { accountId } = connection
+      ledger.change()
+      const asked = [...toCheck.values()].filter((ref) => ref.accountId === accountId)
+      const waiting = unsentRows(accountId).filter((row) => !row.refused)
+      const refs = new Map([...waiting, ...asked].map((ref) => [keyOf(ref), refOf(ref)]))
+      return sendEach(
+        refs.values(),
+        (ref) => syncItem(connection, ref),
+        (ref) => setRefused(ref, true),
+      )
+    },
+  })
+
+  return {
+    check,
+    hasUnsent,
+    verify(ref: PlayableRef) {
+      const key = keyOf(ref)
+      ledger.change()
+      if (!puller.uninformedSince.has(key) && accounts.connection(ref.accountId).status.get() === 'online') {
+        puller.uninformedSince.set(key, ledger.rowOf(ref).updatedAtMs)
+        base.scheduler.after(VERIFY_WITHIN_MS, () => puller.uninformedSince.delete(key))
+      }
+      check(ref)
+    },
+  }
+}

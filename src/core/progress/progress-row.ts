@@ -1,0 +1,55 @@
+import * as v from 'valibot'
+import { refFields, refOf, type PlayableRef } from '../model/refs'
+
+const placeSchema = v.object({ positionSec: v.number(), atMs: v.number() })
+
+export const progressRowSchema = v.object({
+  ...refFields,
+  positionSec: v.number(),
+  durationSec: v.number(),
+  finishedAtMs: v.nullable(v.number()),
+  hidden: v.boolean(),
+  updatedAtMs: v.number(),
+  dirty: v.boolean(),
+  conflict: v.nullable(
+    v.object({ here: v.nullable(placeSchema), there: placeSchema, newer: v.picklist(['here', 'there']) }),
+  ),
+  /** Counts local changes of place, so that a reply clears only what was sent. */
+  revision: v.number(),
+  /** The unsent change is one that a session cannot carry, such as a mark. */
+  needsOverwrite: v.boolean(),
+  hiddenUnsent: v.boolean(),
+  refused: v.boolean(),
+  /** The server's record when we last knew it. */
+  seen: v.nullable(
+    v.object({ positionSec: v.number(), finishedAtMs: v.nullable(v.number()), updatedAtMs: v.number() }),
+  ),
+  /** Saved before each upload, so that our own write is recognised even when its reply was lost. */
+  sent: v.array(placeSchema),
+})
+
+export type ProgressRow = v.InferOutput<typeof progressRowSchema>
+
+export function blankRow(ref: PlayableRef): ProgressRow {
+  return {
+    ...refOf(ref),
+    positionSec: 0,
+    durationSec: 0,
+    finishedAtMs: null,
+    hidden: false,
+    updatedAtMs: 0,
+    dirty: false,
+    conflict: null,
+    revision: 0,
+    needsOverwrite: false,
+    hiddenUnsent: false,
+    refused: false,
+    seen: null,
+    sent: [],
+  }
+}
+
+/** The row after the listener changed its place or mark on this device. */
+export function changedHere(row: ProgressRow, atMs: number, change: Partial<ProgressRow>): ProgressRow {
+  return { ...row, updatedAtMs: atMs, dirty: true, revision: row.revision + 1, ...change }
+}

@@ -1,0 +1,101 @@
+import type { Accounts } from '../accounts/contract'
+import type { Connection } from '../api/connection'
+import { ServerError } from '../api/errors'
+import { reportSessions, type SessionReport } from '../api/listening-sessions'
+import { fetchProgress, overwriteProgress, sendHidden } from '../api/progress'
+import type { Foundation } from '../foundation'
+import { keyOf, type PlayableRef } from '../model/refs'
+import type { Ledger } from './ledger'
+import type { ProgressRow } from './progress-row'
+import type { Session } from './sessions'
+
+const SESSIONS_PER_REQUEST = 20
+const SENT_PLACES_KEPT = 8
+
+const itemIsGone = () => new ServerError({ kind: 'status', status: 404, text: 'Media item not found' })
+
+/** Sends one item's unsent work. Its record must have been pulled just before. Resolves false on losing a race. */
+export function createPusher({ store }: Foundation, accounts: Accounts, ledger: Ledger) {
+  const amend = (ref: PlayableRef, change: (row: ProgressRow) => Partial<ProgressRow>) =>
+    ledger.change(() => ledger.put({ ...ledger.rowOf(ref), ...change(ledger.rowOf(ref)) }))
+
+  /** A session never carries a place over the one that stands, nor a time that is yet to come. */
+  function reportOf(session: Session, row: ProgressRow, nowMs: number): SessionReport {
+    const updatedAtMs = Math.min(session.updatedAtMs, nowMs)
+    const couldStand = updatedAtMs >= Math.min(row.updatedAtMs, nowMs)
+    return { ...session, updatedAtMs, positionSec: couldStand ? row.positionSec : session.positionSec }
+  }
+
+  function prepare(ref: PlayableRef) {
+    ledger.change(() => ledger.sessions.sealDoubtful(ref.accountId))
+    const nowMs = ledger.nowMs(ref.accountId)
+    const row = ledger.rowOf(ref)
+    const place = { positionSec: row.positionSec, atMs: Math.min(row.updatedAtMs, nowMs) }
+    // Newest first: the server then refuses the older positions and still counts their time.
+    const sessions = ledger.sessions
+      .unsent(ref.accountId)
+      .filter((session) => keyOf(session) === keyOf(ref))
+      .sort((a, b) => b.updatedAtMs - a.updatedAtMs)
+    const reports = sessions.map((session) => reportOf(session, row, nowMs))
+    const newestMs = reports[0]?.updatedAtMs ?? 0
+    const sent = [place, ...(newestMs > place.atMs ? [{ ...place, atMs: newestMs }] : [])]
+    ledger.change(() => {
+      sessions.forEach(ledger.sessions.sending)
+      const earlier = row.sent.filter(({ atMs }) => sent.every((other) => other.atMs !== atMs))
+      ledger.put({
+        ...row,
+        sent: [...(row.dirty ? sent : sent.slice(1)), ...earlier].slice(0, SENT_PLACES_KEPT),
+      })
+    })
+    const sessionWillStand = row.seen !== null && row.seen.updatedAtMs <= place.atMs && newestMs >= place.atMs
+    return {
+      row,
+      place,
+      sessions,
+      reports,
+      overwrite: row.dirty && (row.needsOverwrite || !sessionWillStand),
+    }
+  }
+
+  async function sendSessions(connection: Connection, sessions: Session[], reports: SessionReport[]) {
+    let movedPosition = false
+    for (let start = 0; start < reports.length; start += SESSIONS_PER_REQUEST) {
+      const batch = reports.slice(start, start + SESSIONS_PER_REQUEST)
+      const results = await reportSessions(connection, accounts.deviceInfo, batch)
+      const accepted = new Set(results.filter((result) => result.accepted).map(({ id }) => id))
+      ledger.change(() => sessions.filter(({ id }) => accepted.has(id)).forEach(ledger.sessions.accepted))
+      if (accepted.size < batch.length) throw itemIsGone()
+      movedPosition ||= results.some((result) => result.movedPosition)
+    }
+    return movedPosition
+  }
+
+  return async function push(connection: Connection, ref: PlayableRef): Promise<boolean> {
+    const { row, place, sessions, reports, overwrite } = prepare(ref)
+    // On a full disk this fails, and the server is then the only safe place for the work.
+    await store.flush()
+
+    if (overwrite) {
+      await overwriteProgress(connection, { ...row, updatedAtMs: place.atMs }, row.seen)
+      // That route answers OK even for an item that it does not know.
+      if (!row.seen && !(await fetchProgress(connection, ref))) throw itemIsGone()
+    }
+    const stands = (await sendSessions(connection, sessions, reports)) || overwrite
+    if (row.dirty && !stands) return false
+    if (row.dirty) {
+      const seen = { positionSec: place.positionSec, finishedAtMs: row.finishedAtMs, updatedAtMs: place.atMs }
+      amend(ref, (latest) =>
+        latest.revision === row.revision
+          ? { seen, updatedAtMs: place.atMs, dirty: false, needsOverwrite: false }
+          : { seen },
+      )
+    }
+
+    if (row.hiddenUnsent) {
+      const { seen } = ledger.rowOf(ref)
+      if (seen && !overwrite) await sendHidden(connection, ref, row.hidden, seen.updatedAtMs)
+      amend(ref, (latest) => ({ hiddenUnsent: latest.hidden !== row.hidden }))
+    }
+    return true
+  }
+}

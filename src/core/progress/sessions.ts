@@ -1,0 +1,103 @@
+import * as v from 'valibot'
+import type { Accounts } from '../accounts/contract'
+import type { Foundation } from '../foundation'
+import { keyOf, refFields, refOf, type PlayableRef } from '../model/refs'
+import { createDayReader } from '../model/server-day'
+
+const sessionSchema = v.object({
+  ...refFields,
+  id: v.string(),
+  startSec: v.number(),
+  positionSec: v.number(),
+  listenedSec: v.number(),
+  startedAtMs: v.number(),
+  updatedAtMs: v.number(),
+  unsent: v.boolean(),
+  /** The total in an upload whose outcome is unknown. */
+  inDoubtSec: v.nullable(v.number()),
+})
+
+export type Session = v.InferOutput<typeof sessionSchema>
+export type Sessions = ReturnType<typeof openSessions>
+
+const NEW_SESSION_AFTER_MS = 30 * 60_000
+
+export const toMilliseconds = (seconds: number) => Math.round(seconds * 1000) / 1000
+
+/** The outbox of listening time. */
+export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
+  const table = store.table('sessions', sessionSchema)
+  const rowId = (session: Session) => `${session.accountId}/${session.id}`
+  const dayReaders = new Map<string | null, (atMs: number) => string>()
+  let openId: string | null = null
+
+  function sameServerDay(accountId: string, firstMs: number, secondMs: number): boolean {
+    const zone = accounts.rows.get(accountId)?.timeZone ?? null
+    const dayOf = dayReaders.get(zone) ?? createDayReader(zone)
+    dayReaders.set(zone, dayOf)
+    return dayOf(firstMs) === dayOf(secondMs)
+  }
+
+  /** The server counts a session wholly on one of its days, so none may cross its midnight. */
+  function continues(session: Session, ref: PlayableRef, atMs: number): boolean {
+    return (
+      keyOf(session) === keyOf(ref) &&
+      atMs - session.updatedAtMs < NEW_SESSION_AFTER_MS &&
+      sameServerDay(ref.accountId, session.updatedAtMs, atMs)
+    )
+  }
+
+  function newSession(ref: PlayableRef, startSec: number, atMs: number): Session {
+    const times = { startedAtMs: atMs, updatedAtMs: atMs }
+    const amounts = { startSec, positionSec: startSec, listenedSec: 0, inDoubtSec: null }
+    return { ...refOf(ref), id: ports.device.newId(), ...times, ...amounts, unsent: true }
+  }
+
+  function dropSent() {
+    for (const session of table.all()) {
+      if (!session.unsent && rowId(session) !== openId) table.remove(rowId(session))
+    }
+  }
+
+  return {
+    unsent: (accountId: string) => table.all().filter((row) => row.accountId === accountId && row.unsent),
+
+    extend(ref: PlayableRef, fromSec: number, positionSec: number, listenedSec: number, atMs: number) {
+      const open = openId === null ? undefined : table.get(openId)
+      const session = open && continues(open, ref, atMs) ? open : newSession(ref, fromSec, atMs)
+      const total = toMilliseconds(session.listenedSec + listenedSec)
+      openId = rowId(session)
+      table.set(openId, { ...session, positionSec, listenedSec: total, updatedAtMs: atMs, unsent: true })
+      if (session !== open) dropSent()
+    },
+
+    /**
+     * An upload in doubt may still arrive, and would then lower a later total under the same id.
+     * So its total is final, and what was heard since moves to a session of its own.
+     */
+    sealDoubtful(accountId: string) {
+      for (const session of table.all()) {
+        const { inDoubtSec, listenedSec } = session
+        if (session.accountId !== accountId || inDoubtSec === null || listenedSec === inDoubtSec) continue
+        const rest = { ...session, id: ports.device.newId(), inDoubtSec: null }
+        table.set(rowId(rest), { ...rest, listenedSec: toMilliseconds(listenedSec - inDoubtSec) })
+        table.update(rowId(session), { listenedSec: inDoubtSec })
+        if (openId === rowId(session)) openId = rowId(rest)
+      }
+    },
+
+    sending(session: Session) {
+      // A copy that is already in doubt stays so, whatever becomes of this one.
+      if (session.inDoubtSec !== null && openId === rowId(session)) openId = null
+      table.update(rowId(session), { inDoubtSec: session.listenedSec })
+    },
+
+    accepted(sent: Session) {
+      const latest = table.get(rowId(sent))
+      if (!latest) return
+      const unsent = latest.updatedAtMs !== sent.updatedAtMs || latest.listenedSec !== sent.listenedSec
+      table.update(rowId(sent), { inDoubtSec: null, unsent })
+      dropSent()
+    },
+  }
+}
