@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../model/signal'
 import type { MediaSource } from './network'
 
 export interface Transfer {
-  /** Relative to the downloads folder, made of our own ids. It also names the transfer. */
+  /** `<folder>/<name>.<extension>` in the downloads folder, made of our own ids. It also names the transfer. */
   path: string
   routeId: string
   sourcePath: string
@@ -19,7 +19,7 @@ export type TransferEvent =
   | ({ type: 'failed'; path: string } & TransferFailure)
 
 export interface Files {
-  /** How many transfers to hand over at once. High where the platform queues them while the app is away. */
+  /** How many audio files to hand over at once. High where the platform queues them while the app is away. */
   transferLimit: number
   /**
    * Uses the route's present headers, and continues a partial file by byte range unless the source has changed.
@@ -34,6 +34,8 @@ export interface Files {
   inspect(path: string): Promise<{ sizeBytes: number; head: Uint8Array } | null>
   /** Removes a file or folder, with its transfers and partial files. */
   remove(path: string): Promise<void>
+  /** The names of the folders directly inside the downloads folder. Rejects when it cannot tell. */
+  folders(): Promise<string[]>
   freeBytes(): Promise<number>
   source(path: string): MediaSource
   listen(listener: (event: TransferEvent) => void): Unsubscribe
