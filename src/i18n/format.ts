@@ -35,6 +35,7 @@ export function createFormat(t: TFunction, locale: string) {
   const decimal = numbers({ maximumFractionDigits: 1 })
   const rate = numbers({ minimumFractionDigits: 1, maximumFractionDigits: 2 })
   const percent = numbers({ style: 'percent' })
+  const timeInUtc = dates({ hour: 'numeric', minute: '2-digit', timeZone: 'UTC' })
   const date = dates({ year: 'numeric', month: 'short', day: 'numeric' })
 
   function words(style: 'short' | 'spoken', parts: ReturnType<typeof split>) {
@@ -57,6 +58,7 @@ export function createFormat(t: TFunction, locale: string) {
     date,
     dateTime: dates({ year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }),
     time: dates({ hour: 'numeric', minute: '2-digit' }),
+    timeOfDay: (minuteOfDay: number) => timeInUtc(minuteOfDay * 60_000),
     day: days({ month: 'short', day: 'numeric' }),
     weekday: days({ weekday: 'short' }),
     month: days({ month: 'short' }),

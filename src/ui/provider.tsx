@@ -9,21 +9,15 @@ import { ReducedMotionContext, useSystemReducedMotion } from './theme/motion'
 import { themes } from './theme/palette'
 import { ThemeContext } from './theme/theme'
 
-interface Props {
-  scheme?: 'system' | 'light' | 'dark'
-  children: ReactNode
-}
-
-export function UiProvider({ scheme = 'system', children }: Props) {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light'
-  const theme = themes[scheme === 'system' ? system : scheme]
+export function UiProvider({ children }: { children: ReactNode }) {
+  const theme = themes[useColorScheme() === 'dark' ? 'dark' : 'light']
   const layout = useWindowLayout()
   const reducedMotion = useSystemReducedMotion()
   const { language } = useTranslation().i18n
 
   useEffect(() => host.loadFonts(), [])
   useEffect(() => host.setLanguage(language), [language])
-  useEffect(() => host.applyTheme(theme, scheme === 'system'), [theme, scheme])
+  useEffect(() => host.applyTheme(theme), [theme])
 
   return (
     <ThemeContext value={theme}>

@@ -7,6 +7,7 @@ import playlists from './playlists'
 import podcasts from './podcasts'
 import servers from './servers'
 import settings from './settings'
+import shell from './shell'
 import stats from './stats'
 import sync from './sync'
 
@@ -21,6 +22,7 @@ export const de = {
   podcasts,
   servers,
   settings,
+  shell,
   stats,
   sync,
 }

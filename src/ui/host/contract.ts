@@ -3,6 +3,7 @@ import type { Theme } from '../theme/palette'
 export interface KeyPress {
   key: string
   shift: boolean
+  repeat: boolean
 }
 
 /** What the interface needs from the window or the phone that shows it. */
@@ -12,7 +13,7 @@ export interface Host {
   /** The reader's text size where the platform does not apply it by itself. */
   textScale: number
   loadFonts(): void
-  applyTheme(theme: Theme, followsSystem: boolean): void
+  applyTheme(theme: Theme): void
   setLanguage(language: string): void
   setTitle(title: string): void
   openLink(url: string): Promise<unknown>

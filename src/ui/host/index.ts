@@ -1,5 +1,5 @@
 import { setBackgroundColorAsync } from 'expo-system-ui'
-import { AccessibilityInfo, Appearance, Linking, Platform } from 'react-native'
+import { AccessibilityInfo, Linking, Platform } from 'react-native'
 import type { Host } from './contract'
 
 const nothing = () => {}
@@ -10,8 +10,7 @@ export const host: Host = {
   serifFamily: Platform.OS === 'ios' ? 'Literata-SemiBold' : 'Literata_600SemiBold',
   textScale: 1,
   loadFonts: nothing,
-  applyTheme({ dark, colors }, followsSystem) {
-    Appearance.setColorScheme(followsSystem ? 'auto' : dark ? 'dark' : 'light')
+  applyTheme({ colors }) {
     void setBackgroundColorAsync(colors.ground)
   },
   setLanguage: nothing,

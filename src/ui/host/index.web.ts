@@ -2,7 +2,7 @@ import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold'
 import { FontDisplay, loadAsync } from 'expo-font'
 import type { Host } from './contract'
 
-const TAKES_ALL_KEYS = 'input, textarea, select, [aria-modal="true"]'
+const TAKES_ALL_KEYS = 'input, textarea, select'
 const TAKES_SPACE = 'button, [role="tab"], [role="switch"], [role="radio"], [role="checkbox"]'
 
 const page = document.documentElement
@@ -15,9 +15,7 @@ export const host: Host = {
     // Titles stay in the fallback serif if the file does not arrive.
     loadAsync('Literata', { uri: Literata_600SemiBold, display: FontDisplay.SWAP }).catch(() => {})
   },
-  applyTheme({ dark, colors }) {
-    page.style.colorScheme = dark ? 'dark' : 'light'
-    page.style.setProperty('--ground', colors.ground)
+  applyTheme({ colors }) {
     page.style.setProperty('--focus', colors.accent)
     page.style.setProperty('--track', colors.track)
     for (const meta of document.querySelectorAll('meta[name="theme-color"]'))
@@ -44,9 +42,10 @@ export const host: Host = {
       if (target instanceof Element) {
         if (target.closest(TAKES_ALL_KEYS)) return
         if (key === ' ' && usesKeyboard && target.closest(TAKES_SPACE)) return
-        if (key.startsWith('Arrow') && target.closest('[role="slider"], [role="tablist"]')) return
+        if (key.startsWith('Arrow') && target.closest('[role="slider"]')) return
+        if (key.startsWith('Arrow') && usesKeyboard && target.closest('main [role="tablist"]')) return
       }
-      if (!listener({ key, shift: event.shiftKey })) return
+      if (!listener({ key, shift: event.shiftKey, repeat: event.repeat })) return
       event.preventDefault()
       event.stopPropagation()
     }

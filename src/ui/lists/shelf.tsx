@@ -48,24 +48,11 @@ export function Shelf<T>({ data, keyOf, renderItem, size: givenSize }: Props<T>)
     if (now !== passed.now) setPassed({ now, most: Math.max(now, passed.most) })
   }
 
-  const arrow = (direction: 1 | -1) => (
-    <View
-      style={[
-        styles.arrow,
-        { top: 6 + (size - TARGET) / 2 },
-        direction > 0 ? { right: space.sm } : { left: space.sm },
-      ]}
-    >
-      <IconButton
-        icon={direction > 0 ? 'forward' : 'back'}
-        label={t(direction > 0 ? 'scrollOn' : 'scrollBack')}
-        tabIndex={-1}
-        onPress={() =>
-          scroller.current?.scrollTo({ x: (passed.now + direction * perPage) * stride, animated })
-        }
-      />
-    </View>
-  )
+  function turn(pages: number) {
+    scroller.current?.scrollTo({ x: (passed.now + pages * perPage) * stride, animated })
+  }
+
+  const arrow = [styles.arrow, { top: 6 + (size - TARGET) / 2 }]
   const arrows = host.isDesktop && hovered
 
   return (
@@ -86,8 +73,16 @@ export function Shelf<T>({ data, keyOf, renderItem, size: givenSize }: Props<T>)
           ))}
         </View>
       </ScrollView>
-      {arrows && passed.now > 0 && arrow(-1)}
-      {arrows && passed.now + perPage < data.length && arrow(1)}
+      {arrows && passed.now > 0 && (
+        <View style={[arrow, { left: space.sm }]}>
+          <IconButton icon="back" label={t('scrollBack')} tabIndex={-1} onPress={() => turn(-1)} />
+        </View>
+      )}
+      {arrows && passed.now + perPage < data.length && (
+        <View style={[arrow, { right: space.sm }]}>
+          <IconButton icon="forward" label={t('scrollOn')} tabIndex={-1} onPress={() => turn(1)} />
+        </View>
+      )}
     </View>
   )
 }

@@ -35,6 +35,7 @@ const useStyles = makeStyles(({ colors }) => ({
   body: font('body'),
   label: font('label'),
   small: font('small'),
+  tab: font('tab'),
   caption: font('caption'),
   ink: { color: colors.ink },
   soft: { color: colors.inkSoft },

@@ -16,6 +16,7 @@ export const typeScale = {
   body: { size: 16, line: 23, face: 'regular' },
   label: { size: 15, line: 20, face: 'strong' },
   small: { size: 14, line: 20, face: 'regular' },
+  tab: { size: 11, line: 14, face: 'regular' },
   caption: { size: 12, line: 16, face: 'regular' },
 } as const
 

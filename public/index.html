@@ -1,0 +1,46 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F1F2F3" />
+    <link rel="icon" sizes="192x192" href="/icon-192.png" />
+    <title>%WEB_TITLE%</title>
+    <style id="expo-reset">
+      /* The ground is known before any script runs, so a dark window never flashes white. */
+      html {
+        background: light-dark(#f1f2f3, #131416);
+        scrollbar-color: var(--track) transparent;
+        -webkit-font-smoothing: antialiased;
+        -webkit-tap-highlight-color: transparent;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: -2px;
+      }
+      /* A field draws its own ring, around its buttons too. */
+      input:focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

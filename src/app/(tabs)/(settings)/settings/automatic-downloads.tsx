@@ -1,0 +1,1 @@
+export { AutomaticDownloadSettings as default } from '@/features/settings/automatic-download-settings'

@@ -1,0 +1,1 @@
+export { ListeningSettings as default } from '@/features/settings/listening-settings'

@@ -1,0 +1,6 @@
+import { MiniPlayer } from '@/features/player/mini-player'
+import { Shell } from '@/features/shell/shell'
+
+export default function TabsLayout() {
+  return <Shell miniPlayer={<MiniPlayer />} />
+}

@@ -1,0 +1,94 @@
+import { setStringAsync } from 'expo-clipboard'
+import { router } from 'expo-router'
+import { useCore } from '@/bindings/core-context'
+import { useRow, useValue } from '@/bindings/use-value'
+import { SKIP_CHOICES_SEC, SPEED } from '@/core/settings/settings'
+import { useFormat, useTranslation } from '@/i18n'
+import { ChoiceRow, Row, Screen, Section, SwitchRow, host, useConfirm, useToast } from '@/ui'
+import { useSettings } from './use-settings'
+
+const SPEEDS = Array.from({ length: Math.round((SPEED.max - SPEED.min) / SPEED.step) + 1 }, (_, steps) =>
+  Number((SPEED.min + steps * SPEED.step).toFixed(1)),
+)
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings')
+  const format = useFormat()
+  const { accounts, downloads, device, log } = useCore()
+  const account = useRow(accounts.rows, useValue(accounts.activeId))
+  const setting = useSettings()
+  const confirm = useConfirm()
+  const toast = useToast()
+  const skips = SKIP_CHOICES_SEC.map((value) => ({
+    value,
+    label: t('short.seconds', { ns: 'common', count: value }),
+  }))
+  const speeds = SPEEDS.map((value) => ({ value, label: format.speed(value) }))
+
+  async function clearDownloads() {
+    const count = downloads.rows.all().length
+    if (count === 0) return toast({ message: t('clear.nothing') })
+    const question = {
+      title: t('clear.question'),
+      message: t('clear.warning', { count }),
+      confirm: t('clear.confirm'),
+    }
+    if (!(await confirm({ ...question, danger: true }))) return
+    const cleared = await downloads.removeAll().then(
+      () => true,
+      () => false,
+    )
+    toast({ message: t(cleared ? 'clear.done' : 'clear.failed') })
+  }
+
+  async function copyDiagnostics() {
+    const about = `${device.appVersion} ${device.platform} (${device.model}), server ${account?.serverVersion}`
+    const copied = await setStringAsync(`${about}\n${log.text()}`).catch(() => false)
+    toast({ message: t(copied ? 'diagnostics.done' : 'diagnostics.failed') })
+  }
+
+  return (
+    <Screen title={t('tabs.settings', { ns: 'common' })} narrow>
+      <Row
+        icon="server"
+        title={t('servers')}
+        subtitle={account && `${account.label} · ${account.username}`}
+        chevron
+        onPress={() => router.push('/servers')}
+      />
+      <Section title={t('playback')}>
+        <ChoiceRow divider title={t('skipBack')} options={skips} {...setting('skipBackSec')} />
+        <ChoiceRow divider title={t('skipForward')} options={skips} {...setting('skipForwardSec')} />
+        <ChoiceRow divider title={t('defaultSpeed')} options={speeds} {...setting('defaultSpeed')} />
+        <Row
+          title={t('listening.title')}
+          subtitle={t('listening.summary')}
+          chevron
+          onPress={() => router.push('/settings/listening')}
+        />
+      </Section>
+      <Section title={t('tabs.downloads', { ns: 'common' })}>
+        <SwitchRow divider title={t('wifiOnly')} {...setting('wifiOnly')} />
+        <Row
+          divider
+          title={t('automatic.title')}
+          chevron
+          onPress={() => router.push('/settings/automatic-downloads')}
+        />
+        <Row danger title={t('clear.title')} onPress={clearDownloads} />
+      </Section>
+      <Section title={t('about')}>
+        <Row
+          divider
+          title={t('diagnostics.title')}
+          subtitle={t('diagnostics.detail')}
+          onPress={copyDiagnostics}
+        />
+        {host.isDesktop && (
+          <Row divider title={t('shortcuts.title', { ns: 'shell' })} value={t('shortcutsHint')} />
+        )}
+        <Row title={t('version')} value={device.appVersion} />
+      </Section>
+    </Screen>
+  )
+}

@@ -1,0 +1,66 @@
+import { Redirect } from 'expo-router'
+import { TabSlot, useTabsWithTriggers } from 'expo-router/ui'
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useCore } from '@/bindings/core-context'
+import { useValue } from '@/bindings/use-value'
+import { InShellContext, ToastOutlet, makeStyles, space, useLayout } from '@/ui'
+import { Navigation } from './navigation'
+import { useInShell } from './stacks'
+import { StorageNotices } from './storage-notices'
+import { TABS } from './tabs'
+
+const triggers = [...TABS]
+
+const useStyles = makeStyles(({ colors }) => ({
+  shell: { flex: 1, backgroundColor: colors.surface },
+  panes: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1, backgroundColor: colors.ground },
+  slot: { flex: 1, flexShrink: 1 },
+}))
+
+export function Shell({ miniPlayer }: { miniPlayer: ReactNode }) {
+  const signedIn = useValue(useCore().accounts.activeId) !== null
+  return signedIn ? <Tabs miniPlayer={miniPlayer} /> : <Redirect href="/add-server" />
+}
+
+function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
+  const { accounts } = useCore()
+  const styles = useStyles()
+  const { wide } = useLayout()
+  const { left, right, bottom } = useSafeAreaInsets()
+  const { NavigationContent, state, navigation } = useTabsWithTriggers({ triggers, activityEnabled: true })
+
+  // Open books and groups belong to the account that is being left. Settings is where the switch is made.
+  const closeDetails = useEffectEvent(() => {
+    for (const { name, state: stack } of state.routes) {
+      if (name !== '(settings)' && stack?.index)
+        navigation.dispatch({ type: 'POP_TO_TOP', target: stack.key })
+    }
+  })
+  useEffect(() => accounts.activeId.listen(() => closeDetails()), [accounts])
+
+  return (
+    <NavigationContent>
+      <View style={[styles.shell, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+        <View style={styles.panes}>
+          {wide && <Navigation />}
+          <View role="main" style={styles.main}>
+            <InShellContext value>
+              <TabSlot style={styles.slot} />
+            </InShellContext>
+            <StorageNotices />
+            <Toasts />
+          </View>
+        </View>
+        {miniPlayer}
+        {!wide && <Navigation />}
+      </View>
+    </NavigationContent>
+  )
+}
+
+function Toasts() {
+  return useInShell() ? <ToastOutlet bottom={space.md} /> : null
+}

@@ -1,0 +1,55 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useSegments } from 'expo-router'
+import { useMemo } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ToastOutlet, space, useReducedMotion, useTheme } from '@/ui'
+
+/** A covered screen keeps its state, and stops rendering until it is uncovered. */
+const SCREENS_ABOVE_TO_REST = 1
+
+export function RootStack() {
+  const { dark, colors } = useTheme()
+  const still = useReducedMotion()
+  const theme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme
+    return { ...base, colors: { ...base.colors, background: colors.ground } }
+  }, [dark, colors])
+
+  return (
+    <ThemeProvider value={theme}>
+      <Stack
+        activityEnabled={SCREENS_ABOVE_TO_REST}
+        screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="(tabs)" />
+        {/* A card and not a native modal, which on iOS would cover toasts and block the root's sheets. */}
+        <Stack.Screen
+          name="player"
+          options={{
+            animation: still ? 'none' : 'slide_from_bottom',
+            animationDuration: 200,
+            gestureDirection: 'vertical',
+          }}
+        />
+      </Stack>
+      <ToastsOutsideShell />
+    </ThemeProvider>
+  )
+}
+
+/** The shell has an outlet of its own, above its bars. */
+function ToastsOutsideShell() {
+  const { bottom } = useSafeAreaInsets()
+  return useInShell() ? null : <ToastOutlet bottom={bottom + space.md} />
+}
+
+export const useInShell = () => useSegments()[0] === '(tabs)'
+
+export function TabStack() {
+  const still = useReducedMotion()
+  return (
+    <Stack
+      activityEnabled={SCREENS_ABOVE_TO_REST}
+      screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+    />
+  )
+}
