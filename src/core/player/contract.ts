@@ -1,4 +1,5 @@
 import type { ReadableAtom } from 'nanostores'
+import type { ServerFailure } from '../api/errors'
 import type { Playable } from '../model/item'
 import type { PlayableRef } from '../model/refs'
 
@@ -9,11 +10,27 @@ export interface PlayerState {
   phase: 'idle' | 'waiting' | 'playing' | 'paused' | 'failed'
 }
 
+export type PlaybackFailure =
+  | { kind: 'not-downloaded' }
+  /** The server no longer has the item, or has no audio for it. */
+  | { kind: 'no-audio' }
+  /** Neither this device nor the server's transcode could make sound of it. */
+  | { kind: 'unplayable' }
+  | { kind: 'server'; failure: ServerFailure }
+
 export interface Player {
   /** Does not change with the position. */
   state: ReadableAtom<PlayerState>
   /** Seconds from the start of the loaded item. Only what shows the position subscribes to it. */
   positionSec: ReadableAtom<number>
+  /** The item that Play was pressed for, while its details are on their way. */
+  opening: ReadableAtom<PlayableRef | null>
+  /** The item that waits for the listener to choose between two places. */
+  question: ReadableAtom<Playable | null>
+  failure: ReadableAtom<{ ref: PlayableRef; cause: PlaybackFailure } | null>
+  /** Where a large jump began, for as long as it can be undone. */
+  undoableFromSec: ReadableAtom<number | null>
+  speed: ReadableAtom<number>
   /** Loads the item if need be, and plays from its saved place or from `fromSec`. Never rejects. */
   play(ref: PlayableRef, options?: { fromSec?: number }): Promise<void>
   /** Says that the listener is looking at an item and may well play it. */
@@ -26,7 +43,15 @@ export interface Player {
   skipForward(): void
   previousChapter(): void
   nextChapter(): void
+  /** Remembered for the loaded book or show. */
+  setSpeed(speed: number): void
+  undoJump(): void
+  dismiss(notice: 'question' | 'failure' | 'undo'): void
   close(): void
+}
+
+export function wantsSound({ phase }: PlayerState): boolean {
+  return phase === 'playing' || phase === 'waiting'
 }
 
 export interface UpNext {
@@ -34,5 +59,7 @@ export interface UpNext {
   entries: ReadableAtom<readonly { ref: PlayableRef }[]>
   playNext(refs: PlayableRef[]): void
   add(refs: PlayableRef[]): void
+  move(ref: PlayableRef, toIndex: number): void
   remove(ref: PlayableRef): void
+  clear(): void
 }

@@ -1,6 +1,9 @@
 import type { Unsubscribe } from '../model/signal'
 import type { MediaSource } from './network'
 
+/** The type of the server's transcode, which is one source for the whole item. */
+export const HLS_MIME_TYPE = 'application/vnd.apple.mpegurl'
+
 export interface AudioSource extends MediaSource {
   mimeType: string
   durationSec: number
@@ -33,11 +36,12 @@ export type AudioEvent =
    * and a start that the system made by itself as `playing`. `ended` is the end of the last source only.
    */
   | ({ type: 'status'; cue: number; phase: AudioPhase } & AudioPlace)
+  /** Statuses go on afterwards, as `waiting`: they are the only clock that a locked phone has. */
   | { type: 'failed'; cue: number; reason: 'network' | 'decode' | 'unknown'; detail: string }
   /** From the lock screen, a headset or a media key. The core carries it out. */
   | { type: 'command'; command: RemoteCommand }
 
-/** Plays a list of files in order, moving from one to the next by itself. */
+/** Plays a list of files in order. It keeps the next one ready, and moves on to it by itself. */
 export interface Audio {
   canDecode(mimeType: string, codec: string | null): boolean
   load(cue: number, sources: AudioSource[], from: AudioPlace, playing: boolean): void

@@ -1,0 +1,43 @@
+import * as v from 'valibot'
+import type { PlayableRef } from '../model/refs'
+import type { Connection } from './connection'
+
+const sessionSchema = v.object({ id: v.string(), currentTime: v.fallback(v.number(), 0) })
+
+export interface Stream {
+  id: string
+  /** The server's idea of the position, which is where its transcode begins. */
+  openedAtSec: number
+}
+
+/** It closes this device's earlier stream. The reply repeats the whole item: megabytes for a long show. */
+export async function openStream(
+  connection: Connection,
+  { itemId, episodeId }: PlayableRef,
+  deviceInfo: object,
+  method: 'direct' | 'transcode',
+): Promise<Stream> {
+  const episode = episodeId === null ? '' : `/${encodeURIComponent(episodeId)}`
+  const session = await connection.request({
+    method: 'POST',
+    path: `/api/items/${encodeURIComponent(itemId)}/play${episode}`,
+    body: { deviceInfo, forceDirectPlay: method === 'direct', forceTranscode: method === 'transcode' },
+    schema: sessionSchema,
+  })
+  return { id: session.id, openedAtSec: session.currentTime }
+}
+
+/** The empty body leaves progress alone, which travels through the outbox. */
+export function closeStream(connection: Connection, stream: Stream): Promise<void> {
+  const path = `/api/session/${encodeURIComponent(stream.id)}/close`
+  return connection.request({ method: 'POST', path, body: {} })
+}
+
+export function playlistPath(stream: Stream): string {
+  return `/hls/${encodeURIComponent(stream.id)}/output.m3u8`
+}
+
+/** A small request that needs a live token, so that it renews one that the server no longer takes. */
+export function checkServer(connection: Connection): Promise<void> {
+  return connection.request({ path: '/api/libraries' })
+}

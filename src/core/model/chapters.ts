@@ -1,0 +1,43 @@
+import type { Chapter } from './item'
+
+export interface Span {
+  startSec: number
+  endSec: number
+}
+
+const RESTART_AFTER_SEC = 3
+// A decoder may land a few frames before the place that was asked for.
+const LANDING_SEC = 0.1
+
+/** -1 when there are no chapters, or before the first one. */
+export function chapterIndexAt(chapters: readonly Chapter[], positionSec: number): number {
+  const next = chapters.findIndex(({ startSec }) => startSec > positionSec + LANDING_SEC)
+  return (next === -1 ? chapters.length : next) - 1
+}
+
+export function chapterAt(chapters: readonly Chapter[], positionSec: number): Chapter | undefined {
+  return chapters[chapterIndexAt(chapters, positionSec)]
+}
+
+/** A chapter runs until the next one starts, or the audio ends. An item without chapters is one span. */
+export function chapterSpan(chapters: readonly Chapter[], index: number, durationSec: number): Span {
+  return {
+    startSec: Math.min(chapters[index]?.startSec ?? 0, durationSec),
+    endSec: Math.min(chapters[index + 1]?.startSec ?? durationSec, durationSec),
+  }
+}
+
+export function chapterSpanAt(chapters: readonly Chapter[], positionSec: number, durationSec: number): Span {
+  return chapterSpan(chapters, chapterIndexAt(chapters, positionSec), durationSec)
+}
+
+export function previousChapterSec(chapters: readonly Chapter[], positionSec: number): number {
+  const index = chapterIndexAt(chapters, positionSec)
+  const startSec = chapters[index]?.startSec ?? 0
+  return positionSec - startSec > RESTART_AFTER_SEC ? startSec : (chapters[index - 1]?.startSec ?? 0)
+}
+
+/** Null in the last chapter. */
+export function nextChapterSec(chapters: readonly Chapter[], positionSec: number): number | null {
+  return chapters[chapterIndexAt(chapters, positionSec) + 1]?.startSec ?? null
+}

@@ -1,0 +1,182 @@
+import type { Foundation } from '../foundation'
+import type { Playable } from '../model/item'
+import { clampPosition, placeAt, positionAt } from '../model/timeline'
+import type { AudioEvent, AudioPlace, AudioSource } from '../ports'
+import type { PlaybackFailure } from './contract'
+import { largestIndexBytes } from './delivery'
+import { createListeningMeter } from './listening-meter'
+import { createRecovery, type Trouble } from './recovery'
+import { sameSources, type Supply } from './supply'
+import { createTransport } from './transport'
+
+export interface DeckHost {
+  playable(): Playable
+  /** Cues are never reused, so that a late event from another item is known for what it is. */
+  nextCue(): number
+  heard(positionSec: number, listenedSec: number): void
+  soundChanged(sounding: boolean): void
+  /** The system paused or started the sound by itself. */
+  overruled(playing: boolean): void
+  ended(): void
+  failed(failure: PlaybackFailure): void
+}
+
+const STALL_MS = 10_000
+const SLOW_LINK_BYTES_PER_MS = 500
+// Some files are really shorter than the server measured, which shows when a second try stops there too.
+const SHORTFALL_SEC = { atFirst: 3, whenRepeated: 60 }
+
+export type Deck = ReturnType<typeof createDeck>
+
+/** Plays one item on one timeline. Nothing above it sees files, cues or retries. It loads nothing until played. */
+export function createDeck(base: Foundation, supply: Supply, host: DeckHost, startSec: number) {
+  const { audio, clock } = base.ports
+  const transport = createTransport(base.ports)
+  const meter = createListeningMeter(clock)
+  const recovery = createRecovery(base, supply, { load, giveUp: host.failed })
+  let loaded: AudioSource[] | null = null
+  let cue = host.nextCue()
+  let positionSec = startSec
+  let positionAtMs = clock.monotonicMs()
+  let rate = 1
+  let announced = false
+  let stopWatchdog = () => {}
+
+  const isFresh = () => loaded !== null && sameSources(loaded, supply.sources())
+
+  function moveTo(toSec: number) {
+    positionSec = clampPosition(toSec, host.playable().durationSec)
+    positionAtMs = clock.monotonicMs()
+  }
+
+  /** iOS reports no errors, so silence that lasts is taken for one. */
+  function armWatchdog(extraMs = 0) {
+    stopWatchdog()
+    const delayMs = STALL_MS * Math.min(recovery.strikes() + 1, 3) + extraMs
+    stopWatchdog = base.scheduler.after(delayMs, () => repair('stalled'))
+  }
+
+  function repair(trouble: Trouble) {
+    meter.stop()
+    if (trouble !== 'stalled') loaded = null
+    if (!transport.wanted()) return
+    host.soundChanged(false)
+    recovery.repair(trouble, positionSec)
+  }
+
+  /** Counts what was played since the last status. */
+  function settle() {
+    const listenedSec = meter.stop()
+    if (listenedSec === 0) return
+    moveTo(positionSec + listenedSec * rate)
+    host.heard(positionSec, listenedSec)
+  }
+
+  function load(sources: AudioSource[]) {
+    settle()
+    loaded = sources
+    announced = false
+    moveTo(positionSec)
+    transport.ask(true)
+    const opensIndex = supply.delivery() === 'direct'
+    armWatchdog(opensIndex ? largestIndexBytes(host.playable()) / SLOW_LINK_BYTES_PER_MS : 0)
+    audio.setRate(rate)
+    audio.load((cue = host.nextCue()), sources, placeAt(sources, positionSec), true)
+  }
+
+  function reload() {
+    settle()
+    loaded = null
+    if (transport.wanted()) recovery.start()
+  }
+
+  /** A player may pass over a file that it cannot fetch, or take a broken connection for the end. */
+  function isCutShort(reachedSec: number): boolean {
+    const possibleSec = positionSec + ((clock.monotonicMs() - positionAtMs) / 1000) * rate
+    const { atFirst, whenRepeated } = SHORTFALL_SEC
+    return reachedSec - possibleSec > (recovery.strikes() > 0 ? whenRepeated : atFirst * Math.max(rate, 1))
+  }
+
+  function takeStatus(sources: AudioSource[], status: Extract<AudioEvent, { type: 'status' }>) {
+    const ended = status.phase === 'ended'
+    const playing = status.phase === 'playing'
+    const reachedSec = ended ? host.playable().durationSec : positionAt(sources, status)
+    const movedOn = ended || status.index > placeAt(sources, positionSec).index
+    if (movedOn && isCutShort(reachedSec)) return repair('cut-short')
+
+    const listenedSec = meter.read(reachedSec, rate, playing)
+    if (playing || ended || listenedSec > 0) moveTo(reachedSec)
+    else positionAtMs = clock.monotonicMs()
+    if (listenedSec > 0) sounded(listenedSec)
+    // What was heard may have brought a pause or a seek.
+    if (!transport.wanted() || status.cue !== cue) return
+    if (ended) return finish()
+    host.soundChanged(playing)
+    if (status.phase === 'waiting' && !isFresh() && supply.sources()) reload()
+  }
+
+  function sounded(listenedSec: number) {
+    recovery.stop()
+    recovery.sounded(positionSec)
+    armWatchdog()
+    if (!announced) supply.announce()
+    announced = true
+    host.heard(positionSec, listenedSec)
+  }
+
+  function halt() {
+    transport.ask(false)
+    recovery.stop()
+    stopWatchdog()
+    settle()
+  }
+
+  /** The port is not paused here: its statuses keep a locked phone awake until the next item is loaded. */
+  function finish() {
+    halt()
+    loaded = null
+    host.ended()
+  }
+
+  return {
+    positionSec: () => positionSec,
+    positionOf: (place: AudioPlace) => (loaded ? positionAt(loaded, place) : null),
+    pause() {
+      halt()
+      audio.pause()
+    },
+    settle,
+    hurry: recovery.hurry,
+    play() {
+      transport.ask(true)
+      moveTo(positionSec)
+      if (!isFresh()) return reload()
+      armWatchdog()
+      audio.play()
+    },
+    seek(toSec: number) {
+      meter.stop()
+      moveTo(toSec)
+      if (!loaded) return
+      if (!isFresh()) return reload()
+      if (transport.wanted()) armWatchdog()
+      audio.seek((cue = host.nextCue()), placeAt(loaded, positionSec))
+    },
+    setRate(newRate: number) {
+      settle()
+      rate = newRate
+      audio.setRate(rate)
+    },
+    /** Changes over to other files at the present place: a download has arrived or gone, or a file was replaced. */
+    changeSource() {
+      if (loaded ? !isFresh() : transport.wanted()) reload()
+    },
+    take(event: Exclude<AudioEvent, { type: 'command' }>) {
+      if (event.cue !== cue) return
+      if (event.type === 'failed') return repair(event.reason)
+      const overruled = transport.overruledBy(event.phase)
+      if (loaded && transport.wanted()) takeStatus(loaded, event)
+      if (overruled) host.overruled(event.phase === 'playing')
+    },
+  }
+}

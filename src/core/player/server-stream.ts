@@ -1,0 +1,49 @@
+import type { Connection } from '../api/connection'
+import { hasStatus } from '../api/errors'
+import { closeStream, openStream, playlistPath, type Stream } from '../api/streams'
+import type { Log } from '../log/log'
+import type { PlayableRef } from '../model/refs'
+
+export type ServerStream = ReturnType<typeof createServerStream>
+
+/** The server's open session for one item. Its steps take turns, since opening one closes the one before. */
+export function createServerStream(connection: Connection, ref: PlayableRef, deviceInfo: object, log: Log) {
+  let open: { method: 'direct' | 'transcode'; stream: Stream } | null = null
+  let turn: Promise<unknown> = Promise.resolve()
+
+  function inTurn(step: () => Promise<void>): Promise<void> {
+    const done = turn.then(step)
+    turn = done.catch(() => {})
+    return done
+  }
+
+  const transcode = () => (open?.method === 'transcode' ? open.stream : null)
+
+  return {
+    transcode,
+    open: (method: 'direct' | 'transcode') =>
+      inTurn(async () => {
+        if (open?.method === method) return
+        open = { method, stream: await openStream(connection, ref, deviceInfo, method) }
+      }),
+    /** A restart of the server forgets every stream. Resolves with whether the transcode is still there. */
+    async checkTranscode(): Promise<boolean> {
+      const stream = transcode()
+      if (!stream) return false
+      try {
+        await connection.request({ path: playlistPath(stream) })
+        return true
+      } catch (error) {
+        if (!hasStatus(error, 404)) throw error
+        if (transcode() === stream) open = null
+        return false
+      }
+    },
+    close: () =>
+      inTurn(async () => {
+        const closing = open
+        open = null
+        if (closing) await closeStream(connection, closing.stream)
+      }).catch((error: unknown) => log.note('player', 'could not close the stream', error)),
+  }
+}

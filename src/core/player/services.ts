@@ -1,0 +1,13 @@
+import type { Accounts } from '../accounts/contract'
+import type { Downloads } from '../downloads/contract'
+import type { Libraries } from '../library/contract'
+import type { ShowPreferences } from '../library/show-preferences'
+import type { ProgressBook } from '../progress/contract'
+
+export interface PlaybackServices {
+  accounts: Accounts
+  progress: ProgressBook
+  libraries: Libraries
+  downloads: Downloads
+  shows: ShowPreferences
+}
