@@ -2,32 +2,41 @@ import type { ReadableAtom } from 'nanostores'
 import type { Connection } from '../api/connection'
 import type { Unsubscribe } from '../model/signal'
 import type { Rows } from '../store/table'
+import type { Account } from './account'
+import type { CustomHeader } from './custom-headers'
+import type { Failed, ServerInfo } from './problem'
 
-/** One user on one server: a row of the Servers screen. */
-export interface Account {
-  id: string
-  label: string
-  baseUrl: string
-  username: string
-  userId: string
-  serverVersion: string
-  /** The zone of the server's days, when it tells. */
-  timeZone: string | null
-  canDownload: boolean
-  canAddPodcasts: boolean
-  signedOut: boolean
-}
+export type { Account, CustomHeader }
 
-export interface PasswordSignIn {
+export interface ServerAddress {
+  /** As typed or pasted. */
   address: string
-  label?: string
-  username: string
-  password: string
   /** Set once the listener has seen the warning about plain http. */
   allowHttp?: boolean
+  headers?: CustomHeader[]
+  signal?: AbortSignal
 }
 
-export type SignInResult = { outcome: 'signed-in'; accountId: string } | { outcome: 'failed' }
+export type Credentials =
+  | { method?: 'password'; username: string; password: string }
+  | { method: 'api-key'; apiKey: string }
+  | { method: 'openid' }
+
+/** `accountId` names the account that is signing in again. */
+export type SignInRequest = ServerAddress & Credentials & { label?: string; accountId?: string }
+
+export type SignInResult = { outcome: 'signed-in'; accountId: string } | Failed
+
+export interface AccountEdit extends ServerAddress {
+  label: string
+  /** Empty for none. */
+  secondAddress: string
+  headers: CustomHeader[]
+  /** Saves an address that does not answer now, such as the one for home while away. */
+  allowUnreachable?: boolean
+}
+
+export type EditResult = { outcome: 'saved' } | (Failed & { field: 'address' | 'secondAddress' })
 
 export interface Accounts {
   /** By account id. */
@@ -35,10 +44,21 @@ export interface Accounts {
   activeId: ReadableAtom<string | null>
   /** This installation's id, for the server's sessions. */
   deviceInfo: { deviceId: string; clientName: string; clientVersion: string; model: string }
+  /** False on a desktop without a keychain. */
+  remembersSignIn: boolean
   /** The same object for as long as the account exists, active or not. */
   connection(accountId: string): Connection
-  signIn(request: PasswordSignIn): Promise<SignInResult>
+  /** Finds the server and its ways to sign in. Saves nothing. */
+  inspect(server: ServerAddress): Promise<{ outcome: 'found'; server: ServerInfo } | Failed>
+  /** Saves the account, or renews the saved one of the same user, and makes it active. */
+  signIn(request: SignInRequest): Promise<SignInResult>
+  /** Null where the platform has no demo. */
+  tryDemo: (() => Promise<SignInResult>) | null
+  headersOf(accountId: string): Promise<CustomHeader[]>
+  edit(accountId: string, edit: AccountEdit): Promise<EditResult>
   switchTo(accountId: string): Promise<void>
+  /** Keeps downloads and unsent work. `revoked` is false when the server could not be told. */
+  signOut(accountId: string): Promise<{ revoked: boolean }>
   remove(accountId: string): Promise<void>
   /**
    * Steps taken in the order of registration before an account stops being active or signs out,
@@ -49,4 +69,6 @@ export interface Accounts {
   beforeRemoving(step: (accountId: string) => Promise<void>): Unsubscribe
   /** Keeps the active account's socket open in the background while something plays. */
   setListening(listening: boolean): void
+  /** Versions, the state of each server and the log, free of secrets. */
+  diagnostics(): string
 }

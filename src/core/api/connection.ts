@@ -32,7 +32,10 @@ export interface Connection {
     etag: string | null,
   ): Promise<{ reply: Reply; etag: string | null } | null>
   media(path: string): MediaSource
-  /** Resolves once the route has a working address and a token with life in it. `renew` follows a 401. */
+  /**
+   * Gives the route a working address and a token with life in it, or rejects with a ServerError.
+   * `renew` follows a 401.
+   */
   ready(options?: { renew?: boolean }): Promise<void>
   /** Counts changes of address or token, after which media sources may differ. */
   routeVersion: ReadableAtom<number>

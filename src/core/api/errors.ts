@@ -5,7 +5,7 @@ export type ServerFailure =
   | { kind: 'unreachable'; cause: UnreachableCause }
   | { kind: 'signed-out' }
   /** The server answered with an error status. `text` is its short reason, if it gave one. */
-  | { kind: 'status'; status: number; text: string }
+  | { kind: 'status'; status: number; text: string; retryAfterSec?: number }
   /** Something answered, but not as the server would: a proxy's page, a redirect or a wrong shape. */
   | { kind: 'bad-reply'; cause: 'web-page' | 'redirect' | 'shape' }
   | { kind: 'too-large' }
@@ -25,4 +25,12 @@ export function failureOf(error: unknown): ServerFailure | null {
 export function hasStatus(error: unknown, ...statuses: number[]): boolean {
   const failure = failureOf(error)
   return failure?.kind === 'status' && statuses.includes(failure.status)
+}
+
+/** True when the server itself gave no answer: nothing replied, or only a proxy in front of it did. */
+export function isOutage(error: unknown): boolean {
+  const failure = failureOf(error)
+  if (failure?.kind === 'status') return failure.status >= 502
+  if (failure?.kind === 'bad-reply') return failure.cause !== 'shape'
+  return failure?.kind === 'offline' || failure?.kind === 'unreachable'
 }

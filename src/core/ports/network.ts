@@ -17,6 +17,18 @@ export interface NetworkRequest {
   signal: AbortSignal
 }
 
+export interface SocketListener {
+  opened(): void
+  received(event: string, payload: unknown): void
+  /** It could not open, or it broke. Not called after `close`. */
+  closed(reason: string): void
+}
+
+export interface Socket {
+  send(event: string, payload: unknown): void
+  close(): void
+}
+
 /** Paths start with a slash and are appended to the route's address as text. */
 export interface Network {
   /** Nothing can be reached but through a route. Null removes one. */
@@ -29,8 +41,8 @@ export interface Network {
   /** A reply's Set-Cookie lines, which a page cannot read from its headers. */
   cookiesOf(response: Response): string[]
   media(routeId: string, path: string): MediaSource
-  /** Where socket.io connects, over WebSocket, for a route. */
-  socket(routeId: string): { url: string; path: string; headers?: Record<string, string> }
+  /** One attempt at the server's socket. It never reconnects by itself. */
+  openSocket(routeId: string, listener: SocketListener): Socket
 }
 
 /** The system browser, for single sign-on. */

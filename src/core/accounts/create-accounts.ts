@@ -1,0 +1,149 @@
+import { atom } from 'nanostores'
+import * as v from 'valibot'
+import { createHttp } from '../api/http'
+import type { Foundation } from '../foundation'
+import { accountSchema } from './account'
+import type { Accounts, SignInResult } from './contract'
+import { signInToDemo } from './demo'
+import { writeDiagnostics } from './diagnostics'
+import { discover } from './discover'
+import { editAccount } from './edit'
+import { accountFrom, findSameAccount } from './enrol'
+import { problemOf, type Failed } from './problem'
+import { createServerClocks } from './server-clock'
+import { createSession, type Session } from './session'
+import { admit, type Admission } from './sign-in'
+import { atMost, createSteps } from './steps'
+
+const CLIENT_NAME = 'Audiobook Client'
+const DEMO_LABEL = 'Demo'
+const LEAVING_STEP_MS = 3_000
+const REMOVING_STEP_MS = 30_000
+const UNLOCK_WAIT_MS = 1_000
+
+const installationSchema = v.object({ deviceId: v.string(), activeId: v.nullable(v.string()) })
+
+export async function createAccounts(base: Foundation): Promise<Accounts> {
+  const { ports, store, log } = base
+  const table = store.table('accounts', accountSchema)
+  const installations = store.table('installation', installationSchema)
+  const installation = installations.get('this') ?? { deviceId: ports.device.newId(), activeId: null }
+  installations.set('this', installation)
+
+  const http = createHttp(base)
+  const activeId = atom((table.get(installation.activeId ?? '') ?? table.all()[0])?.id ?? null)
+  const listening = atom(false)
+  const context = { http, table, clockOf: createServerClocks(base), activeId, listening }
+  const sessions = new Map(table.all().map((row) => [row.id, createSession(base, context, row)]))
+  const leaving = createSteps(base, LEAVING_STEP_MS)
+  const removing = createSteps(base, REMOVING_STEP_MS)
+
+  function sessionOf(accountId: string): Session {
+    const session = sessions.get(accountId)
+    if (!session) throw new Error(`There is no account ${accountId}`)
+    return session
+  }
+
+  function setActive(accountId: string | null) {
+    installations.update('this', { activeId: accountId })
+    activeId.set(accountId)
+  }
+
+  async function switchTo(accountId: string) {
+    const current = activeId.get()
+    if (current !== null && current !== accountId) await leaving.run(current)
+    if (table.get(accountId)) setActive(accountId)
+  }
+
+  function failed(error: unknown): Failed {
+    log.note('accounts', 'could not connect', error)
+    return { outcome: 'failed', problem: problemOf(error) }
+  }
+
+  async function enrol(admission: Admission, label?: string, intendedId?: string): Promise<SignInResult> {
+    const before = await findSameAccount(admission, {
+      accounts: table.all(),
+      intendedId,
+      stillAnswers: ({ id }) => sessionOf(id).answers(),
+    })
+    const id = before?.id ?? ports.device.newId()
+    const row = accountFrom(admission, { id, label, nowMs: ports.clock.nowMs(), before })
+    const session = sessions.get(id) ?? createSession(base, context, row)
+    sessions.set(id, session)
+    await session.keyring.replace({ tokens: admission.grant.tokens, headers: admission.headers })
+    context.clockOf(id).observe(admission.grant.reply)
+    await session.restart(row)
+    await switchTo(id)
+    await store.flush()
+    return { outcome: 'signed-in', accountId: id }
+  }
+
+  async function tryDemo() {
+    return enrol({ ...(await signInToDemo(base, http)), method: 'demo', headers: [] }, DEMO_LABEL)
+  }
+
+  async function remove(accountId: string) {
+    if (!table.get(accountId)) return
+    const session = sessionOf(accountId)
+    await leaving.run(accountId)
+    await removing.run(accountId)
+    await session.signOut()
+    store.transaction(() => {
+      if (activeId.get() === accountId) setActive(table.all().find(({ id }) => id !== accountId)?.id ?? null)
+      table.remove(accountId)
+      store.removeAccountRows(accountId)
+    })
+    await Promise.all([session.close(), ports.cache.remove(`${accountId}/`), store.flush()]).catch((error) =>
+      log.note('accounts', 'could not remove everything', error),
+    )
+  }
+
+  await Promise.all(
+    table.all().map(async ({ id, hasHeaders, method }) => {
+      await sessionOf(id).route()
+      if (id !== activeId.get()) return
+      const unlocked = sessionOf(id).unlock()
+      // Covers load with the first screen, and these two kinds of account cannot serve one before this.
+      if (hasHeaders || method === 'demo') await atMost(base, UNLOCK_WAIT_MS, unlocked)
+    }),
+  )
+
+  return {
+    rows: table,
+    activeId,
+    deviceInfo: {
+      deviceId: installation.deviceId,
+      clientName: CLIENT_NAME,
+      clientVersion: ports.device.appVersion,
+      model: ports.device.model,
+    },
+    remembersSignIn: ports.secrets.survivesRestart,
+    connection: (accountId) => sessionOf(accountId).connection,
+    inspect: (request) => discover(http, request).then((server) => ({ outcome: 'found', server }), failed),
+    signIn: (request) =>
+      admit(base, http, request, table.all())
+        .then((admission) => enrol(admission, request.label, request.accountId))
+        .catch(failed),
+    tryDemo: ports.startDemo && (() => tryDemo().catch(failed)),
+    headersOf: async (accountId) => (await sessionOf(accountId).keyring.load()).headers,
+    edit: (accountId, edit) => editAccount(http, sessionOf(accountId), edit),
+    switchTo,
+    async signOut(accountId) {
+      await leaving.run(accountId)
+      const { revocation } = await sessionOf(accountId).signOut()
+      return { revoked: await revocation }
+    },
+    remove,
+    beforeLeaving: leaving.add,
+    beforeRemoving: removing.add,
+    setListening: (value) => listening.set(value),
+    diagnostics: () =>
+      writeDiagnostics(
+        base,
+        table.all().map((account) => {
+          const { status, serverNowMs } = sessionOf(account.id).connection
+          return { account, status: status.get(), clockOffsetMs: serverNowMs() - ports.clock.nowMs() }
+        }),
+      ),
+  }
+}

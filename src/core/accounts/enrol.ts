@@ -1,0 +1,50 @@
+import { addressesOf, SIGNED_IN, type Account } from './account'
+import { hostOf, isSecure } from './address'
+import type { Admission } from './sign-in'
+
+interface Saved {
+  accounts: readonly Account[]
+  /** The account that the listener is signing in to again. */
+  intendedId?: string
+  stillAnswers(account: Account): Promise<boolean>
+}
+
+/** The saved account that a sign-in renews, if any. User ids are UUIDs, so they also identify the server. */
+export async function findSameAccount({ baseUrl, method, grant }: Admission, saved: Saved) {
+  const ofKind = saved.accounts.filter((account) => (account.method === 'demo') === (method === 'demo'))
+  if (method === 'demo') return ofKind[0]
+  const sameUser = ofKind.filter((account) => account.userId === grant.profile.userId)
+  const certain =
+    sameUser.find((account) => addressesOf(account).includes(baseUrl)) ??
+    sameUser.find((account) => account.id === saved.intendedId)
+  if (certain) return certain
+  // A server restored from another's backup has the same ids, so only one that is gone has moved.
+  for (const account of sameUser) if (!(await saved.stillAnswers(account))) return account
+  return undefined
+}
+
+export function accountFrom(
+  { baseUrl, method, headers, grant }: Admission,
+  details: { id: string; label?: string; nowMs: number; before?: Account },
+): Account {
+  const { before } = details
+  return {
+    id: details.id,
+    label: details.label?.trim() || (before?.label ?? hostOf(baseUrl)),
+    ...addressesAfter(baseUrl, before),
+    hasHeaders: headers.length > 0,
+    method,
+    serverVersion: before?.serverVersion ?? '',
+    ...grant.profile,
+    profileReadAtMs: details.nowMs,
+    ...SIGNED_IN,
+  }
+}
+
+function addressesAfter(baseUrl: string, before?: Account) {
+  if (!before) return { baseUrl, secondUrl: null }
+  if (addressesOf(before).includes(baseUrl)) return { baseUrl: before.baseUrl, secondUrl: before.secondUrl }
+  // Nobody has been warned about a new pair, so it may not include plain http.
+  const kept = isSecure(baseUrl) ? addressesOf(before).reverse().find(isSecure) : undefined
+  return { baseUrl, secondUrl: before.secondUrl === null ? null : (kept ?? null) }
+}

@@ -1,0 +1,113 @@
+import { atom, type ReadableAtom } from 'nanostores'
+import { failureOf, ServerError } from '../api/errors'
+import type { Http, Send } from '../api/http'
+import type { Foundation } from '../foundation'
+import { addressesOf, addressForSecrets, type AccountRecord } from './account'
+import { isSecure } from './address'
+import { headerRecord } from './custom-headers'
+import { findAt, type Found } from './discover'
+import { routeHeaders, type Keyring } from './keyring'
+import { singleFlight } from './single-flight'
+
+/** The account's network route: which address it points at, and what it carries. */
+export interface Line {
+  address(): string
+  version: ReadableAtom<number>
+  /** Brings the route up to date with the address and the secrets. */
+  apply(): Promise<void>
+  /** Points the route at an address that answers as the server. Rejects when none does. */
+  locate(): Promise<Found>
+  /** On another network, the first address gets another chance. */
+  reconsider(): void
+  /** Gives up the present address until then, because a different server answers there. */
+  shun(): void
+  /** For the refresh token, which may have to go to the other address. Adds no bearer. */
+  sendSecret: Send
+}
+
+/** How long the preferred address may take before the other is tried too. */
+const HEAD_START_MS = 500
+
+export function createLine(base: Foundation, http: Http, account: AccountRecord, keyring: Keyring): Line {
+  const version = atom(0)
+  let chosen: string | null = null
+  let shunned: string | null = null
+  let prefersChosen = false
+  let applied = { json: '', done: Promise.resolve() }
+
+  const customHeaders = () => headerRecord(keyring.keys.get()?.headers ?? [])
+
+  function address() {
+    const row = account.get()
+    // Plain http gets nothing but the question "are you the server?" while https is an option.
+    return addressesOf(row).find((each) => each === chosen) ?? addressForSecrets(row, row.baseUrl)
+  }
+
+  function apply() {
+    const route = { baseUrl: address(), headers: routeHeaders(keyring.keys.get()) }
+    const json = JSON.stringify(route)
+    if (json === applied.json) return applied.done
+    const set = async () => {
+      try {
+        await base.ports.network.setRoute(account.get().id, route)
+      } catch (error) {
+        applied = { json: '', done: Promise.resolve() }
+        base.log.note('accounts', 'could not set the route', error)
+        throw new ServerError({ kind: 'unreachable', cause: 'other' })
+      }
+      version.set(version.get() + 1)
+    }
+    applied = { json, done: applied.done.then(set, set) }
+    return applied.done
+  }
+
+  async function ask(saved: string): Promise<Found> {
+    const found = await findAt({ http, headers: customHeaders() }, saved).catch((error) => {
+      throw new ServerError(failureOf(error) ?? { kind: 'bad-reply', cause: 'web-page' })
+    })
+    if (found.baseUrl === saved) return found
+    const { baseUrl, secondUrl } = account.get()
+    // Beside an https address, an http one may be a stranger's, whose redirect must not earn it trust.
+    if (secondUrl !== null || !isSecure(found.baseUrl) || baseUrl !== saved) {
+      throw new ServerError({ kind: 'bad-reply', cause: 'redirect' })
+    }
+    account.update({ baseUrl: found.baseUrl })
+    return found
+  }
+
+  function race(first: string, second: string): Promise<Found> {
+    return new Promise((resolve, reject) => {
+      const askSecond = () => (secondAnswer ??= ask(second))
+      let secondAnswer: Promise<Found> | undefined
+      const cancel = base.scheduler.after(HEAD_START_MS, () => void askSecond().then(resolve, () => {}))
+      ask(first)
+        .finally(cancel)
+        .then(resolve, (error) => askSecond().then(resolve, () => reject(error)))
+    })
+  }
+
+  const locate = singleFlight(async () => {
+    await keyring.load()
+    const usable = addressesOf(account.get()).filter((each) => each !== shunned)
+    const [first = address(), second] = prefersChosen && usable[1] === chosen ? usable.reverse() : usable
+    const found = await (second ? race(first, second) : ask(first))
+    chosen = found.baseUrl
+    prefersChosen = true
+    await apply()
+    return found
+  })
+
+  return {
+    address,
+    version,
+    apply,
+    locate,
+    reconsider() {
+      prefersChosen = false
+      shunned = null
+    },
+    shun: () => void (shunned = address()),
+    sendSecret: (request) =>
+      http.to({ baseUrl: addressForSecrets(account.get(), address()), headers: customHeaders() })(request),
+  }
+}

@@ -1,0 +1,50 @@
+import { failureOf, type ServerFailure } from '../api/errors'
+
+/** What a server offers to someone who is not signed in. */
+export interface ServerInfo {
+  baseUrl: string
+  version: string
+  hasPassword: boolean
+  /** The admin's words for the button, if any. Null without single sign-on. */
+  openId: { buttonText: string | null } | null
+}
+
+/** Why a server could not be added or changed. */
+export type Problem =
+  | { kind: 'bad-address'; cause: 'empty' | 'malformed' | 'has-credentials' }
+  | { kind: 'bad-header'; cause: 'name' | 'reserved' | 'repeated' | 'value' | 'too-many'; name: string }
+  /** Ask the listener, then repeat with `allowHttp`. */
+  | { kind: 'plain-http'; address: string }
+  /** Another origin, to which nothing is sent until the listener enters it. */
+  | { kind: 'moved'; address: string }
+  | { kind: 'request-failed'; failure: ServerFailure }
+  | { kind: 'not-a-server'; cause: 'sign-in-page' | 'redirect-to-http' | 'other' }
+  | { kind: 'too-old'; version: string | null }
+  | { kind: 'not-set-up' }
+  | { kind: 'method-not-offered'; server: ServerInfo }
+  | { kind: 'wrong-password' }
+  | { kind: 'wrong-api-key' }
+  | { kind: 'redirect-not-allowed'; redirectUri: string }
+  | { kind: 'openid-failed' }
+  | { kind: 'other-server' }
+  | { kind: 'not-saved' }
+  | { kind: 'cancelled' }
+
+export interface Failed {
+  outcome: 'failed'
+  problem: Problem
+}
+
+export class ProblemError extends Error {
+  constructor(readonly problem: Problem) {
+    super(problem.kind)
+  }
+}
+
+/** Whatever is neither a refusal nor a failed request came from the keychain or the store. */
+export function problemOf(error: unknown): Problem {
+  if (error instanceof ProblemError) return error.problem
+  const failure = failureOf(error)
+  if (!failure) return { kind: 'not-saved' }
+  return failure.kind === 'cancelled' ? failure : { kind: 'request-failed', failure }
+}

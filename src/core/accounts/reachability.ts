@@ -1,0 +1,84 @@
+import { atom, type ReadableAtom } from 'nanostores'
+import { failureOf } from '../api/errors'
+import type { Foundation } from '../foundation'
+
+export interface Reachability {
+  state: ReadableAtom<'online' | 'offline' | 'unreachable'>
+  /** The server itself answered a real request. */
+  answered(): void
+  missed(error: unknown): void
+  /** Looks for the server now. Rejects when it is not found. */
+  check(): Promise<void>
+  stop(): void
+}
+
+interface Watch {
+  name: string
+  probe(): Promise<unknown>
+  /** False for an account that is signed out or removed. */
+  isWanted(): boolean
+  /** A phone in a pocket, with nothing playing. */
+  isResting(): boolean
+}
+
+const FIRST_GAPS_MS = [1_000, 2_000]
+const STEADY_GAP_MS = 3_000
+const LONG_OUTAGE = { afterProbes: 100, gapMs: 5_000 }
+const RESTING_GAP_MS = 60_000
+
+/** Probes with a request of a few hundred bytes, and only while the server is away. */
+export function createReachability({ ports, scheduler, log }: Foundation, watch: Watch): Reachability {
+  const state = atom<'online' | 'offline' | 'unreachable'>('online')
+  let probes = 0
+  let cancelProbe: (() => void) | null = null
+
+  function stop() {
+    cancelProbe?.()
+    cancelProbe = null
+  }
+
+  function become(next: 'online' | 'offline' | 'unreachable', error?: unknown) {
+    if (next !== state.get()) log.note('accounts', `${watch.name} is ${next}`, error)
+    state.set(next)
+  }
+
+  function gapMs() {
+    if (watch.isResting()) return RESTING_GAP_MS
+    return probes > LONG_OUTAGE.afterProbes ? LONG_OUTAGE.gapMs : (FIRST_GAPS_MS[probes] ?? STEADY_GAP_MS)
+  }
+
+  function missed(error: unknown) {
+    const isOffline = failureOf(error)?.kind === 'offline' && ports.device.connection.get() === 'none'
+    become(isOffline ? 'offline' : 'unreachable', error)
+    if (cancelProbe || !watch.isWanted()) return
+    cancelProbe = scheduler.after(gapMs(), () => {
+      probes += 1
+      check().catch(() => {})
+    })
+  }
+
+  async function check() {
+    stop()
+    try {
+      await watch.probe()
+    } catch (error) {
+      missed(error)
+      throw error
+    }
+    stop()
+    become('online')
+  }
+
+  return {
+    state,
+    missed,
+    check,
+    stop,
+    answered() {
+      // Only here, so that a server which answers probes and nothing else is not hammered.
+      probes = 0
+      stop()
+      become('online')
+    },
+  }
+}

@@ -1,0 +1,115 @@
+import { authorize, readStatus, refresh, STATUS_PATH, type Grant, type Tokens } from '../api/auth'
+import { failureOf, hasStatus, ServerError } from '../api/errors'
+import type { Foundation } from '../foundation'
+import type { AccountRecord } from './account'
+import type { Keyring } from './keyring'
+import type { Line } from './line'
+import type { ServerClock } from './server-clock'
+import { singleFlight } from './single-flight'
+import { tokenLife } from './token-life'
+
+export interface Renewal {
+  /** Waits for a refresh when the token is spent. An ageing one is refreshed meanwhile, or first if asked. */
+  token(ageing?: 'wait'): Promise<string>
+  /** Replaces a token that the server refused, unless that has happened since. */
+  replace(refusedToken: string): Promise<string>
+  /** Resolves when no refresh is under way. */
+  settled(): Promise<void>
+}
+
+interface Parts {
+  account: AccountRecord
+  keyring: Keyring
+  line: Line
+  clock: ServerClock
+}
+
+const RATE_LIMIT_WAIT_SEC = 60
+const EARLY_ATTEMPT_GAP_MS = 30_000
+// Every refresh brings the permissions along, so only lasting tokens need this large request.
+const PROFILE_LIFE_MS = 24 * 3_600_000
+
+export function createRenewal({ ports, log }: Foundation, { account, keyring, line, clock }: Parts): Renewal {
+  let limited: { untilMs: number; error: unknown } | null = null
+  let nextEarlyAttemptMs = 0
+  let latest = Promise.resolve()
+
+  async function heldTokens(): Promise<Tokens> {
+    const { tokens } = await keyring.load()
+    if (!tokens) throw new ServerError({ kind: 'signed-out' })
+    return tokens
+  }
+
+  /** Null when the server refuses the sign-in. */
+  function ask({ accessToken, refreshToken }: Tokens): Promise<Grant | null> {
+    if (refreshToken === null) {
+      return authorize(line.sendSecret, accessToken).catch((error) =>
+        hasStatus(error, 401) ? null : Promise.reject(error),
+      )
+    }
+    return refresh(line.sendSecret, refreshToken).catch((error) => {
+      // The reply may have been lost, and the server repeats it only for a short while.
+      const failure = failureOf(error)
+      const mayHaveArrived = failure?.kind === 'unreachable' && ['other', 'timed-out'].includes(failure.cause)
+      return mayHaveArrived ? refresh(line.sendSecret, refreshToken) : Promise.reject(error)
+    })
+  }
+
+  async function renewNow() {
+    if (limited && ports.clock.monotonicMs() < limited.untilMs) throw limited.error
+    const tokens = await heldTokens()
+    const grant = await ask(tokens).catch((error) => {
+      const failure = failureOf(error)
+      if (failure?.kind === 'status' && failure.status === 429) {
+        const waitSec = Math.min(failure.retryAfterSec ?? RATE_LIMIT_WAIT_SEC, 10 * RATE_LIMIT_WAIT_SEC)
+        limited = { untilMs: ports.clock.monotonicMs() + waitSec * 1000, error }
+      }
+      throw error
+    })
+    // A proxy that refuses everything refuses this too, which proves that the server was never asked.
+    if (!grant) await confirmServerAnswers()
+    if (keyring.keys.get()?.tokens !== tokens) return
+    if (!grant) {
+      log.note('accounts', 'the server ended the sign-in')
+      return keyring.signOut('server')
+    }
+    const refreshToken = grant.tokens.refreshToken ?? tokens.refreshToken
+    clock.observe(grant.reply)
+    await keyring.rotate({ ...grant.tokens, refreshToken })
+    account.update({ ...grant.profile, profileReadAtMs: ports.clock.nowMs() })
+  }
+
+  async function confirmServerAnswers() {
+    const reply = await line.sendSecret({ path: STATUS_PATH })
+    if (reply.status === 401) throw new ServerError({ kind: 'bad-reply', cause: 'web-page' })
+    readStatus(reply)
+  }
+
+  const renew = singleFlight(() => {
+    const run = renewNow().then(line.apply)
+    latest = run.catch((error) => log.note('accounts', 'could not refresh', error))
+    return run
+  })
+
+  function renewEarly(): Promise<void> {
+    if (ports.clock.monotonicMs() < nextEarlyAttemptMs) return Promise.resolve()
+    return renew().catch(() => void (nextEarlyAttemptMs = ports.clock.monotonicMs() + EARLY_ATTEMPT_GAP_MS))
+  }
+
+  return {
+    async token(ageing) {
+      const { accessToken, refreshToken } = await heldTokens()
+      const life = refreshToken === null ? 'fresh' : tokenLife(accessToken, clock.nowMs())
+      const isProfileOld = Math.abs(ports.clock.nowMs() - account.get().profileReadAtMs) > PROFILE_LIFE_MS
+      if (life === 'spent') await renew()
+      else if (life === 'ageing' && ageing === 'wait') await renewEarly()
+      else if (life === 'ageing' || isProfileOld) void renewEarly()
+      return (await heldTokens()).accessToken
+    },
+    async replace(refusedToken) {
+      if ((await heldTokens()).accessToken === refusedToken) await renew()
+      return (await heldTokens()).accessToken
+    },
+    settled: () => latest,
+  }
+}

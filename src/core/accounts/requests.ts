@@ -1,0 +1,107 @@
+import type { Connection, ServerRequest } from '../api/connection'
+import { isOutage, ServerError } from '../api/errors'
+import type { Http, HttpReply, HttpRequest } from '../api/http'
+import { expectSuccess, failureIn, readReply } from '../api/http-reply'
+import type { Foundation } from '../foundation'
+import type { AccountRecord } from './account'
+import type { Line } from './line'
+import type { Reachability } from './reachability'
+import type { Renewal } from './renewal'
+import type { ServerClock } from './server-clock'
+
+interface Parts {
+  account: AccountRecord
+  http: Http
+  line: Line
+  renewal: Renewal
+  reachability: Reachability
+  clock: ServerClock
+  /** Resolves once a search for the better address, if one is under way, is over. */
+  located(): Promise<void>
+}
+
+export function createRequests(
+  { log }: Foundation,
+  { account, http, line, renewal, reachability, clock, located }: Parts,
+): Pick<Connection, 'request' | 'requestIfChanged' | 'ready'> {
+  const hasTwoAddresses = () => account.get().secondUrl !== null
+
+  async function sendOnce(request: HttpRequest): Promise<HttpReply> {
+    await line.apply()
+    const reply = await http.send(account.get().id, request)
+    const failure = failureIn(reply)
+    if (failure) log.note('http', `${request.method ?? 'GET'} ${request.path} answered ${reply.status}`)
+    if (failure && isOutage(new ServerError(failure))) throw new ServerError(failure)
+    if (!failure && !account.get().signedOut) clock.observe(reply)
+    return reply
+  }
+
+  /** A write that got 401 was not carried out, so it may go again. */
+  async function sendSignedIn(request: HttpRequest): Promise<HttpReply> {
+    const token = await renewal.token()
+    let reply = await sendOnce(request)
+    if (reply.status === 401) {
+      await renewal.replace(token)
+      reply = await sendOnce(request)
+    }
+    if (reply.status === 401 && hasTwoAddresses()) {
+      line.shun()
+      throw new ServerError({ kind: 'unreachable', cause: 'other' })
+    }
+    reachability.answered()
+    return reply
+  }
+
+  async function send(
+    request: HttpRequest,
+    mayRepeat = (request.method ?? 'GET') === 'GET',
+  ): Promise<HttpReply> {
+    await located()
+    const address = line.address()
+    try {
+      return await sendSignedIn(request)
+    } catch (error) {
+      if (!isOutage(error)) throw error
+      if (line.address() === address) reachability.missed(error)
+      if (!hasTwoAddresses()) throw error
+      await reachability.check()
+      if (!mayRepeat || line.address() === address) throw error
+      return send(request, false)
+    }
+  }
+
+  function bodyOf<Reply>(reply: HttpReply, { schema, path }: ServerRequest<Reply>): Reply {
+    expectSuccess(reply)
+    // Without a schema, Reply is void.
+    if (!schema) return undefined as Reply
+    try {
+      return readReply(reply, schema)
+    } catch (error) {
+      log.note('http', `${path} answered in an unknown shape`)
+      throw error
+    }
+  }
+
+  return {
+    request: async (request) => bodyOf(await send(request), request),
+    async requestIfChanged(request, etag) {
+      // Without a Cache-Control of ours, fetch adds "no-cache", and the server then never answers 304.
+      const headers = etag ? { 'if-none-match': etag, 'cache-control': 'max-age=0' } : undefined
+      const reply = await send({ ...request, headers })
+      return reply.status === 304 ? null : { reply: bodyOf(reply, request), etag: reply.header('etag') }
+    },
+    async ready({ renew = false } = {}) {
+      if (account.get().signedOutBy === 'listener') throw new ServerError({ kind: 'signed-out' })
+      if (hasTwoAddresses() || reachability.state.get() !== 'online') await reachability.check()
+      try {
+        const before = line.version.get()
+        const token = await renewal.token('wait')
+        if (renew && line.version.get() === before) await renewal.replace(token)
+        await line.apply()
+      } catch (error) {
+        if (isOutage(error)) reachability.missed(error)
+        throw error
+      }
+    },
+  }
+}

@@ -1,0 +1,176 @@
+import { atom, type ReadableAtom } from 'nanostores'
+import { logOut, readUserProfile } from '../api/auth'
+import type { Connection, ConnectionStatus } from '../api/connection'
+import type { Http } from '../api/http'
+import type { Foundation } from '../foundation'
+import { createLive } from '../live/create-live'
+import type { Table } from '../store/table'
+import type { Account, AccountRecord } from './account'
+import { createDemoVault } from './demo'
+import { createKeyring, type Keyring } from './keyring'
+import { createLine } from './line'
+import { createReachability } from './reachability'
+import { createRenewal } from './renewal'
+import { createRequests } from './requests'
+import type { ServerClock } from './server-clock'
+import { atMost } from './steps'
+import { createVault } from './vault'
+
+export interface SessionContext {
+  http: Http
+  table: Table<Account>
+  clockOf(accountId: string): ServerClock
+  activeId: ReadableAtom<string | null>
+  listening: ReadableAtom<boolean>
+}
+
+/** Everything that runs for one saved account. */
+export interface Session {
+  connection: Connection
+  account: AccountRecord
+  keyring: Keyring
+  answers(): Promise<boolean>
+  /** Sets the route from what is known so far. Never rejects. */
+  route(): Promise<void>
+  /** Reads the secrets and puts them on the route. Never rejects. */
+  unlock(): Promise<void>
+  /** Saves the row that a sign-in or an edit has made, and starts over with it. */
+  restart(row: Account): Promise<void>
+  /** Resolves at once with the revocation, which resolves with whether the server was told. */
+  signOut(): Promise<{ revocation: Promise<boolean> }>
+  close(): Promise<void>
+}
+
+const REFRESH_WAIT_MS = 3_000
+
+export function createSession(base: Foundation, context: SessionContext, saved: Account): Session {
+  const { device, network } = base.ports
+  const { http, table, activeId, listening } = context
+  const { id } = saved
+  let lastRow = saved
+  const account: AccountRecord = {
+    get: () => (lastRow = table.get(id) ?? lastRow),
+    update: (change) => table.update(id, change),
+  }
+  const ignore = () => {}
+  const isResting = () => device.platform !== 'desktop' && !device.inForeground.get() && !listening.get()
+  const isSignedIn = () => table.get(id)?.signedOut === false
+
+  const clock = context.clockOf(id)
+  const vault = saved.method === 'demo' ? createDemoVault(base, http, account) : createVault(base, id)
+  const keyring = createKeyring(base, account, vault)
+  const line = createLine(base, http, account, keyring)
+  const renewal = createRenewal(base, { account, keyring, line, clock })
+  const reachability = createReachability(base, {
+    name: `server ${id.slice(0, 8)}`,
+    isWanted: isSignedIn,
+    isResting,
+    async probe() {
+      const { status, reply } = await line.locate()
+      if (isSignedIn() && account.get().secondUrl === null) clock.observe(reply)
+      if (status.serverVersion) account.update({ serverVersion: status.serverVersion })
+    },
+  })
+  const lookAgain = () => (isSignedIn() ? reachability.check().catch(ignore) : Promise.resolve())
+  const live = createLive(base, {
+    routeId: id,
+    token: async (renew) => (renew ? renewal.replace(await renewal.token()) : renewal.token()),
+    onBroken: () => void lookAgain(),
+  })
+
+  let search: Promise<void> | null = null
+  const located = () => (account.get().secondUrl === null ? Promise.resolve() : (search ??= lookAgain()))
+  const status = atom<ConnectionStatus>(saved.signedOut ? 'signed-out' : 'online')
+  let isRouted = false
+
+  function reflect() {
+    status.set(isSignedIn() ? reachability.state.get() : 'signed-out')
+    if (!isSignedIn()) reachability.stop()
+    // The server's socket refuses API keys.
+    const canListen = isRouted && status.get() === 'online' && account.get().method !== 'api-key'
+    live.follow(canListen && activeId.get() === id && !isResting() ? line.address() : null)
+  }
+
+  async function unlock() {
+    try {
+      await keyring.load()
+      await line.apply()
+      isRouted = true
+      reflect()
+    } catch (error) {
+      reachability.missed(error)
+    }
+  }
+
+  function onSurroundingsChanged() {
+    line.reconsider()
+    search = null
+    if (activeId.get() === id || status.get() !== 'online') search = lookAgain()
+  }
+
+  const stoppers = [
+    table.watch(id, reflect),
+    reachability.state.listen(reflect),
+    line.version.listen(() => {
+      isRouted = keyring.keys.get() !== null
+      reflect()
+    }),
+    listening.listen(reflect),
+    activeId.listen((active) => (active === id ? void unlock() : reflect())),
+    device.connection.listen(onSurroundingsChanged),
+    device.inForeground.listen((inFront) => {
+      if (inFront && (status.get() !== 'online' || account.get().secondUrl !== null)) onSurroundingsChanged()
+      reflect()
+    }),
+    live.on('user_updated', (payload) => {
+      // An admin also hears about the users that they edit.
+      const profile = readUserProfile(payload)
+      if (profile?.userId === account.get().userId) account.update(profile)
+    }),
+  ]
+
+  return {
+    connection: {
+      accountId: id,
+      status,
+      ...createRequests(base, { account, http, line, renewal, reachability, clock, located }),
+      media: (path) => network.media(id, path),
+      routeVersion: line.version,
+      serverNowMs: clock.nowMs,
+      onLive: live.on,
+    },
+    account,
+    keyring,
+    answers: () =>
+      line.locate().then(
+        () => true,
+        () => false,
+      ),
+    route: () => line.apply().catch(ignore),
+    unlock,
+    async restart(row) {
+      line.reconsider()
+      search = null
+      isRouted = false
+      lastRow = row
+      table.set(id, row)
+      reflect()
+      await unlock()
+      reachability.answered()
+    },
+    async signOut() {
+      // Only the newest refresh token revokes anything.
+      await atMost(base, REFRESH_WAIT_MS, renewal.settled())
+      const refreshToken = (await keyring.load().catch(() => null))?.tokens?.refreshToken
+      await keyring.signOut('listener')
+      await line.apply().catch(ignore)
+      const told = refreshToken ? logOut(line.sendSecret, refreshToken) : Promise.resolve()
+      return { revocation: told.then(() => true).catch(() => false) }
+    },
+    async close() {
+      reflect()
+      stoppers.forEach((stop) => stop())
+      await Promise.all([vault.writeHeaders([]), network.setRoute(id, null)])
+    },
+  }
+}

@@ -1,0 +1,40 @@
+import * as v from 'valibot'
+import type { Tokens } from '../api/auth'
+import type { Foundation } from '../foundation'
+import type { CustomHeader } from './custom-headers'
+
+/** One account's secrets. Every call rejects while the keychain is locked or broken. */
+export interface Vault {
+  readTokens(): Promise<Tokens | null>
+  writeTokens(tokens: Tokens | null): Promise<void>
+  readHeaders(): Promise<CustomHeader[]>
+  writeHeaders(headers: CustomHeader[]): Promise<void>
+}
+
+const tokensSchema = v.object({ accessToken: v.string(), refreshToken: v.nullable(v.string()) })
+const headersSchema = v.array(v.object({ name: v.string(), value: v.string() }))
+
+export function createVault({ ports: { secrets } }: Foundation, accountId: string): Vault {
+  let lastWrite: Promise<unknown> = Promise.resolve()
+
+  async function read<Value>(name: string, schema: v.GenericSchema<unknown, Value>) {
+    const json = await secrets.get(`${name}.${accountId}`)
+    const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json)
+    return parsed.success ? parsed.output : null
+  }
+
+  // In order, so that a slow save of refreshed tokens cannot undo a sign-out.
+  function write(name: string, value: object | null) {
+    const key = `${name}.${accountId}`
+    const done = lastWrite.then(() => (value ? secrets.set(key, JSON.stringify(value)) : secrets.remove(key)))
+    lastWrite = done.catch(() => {})
+    return done
+  }
+
+  return {
+    readTokens: () => read('tokens', tokensSchema),
+    writeTokens: (tokens) => write('tokens', tokens),
+    readHeaders: async () => (await read('headers', headersSchema)) ?? [],
+    writeHeaders: (headers) => write('headers', headers.length > 0 ? headers : null),
+  }
+}

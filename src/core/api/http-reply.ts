@@ -1,0 +1,53 @@
+import * as v from 'valibot'
+import { ServerError, type ServerFailure } from './errors'
+import type { HttpReply } from './http'
+
+const MAX_REASON_LENGTH = 200
+const jsonReason = v.pipe(v.string(), v.parseJson(), v.object({ error: v.string() }))
+
+export const isRedirect = ({ status }: HttpReply) => status >= 300 && status < 400 && status !== 304
+
+/** The reason in the server's `{ error }` form of refusal. */
+export function jsonReasonOf(reply: HttpReply): string | null {
+  const parsed = v.safeParse(jsonReason, reply.text)
+  return parsed.success ? parsed.output.error : null
+}
+
+// The server labels its plain "OK" and short reasons as HTML too, so only the text can tell.
+const isWebPage = (reply: HttpReply) => /^\s*</.test(reply.text)
+
+/** A proxy's 401, 403 or 404 must not pass for a sign-out, a missing permission or a deleted item. */
+function isProxyRefusal(reply: HttpReply): boolean {
+  if (reply.status === 404 && /<pre>Cannot [A-Z]+ /.test(reply.text)) return false
+  const isTraefiksOwn = reply.text.trim() === '404 page not found'
+  return [401, 403, 404, 407].includes(reply.status) && (isWebPage(reply) || isTraefiksOwn)
+}
+
+export function failureIn(reply: HttpReply): ServerFailure | null {
+  if (isRedirect(reply)) return { kind: 'bad-reply', cause: 'redirect' }
+  if (isProxyRefusal(reply) || (reply.status < 400 && isWebPage(reply))) {
+    return { kind: 'bad-reply', cause: 'web-page' }
+  }
+  if (reply.status < 400) return null
+  const reason = isWebPage(reply) ? '' : (jsonReasonOf(reply) ?? reply.text.trim())
+  const retryAfterSec = Number(reply.header('retry-after'))
+  return {
+    kind: 'status',
+    status: reply.status,
+    text: reason.slice(0, MAX_REASON_LENGTH),
+    ...(retryAfterSec > 0 && { retryAfterSec }),
+  }
+}
+
+export function expectSuccess(reply: HttpReply): void {
+  const failure = failureIn(reply)
+  if (failure) throw new ServerError(failure)
+}
+
+/** The checked body of a successful reply. Throws a ServerError for any other. */
+export function readReply<Body>(reply: HttpReply, schema: v.GenericSchema<unknown, Body>): Body {
+  expectSuccess(reply)
+  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), reply.text)
+  if (!parsed.success) throw new ServerError({ kind: 'bad-reply', cause: 'shape' })
+  return parsed.output
+}

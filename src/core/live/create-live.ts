@@ -1,0 +1,80 @@
+import type { Foundation } from '../foundation'
+import { createSignal, type Unsubscribe } from '../model/signal'
+import type { Socket } from '../ports'
+
+interface Line {
+  routeId: string
+  /** A token with life in it. `renew` follows a refusal. */
+  token(renew: boolean): Promise<string>
+  /** A socket that worked has broken, which is often the first sign of an outage. */
+  onBroken(): void
+}
+
+export interface Live {
+  /** Keeps a socket open to this address, or none for null. */
+  follow(address: string | null): void
+  on(event: string, listener: (payload: unknown) => void): Unsubscribe
+}
+
+const FIRST_RETRY_MS = 1_000
+const LONGEST_RETRY_MS = 60_000
+
+export function createLive({ ports, scheduler, log }: Foundation, line: Line): Live {
+  const events = createSignal<{ event: string; payload: unknown }>()
+  let address: string | null = null
+  let socket: Socket | null = null
+  let cancelRetry = () => {}
+  let failures = 0
+  let refusals = 0
+
+  function close() {
+    cancelRetry()
+    socket?.close()
+    socket = null
+  }
+
+  function retry(reason: string) {
+    close()
+    log.note('live', 'no socket', reason)
+    cancelRetry = scheduler.after(Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS), open)
+  }
+
+  function open() {
+    let wasAccepted = false
+    const attempt = ports.network.openSocket(line.routeId, {
+      opened() {
+        // Refreshes are rate-limited, so only the first refusal earns one.
+        line.token(refusals === 1).then(
+          (token) => socket === attempt && attempt.send('auth', token),
+          (error) => socket === attempt && retry(String(error)),
+        )
+      },
+      received(event, payload) {
+        if (event === 'init') {
+          wasAccepted = true
+          failures = refusals = 0
+          events.emit({ event: 'connected', payload: null })
+        } else if (event === 'auth_failed') {
+          refusals += 1
+          retry('the token was refused')
+        } else events.emit({ event, payload })
+      },
+      closed(reason) {
+        retry(reason)
+        if (wasAccepted) line.onBroken()
+      },
+    })
+    socket = attempt
+  }
+
+  return {
+    follow(next) {
+      if (next === address) return
+      address = next
+      failures = 0
+      close()
+      if (next !== null) open()
+    },
+    on: (name, listener) => events.listen(({ event, payload }) => event === name && listener(payload)),
+  }
+}
