@@ -1,3 +1,5 @@
+import type { FileSpec } from './specs'
+
 export interface DirectoryEntry {
   id: number
   title: string
@@ -16,6 +18,8 @@ export interface FeedEpisode {
   publishedAtMs: number | null
   /** The server's attempt to fetch it fails. */
   broken?: boolean
+  /** What the server stores. Silence of the feed's duration by default. */
+  file?: FileSpec
 }
 
 export interface Feed {

@@ -1,6 +1,11 @@
 /** Chromium decodes `mp3` and `aac`. `alac` is a real file that it cannot decode; `wma` is only a header. */
 export type Codec = 'mp3' | 'aac' | 'alac' | 'wma'
 
+export interface Clip {
+  path: string
+  sizeBytes: number
+}
+
 export interface FileSpec {
   durationSec?: number
   /** Without a duration, makes an MP3 of about this size. */
@@ -9,8 +14,8 @@ export interface FileSpec {
   name?: string
   codec?: Codec
   kbps?: number
-  /** A file on disk to serve in place of generated silence. */
-  recording?: string
+  /** Files on disk to serve end to end, in place of generated silence. */
+  clips?: Clip[]
 }
 
 /** A count gives chapters of equal length. */

@@ -5,8 +5,8 @@ import { silentMp4 } from './mp4'
 
 const ASF_SIGNATURE = Buffer.from('3026b2758e66cf11a6d900aa0062ce6c', 'hex')
 
-export function audioBytes({ recording, codec, durationSec, kbps, ino }: AudioFile): Bytes {
-  if (recording) return onDisk(recording.path, recording.sizeBytes)
+export function audioBytes({ clips, codec, durationSec, kbps, ino }: AudioFile): Bytes {
+  if (clips) return onDisk(clips)
   const mark = Number(ino)
   if (codec === 'mp3') return silentMp3(durationSec, kbps, mark)
   if (codec === 'wma')

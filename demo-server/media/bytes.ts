@@ -1,4 +1,5 @@
-import { closeSync, openSync, readSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
+import type { Clip } from '../library/specs'
 
 /** Content of any size that is produced a range at a time. `end` is exclusive. */
 export interface Bytes {
@@ -11,17 +12,17 @@ export const inMemory = (buffer: Buffer): Bytes => ({
   read: (start, end) => buffer.subarray(start, end),
 })
 
-export const onDisk = (path: string, size: number): Bytes => ({
-  size,
+export const onDisk = (clips: Clip[]): Bytes => ({
+  size: clips.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
   read(start, end) {
-    const buffer = Buffer.alloc(end - start)
-    const file = openSync(path, 'r')
-    try {
-      readSync(file, buffer, 0, buffer.length, start)
-    } finally {
-      closeSync(file)
+    const parts: Buffer[] = []
+    let at = 0
+    for (const { path, sizeBytes } of clips) {
+      if (at < end && at + sizeBytes > start)
+        parts.push(readFileSync(path).subarray(Math.max(0, start - at), end - at))
+      at += sizeBytes
     }
-    return buffer
+    return Buffer.concat(parts)
   },
 })
 

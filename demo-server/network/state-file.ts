@@ -1,4 +1,5 @@
-import { readFileSync, renameSync, writeFileSync } from 'node:fs'
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs'
+import { dirname } from 'node:path'
 import type { State } from '../state/state'
 
 const FORMAT = 1
@@ -30,6 +31,7 @@ export function keepAccounts(state: State, path: string): () => void {
       for (const playlist of user.playlists) playlist.items = playlist.items.filter(exists)
     }
   }
+  mkdirSync(dirname(path), { recursive: true })
   let written = ''
   return () => {
     const { tokenSecret, serial, users } = state

@@ -1,4 +1,3 @@
-import { statSync } from 'node:fs'
 import { generateBooks, generateEpisodes } from '../library/generate'
 import type { BookSpec, EpisodeSpec, FileSpec, LibrarySpec, ShowSpec } from '../library/specs'
 import { FORMATS } from '../media/formats'
@@ -10,7 +9,7 @@ export const FOLDERS: Record<MediaType, string> = { book: '/audiobooks', podcast
 const nextIno = (state: State) => String(1_000_000 + ++state.serial)
 
 export function createFile(state: State, spec: FileSpec, stem: string, modifiedAtMs: number): AudioFile {
-  const { codec = 'mp3', sizeBytes, recording, kbps = sizeBytes ? 160 : 16 } = spec
+  const { codec = 'mp3', sizeBytes, clips, kbps = sizeBytes ? 160 : 16 } = spec
   return {
     ino: nextIno(state),
     name: spec.name ?? stem + FORMATS[codec].ext,
@@ -18,7 +17,7 @@ export function createFile(state: State, spec: FileSpec, stem: string, modifiedA
     codec,
     kbps,
     modifiedAtMs,
-    recording: recording ? { path: recording, sizeBytes: statSync(recording).size } : undefined,
+    clips,
   }
 }
 

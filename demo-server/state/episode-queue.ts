@@ -48,7 +48,11 @@ function finish(state: State, fetch: EpisodeFetch): void {
     .find(({ url }) => url === episode.url)
   const succeeded = source && !source.broken && state.items.has(show.id)
   if (succeeded) {
-    const added = addEpisode(state, show, { ...episode, durationSec: source.durationSec ?? undefined })
+    const added = addEpisode(state, show, {
+      ...episode,
+      durationSec: source.durationSec ?? undefined,
+      ...source.file,
+    })
     touch(state, show)
     emit(state, 'item_updated', () => expandedJson(state, show))
     emit(state, 'episode_added', () => ({

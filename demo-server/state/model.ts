@@ -1,4 +1,4 @@
-import type { BookDetails, ChaptersSpec, Codec, ShowSpec } from '../library/specs'
+import type { BookDetails, ChaptersSpec, Clip, Codec, ShowSpec } from '../library/specs'
 import type { UserSpec } from '../options'
 
 export type MediaType = 'book' | 'podcast'
@@ -10,7 +10,7 @@ export interface AudioFile {
   codec: Codec
   kbps: number
   modifiedAtMs: number
-  recording?: { path: string; sizeBytes: number }
+  clips?: Clip[]
 }
 
 export interface Playable {
