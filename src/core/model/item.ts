@@ -70,6 +70,27 @@ export interface ItemDetail extends ItemSummary {
   serverFetchesEpisodes: boolean
 }
 
+export function summaryOf(detail: ItemDetail): ItemSummary {
+  const { id, libraryId, mediaType, title, subtitle, authors, narrators, series, genres } = detail
+  const { durationSec, addedAtMs, coverVersion, unplayable, show } = detail
+  return {
+    id,
+    libraryId,
+    mediaType,
+    title,
+    subtitle,
+    authors,
+    narrators,
+    series,
+    genres,
+    durationSec,
+    addedAtMs,
+    coverVersion,
+    unplayable,
+    show,
+  }
+}
+
 /** All that is needed to play or download one book or episode. */
 export interface Playable {
   ref: PlayableRef
@@ -81,4 +102,11 @@ export interface Playable {
   durationSec: number
   chapters: Chapter[]
   tracks: Track[]
+}
+
+export interface Collection {
+  id: string
+  name: string
+  /** In the order that its keeper chose. */
+  itemIds: string[]
 }

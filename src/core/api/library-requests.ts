@@ -1,0 +1,108 @@
+import * as v from 'valibot'
+import type { Collection, Library } from '../model/item'
+import type { ServerRequest } from './connection'
+import { expandedItem, lenientList } from './library-items'
+
+const libraryPath = (libraryId: string, rest: string) =>
+  `/api/libraries/${encodeURIComponent(libraryId)}/${rest}`
+const itemPath = (itemId: string) => `/api/items/${encodeURIComponent(itemId)}`
+
+/** The list itself must be there: a reply without it must never read as "nothing". */
+const requiredList = <Entry>(schema: v.GenericSchema<unknown, Entry>) =>
+  v.pipe(
+    v.array(v.unknown()),
+    v.transform((entries) => v.parse(lenientList(schema), entries)),
+  )
+
+const library = v.pipe(
+  v.object({
+    id: v.string(),
+    name: v.string(),
+    mediaType: v.picklist(['book', 'podcast']),
+    folders: lenientList(v.object({ id: v.string(), fullPath: v.string() })),
+  }),
+  v.transform((found): Library => ({
+    ...found,
+    folders: found.folders.map(({ id, fullPath }) => ({ id, path: fullPath })),
+  })),
+)
+
+export const librariesRequest = {
+  path: '/api/libraries',
+  schema: v.object({ libraries: requiredList(library) }),
+} satisfies ServerRequest<unknown>
+
+// Rows stay unchecked here, so that the caller can check them a few at a time.
+const page = v.object({
+  results: v.array(v.unknown()),
+  total: v.pipe(v.number(), v.integer(), v.minValue(0)),
+})
+
+/** Oldest first, so that an edit or a new item moves nothing to another page. */
+export const pageRequest = (libraryId: string, index: number, size: number) => ({
+  path: libraryPath(libraryId, 'items'),
+  query: { limit: size, page: index, sort: 'addedAt', minified: 1 },
+  schema: page,
+})
+
+export const newestRequest = (libraryId: string, count: number) => ({
+  path: libraryPath(libraryId, 'items'),
+  query: { limit: count, page: 0, sort: 'addedAt', desc: 1, minified: 1 },
+  schema: page,
+})
+
+export const inProgressRequest = (count: number) => ({
+  path: '/api/me/items-in-progress',
+  query: { limit: count },
+  schema: v.object({ libraryItems: v.array(v.unknown()) }),
+})
+
+const uncheckedList = v.fallback(v.array(v.unknown()), [])
+
+export const namesRequest = (libraryId: string) => ({
+  path: libraryPath(libraryId, 'filterdata'),
+  schema: v.object({
+    authors: uncheckedList,
+    narrators: uncheckedList,
+    series: uncheckedList,
+    loadedAt: v.fallback(v.number(), 0),
+  }),
+})
+
+const listedName = v.union([v.string(), v.object({ name: v.string() })])
+
+export function readListedName(input: unknown): string | null {
+  const { success, output } = v.safeParse(listedName, input)
+  if (!success) return null
+  return typeof output === 'string' ? output : output.name
+}
+
+const collection = v.pipe(
+  v.object({ id: v.string(), name: v.string(), books: lenientList(v.object({ id: v.string() })) }),
+  v.transform(({ id, name, books }): Collection => ({ id, name, itemIds: books.map((book) => book.id) })),
+)
+
+export const collectionsRequest = (libraryId: string) => ({
+  path: libraryPath(libraryId, 'collections'),
+  schema: v.object({ results: requiredList(collection) }),
+})
+
+export const itemRequest = (itemId: string) => ({
+  path: itemPath(itemId),
+  query: { expanded: 1 },
+  schema: expandedItem,
+})
+
+export const batchRequest = (itemIds: string[]) => ({
+  method: 'POST' as const,
+  path: '/api/items/batch/get',
+  body: { libraryItemIds: itemIds },
+  schema: v.object({ libraryItems: v.array(v.unknown()) }),
+})
+
+/** Without `ts` the server forbids caching. */
+export const coverPath = (itemId: string, version: number, widthPx: number) =>
+  `${itemPath(itemId)}/cover?width=${widthPx}&format=webp&ts=${version}`
+
+/** What the socket's events about items, series, authors and collections have in common. */
+export const libraryEvent = v.object({ id: v.string(), libraryId: v.optional(v.string()) })

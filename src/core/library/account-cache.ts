@@ -1,0 +1,46 @@
+import type { Accounts } from '../accounts/contract'
+import type { Foundation } from '../foundation'
+
+/** Raise it when a saved shape changes: older copies then read as absent and are fetched again. */
+const FORMAT = '1:'
+
+/** One account's disposable copies. Nothing here rejects, since all of it can be fetched again. */
+export interface AccountCache {
+  /** Trusts what this format of the app wrote: checking each item again would double the time to load. */
+  read<Value>(name: string): Promise<Value | null>
+  /** Resolves with the length of the saved text, or null when it could not be saved. */
+  write(name: string, value: object): Promise<number | null>
+  removeFolder(name: string): Promise<void>
+}
+
+export function openAccountCache(
+  { ports, log }: Foundation,
+  accounts: Pick<Accounts, 'rows'>,
+  accountId: string,
+): AccountCache {
+  async function attempt<Result>(action: string, run: () => Promise<Result>): Promise<Result | null> {
+    try {
+      return await run()
+    } catch (error) {
+      log.note('library', `could not ${action} a saved copy`, error)
+      return null
+    }
+  }
+
+  return {
+    read: (name) =>
+      attempt('read', async () => {
+        const text = await ports.cache.read(`${accountId}/${name}`)
+        return text?.startsWith(FORMAT) ? JSON.parse(text.slice(FORMAT.length)) : null
+      }),
+    write: (name, value) =>
+      attempt('write', async () => {
+        if (!accounts.rows.get(accountId)) return null
+        const text = FORMAT + JSON.stringify(value)
+        await ports.cache.write(`${accountId}/${name}`, text)
+        return text.length
+      }),
+    removeFolder: async (name) =>
+      void (await attempt('remove', () => ports.cache.remove(`${accountId}/${name}/`))),
+  }
+}

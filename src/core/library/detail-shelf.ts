@@ -1,0 +1,44 @@
+import type { ItemDetail } from '../model/item'
+import type { AccountCache } from './account-cache'
+
+export const SAVED_DETAILS = { maxCount: 500, maxChars: 40e6 }
+
+export interface SavedDetail {
+  item: ItemDetail
+  etag: string | null
+}
+
+const LEDGER = 'details'
+const folderOf = (itemId: string) => `detail/${encodeURIComponent(itemId)}`
+
+/** One account's saved details. Past its limits, those opened longest ago leave. */
+export function openDetailShelf(cache: AccountCache) {
+  const opening = cache.read<[itemId: string, chars: number][]>(LEDGER).then((saved) => new Map(saved))
+
+  async function markUsed(itemId: string, newChars?: number) {
+    const sizes = await opening
+    const chars = newChars ?? sizes.get(itemId) ?? 0
+    sizes.delete(itemId)
+    let totalChars = [...sizes.values()].reduce((sum, size) => sum + size, chars)
+    const leaving: string[] = []
+    for (const [oldId, size] of sizes) {
+      if (sizes.size < SAVED_DETAILS.maxCount && totalChars <= SAVED_DETAILS.maxChars) break
+      sizes.delete(oldId)
+      totalChars -= size
+      leaving.push(oldId)
+    }
+    sizes.set(itemId, chars)
+    await Promise.all(leaving.map((oldId) => cache.removeFolder(folderOf(oldId))))
+    await cache.write(LEDGER, [...sizes])
+  }
+
+  return {
+    has: async (itemId: string) => (await opening).has(itemId),
+    read: (itemId: string) => cache.read<SavedDetail>(`${folderOf(itemId)}/item`),
+    markUsed,
+    async save(detail: SavedDetail) {
+      const chars = await cache.write(`${folderOf(detail.item.id)}/item`, detail)
+      if (chars !== null) await markUsed(detail.item.id, chars)
+    },
+  }
+}

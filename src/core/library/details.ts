@@ -1,0 +1,124 @@
+import { atom, type WritableAtom } from 'nanostores'
+import type { Accounts } from '../accounts/contract'
+import { failureOf, ServerError } from '../api/errors'
+import { detailOfExpanded } from '../api/library-items'
+import { itemRequest } from '../api/library-requests'
+import type { Foundation } from '../foundation'
+import type { ItemDetail } from '../model/item'
+import { keyOf, type ItemRef } from '../model/refs'
+import { createSignal } from '../model/signal'
+import { openAccountCache } from './account-cache'
+import type { Details, DetailState } from './contract'
+import { openDetailShelf } from './detail-shelf'
+import { atOnce, type RunInSlices, type Work } from './slices'
+
+const HELD_IN_MEMORY = 12
+
+interface Held {
+  state: WritableAtom<DetailState>
+  etag: string | null
+  loaded: Promise<void>
+  request: Promise<ItemDetail> | null
+}
+
+export interface DetailKeeper extends Details {
+  /** Takes a version that the server sent unasked. */
+  receive(accountId: string, item: ItemDetail): Promise<void>
+}
+
+export function createDetails(
+  base: Foundation,
+  accounts: Pick<Accounts, 'rows' | 'connection'>,
+  inSlices: RunInSlices,
+): DetailKeeper {
+  const held = new Map<string, Held>()
+  const shelves = new Map<string, ReturnType<typeof openDetailShelf>>()
+  const refreshed = createSignal<{ accountId: string; item: ItemDetail }>()
+
+  // A locked phone stops timers, and the next episode must not wait for one.
+  const read = (work: Work<ItemDetail>) =>
+    base.ports.device.inForeground.get() ? inSlices(work) : atOnce(work)
+
+  function shelfOf(accountId: string) {
+    const shelf = shelves.get(accountId) ?? openDetailShelf(openAccountCache(base, accounts, accountId))
+    shelves.set(accountId, shelf)
+    return shelf
+  }
+
+  function load({ accountId, itemId }: ItemRef): Held {
+    const entry: Held = {
+      state: atom<DetailState>({ item: null, loading: true, failure: null }),
+      etag: null,
+      request: null,
+      loaded: shelfOf(accountId)
+        .read(itemId)
+        .then((saved) => {
+          entry.etag = saved?.etag ?? null
+          entry.state.set({ item: saved?.item ?? null, loading: entry.request !== null, failure: null })
+        }),
+    }
+    return entry
+  }
+
+  function hold({ accountId, itemId }: ItemRef): Held {
+    const key = keyOf({ accountId, itemId })
+    const entry = held.get(key) ?? load({ accountId, itemId })
+    held.delete(key)
+    for (const [oldKey, old] of held) {
+      if (held.size < HELD_IN_MEMORY) break
+      if (old.state.lc === 0 && !old.request) held.delete(oldKey)
+    }
+    held.set(key, entry)
+    return entry
+  }
+
+  function show(accountId: string, entry: Held, item: ItemDetail, etag: string | null) {
+    const isNew = item !== entry.state.get().item
+    entry.etag = etag
+    entry.state.set({ item, loading: false, failure: null })
+    void (isNew ? shelfOf(accountId).save({ item, etag }) : shelfOf(accountId).markUsed(item.id))
+  }
+
+  async function fetchInto(entry: Held, { accountId, itemId }: ItemRef): Promise<ItemDetail> {
+    entry.state.set({ ...entry.state.get(), loading: true, failure: null })
+    await entry.loaded
+    try {
+      const changed = await accounts.connection(accountId).requestIfChanged(itemRequest(itemId), entry.etag)
+      const item = changed ? await read(detailOfExpanded(changed.reply)) : entry.state.get().item
+      if (!item) throw new ServerError({ kind: 'bad-reply', cause: 'shape' })
+      show(accountId, entry, item, changed ? changed.etag : entry.etag)
+      refreshed.emit({ accountId, item })
+      return item
+    } catch (error) {
+      entry.state.set({ ...entry.state.get(), loading: false, failure: failureOf(error) })
+      throw error
+    } finally {
+      entry.request = null
+    }
+  }
+
+  function refresh(ref: ItemRef) {
+    const entry = hold(ref)
+    return (entry.request ??= fetchInto(entry, ref))
+  }
+
+  return {
+    state: (ref) => hold(ref).state,
+    async get(ref) {
+      const entry = hold(ref)
+      await entry.loaded
+      return entry.state.get().item ?? refresh(ref)
+    },
+    refresh,
+    onRefreshed: refreshed.listen,
+    async receive(accountId, item) {
+      const ref = { accountId, itemId: item.id }
+      if (held.has(keyOf(ref)) || (await shelfOf(accountId).has(item.id))) {
+        const entry = hold(ref)
+        await entry.loaded
+        show(accountId, entry, item, null)
+      }
+      refreshed.emit({ accountId, item })
+    },
+  }
+}

@@ -1,0 +1,93 @@
+import { atom, type ReadableAtom } from 'nanostores'
+import type { Accounts } from '../accounts/contract'
+import type { Downloads } from '../downloads/contract'
+import type { Foundation } from '../foundation'
+import type { ProgressBook } from '../progress/contract'
+import { openAccountCache } from './account-cache'
+import type { Catalogue, Libraries } from './contract'
+import { NO_SHELVES, shelvesOf, type Shelves } from './shelves'
+import { folderOf } from './source'
+
+export interface HomeServices {
+  accounts: Pick<Accounts, 'rows' | 'activeId'>
+  libraries: Pick<Libraries, 'selected' | 'catalogue' | 'list'>
+  progress: Pick<ProgressBook, 'rows' | 'outline'>
+  downloads: Pick<Downloads, 'rows'>
+}
+
+export interface Home {
+  /** The selected library's shelves. Null until there is a saved Home or a first reply. */
+  shelves: ReadableAtom<Shelves | null>
+  /** The complete downloads to show with them, newest first. They need no copy of the library. */
+  downloaded: ReadableAtom<ReturnType<Downloads['rows']['all']>>
+}
+
+const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b)
+
+/** Home is saved by itself, small, so that it can be drawn before the library has been loaded. */
+export function createHome(
+  base: Foundation,
+  { accounts, libraries, progress, downloads }: HomeServices,
+): Home {
+  const shelves = atom<Shelves | null>(null)
+  const downloaded = atom<ReturnType<Downloads['rows']['all']>>([])
+  let followed: Catalogue | null = null
+  let stopFollowing = () => {}
+
+  function follow(accountId: string, catalogue: Catalogue) {
+    const cache = openAccountCache(base, accounts, accountId)
+    const key = `${folderOf(catalogue.libraryId)}/home`
+    let saved: Shelves | null = null
+
+    function update() {
+      if (followed !== catalogue) return
+      const listing = catalogue.listing.get()
+      const glimpse = catalogue.glimpse.get()
+      if (!saved && !glimpse && !listing?.complete && !listing?.items.length) return
+      const next = shelvesOf({ accountId, catalogue, progress: progress.rows, saved: saved ?? NO_SHELVES })
+      if (!isSame(next, shelves.get())) shelves.set(next)
+      if (!isSame(next, saved)) void cache.write(key, (saved = next))
+    }
+
+    void cache.read<Shelves>(key).then((found) => {
+      saved ??= found
+      update()
+    })
+    const stops = [
+      catalogue.listing.listen(update),
+      catalogue.glimpse.listen(update),
+      progress.outline.listen(update),
+    ]
+    return () => stops.forEach((stop) => stop())
+  }
+
+  function updateDownloaded() {
+    const selectedId = libraries.selected.get()?.id
+    const elsewhere = new Set(libraries.list.get().flatMap(({ id }) => (id === selectedId ? [] : id)))
+    const next = downloads.rows
+      .all()
+      .filter(({ ref, state }) => ref.accountId === accounts.activeId.get() && state === 'complete')
+      .filter(({ libraryId }) => !elsewhere.has(libraryId))
+      .sort((a, b) => b.addedAtMs - a.addedAtMs)
+    const before = downloaded.get()
+    if (next.length !== before.length || next.some((row, index) => row !== before[index]))
+      downloaded.set(next)
+  }
+
+  function followSelection() {
+    updateDownloaded()
+    const accountId = accounts.activeId.get()
+    const selectedId = libraries.selected.get()?.id
+    const catalogue = selectedId ? libraries.catalogue(selectedId) : null
+    if (catalogue === followed) return
+    stopFollowing()
+    followed = catalogue
+    shelves.set(null)
+    stopFollowing = accountId && catalogue ? follow(accountId, catalogue) : () => {}
+  }
+
+  libraries.selected.subscribe(followSelection)
+  accounts.activeId.listen(followSelection)
+  downloads.rows.watchAll(updateDownloaded)
+  return { shelves, downloaded }
+}

@@ -1,0 +1,67 @@
+import type { Foundation } from '../foundation'
+import type { Library } from '../model/item'
+import type { Unsubscribe } from '../model/signal'
+import type { AccountLibraries } from './account-libraries'
+import type { Demand } from './copy-policy'
+import type { DetailKeeper } from './details'
+import { followLiveChanges } from './live-changes'
+import { oneAtATime } from './one-at-a-time'
+import type { RunInSlices } from './slices'
+
+/** The saved Home is drawn first, so that starting takes the same time at any size. */
+const AFTER_START_MS = 300
+
+interface Parts {
+  libraries: AccountLibraries
+  details: DetailKeeper
+  inSlices: RunInSlices
+  selected(): Library | null
+}
+
+export async function refreshLibrary(
+  { ports }: Foundation,
+  libraries: AccountLibraries,
+  library: Library,
+  demand: Demand,
+) {
+  const catalogue = libraries.catalogueOf(library.id)
+  await catalogue.refresh(demand)
+  // Collections come with every book in full, so on cellular they wait until they are wanted.
+  const mayFetch = demand === 'asked' || ports.device.connection.get() !== 'cellular'
+  if (library.mediaType === 'book' && mayFetch && !catalogue.status.get().failure)
+    await catalogue.refreshCollections()
+}
+
+/** Refreshes the active account's libraries at the start, and whenever changes may have been missed. */
+export function keepFresh(base: Foundation, { libraries, details, inSlices, selected }: Parts): Unsubscribe {
+  const { device } = base.ports
+
+  const refreshAll = oneAtATime(async () => {
+    await libraries.refreshList()
+    if (libraries.isClosed() || libraries.status.get().failure) return
+    const first = selected()
+    if (first) await refreshLibrary(base, libraries, first, 'in-use')
+    for (const library of libraries.list.get()) {
+      if (library.id !== first?.id) await refreshLibrary(base, libraries, library, 'speculative')
+    }
+  })
+  const catchUp = () => void refreshAll()
+
+  async function start() {
+    await libraries.loaded
+    if (libraries.status.get().known) await base.scheduler.sleep(AFTER_START_MS)
+    if (libraries.isClosed()) return
+    catchUp()
+    await libraries.find(selected()?.id)?.load()
+    for (const catalogue of libraries.all()) await catalogue.load()
+  }
+
+  void start()
+  const stops = [
+    followLiveChanges(base, { libraries, details, inSlices, catchUp }),
+    libraries.connection.status.listen((status) => status === 'online' && catchUp()),
+    device.inForeground.listen((inFront) => inFront && catchUp()),
+    device.connection.listen((type, before) => type === 'unmetered' && before === 'cellular' && catchUp()),
+  ]
+  return () => stops.forEach((stop) => stop())
+}

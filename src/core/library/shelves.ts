@@ -1,0 +1,57 @@
+import type { ItemSummary } from '../model/item'
+import { statusOf, type ListeningStatus, type Progress } from '../model/progress'
+import { keyOf } from '../model/refs'
+import type { Rows } from '../store/table'
+import type { Catalogue } from './contract'
+import { booksToContinueWith } from './series-order'
+import { GLIMPSE_COUNT } from './update-copy'
+
+const MAX_ON_SHELF = 50
+
+/** Books in the first two; a show's episodes are not items. */
+export interface Shelves {
+  continueListening: ItemSummary[]
+  continueSeries: ItemSummary[]
+  recentlyAdded: ItemSummary[]
+}
+
+export const NO_SHELVES: Shelves = { continueListening: [], continueSeries: [], recentlyAdded: [] }
+
+interface Facts {
+  accountId: string
+  catalogue: Catalogue
+  progress: Rows<Progress>
+  saved: Shelves
+}
+
+/** Until the listing is complete, the saved shelves and the first reply stand in for it. */
+export function shelvesOf({ accountId, catalogue, progress, saved }: Facts): Shelves {
+  const listing = catalogue.listing.get()
+  const glimpse = catalogue.glimpse.get()
+  const statusFor = ({ id }: ItemSummary) => statusOf(progress.get(keyOf({ accountId, itemId: id })))
+  const standIns = listing?.complete
+    ? []
+    : [glimpse?.inProgress ?? [], glimpse?.newest ?? [], ...Object.values(saved)].flat()
+  const standInsById = new Map(
+    standIns.filter(({ libraryId }) => libraryId === catalogue.libraryId).map((item) => [item.id, item]),
+  )
+
+  const latestFirst = (status: ListeningStatus): ItemSummary[] =>
+    progress
+      .all()
+      .filter((row) => row.accountId === accountId && row.episodeId === null && statusOf(row) === status)
+      .filter((row) => status !== 'in-progress' || !row.hidden)
+      .sort((a, b) => b.updatedAtMs - a.updatedAtMs)
+      .flatMap(({ itemId }) => catalogue.item(itemId) ?? standInsById.get(itemId) ?? [])
+
+  const continueListening = latestFirst('in-progress').slice(0, MAX_ON_SHELF)
+  if (!listing?.complete) {
+    const continueSeries = saved.continueSeries.filter((item) => statusFor(item) === 'not-started')
+    return { continueListening, continueSeries, recentlyAdded: glimpse?.newest ?? saved.recentlyAdded }
+  }
+  return {
+    continueListening,
+    continueSeries: booksToContinueWith(listing, latestFirst('finished'), statusFor).slice(0, MAX_ON_SHELF),
+    recentlyAdded: listing.titles.added.slice(0, GLIMPSE_COUNT).map(({ item }) => item),
+  }
+}

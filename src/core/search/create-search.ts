@@ -1,0 +1,61 @@
+import { atom, type ReadableAtom } from 'nanostores'
+import type { Foundation } from '../foundation'
+import type { Libraries } from '../library/contract'
+import type { Listing } from '../library/listing'
+import { oneAtATime } from '../library/one-at-a-time'
+import { createSlicer } from '../library/slices'
+import { find, type ResultSection } from './find'
+import { buildWordIndex, type WordIndex } from './word-index'
+
+export interface Finder {
+  /** False while some library has not been copied or prepared in full. */
+  complete: boolean
+  find(query: string): ResultSection[]
+}
+
+export interface Search {
+  /** Covers all libraries of the active account, and is replaced when they change. */
+  finder: ReadableAtom<Finder>
+  /** Says that the listener is about to search, so that libraries left uncopied to save data are now wanted. */
+  prepare(): Promise<void>
+}
+
+export function createSearch(
+  base: Foundation,
+  libraries: Pick<Libraries, 'catalogues' | 'completeAll'>,
+): Search {
+  const inSlices = createSlicer(base)
+  const prepared = new WeakMap<object, { listing: Listing; index: WordIndex }>()
+  const finder = atom<Finder>({ complete: false, find: () => [] })
+
+  function publish() {
+    const found = libraries.catalogues.get().map((catalogue) => prepared.get(catalogue))
+    const indexes = found.flatMap((entry) => entry?.index ?? [])
+    finder.set({
+      complete: found.every((entry) => entry?.listing.complete),
+      find: (query) => find(indexes, query),
+    })
+  }
+
+  const prepareChanged = oneAtATime(async () => {
+    for (const catalogue of libraries.catalogues.get()) {
+      const listing = catalogue.listing.get()
+      if (!listing || listing === prepared.get(catalogue)?.listing) continue
+      prepared.set(catalogue, { listing, index: await inSlices(buildWordIndex(listing)) })
+      publish()
+    }
+  })
+
+  libraries.catalogues.subscribe(() => {
+    publish()
+    void prepareChanged()
+  })
+
+  return {
+    finder,
+    async prepare() {
+      await libraries.completeAll()
+      await prepareChanged()
+    },
+  }
+}

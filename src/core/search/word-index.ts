@@ -1,0 +1,68 @@
+import { NAMED_KINDS, type Group } from '../library/groups'
+import type { Listing, Title } from '../library/listing'
+import { each, type Work } from '../library/slices'
+import { fold, wordsOf } from '../model/text'
+
+/** Where a word stands in an entry. A higher one counts for more. */
+export const FIELD = { narrator: 0, subtitle: 1, authorOrSeries: 2, name: 3 }
+export const FIELD_COUNT = 4
+
+/** Every distinct word of a library, with the places where it stands. */
+export interface WordIndex {
+  entries: readonly (Title | Group)[]
+  words: readonly string[]
+  /** The places of word `n` run from `starts[n]` to `starts[n + 1]`. */
+  starts: Uint32Array
+  /** Each is an entry's index times FIELD_COUNT, plus a field. */
+  places: Uint32Array
+}
+
+export function* buildWordIndex(listing: Listing): Work<WordIndex> {
+  const entries: (Title | Group)[] = []
+  const placesByWord = new Map<string, number[]>()
+  const wordsByName = new Map<string, string[]>()
+  let placeCount = 0
+
+  function note(words: readonly string[], field: number) {
+    const place = entries.length * FIELD_COUNT + field
+    for (const word of words) {
+      const places = placesByWord.get(word)
+      if (places) places.push(place)
+      else placesByWord.set(word, [place])
+    }
+    placeCount += words.length
+  }
+
+  function noteName(name: string, field: number) {
+    const words = wordsByName.get(name) ?? wordsOf(fold(name))
+    wordsByName.set(name, words)
+    note(words, field)
+  }
+
+  yield* each(listing.titles.title, (title) => {
+    const { subtitle, authors, series, narrators } = title.item
+    note(wordsOf(title.foldedName), FIELD.name)
+    if (subtitle) note(wordsOf(fold(subtitle)), FIELD.subtitle)
+    for (const name of authors) noteName(name, FIELD.authorOrSeries)
+    for (const { name } of series) noteName(name, FIELD.authorOrSeries)
+    for (const name of narrators) noteName(name, FIELD.narrator)
+    entries.push(title)
+  })
+  for (const kind of NAMED_KINDS) {
+    yield* each(listing.groups[kind].values(), (group) => {
+      noteName(group.name, FIELD.name)
+      entries.push(group)
+    })
+  }
+
+  const words: string[] = []
+  const starts = new Uint32Array(placesByWord.size + 1)
+  const places = new Uint32Array(placeCount)
+  let end = 0
+  yield* each(placesByWord, ([word, own]) => {
+    places.set(own, end)
+    end += own.length
+    starts[words.push(word)] = end
+  })
+  return { entries, words, starts, places }
+}
