@@ -61,10 +61,10 @@ function updated(state: State, old: Progress, write: ProgressWrite): Progress {
     Object.assign(next, { progress: 1, finishedAt: write.finishedAt || state.now() })
   } else if (old.isFinished && !next.isFinished) {
     Object.assign(next, { progress: 0, currentTime: 0, finishedAt: null })
-  } else if (write.isFinished === undefined && write.progress !== undefined) {
-    if (write.progress !== fractionOf(old.currentTime, old.duration))
-      next.progress = fractionOf(write.progress, 1)
   }
+  const fraction = write.isFinished === undefined ? write.progress : undefined
+  const newFraction = fraction !== undefined && fraction !== fractionOf(old.currentTime, old.duration)
+  if (newFraction) next.progress = fractionOf(fraction, 1)
 
   const moved = next.currentTime !== old.currentTime
   if (moved && !write.hideFromContinueListening) next.hideFromContinueListening = false
@@ -76,7 +76,7 @@ function updated(state: State, old: Progress, write: ProgressWrite): Progress {
     Object.assign(next, { isFinished: false, finishedAt: null })
   }
 
-  if (JSON.stringify(next) !== JSON.stringify(old)) next.lastUpdate = state.now()
+  if (newFraction || JSON.stringify(next) !== JSON.stringify(old)) next.lastUpdate = state.now()
   if (write.lastUpdate && since(state.settings.version, 26)) next.lastUpdate = Math.trunc(write.lastUpdate)
   return next
 }

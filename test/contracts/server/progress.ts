@@ -30,6 +30,12 @@ export function progressContract(server) {
     expect((await patch({ currentTime: 30 })).lastUpdate).toBe(5000)
   })
 
+  it('moves the stamp when a fraction disagrees with the stored position, even a repeated one', async () => {
+    await start()
+    await patch({ progress: 0.9, lastUpdate: 5000 })
+    expect((await patch({ progress: 0.9 })).lastUpdate).toBeGreaterThan(5000)
+  })
+
   it('finishes with strictly less than ten seconds left', async () => {
     await start()
     expect((await patch({ duration: 200, currentTime: 190 })).isFinished).toBe(false)
