@@ -1,0 +1,27 @@
+import type { Ports } from '@/core/ports'
+import { createAudio } from './phone/audio/create-audio'
+import { createCache } from './phone/cache'
+import { createDevice } from './phone/device'
+import { createFiles } from './phone/files/create-files'
+import { createNetwork } from './phone/network'
+import { secrets } from './phone/secrets'
+import { signInBrowser } from './phone/sign-in-browser'
+import { createStorage } from './phone/storage'
+import { systemClock } from './system-clock'
+
+export async function createPorts(): Promise<Ports> {
+  const network = createNetwork()
+  const [device, audio] = await Promise.all([createDevice(), createAudio(systemClock)])
+  return {
+    clock: systemClock,
+    device,
+    storage: createStorage(systemClock),
+    cache: createCache(),
+    secrets,
+    network,
+    signInBrowser,
+    audio,
+    files: createFiles(network),
+    startDemo: null,
+  }
+}

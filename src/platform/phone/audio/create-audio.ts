@@ -1,0 +1,53 @@
+import { createAudioPlaylist, setAudioModeAsync } from 'expo-audio'
+import { Platform } from 'react-native'
+import { createSignal } from '@/core/model/signal'
+import type { Audio, AudioEvent, Clock } from '@/core/ports'
+import { canDecode } from './can-decode'
+import { createLockScreen } from './lock-screen'
+import { createTransport } from './transport'
+
+/** iOS counts this in the audio's time, so at half speed it is still twice a second. */
+const TICK_MS = 250
+const WAITING_TICK_MS = 500
+
+export async function createAudio(clock: Clock): Promise<Audio> {
+  await setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    // With plain 'doNotMix', Android restarts the last music app at every pause.
+    interruptionMode: 'doNotMixPersistent',
+  })
+  // One playlist serves every book: Android would not start a second one's service on a locked phone.
+  const playlist = createAudioPlaylist({ updateInterval: Platform.OS === 'ios' ? TICK_MS : WAITING_TICK_MS })
+  const events = createSignal<AudioEvent>()
+  const lockScreen = createLockScreen(playlist)
+  let cancelTick = () => {}
+
+  const transport = createTransport(playlist, clock, (event) => {
+    // iOS is silent while it waits for data, but unlike Android it leaves timers running.
+    cancelTick()
+    if (Platform.OS === 'ios' && transport.isWanted()) {
+      cancelTick = clock.setTimer(WAITING_TICK_MS, transport.refresh)
+    }
+    events.emit(event)
+  })
+  playlist.addListener('playlistStatusUpdate', transport.receive)
+
+  return {
+    canDecode,
+    load: transport.load,
+    seek: transport.seek,
+    play: transport.play,
+    pause: transport.pause,
+    setRate: transport.setRate,
+    setVolume(volume) {
+      playlist.volume = volume
+    },
+    setNowPlaying: lockScreen.show,
+    unload() {
+      transport.unload()
+      lockScreen.clear()
+    },
+    listen: events.listen,
+  }
+}

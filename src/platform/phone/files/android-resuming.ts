@@ -1,0 +1,68 @@
+import { createDownloadTask, type DownloadTask } from '@kesha-antonov/react-native-background-downloader'
+import { discard, fileAt, taskIdOf } from './locations'
+import type { Resuming } from './resuming'
+
+const partial = (path: string) => fileAt(`${path}.part`)
+const kept = (path: string) => fileAt(`${path}.kept`)
+const version = (path: string) => fileAt(`${path}.version`)
+const fullSize = (path: string) => fileAt(`${path}.size`)
+
+/**
+ * The downloader's own resume repeats the old token and leaves it on disk while paused. So a pause ends the task,
+ * and a new one continues the file (see the patch).
+ */
+async function pause(path: string, task: DownloadTask) {
+  // Stopping deletes the task's file.
+  if (partial(path).exists) partial(path).moveSync(kept(path), { overwrite: true })
+  await task.stop()
+}
+
+function restore(path: string) {
+  if (kept(path).exists) kept(path).moveSync(partial(path), { overwrite: true })
+}
+
+function discardPartial(path: string) {
+  for (const file of [partial, kept, version, fullSize]) discard(file(path))
+}
+
+export const androidResuming: Resuming = {
+  transferLimit: 2,
+  async start({ path, allowCellular }, source, watch) {
+    restore(path)
+    if (!version(path).exists) discard(partial(path))
+    const receivedBytes = partial(path).exists ? partial(path).size : 0
+    const task = createDownloadTask({
+      id: taskIdOf(path),
+      url: source.uri,
+      destination: partial(path).uri,
+      headers: {
+        ...source.headers,
+        'Accept-Encoding': 'identity',
+        ...(receivedBytes > 0 && { 'If-Range': version(path).textSync() }),
+      },
+      isAllowedOverMetered: allowCellular,
+    })
+    watch(task)
+    task.start()
+    return { receivedBytes }
+  },
+  pause,
+  adopt: pause,
+  began(path, { headers, expectedBytes }) {
+    fullSize(path).writeSync(String(expectedBytes))
+    const header = (name: string) => Object.entries(headers).find(([key]) => key.toLowerCase() === name)?.[1]
+    const validator = header('etag') ?? header('last-modified')
+    if (validator) version(path).writeSync(validator)
+    else discard(version(path))
+  },
+  isWhole(path) {
+    restore(path)
+    if (!partial(path).exists || !fullSize(path).exists) return false
+    return partial(path).size === Number(fullSize(path).textSync())
+  },
+  finish(path) {
+    partial(path).moveSync(fileAt(path), { overwrite: true })
+    discardPartial(path)
+  },
+  forget: async (path) => discardPartial(path),
+}

@@ -1,0 +1,116 @@
+import {
+  getExistingDownloadTasks,
+  setConfig,
+  type DownloadTask,
+  type ErrorHandlerParams,
+} from '@kesha-antonov/react-native-background-downloader'
+import { Directory, FileMode, Paths } from 'expo-file-system'
+import { Platform } from 'react-native'
+import { createSignal } from '@/core/model/signal'
+import type { Files, Network, TransferEvent, TransferFailure } from '@/core/ports'
+import { androidResuming } from './android-resuming'
+import { createIosResuming } from './ios-resuming'
+import { discard, fileAt, folderAt, isWithin, pathOf } from './locations'
+
+const HEAD_BYTES = 64
+/** POSIX's ENOSPC, Cocoa's, NSURLErrorCannotWriteToFile, and that of Android's DownloadManager. */
+const NO_SPACE_CODES = [28, 640, -3003, 1006]
+
+function failureOf({ error, errorCode }: ErrorHandlerParams): TransferFailure {
+  if (NO_SPACE_CODES.includes(errorCode) || error.includes('ENOSPC')) return { reason: 'no-space' }
+  if (errorCode >= 200 && errorCode < 600) return { reason: 'refused', status: errorCode }
+  return { reason: 'network', detail: error }
+}
+
+export function createFiles(network: Pick<Network, 'media'>): Files {
+  // Setting the cellular rule or the number of connections here would cancel every transfer on iOS.
+  setConfig({ progressInterval: 1000, progressMinBytes: 1 })
+  const resuming = Platform.OS === 'ios' ? createIosResuming() : androidResuming
+  const events = createSignal<TransferEvent>()
+  const running = new Map<string, DownloadTask>()
+  let lastChange: Promise<unknown> = Promise.resolve()
+
+  /** A pause or removal must not overtake the start before it. */
+  function inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
+    const changing = lastChange.then(change)
+    lastChange = changing.catch(() => {})
+    return changing
+  }
+
+  const progressed = (path: string, receivedBytes: number) =>
+    events.emit({ type: 'progressed', path, receivedBytes })
+
+  function finish(path: string): TransferEvent {
+    try {
+      resuming.finish(path)
+      return { type: 'finished', path }
+    } catch (error) {
+      return { type: 'failed', path, ...failureOf({ error: String(error), errorCode: -1 }) }
+    }
+  }
+
+  function watch(path: string, task: DownloadTask) {
+    running.set(path, task)
+    task.begin((reply) => {
+      if (!running.has(path)) return
+      resuming.began(path, reply)
+      progressed(path, 0)
+    })
+    task.progress(({ bytesDownloaded }) => running.has(path) && progressed(path, bytesDownloaded))
+    task.done(() => running.delete(path) && events.emit(finish(path)))
+    task.error((error) => running.delete(path) && events.emit({ type: 'failed', path, ...failureOf(error) }))
+  }
+
+  async function pause(path: string) {
+    const task = running.get(path)
+    if (task && running.delete(path)) await resuming.pause(path, task)
+  }
+
+  return {
+    transferLimit: resuming.transferLimit,
+    start: (transfer) =>
+      inTurn(async () => {
+        const { path, routeId, sourcePath } = transfer
+        await pause(path)
+        if (resuming.isWhole(path)) return events.emit(finish(path))
+        fileAt(path).parentDirectory.create({ intermediates: true, idempotent: true })
+        const source = network.media(routeId, sourcePath)
+        const started = await resuming.start(transfer, source, (task) => watch(path, task))
+        if (started && running.has(path)) progressed(path, started.receivedBytes)
+      }),
+    pause: (path) => inTurn(() => pause(path)),
+    reattach: () =>
+      inTurn(async () => {
+        const tasks = await getExistingDownloadTasks()
+        for (const task of tasks) if (task.state === 'DOWNLOADING') watch(pathOf(task.id), task)
+        for (const task of tasks) if (task.state === 'PAUSED') await resuming.adopt(pathOf(task.id), task)
+        return [...running.keys()]
+      }),
+    async inspect(path) {
+      const file = fileAt(path)
+      if (!file.exists) return null
+      const handle = file.open(FileMode.ReadOnly)
+      try {
+        return { sizeBytes: file.size, head: await handle.readBytes(HEAD_BYTES) }
+      } finally {
+        handle.close()
+      }
+    },
+    remove: (folder) =>
+      inTurn(async () => {
+        for (const [path, task] of [...running]) {
+          if (isWithin(folder, path) && running.delete(path)) await task.stop()
+        }
+        await resuming.forget(folder)
+        const entry = folderAt(folder)
+        discard(entry.exists ? entry : fileAt(folder))
+      }),
+    async folders() {
+      const root = folderAt('')
+      return root.exists ? root.list().flatMap((entry) => (entry instanceof Directory ? entry.name : [])) : []
+    },
+    freeBytes: async () => Paths.availableDiskSpace,
+    source: (path) => ({ uri: fileAt(path).uri }),
+    listen: events.listen,
+  }
+}

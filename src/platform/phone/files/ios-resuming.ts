@@ -1,0 +1,68 @@
+import {
+  completeHandler,
+  createDownloadTask,
+  getExistingDownloadTasks,
+  type DownloadTask,
+} from '@kesha-antonov/react-native-background-downloader'
+import { fileAt, isWithin, taskIdOf } from './locations'
+import type { Resuming } from './resuming'
+
+/**
+ * The system holds the partial file and repeats the first request to continue it. Giving that request new headers
+ * makes the downloader save the rest of the file without its start, so it is never done: once the old token
+ * is refused, the file starts over.
+ */
+export function createIosResuming(): Resuming {
+  const paused = new Map<string, DownloadTask>()
+
+  /** A task that was paused before its first byte cannot be resumed, and is not listed. */
+  async function resumable(task: DownloadTask) {
+    return (await getExistingDownloadTasks()).find(({ id, state }) => id === task.id && state === 'PAUSED')
+  }
+
+  return {
+    // The system queues them, and cannot be given more once the app sleeps.
+    transferLimit: 100,
+    async start({ path, allowCellular }, source, watch) {
+      const earlier = paused.get(path)
+      paused.delete(path)
+      const unchanged =
+        earlier?.metadata.uri === source.uri && earlier.metadata.allowCellular === allowCellular
+      const resumed = unchanged ? await resumable(earlier) : undefined
+      if (resumed) {
+        watch(resumed)
+        await resumed.resume()
+        return { receivedBytes: resumed.bytesDownloaded }
+      }
+      await earlier?.stop()
+      const task = createDownloadTask({
+        id: taskIdOf(path),
+        url: source.uri,
+        destination: fileAt(path).uri,
+        headers: source.headers,
+        isAllowedOverMetered: allowCellular,
+        metadata: { uri: source.uri, allowCellular },
+      })
+      watch(task)
+      task.start()
+      return null
+    },
+    async pause(path, task) {
+      paused.set(path, task)
+      await task.pause()
+    },
+    async adopt(path, task) {
+      paused.set(path, task)
+    },
+    began() {},
+    isWhole: () => false,
+    finish(path) {
+      void completeHandler(taskIdOf(path))
+    },
+    async forget(folder) {
+      for (const [path, task] of [...paused]) {
+        if (isWithin(folder, path) && paused.delete(path)) await task.stop()
+      }
+    },
+  }
+}
