@@ -14,7 +14,7 @@ const SPEEDS = Array.from({ length: Math.round((SPEED.max - SPEED.min) / SPEED.s
 export function SettingsScreen() {
   const { t } = useTranslation('settings')
   const format = useFormat()
-  const { accounts, downloads, device, log } = useCore()
+  const { accounts, downloads, device } = useCore()
   const account = useRow(accounts.rows, useValue(accounts.activeId))
   const setting = useSettings()
   const confirm = useConfirm()
@@ -42,8 +42,7 @@ export function SettingsScreen() {
   }
 
   async function copyDiagnostics() {
-    const about = `${device.appVersion} ${device.platform} (${device.model}), server ${account?.serverVersion}`
-    const copied = await setStringAsync(`${about}\n${log.text()}`).catch(() => false)
+    const copied = await setStringAsync(accounts.diagnostics()).catch(() => false)
     toast({ message: t(copied ? 'diagnostics.done' : 'diagnostics.failed') })
   }
 

@@ -109,6 +109,7 @@ function Tab({ name }: { name: TabName }) {
     <Tap
       role="tab"
       aria-selected={isFocused}
+      feedback={isFocused ? 'dim' : 'wash'}
       onPress={onPress}
       style={[styles[mode], wide && isFocused && styles.chosen]}
     >

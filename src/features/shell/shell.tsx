@@ -5,13 +5,15 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCore } from '@/bindings/core-context'
 import { useValue } from '@/bindings/use-value'
-import { InShellContext, ToastOutlet, makeStyles, space, useLayout } from '@/ui'
+import { InShellContext, ToastOutlet, host, makeStyles, space, useLayout } from '@/ui'
 import { Navigation } from './navigation'
 import { useInShell } from './stacks'
 import { StorageNotices } from './storage-notices'
 import { TABS } from './tabs'
 
 const triggers = [...TABS]
+// A browser's Back retraces every step. Android's leads to Home and then out of the app.
+const backBehavior = host.isDesktop ? 'fullHistory' : 'firstRoute'
 
 const useStyles = makeStyles(({ colors }) => ({
   shell: { flex: 1, backgroundColor: colors.surface },
@@ -30,7 +32,11 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
   const styles = useStyles()
   const { wide } = useLayout()
   const { left, right, bottom } = useSafeAreaInsets()
-  const { NavigationContent, state, navigation } = useTabsWithTriggers({ triggers, activityEnabled: true })
+  const { NavigationContent, state, navigation } = useTabsWithTriggers({
+    triggers,
+    backBehavior,
+    activityEnabled: true,
+  })
 
   // Open books and groups belong to the account that is being left. Settings is where the switch is made.
   const closeDetails = useEffectEvent(() => {

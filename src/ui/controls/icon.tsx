@@ -32,7 +32,7 @@ export const Icon = memo(function Icon({
     <View aria-hidden style={styles.icon}>
       <Glyph size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={size > 28 ? 1.4 : 1.75} />
       {seconds !== undefined && (
-        <NativeText allowFontScaling={false} style={[styles.seconds, { color: ink, fontSize: size * 0.32 }]}>
+        <NativeText allowFontScaling={false} style={[styles.seconds, { color: ink, fontSize: size * 0.29 }]}>
           {seconds}
         </NativeText>
       )}
@@ -42,5 +42,5 @@ export const Icon = memo(function Icon({
 
 const styles = StyleSheet.create({
   icon: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  seconds: { position: 'absolute', fontWeight: '700', fontVariant: ['tabular-nums'] },
+  seconds: { position: 'absolute', paddingTop: 1, fontWeight: '700', fontVariant: ['tabular-nums'] },
 })

@@ -48,6 +48,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     cursor: 'pointer',
     borderRadius: radius.md,
+    outlineOffset: 4,
     ...BROWSER_DRAG,
   },
   disabled: { opacity: 0.45 },

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native'
 import { host } from '../host'
-import { useGutter } from '../layout/layout'
+import { useGutter, useLayout } from '../layout/layout'
 import { Text } from '../text/text'
 import { makeStyles } from '../theme/theme'
 import { TARGET, radius, space } from '../theme/tokens'
@@ -26,15 +26,17 @@ const ARROW_STEP: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight:
 
 const useStyles = makeStyles(({ colors }) => ({
   strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.rule },
-  tabs: { flexDirection: 'row' },
+  tabs: { flexGrow: 1, flexDirection: 'row' },
+  spread: { justifyContent: 'space-between' },
+  title: { fontWeight: '500' },
   tab: {
     minHeight: TARGET,
     minWidth: TARGET,
-    paddingHorizontal: 10,
+
     justifyContent: 'center',
     alignItems: 'center',
   },
-  mark: { position: 'absolute', left: 10, right: 10, bottom: 0, height: 2, backgroundColor: colors.accent },
+  mark: { position: 'absolute', bottom: 0, height: 2, backgroundColor: colors.accent },
   segments: { flexDirection: 'row', backgroundColor: colors.sunken, borderRadius: radius.md },
   segment: {
     flexGrow: 1,
@@ -80,21 +82,36 @@ function useTabProps<T>({ options, value, onChange }: Props<T>) {
 export function Tabs<T extends string | number>(props: Props<T>) {
   const styles = useStyles()
   const tabProps = useTabProps(props)
-  const paddingHorizontal = Math.max(0, useGutter() - 10)
+  const { wide } = useLayout()
+  const side = wide ? space.md : 6
+  const paddingHorizontal = Math.max(0, useGutter() - side)
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.strip, props.style]}
+      contentContainerStyle={styles.tabs}
     >
-      <View role="tablist" aria-label={props.label} style={[styles.tabs, { paddingHorizontal }]}>
+      <View
+        role="tablist"
+        aria-label={props.label}
+        style={[styles.tabs, !wide && props.options.length > 3 && styles.spread, { paddingHorizontal }]}
+      >
         {props.options.map((option, index) => (
-          <Tap key={option.value} style={styles.tab} {...tabProps(option, index)}>
-            <Text variant="label" tone={option.value === props.value ? 'accent' : 'soft'}>
+          <Tap
+            key={option.value}
+            style={[styles.tab, { paddingHorizontal: side }]}
+            {...tabProps(option, index)}
+          >
+            <Text
+              variant={wide ? 'label' : 'small'}
+              tone={option.value === props.value ? 'accent' : 'soft'}
+              style={styles.title}
+            >
               {option.label}
             </Text>
-            {option.value === props.value && <View style={styles.mark} />}
+            {option.value === props.value && <View style={[styles.mark, { left: side, right: side }]} />}
           </Tap>
         ))}
       </View>

@@ -14,8 +14,8 @@ const blur: CSSProperties = {
   inset: '45%',
   width: '10%',
   height: '10%',
-  filter: 'blur(7px) saturate(1.7)',
-  scale: 14,
+  filter: 'blur(max(8px, 1.5vw)) saturate(1.7)',
+  scale: 18,
 }
 
 /** The desktop host adds the credentials, so a plain image is enough. */

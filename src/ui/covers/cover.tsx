@@ -18,7 +18,8 @@ export interface CoverProps {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  stand: { alignItems: 'center', justifyContent: 'flex-end' },
+  stand: { justifyContent: 'flex-end' },
+  centred: { alignItems: 'center' },
   boards: { overflow: 'hidden', backgroundColor: colors.sunken, borderRadius: radius.md },
   book: { borderTopLeftRadius: radius.sm, borderBottomLeftRadius: radius.sm },
   raised: { boxShadow: '0 12px 32px rgba(0,0,0,0.28), 0 2px 6px rgba(0,0,0,0.18)' },
@@ -27,7 +28,7 @@ const useStyles = makeStyles(({ colors }) => ({
     top: 0,
     bottom: 0,
     left: 0,
-    width: '7%',
+    width: '5.5%',
     backgroundImage:
       'linear-gradient(90deg, rgba(0,0,0,0.22) 0%, rgba(255,255,255,0.2) 22%, rgba(0,0,0,0.26) 52%, rgba(255,255,255,0.14) 68%, rgba(255,255,255,0) 100%)',
   },
@@ -43,7 +44,7 @@ export function Cover({ source, title, size, kind = 'book', raised }: CoverProps
   const shape = { width: size * Math.min(1, ratio), height: size / Math.max(1, ratio) }
 
   return (
-    <View aria-hidden style={[styles.stand, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.stand, raised && styles.centred, { width: size, height: size }]}>
       <View style={[styles.boards, kind === 'book' && styles.book, raised && styles.raised, shape]}>
         {source && outcome !== 'failed' ? (
           <Artwork

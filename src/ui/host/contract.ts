@@ -16,6 +16,8 @@ export interface Host {
   applyTheme(theme: Theme): void
   setLanguage(language: string): void
   setTitle(title: string): void
+  /** For a screen that has come into view: returns the focus to where it last was inside `area`. Call the result on leaving. */
+  keepFocus(area: unknown): () => void
   openLink(url: string): Promise<unknown>
   /** Speaks a message where live regions do not. */
   announce(message: string): void

@@ -15,6 +15,7 @@ export const host: Host = {
   },
   setLanguage: nothing,
   setTitle: nothing,
+  keepFocus: () => nothing,
   openLink: (url) => Linking.openURL(url),
   announce(message) {
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message)

@@ -6,6 +6,7 @@ const TAKES_ALL_KEYS = 'input, textarea, select'
 const TAKES_SPACE = 'button, [role="tab"], [role="switch"], [role="radio"], [role="checkbox"]'
 
 const page = document.documentElement
+const lastFocused = new WeakMap<HTMLElement, HTMLElement>()
 
 export const host: Host = {
   isDesktop: true,
@@ -26,6 +27,17 @@ export const host: Host = {
   },
   setTitle(title) {
     document.title = title
+  },
+  keepFocus(area) {
+    if (!(area instanceof HTMLElement)) return () => {}
+    // Focus that is still on something visible, such as a tab, stays there.
+    const focused = document.activeElement
+    if (focused === document.body || !focused?.checkVisibility())
+      lastFocused.get(area)?.focus({ preventScroll: true })
+    const remember = ({ target }: FocusEvent) =>
+      target instanceof HTMLElement && lastFocused.set(area, target)
+    area.addEventListener('focusin', remember)
+    return () => area.removeEventListener('focusin', remember)
   },
   openLink: async (url) => window.open(url, '_blank', 'noopener,noreferrer'),
   announce() {},

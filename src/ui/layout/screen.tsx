@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router'
-import { createContext, useCallback, useContext, type ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { createContext, useCallback, useContext, useRef, type ReactNode } from 'react'
+import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewInstance } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from '@/i18n'
 import { IconButton } from '../controls/icon-button'
@@ -44,6 +44,9 @@ interface Props {
   children?: ReactNode
 }
 
+/** An iOS scroll view makes room for the keyboard by itself, and brings the focused field above it. */
+const SCROLLS_TO_FIELD = Platform.OS === 'ios'
+
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   header: {
@@ -64,7 +67,9 @@ export function Screen({ title, hideTitle, header, back, actions, scroll = true,
   const { gutter, wide } = useLayout()
   const { top, left, right, bottom } = useSafeAreaInsets()
   const inShell = useContext(InShellContext)
+  const area = useRef<ViewInstance>(null)
   useWindowTitle(title)
+  useFocusEffect(useCallback(() => host.keepFocus(area.current), []))
 
   const edges = inShell
     ? { paddingTop: top }
@@ -79,8 +84,8 @@ export function Screen({ title, hideTitle, header, back, actions, scroll = true,
   const hasHeader = !hideTitle || back || actions || header
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View role={inShell ? undefined : 'main'} style={[styles.fill, edges]}>
+    <KeyboardAvoidingView enabled={!(scroll && SCROLLS_TO_FIELD)} behavior="padding" style={styles.screen}>
+      <View ref={area} role={inShell ? undefined : 'main'} style={[styles.fill, edges]}>
         {hasHeader ? (
           <View
             style={[
@@ -110,7 +115,11 @@ export function Screen({ title, hideTitle, header, back, actions, scroll = true,
           </View>
         ) : null}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, measure]}>
+          <ScrollView
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, measure]}
+          >
             {children}
           </ScrollView>
         ) : (

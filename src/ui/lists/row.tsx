@@ -61,7 +61,11 @@ export function Row(props: RowProps) {
   const tone = danger ? 'danger' : tap.current ? 'accent' : 'ink'
   // With no margin to sit in, the pressed shade reaches a little past the text.
   const side = gutter || space.md
-  const padding = { paddingLeft: side, paddingRight: trailing ? space.sm : side }
+  const padding = {
+    paddingVertical: lines ? PADDING : space.md,
+    paddingLeft: side,
+    paddingRight: trailing ? space.sm : side,
+  }
 
   const content = (
     <>
@@ -126,7 +130,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
-    paddingVertical: PADDING,
   },
   words: { flex: 1, minWidth: 0 },
   value: { maxWidth: '45%', textAlign: 'right' },

@@ -1,9 +1,9 @@
-import { useLayoutEffect, useRef, useState } from 'react'
-import { Animated, PanResponder, View } from 'react-native'
+import { useRef, useState } from 'react'
+import { Animated, View } from 'react-native'
+import { useSwipeLeft } from '../controls/drag'
 import type { IconName } from '../controls/glyphs'
 import { Icon } from '../controls/icon'
 import { IconButton } from '../controls/icon-button'
-import { glide, useReducedMotion } from '../theme/motion'
 import { makeStyles, useTheme } from '../theme/theme'
 import { space } from '../theme/tokens'
 import { Row, type RowProps } from './row'
@@ -12,9 +12,6 @@ interface Props extends RowProps {
   /** Runs after a swipe to the left. It is also a button at the end of the row, and a screen reader's action. */
   action: { label: string; icon: IconName; onPress: () => void }
 }
-
-const TRIGGER_DP = 88
-const SLOP_DP = 12
 
 const useStyles = makeStyles(({ colors }) => ({
   clip: { overflow: 'hidden' },
@@ -31,35 +28,24 @@ const useStyles = makeStyles(({ colors }) => ({
   },
 }))
 
-export function SwipeRow({ action, trailing, ...row }: Props) {
+export function SwipeRow({ action, trailing, onPress, ...row }: Props) {
   const styles = useStyles()
   const { colors } = useTheme()
-  const reducedMotion = useReducedMotion()
   const [translateX] = useState(() => new Animated.Value(0))
-  const latest = useRef({ action, reducedMotion })
-  useLayoutEffect(() => {
-    latest.current = { action, reducedMotion }
-  })
-  // eslint-disable-next-line react-hooks/refs -- read only by the handlers
-  const [responder] = useState(() => {
-    const settle = () => glide(translateX, 0, latest.current.reducedMotion)
-    return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx < -SLOP_DP && Math.abs(dx) > 2 * Math.abs(dy),
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderMove: (_, { dx }) => translateX.setValue(Math.min(0, dx)),
-      onPanResponderTerminate: settle,
-      onPanResponderRelease(_, { dx }) {
-        settle()
-        if (dx < -TRIGGER_DP) latest.current.action.onPress()
-      },
-    })
+  // A browser follows a mouse drag with a click on the row that moved along with it.
+  const justDragged = useRef(false)
+  const swipe = useSwipeLeft(translateX, (farEnough) => {
+    justDragged.current = true
+    setTimeout(() => (justDragged.current = false))
+    if (farEnough) action.onPress()
   })
 
   return (
-    <View style={styles.clip} {...responder.panHandlers}>
+    <View style={styles.clip} {...swipe}>
       <Animated.View style={{ transform: [{ translateX }] }}>
         <Row
           {...row}
+          onPress={onPress && (() => justDragged.current || onPress())}
           accessibilityActions={[{ name: 'swipe', label: action.label }]}
           onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'swipe' && action.onPress()}
           trailing={

@@ -9,7 +9,7 @@ import { useEntrance } from '../theme/motion'
 import { themes } from '../theme/palette'
 import { ThemeContext, makeStyles, useTheme } from '../theme/theme'
 import { RAISED, radius, space } from '../theme/tokens'
-import { useDragToDismiss } from './drag-to-dismiss'
+import { useDragToDismiss } from '../controls/drag'
 
 export interface SheetProps {
   open: boolean
