@@ -19,7 +19,7 @@ export function excerpt(blocks: Block[], characters: number): Block[] | null {
           .slice(0, left)
           .split('\n')
           .slice(0, 1 + Math.floor(left / CHARACTERS_PER_LINE))
-        const text = lines.join('\n').replace(/\s+\S{0,20}$|[\uD800-\uDBFF]$/, '')
+        const text = lines.join('\n').replace(/ +\S{0,20}$|[\uD800-\uDBFF]$/, '')
         if (span.href || span.timestampSec !== undefined) opening.spans.push({ text: '…' })
         else opening.spans.push({ ...span, text: `${text}…` })
         return kept
