@@ -1,5 +1,6 @@
 import { createAccounts } from './accounts/create-accounts'
 import { createBookmarks } from './bookmarks/create-bookmarks'
+import { createAutomaticDownloads } from './downloads/automatic/create-automatic-downloads'
 import { createDownloadServices } from './downloads/create-download-services'
 import type { Foundation } from './foundation'
 import { createBrowsing } from './library/create-browsing'
@@ -33,6 +34,7 @@ export async function createCore(ports: Ports) {
   const offline = createDownloadServices(base, catalogue)
   const browsing = createBrowsing(base, { ...catalogue, ...offline })
   const playback = createPlayback(base, { ...catalogue, ...offline })
+  const automaticDownloads = createAutomaticDownloads(base, { ...catalogue, ...offline, ...playback })
 
   // Registered after the player's step, so the final sync carries the last second heard.
   accounts.beforeLeaving(sync.push)
@@ -41,7 +43,8 @@ export async function createCore(ports: Ports) {
 
   return {
     ...catalogue,
-    ...offline,
+    downloads: offline.downloads,
+    automaticDownloads,
     ...browsing,
     ...playback,
     settings: base.settings,

@@ -1,0 +1,51 @@
+import * as v from 'valibot'
+import type { ItemDetail } from '../model/item'
+
+const optionalText = v.nullable(v.string())
+const optionalNumber = v.nullable(v.number())
+const chapters = v.array(v.object({ title: v.string(), startSec: v.number(), endSec: v.number() }))
+
+const track = v.object({
+  fileId: v.string(),
+  startSec: v.number(),
+  durationSec: v.number(),
+  mimeType: v.string(),
+  codec: optionalText,
+  sizeBytes: v.number(),
+})
+
+const episode = v.object({
+  id: v.string(),
+  guid: optionalText,
+  enclosureUrl: optionalText,
+  title: v.string(),
+  publishedAtMs: optionalNumber,
+  durationSec: v.number(),
+  descriptionHtml: optionalText,
+  chapters,
+  track: v.nullable(track),
+})
+
+/** This is stored format: a field added to the model needs a default here, or older downloads will not open. */
+export const itemSchema: v.GenericSchema<unknown, ItemDetail> = v.object({
+  id: v.string(),
+  libraryId: v.string(),
+  mediaType: v.picklist(['book', 'podcast']),
+  title: v.string(),
+  subtitle: optionalText,
+  authors: v.array(v.string()),
+  narrators: v.array(v.string()),
+  series: v.array(v.object({ name: v.string(), sequence: optionalText })),
+  genres: v.array(v.string()),
+  durationSec: v.number(),
+  addedAtMs: v.number(),
+  coverVersion: optionalNumber,
+  unplayable: v.nullable(v.picklist(['ebook-only', 'missing'])),
+  show: v.nullable(v.object({ feedUrl: optionalText, directoryId: optionalText, episodeCount: v.number() })),
+  descriptionHtml: optionalText,
+  publishedYear: optionalText,
+  chapters,
+  tracks: v.array(track),
+  episodes: v.array(episode),
+  serverFetchesEpisodes: v.boolean(),
+})

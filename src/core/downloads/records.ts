@@ -1,0 +1,63 @@
+import * as v from 'valibot'
+import type { Playable } from '../model/item'
+import { keyOf, refFields, type ItemRef } from '../model/refs'
+import type { UserStore } from '../store/user-store'
+import { DOWNLOAD_FAILURES, DOWNLOAD_STATES, type Download } from './contract'
+import { itemSchema } from './item-schema'
+import { totalBytesOf, type Manifest } from './manifest'
+
+const ownName = v.pipe(v.string(), v.regex(/^[\w-]+(\.\w+)?$/))
+
+const downloadSchema = v.object({
+  ref: v.object(refFields),
+  libraryId: v.string(),
+  title: v.string(),
+  byline: v.string(),
+  coverVersion: v.nullable(v.number()),
+  durationSec: v.number(),
+  state: v.picklist(DOWNLOAD_STATES),
+  failure: v.nullable(v.picklist(DOWNLOAD_FAILURES)),
+  totalBytes: v.number(),
+  receivedBytes: v.number(),
+  addedAtMs: v.number(),
+  serial: v.number(),
+  automatic: v.boolean(),
+  onServer: v.picklist(['same', 'changed', 'gone']),
+  folder: ownName,
+})
+
+export const itemKeyOf = ({ accountId, itemId }: ItemRef) => keyOf({ accountId, itemId })
+
+export type Records = ReturnType<typeof openRecords>
+
+export function openRecords(store: UserStore) {
+  const rows = store.table<Download>('downloads', downloadSchema)
+  const manifests = store.table<Manifest>(
+    'downloadManifests',
+    v.object({ item: itemSchema, fileNames: v.array(ownName) }),
+  )
+
+  function describe(playable: Playable) {
+    const { ref, libraryId, title, byline, coverVersion, durationSec, tracks } = playable
+    const totalBytes = totalBytesOf(tracks)
+    rows.update(keyOf(ref), { libraryId, title, byline, coverVersion, durationSec, totalBytes })
+  }
+
+  return {
+    rows,
+    /** By `keyOf(ref)`. Apart from the rows, so that a change of state saves little. */
+    manifests,
+    /** By `itemKeyOf(ref)`: the episodes of a show share one. */
+    covers: store.table('downloadCovers', v.object({ folder: ownName, version: v.number() })),
+    declined: store.table('declinedDownloads', v.object({ atMs: v.number() })),
+    transaction: store.transaction,
+    describe,
+    ofItem: ({ accountId, itemId }: ItemRef) =>
+      rows.all().filter(({ ref }) => ref.itemId === itemId && ref.accountId === accountId),
+    /** The row as it is now; undefined once it was removed, even if the item has been added again. */
+    current(row: Download) {
+      const now = rows.get(keyOf(row.ref))
+      return now?.folder === row.folder ? now : undefined
+    },
+  }
+}
