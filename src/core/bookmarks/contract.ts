@@ -1,6 +1,8 @@
 import type { PlayableRef } from '../model/refs'
 import type { Rows } from '../store/table'
 
+export const MAX_BOOKMARK_TITLE_LENGTH = 500
+
 export interface Bookmark {
   /** Whole seconds. With the item, it identifies the bookmark. */
   timeSec: number

@@ -7,9 +7,7 @@ import { keyOf, refOf, refFields, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
 import { sendEach } from '../sync/each-record'
 import { openEtags } from '../sync/etags'
-import type { Bookmark, Bookmarks } from './contract'
-
-export const MAX_BOOKMARK_TITLE_LENGTH = 500
+import { MAX_BOOKMARK_TITLE_LENGTH, type Bookmark, type Bookmarks } from './contract'
 
 const rowSchema = v.object({
   ...refFields,

@@ -1,6 +1,6 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
-import { isNearlyOver } from '../model/progress'
+import { isNearlyOver, statusOf } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
 import type { ProgressBook } from './contract'
@@ -23,6 +23,7 @@ export function createProgress(
   }
 
   function mark(row: ProgressRow, atMs: number, change: Partial<ProgressRow>) {
+    outbox.insist(row)
     const marked = changedHere(row, atMs, { ...change, needsOverwrite: true, conflict: null })
     const kind = marked.finishedAtMs === null ? 'unfinished' : 'finished'
     ledger.put(marked, { kind, positionSec: row.positionSec, toSec: null, atMs })
@@ -40,6 +41,7 @@ export function createProgress(
         send: () => void sync.push(ref.accountId),
         recount: () => sync.recount(ref.accountId),
         verify: () => outbox.verify(ref),
+        insist: () => outbox.insist(ref),
       }
       return createRecorder(ledger, forItem, ref, durationSec)
     },
@@ -51,9 +53,10 @@ export function createProgress(
       }),
 
     markUnfinished: (ref) =>
-      edit(ref, (row, atMs) =>
-        mark(row, atMs, { finishedAtMs: null, positionSec: isNearlyOver(row) ? 0 : row.positionSec }),
-      ),
+      edit(ref, (row, atMs) => {
+        if (statusOf(row) !== 'finished') return
+        mark(row, atMs, { finishedAtMs: null, positionSec: isNearlyOver(row) ? 0 : row.positionSec })
+      }),
 
     setHidden: (ref, hidden) => edit(ref, (row) => ledger.put({ ...row, hidden, hiddenUnsent: true })),
 

@@ -30,6 +30,7 @@ export function openLedger(base: Foundation, accounts: Accounts) {
   let unsaved: Heard | null = null
   let lastChangedKey: string | null = null
   let outlineChanged = false
+  let lastStampMs = 0
 
   function transaction(change: () => void) {
     store.transaction(change)
@@ -87,7 +88,12 @@ export function openLedger(base: Foundation, accounts: Accounts) {
     change,
     /** Only inside `change`. */
     put,
-    nowMs: (accountId: string) => Math.round(accounts.connection(accountId).serverNowMs()),
+    /** Never the same twice running, because the server lets a tie go to whichever write arrives last. */
+    nowMs(accountId: string) {
+      const nowMs = Math.round(accounts.connection(accountId).serverNowMs())
+      const clockHasMoved = nowMs > lastStampMs || nowMs < lastStampMs - 1000
+      return (lastStampMs = clockHasMoved ? nowMs : lastStampMs + 1)
+    },
     unsentRows: (accountId: string) =>
       [...unsentKeys].flatMap((key) => rows.get(key) ?? []).filter((row) => row.accountId === accountId),
     /** Held in memory until the next `change`. */

@@ -42,6 +42,10 @@ export function merge(local: ProgressRow, record: ServerProgress, moment: MergeM
     refused: false,
     seen: { positionSec, finishedAtMs, updatedAtMs },
   }
+  if (isOwnWrite(local, record) && updatedAtMs < (local.seen?.updatedAtMs ?? 0)) {
+    // One of our earlier writes has arrived late, over a newer one.
+    return { row: { ...row, dirty: true, needsOverwrite: true }, history: null }
+  }
   if (!movedElsewhere(local, record)) return { row, history: null }
 
   // No record can be newer than the moment at which it was read, whatever its writer's clock said.

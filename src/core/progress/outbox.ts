@@ -13,8 +13,6 @@ import { createPusher } from './pusher'
 
 /** Beyond this many, one request for all records is cheaper than one for each. */
 const MOST_SINGLE_CHECKS = 5
-/** A Play or seek that the server has not confirmed by then counts as the listener's newest place. */
-const VERIFY_WITHIN_MS = 12_000
 
 /** Progress as a part of the sync: each item is pulled, merged and then pushed, oldest first. */
 export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, ledger: Ledger) {
@@ -39,10 +37,8 @@ export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, l
   }
 
   async function syncItem(connection: Connection, ref: PlayableRef) {
-    const key = keyOf(ref)
-    toCheck.delete(key)
+    toCheck.delete(keyOf(ref))
     await puller.pullOne(connection, ref)
-    puller.uninformedSince.delete(key)
     if (!hasUnsent(ref) || ledger.rowOf(ref).refused) return
     if (!(await pushItem(connection, ref))) check(ref)
   }
@@ -103,13 +99,10 @@ export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, l
   return {
     check,
     hasUnsent,
+    insist: puller.ignoreAnswer,
     verify(ref: PlayableRef) {
-      const key = keyOf(ref)
       ledger.change()
-      if (!puller.uninformedSince.has(key) && accounts.connection(ref.accountId).status.get() === 'online') {
-        puller.uninformedSince.set(key, ledger.rowOf(ref).updatedAtMs)
-        base.scheduler.after(VERIFY_WITHIN_MS, () => puller.uninformedSince.delete(key))
-      }
+      if (accounts.connection(ref.accountId).status.get() === 'online') puller.expectAnswer(ref)
       check(ref)
     },
   }

@@ -8,8 +8,8 @@ import { merge } from './merge'
 import { blankRow, type ProgressRow } from './progress-row'
 
 const MERGED_AT_ONCE = 100
-
-export type Puller = ReturnType<typeof createPuller>
+/** A Play or seek that the server has not answered for by then counts as the listener's newest place. */
+const ANSWER_WITHIN_MS = 12_000
 
 export function isNews(row: ProgressRow | undefined, record: ServerProgress): boolean {
   const seen = row?.seen
@@ -30,11 +30,18 @@ export function newestByKey(accountId: string, records: ServerProgress[]): Map<s
 /** Brings the server's records into the ledger. */
 export function createPuller({ store, scheduler }: Foundation, ledger: Ledger) {
   const etags = openEtags(store, 'progress')
-  const uninformedSince = new Map<string, number>()
+  const unanswered = new Map<string, { sinceMs: number; askedAtMs: number }>()
 
-  function take(accountId: string, record: ServerProgress) {
+  function uninformedSinceMs(ref: PlayableRef): number | undefined {
+    const asked = unanswered.get(keyOf(ref))
+    return asked && ledger.nowMs(ref.accountId) - asked.askedAtMs < ANSWER_WITHIN_MS
+      ? asked.sinceMs
+      : undefined
+  }
+
+  function take(accountId: string, record: ServerProgress, nowMs = ledger.nowMs(accountId)) {
     const ref = refOf({ accountId, ...record })
-    const moment = { nowMs: ledger.nowMs(accountId), uninformedSinceMs: uninformedSince.get(keyOf(ref)) }
+    const moment = { nowMs, uninformedSinceMs: uninformedSinceMs(ref) }
     const { row, history } = merge(ledger.rowOf(ref), record, moment)
     ledger.put(row, history)
   }
@@ -55,12 +62,24 @@ export function createPuller({ store, scheduler }: Foundation, ledger: Ledger) {
   }
 
   return {
-    uninformedSince,
+    /** What is heard from now until the next pull does not make this device's place the newer one. */
+    expectAnswer(ref: PlayableRef) {
+      const sinceMs = ledger.rowOf(ref).updatedAtMs
+      if (uninformedSinceMs(ref) !== undefined) return
+      unanswered.set(keyOf(ref), { sinceMs, askedAtMs: ledger.nowMs(ref.accountId) })
+    },
+
+    /** A mark, or the true end, stands whatever the answer is. */
+    ignoreAnswer: (ref: PlayableRef) => void unanswered.delete(keyOf(ref)),
 
     async pullOne(connection: Connection, ref: PlayableRef) {
       const record = await fetchProgress(connection, ref)
+      // The list may yet return to the state that its tag stands for, while our rows have moved on.
+      const row = ledger.rowOf(ref)
+      if (row.dirty || (record ? isNews(row, record) : row.seen)) etags.set(ref.accountId, null)
       if (record) ledger.change(() => take(ref.accountId, record))
       else await takeAbsence(connection, ref)
+      unanswered.delete(keyOf(ref))
     },
 
     async pullAll(connection: Connection) {
@@ -73,7 +92,8 @@ export function createPuller({ store, scheduler }: Foundation, ledger: Ledger) {
       for (let start = 0; start < news.length; start += MERGED_AT_ONCE) {
         if (start > 0) await scheduler.sleep(0)
         const slice = news.slice(start, start + MERGED_AT_ONCE)
-        ledger.change(() => slice.forEach(([, record]) => take(accountId, record)))
+        const nowMs = ledger.nowMs(accountId)
+        ledger.change(() => slice.forEach(([, record]) => take(accountId, record, nowMs)))
       }
       for (const row of ledger.rows.all()) {
         if (row.accountId === accountId && !records.has(keyOf(row))) await takeAbsence(connection, row)

@@ -13,6 +13,8 @@ interface Outbox {
   recount(): void
   /** The listener is acting on what this device knows, which may be out of date. */
   verify(): void
+  /** What was just done stands, whatever that check finds. */
+  insist(): void
 }
 
 export function createRecorder(
@@ -87,6 +89,7 @@ export function createRecorder(
     },
 
     ended() {
+      outbox.insist()
       lastHeardSec = null
       ledger.change(() => {
         const row = ledger.rowOf(ref)
