@@ -1,1 +1,36 @@
-export default {}
+export default {
+  synced: 'Synchronisiert',
+  waiting_one: '{{count}} Änderung wartet',
+  waiting_other: '{{count}} Änderungen warten',
+  refused_one: '{{count}} Änderung vom Server nicht angenommen',
+  refused_other: '{{count}} Änderungen vom Server nicht angenommen',
+  offer: {
+    question: 'Bei {{time}} von einem anderen Gerät fortsetzen?',
+    there: 'Bei {{time}} fortsetzen',
+    here: 'Bei {{time}} bleiben',
+    otherDevice: 'Anderes Gerät',
+    thisDevice: 'Dieses Gerät',
+  },
+  history: {
+    title: 'Verlauf',
+    empty: 'Noch keine Stellen',
+    emptyHint: 'Hier stehen Pausen, große Sprünge und Änderungen von anderen Geräten.',
+    paused: 'Pausiert',
+    jumped: 'Zu {{time}} gesprungen',
+    replaced: 'Vor dem Wechsel zu {{time}}',
+    elsewhere: 'Auf einem anderen Gerät',
+    finished: 'Als beendet markiert',
+    unfinished: 'Als nicht beendet markiert',
+  },
+  bookmarks: {
+    title: 'Lesezeichen',
+    empty: 'Noch keine Lesezeichen',
+    emptyHint: 'Tippe im Player auf „Lesezeichen setzen“, um eine Stelle zu behalten.',
+    onDeviceOnly: 'Lesezeichen in Folgen bleiben auf diesem Gerät.',
+    name: 'Name',
+    nameMissing: 'Gib einen Namen ein.',
+    rename: '{{title}} umbenennen',
+    delete: '{{title}} löschen',
+    deleted: '{{title}} gelöscht',
+  },
+}

@@ -1,1 +1,36 @@
-export default {}
+export default {
+  synced: 'Synced',
+  waiting_one: '{{count}} change waiting',
+  waiting_other: '{{count}} changes waiting',
+  refused_one: '{{count}} change not accepted by the server',
+  refused_other: '{{count}} changes not accepted by the server',
+  offer: {
+    question: 'Resume at {{time}} from another device?',
+    there: 'Resume at {{time}}',
+    here: 'Stay at {{time}}',
+    otherDevice: 'Other device',
+    thisDevice: 'This device',
+  },
+  history: {
+    title: 'History',
+    empty: 'No places yet',
+    emptyHint: 'Pauses, large jumps and changes from other devices are listed here.',
+    paused: 'Paused',
+    jumped: 'Jumped to {{time}}',
+    replaced: 'Before moving to {{time}}',
+    elsewhere: 'On another device',
+    finished: 'Marked finished',
+    unfinished: 'Marked unfinished',
+  },
+  bookmarks: {
+    title: 'Bookmarks',
+    empty: 'No bookmarks yet',
+    emptyHint: 'Tap Add bookmark in the player to keep a moment.',
+    onDeviceOnly: 'Bookmarks in episodes stay on this device.',
+    name: 'Name',
+    nameMissing: 'Enter a name.',
+    rename: 'Rename {{title}}',
+    delete: 'Delete {{title}}',
+    deleted: 'Deleted {{title}}',
+  },
+}
