@@ -3,6 +3,7 @@ import type { ItemRef } from '../model/refs'
 import { looksLikeMedia } from './content'
 import type { Parts } from './parts'
 import { itemKeyOf } from './records'
+import { createStopper } from './stopper'
 
 export type Covers = ReturnType<typeof createCovers>
 
@@ -14,7 +15,7 @@ export function createCovers({ ports: { files, device }, records, transfers, sto
 
   async function replace(ref: ItemRef, next: { folder: string; version: number } | null) {
     const old = records.covers.get(itemKeyOf(ref))
-    if (next) records.covers.set(itemKeyOf(ref), next)
+    if (next) records.covers.set(itemKeyOf(ref), { accountId: ref.accountId, itemId: ref.itemId, ...next })
     else records.covers.remove(itemKeyOf(ref))
     if (!old) return
     await store.flush()
@@ -28,7 +29,7 @@ export function createCovers({ ports: { files, device }, records, transfers, sto
     arriving.add(folder)
     try {
       const transfer = { path, routeId: ref.accountId, sourcePath, allowCellular: true }
-      await transfers.carry(transfer, new AbortController().signal)
+      await transfers.carry(transfer, createStopper())
       const found = await files.inspect(path)
       const isWanted = found && looksLikeMedia(found.head) && records.ofItem(ref).length > 0
       await (isWanted ? replace(ref, { folder, version }) : files.remove(folder))
@@ -62,10 +63,12 @@ export function createCovers({ ports: { files, device }, records, transfers, sto
 
     folders: () => [...arriving, ...records.covers.all().map(({ folder }) => folder)],
 
-    forgetLost(isPresent: (folder: string) => boolean) {
-      for (const { ref } of records.rows.all()) {
-        const cover = records.covers.get(itemKeyOf(ref))
-        if (cover && !isPresent(cover.folder)) records.covers.remove(itemKeyOf(ref))
+    /** Forgets the covers whose file or whose downloads are gone. */
+    prune(isPresent: (folder: string) => boolean) {
+      const downloaded = new Set(records.rows.all().map(({ ref }) => itemKeyOf(ref)))
+      for (const cover of records.covers.all()) {
+        const key = itemKeyOf(cover)
+        if (!isPresent(cover.folder) || !downloaded.has(key)) records.covers.remove(key)
       }
     },
   }

@@ -5,7 +5,6 @@ import { keyOf, type ItemRef, type PlayableRef } from '../model/refs'
 import type { Covers } from './covers'
 import { audioFilesOf, refreshKept } from './manifest'
 import type { Parts } from './parts'
-import { itemKeyOf } from './records'
 
 const REFRESH_DELAY_MS = 5000
 const REFRESH_EVERY_MS = 60 * 60_000
@@ -13,16 +12,23 @@ const REFRESH_EVERY_MS = 60 * 60_000
 /** The details that are kept with downloads, and their upkeep. */
 export function createKept(parts: Parts, covers: Covers) {
   const { ports, accounts, details, records, obstacles, scheduler, log } = parts
-  const merged = new Map<string, ItemDetail | null>()
+  const shows = new WeakMap<ItemDetail, { items: ItemDetail[]; show: ItemDetail }>()
   const refreshedAtMs = new Map<string, number>()
   let cancelRefresh = () => {}
 
   const completeOf = (ref: ItemRef) => records.ofItem(ref).filter(({ state }) => state === 'complete')
 
-  function merge(ref: ItemRef): ItemDetail | null {
+  /** The same object for as long as nothing in it changes. */
+  function kept(ref: ItemRef): ItemDetail | null {
     const items = completeOf(ref).flatMap((row) => records.manifests.get(keyOf(row.ref))?.item ?? [])
     const newest = items[items.length - 1]
-    return newest ? { ...newest, episodes: items.flatMap(({ episodes }) => episodes) } : null
+    if (!newest || items.length === 1) return newest ?? null
+    const known = shows.get(newest)
+    if (known?.items.length === items.length && known.items.every((item, index) => item === items[index]))
+      return known.show
+    const show = { ...newest, episodes: items.flatMap(({ episodes }) => episodes) }
+    shows.set(newest, { items, show })
+    return show
   }
 
   function take(accountId: string, fresh: ItemDetail) {
@@ -74,8 +80,6 @@ export function createKept(parts: Parts, covers: Covers) {
     })
   }
 
-  records.rows.watchAll(() => merged.clear())
-  records.manifests.watchAll(() => merged.clear())
   details.onRefreshed(({ accountId, item }) => void take(accountId, item))
   obstacles.onChange(refreshSoon)
   accounts.activeId.listen(refreshSoon)
@@ -84,11 +88,7 @@ export function createKept(parts: Parts, covers: Covers) {
 
   return {
     refresh,
-    kept(ref: ItemRef) {
-      const key = itemKeyOf(ref)
-      if (!merged.has(key)) merged.set(key, merge(ref))
-      return merged.get(key) ?? null
-    },
+    kept,
     local(ref: PlayableRef) {
       const row = records.rows.get(keyOf(ref))
       const manifest = records.manifests.get(keyOf(ref))

@@ -1,11 +1,13 @@
 import { keyOf } from '../model/refs'
-import { AT_ONCE, type Attempt } from './attempt'
+import type { Attempt } from './attempt'
 import type { Download } from './contract'
+import { AT_ONCE } from './fetch-files'
 import type { Parts } from './parts'
 import { judge, NO_STREAK, type Setback, type Streak } from './setbacks'
+import { createStopper, type Stopper } from './stopper'
 
 interface Run {
-  stopper: AbortController
+  stopper: Stopper
   over: Promise<void>
 }
 
@@ -54,16 +56,16 @@ export function createQueue({ records, meters, obstacles, transfers, scheduler }
   }
 
   function begin(row: Download) {
-    const stopper = new AbortController()
+    const stopper = createStopper()
     meters.rest(row, null)
     records.rows.update(keyOf(row.ref), { state: 'downloading' })
-    const over = attempt(row, stopper.signal, retries.get(row.folder)?.setback ?? null).then((setback) => {
+    const over = attempt(row, stopper, retries.get(row.folder)?.setback ?? null).then((setback) => {
       runs.delete(row.folder)
       const now = records.current(row)
       if (now && setback === null) {
         retries.delete(row.folder)
         settle(now, { state: 'complete', receivedBytes: now.totalBytes, onServer: 'same' })
-      } else if (now && setback && setback !== 'stopped' && !stopper.signal.aborted) retryOrFail(now, setback)
+      } else if (now && setback && setback !== 'stopped' && !stopper.isStopped()) retryOrFail(now, setback)
       advance()
     })
     runs.set(row.folder, { stopper, over })
@@ -72,7 +74,7 @@ export function createQueue({ records, meters, obstacles, transfers, scheduler }
   async function stop({ folder }: Download) {
     const run = runs.get(folder)
     retries.delete(folder)
-    run?.stopper.abort()
+    run?.stopper.stop()
     await Promise.all([run?.over, transfers.pauseUnattended(folder)])
   }
 

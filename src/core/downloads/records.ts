@@ -26,6 +26,13 @@ const downloadSchema = v.object({
   folder: ownName,
 })
 
+const coverSchema = v.object({
+  accountId: v.string(),
+  itemId: v.string(),
+  folder: ownName,
+  version: v.number(),
+})
+
 export const itemKeyOf = ({ accountId, itemId }: ItemRef) => keyOf({ accountId, itemId })
 
 export type Records = ReturnType<typeof openRecords>
@@ -48,7 +55,7 @@ export function openRecords(store: UserStore) {
     /** By `keyOf(ref)`. Apart from the rows, so that a change of state saves little. */
     manifests,
     /** By `itemKeyOf(ref)`: the episodes of a show share one. */
-    covers: store.table('downloadCovers', v.object({ folder: ownName, version: v.number() })),
+    covers: store.table('downloadCovers', coverSchema),
     declined: store.table('declinedDownloads', v.object({ atMs: v.number() })),
     transaction: store.transaction,
     describe,

@@ -36,7 +36,7 @@ export function createRecovery({ ports: { files }, records, transfers, store, lo
 
   async function findLost() {
     const present = new Set(await files.folders())
-    covers.forgetLost((folder) => present.has(folder))
+    covers.prune((folder) => present.has(folder))
     const isSuspect = (row: Download) => !present.has(row.folder) || !records.manifests.get(keyOf(row.ref))
     for (const row of records.rows.all()) if (row.state === 'complete' && isSuspect(row)) await verify(row)
   }

@@ -1,5 +1,7 @@
 import { hasStatus } from '../api/errors'
+import type { Log } from '../log/log'
 import type { DownloadFailure } from './contract'
+import { Stopped } from './stopper'
 import type { TransferOutcome } from './transfers'
 
 /** Why one try at a download ended early. */
@@ -17,7 +19,9 @@ export const NO_STREAK: Streak = { tries: 0, badFiles: 0, mostBytes: 0 }
 // The first needs no timer, which a locked Android phone would not run.
 const RETRY_DELAYS_MS = [0, 2000, 5000, 15_000, 30_000, 60_000, 120_000]
 
-export function setbackOfError(error: unknown): Setback {
+export function setbackOfError(error: unknown, log: Log): Setback {
+  if (error instanceof Stopped) return 'stopped'
+  log.note('downloads', 'a try failed', error)
   if (hasStatus(error, 404)) return 'gone'
   return hasStatus(error, 403) ? 'not-allowed' : 'server'
 }

@@ -1,5 +1,6 @@
 import type { Foundation } from '../foundation'
 import type { Transfer, TransferEvent, TransferFailure } from '../ports'
+import type { Stopper } from './stopper'
 
 export type TransferOutcome = { reason: 'finished' | 'stalled' | 'stopped' } | TransferFailure
 
@@ -26,7 +27,8 @@ export function createTransfers({ ports: { files }, scheduler, log }: Foundation
     cancelCheck = scheduler.after(CHECK_EVERY_MS, check)
     for (const watch of [...watches.values()]) {
       if (++watch.silentChecks >= SILENT_CHECKS) watch.end({ reason: 'stalled' })
-      else if (watch.receivedBytes !== null) watch.onBytes(watch.receivedBytes)
+      // The same count again brings the speed down to zero.
+      else if (watch.silentChecks > 1 && watch.receivedBytes !== null) watch.onBytes(watch.receivedBytes)
     }
   }
 
@@ -49,14 +51,13 @@ export function createTransfers({ ports: { files }, scheduler, log }: Foundation
   const pause = (path: string) =>
     files.pause(path).catch((error) => log.note('downloads', 'pause failed', error))
 
-  async function carry(transfer: Transfer, signal: AbortSignal, onBytes: Watch['onBytes'] = () => {}) {
+  async function carry(transfer: Transfer, stopper: Stopper, onBytes: Watch['onBytes'] = () => {}) {
     const { path } = transfer
-    if (signal.aborted) return { reason: 'stopped' } satisfies TransferOutcome
+    if (stopper.isStopped()) return { reason: 'stopped' } satisfies TransferOutcome
     const ending = new Promise<TransferOutcome>((end) =>
       watches.set(path, { receivedBytes: null, silentChecks: 0, onBytes, end }),
     )
-    const stop = () => watches.get(path)?.end({ reason: 'stopped' })
-    signal.addEventListener('abort', stop)
+    const stopListening = stopper.onStop(() => watches.get(path)?.end({ reason: 'stopped' }))
     cancelCheck ??= scheduler.after(CHECK_EVERY_MS, check)
     try {
       // Looked at only once the watch is set, since a transfer from before the launch can finish at any time.
@@ -67,7 +68,7 @@ export function createTransfers({ ports: { files }, scheduler, log }: Foundation
       if (outcome.reason === 'stalled' || outcome.reason === 'stopped') await pause(path)
       return outcome
     } finally {
-      signal.removeEventListener('abort', stop)
+      stopListening()
       watches.delete(path)
       if (watches.size === 0) {
         cancelCheck?.()
