@@ -1,3 +1,1 @@
-export default function Route() {
-  return null
-}
+export { DownloadsScreen as default } from '@/features/downloads/downloads-screen'

@@ -1,0 +1,103 @@
+import { router } from 'expo-router'
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { ItemCover } from '@/bindings/item-cover'
+import { playableHref } from '@/bindings/links'
+import { PlayControl } from '@/bindings/play-control'
+import { useDownloadActions } from '@/bindings/use-download-actions'
+import { useDownloadStatus } from '@/bindings/use-download-status'
+import type { Download } from '@/core/downloads/contract'
+import { useFormat, useTranslation } from '@/i18n'
+import { IconButton, ProgressBar, Row, space, Text } from '@/ui'
+
+const COVER_SIZE = 56
+
+const joined = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ')
+
+export const DownloadRow = memo(function DownloadRow({ download }: { download: Download }) {
+  const { t } = useTranslation('downloads')
+  const format = useFormat()
+  const actions = useDownloadActions()
+  const { ref, state, totalBytes, onServer, automatic } = download
+  const { step, problem, words, share, receivedBytes, bytesPerSec } = useDownloadStatus(ref, download)
+  const title = download.title || t('untitled')
+  const isComplete = state === 'complete'
+  const total = format.bytes(totalBytes)
+
+  const details = isComplete ? (
+    <>
+      <Text variant="caption" tone="soft" tabular>
+        {joined(words, total, automatic && t('automatic'))}
+      </Text>
+      {onServer !== 'same' && (
+        <Text variant="caption" tone="soft">
+          {t(`onServer.${onServer}`)}
+        </Text>
+      )}
+    </>
+  ) : problem ? (
+    <>
+      <Text variant="small" tone="danger">
+        {problem.cause}
+      </Text>
+      <Text variant="caption" tone="soft" tabular>
+        {joined(words, totalBytes > 0 && total)}
+      </Text>
+      <Text variant="caption" tone="soft">
+        {problem.advice}
+      </Text>
+    </>
+  ) : (
+    <View style={styles.progress}>
+      <Text variant="caption" tone="soft" tabular>
+        {joined(words, bytesPerSec > 0 && format.bytesPerSec(bytesPerSec))}
+      </Text>
+      <ProgressBar value={share} />
+      {totalBytes > 0 && (
+        <Text variant="caption" tone="soft" tabular>
+          {t('received', { received: format.bytes(receivedBytes), total })}
+        </Text>
+      )}
+    </View>
+  )
+
+  return (
+    <Row
+      serif
+      divider
+      lines={2}
+      title={title}
+      subtitle={download.byline}
+      onPress={() => router.push(playableHref(ref))}
+      leading={
+        <ItemCover
+          itemRef={ref}
+          coverVersion={download.coverVersion}
+          title={ref.episodeId ? download.byline : title}
+          size={COVER_SIZE}
+          mediaType={ref.episodeId ? 'podcast' : 'book'}
+        />
+      }
+      trailing={
+        <>
+          {step ? (
+            <IconButton icon={step.icon} label={t(`named.${step.name}`, { title })} onPress={step.run} />
+          ) : (
+            <PlayControl compact playableRef={ref} durationSec={download.durationSec} title={title} />
+          )}
+          <IconButton
+            icon={isComplete ? 'delete' : 'close'}
+            size={20}
+            tone="soft"
+            label={t(isComplete ? 'named.delete' : 'named.cancel', { title })}
+            onPress={() => actions.remove(download)}
+          />
+        </>
+      }
+    >
+      {details}
+    </Row>
+  )
+})
+
+const styles = StyleSheet.create({ progress: { gap: space.xs, marginTop: 2 } })

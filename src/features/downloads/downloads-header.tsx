@@ -1,0 +1,62 @@
+import { router } from 'expo-router'
+import { useCore } from '@/bindings/core-context'
+import { useSelected, useValue } from '@/bindings/use-value'
+import type { Download } from '@/core/downloads/contract'
+import { useFormat, useTranslation } from '@/i18n'
+import { Banner, Inset, Text } from '@/ui'
+
+interface Props {
+  firstQueued: Download | undefined
+  otherAccountsBytes: number
+}
+
+export function DownloadsHeader({ firstQueued, otherAccountsBytes }: Props) {
+  const { automaticDownloads } = useCore()
+  const { t } = useTranslation('downloads')
+  const overLimit = useValue(automaticDownloads.overLimit)
+  return (
+    <>
+      <SpaceUsed otherAccountsBytes={otherAccountsBytes} />
+      {firstQueued && <WifiNotice download={firstQueued} />}
+      {overLimit > 0 && (
+        <Banner
+          icon="storage"
+          message={t('overLimit', { count: overLimit })}
+          action={{ title: t('change'), onPress: () => router.navigate('/settings/automatic-downloads') }}
+        />
+      )}
+    </>
+  )
+}
+
+function SpaceUsed({ otherAccountsBytes }: Pick<Props, 'otherAccountsBytes'>) {
+  const { downloads } = useCore()
+  const { t } = useTranslation('downloads')
+  const format = useFormat()
+  const size = useSelected(downloads.usedBytes, (bytes) => (bytes > 0 ? format.bytes(bytes) : null))
+  if (size === null) return null
+  return (
+    <Inset gap={0}>
+      <Text tone="soft" tabular>
+        {t('used', { size })}
+      </Text>
+      {otherAccountsBytes > 0 && (
+        <Text variant="small" tone="soft" tabular>
+          {t('usedElsewhere', { size: format.bytes(otherAccountsBytes) })}
+        </Text>
+      )}
+    </Inset>
+  )
+}
+
+function WifiNotice({ download }: { download: Download }) {
+  const { downloads } = useCore()
+  const { t } = useTranslation('downloads')
+  const waitsForWifi = useSelected(
+    downloads.activity(download.ref),
+    ({ waitingFor }) => waitingFor === 'wifi',
+  )
+  if (!waitsForWifi) return null
+  const action = { title: t('change'), onPress: () => router.navigate('/settings') }
+  return <Banner icon="wifi" message={t('wifiNotice')} action={action} />
+}
