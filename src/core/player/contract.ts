@@ -1,7 +1,7 @@
 import type { ReadableAtom } from 'nanostores'
 import type { ServerFailure } from '../api/errors'
 import type { Playable } from '../model/item'
-import type { PlayableRef } from '../model/refs'
+import type { ItemRef, PlayableRef } from '../model/refs'
 
 export interface PlayerState {
   /** Null when nothing is loaded. */
@@ -28,8 +28,8 @@ export interface Player {
   /** The item that waits for the listener to choose between two places. */
   question: ReadableAtom<Playable | null>
   failure: ReadableAtom<{ ref: PlayableRef; cause: PlaybackFailure } | null>
-  /** Where a large jump began, for as long as it can be undone. */
-  undoableFromSec: ReadableAtom<number | null>
+  /** The last large jump, for as long as it can be undone. */
+  undoable: ReadableAtom<{ fromSec: number; toSec: number } | null>
   speed: ReadableAtom<number>
   /** Loads the item if need be, and plays from its saved place or from `fromSec`. Never rejects. */
   play(ref: PlayableRef, options?: { fromSec?: number }): Promise<void>
@@ -45,8 +45,9 @@ export interface Player {
   nextChapter(): void
   /** Remembered for the loaded book or show. */
   setSpeed(speed: number): void
+  speedOf(ref: ItemRef): number
   undoJump(): void
-  dismiss(notice: 'question' | 'failure' | 'undo'): void
+  dismissQuestion(): void
   close(): void
 }
 

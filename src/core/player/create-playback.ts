@@ -52,7 +52,7 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
   })
   slot.events.listen((event) => event.type === 'ended' && void afterEnd(event.ref))
   slot.state.listen((state, before) => {
-    if (wantsSound(state) === wantsSound(before)) return
+    if (before && wantsSound(state) === wantsSound(before) && state.playable === before.playable) return
     accounts.setListening(wantsSound(state))
     if (state.playable && wantsSound(state)) upNext.remove(state.playable.ref)
   })

@@ -38,7 +38,7 @@ export function createPlayer(
     question,
     failure,
     opening: opener.opening,
-    undoableFromSec: undo.fromSec,
+    undoable: undo.offer,
     async play(ref, options) {
       await opener.play(ref, { attended: true, fromSec: options?.fromSec })
     },
@@ -56,14 +56,12 @@ export function createPlayer(
     previousChapter: () => jump((fromSec, { chapters }) => previousChapterSec(chapters, fromSec)),
     nextChapter: () => jump((fromSec, { chapters }) => nextChapterSec(chapters, fromSec)),
     setSpeed: slot.setSpeed,
+    speedOf: slot.speedOf,
     undoJump() {
-      jump(() => undo.fromSec.get())
+      jump(() => undo.offer.get()?.fromSec ?? null)
       undo.withdraw()
     },
-    dismiss(notice) {
-      if (notice === 'undo') undo.withdraw()
-      else slot[notice].set(null)
-    },
+    dismissQuestion: () => question.set(null),
     close() {
       const accountId = state.get().playable?.ref.accountId
       opener.cancel()

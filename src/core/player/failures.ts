@@ -1,4 +1,4 @@
-import { failureOf, hasStatus } from '../api/errors'
+import { failureOf, hasStatus, isOutage } from '../api/errors'
 import type { PlaybackFailure } from './contract'
 
 export class PlaybackError extends Error {
@@ -15,9 +15,7 @@ export function playbackFailureOf(error: unknown): PlaybackFailure {
   return failure.kind === 'offline' ? { kind: 'not-downloaded' } : { kind: 'server', failure }
 }
 
-/** Whether waiting may cure it: no network, a restarting server, or a proxy answering in its place. */
-export function isOutage(error: unknown): boolean {
-  const failure = failureOf(error)
-  if (failure?.kind === 'status') return failure.status >= 500 || failure.status === 429
-  return failure !== null && failure.kind !== 'signed-out' && failure.kind !== 'too-large'
+/** Whether waiting may cure it. */
+export function mayPass(error: unknown): boolean {
+  return isOutage(error) || hasStatus(error, 429, 500)
 }

@@ -43,6 +43,7 @@ export function startListening(
   let row = progress.rows.get(key)
   let recorder = progress.record(ref, playable.durationSec)
   let recording = true
+  let following = true
 
   const supply = createSupply(base, services, () => playable)
   const deck = createDeck(
@@ -108,9 +109,10 @@ export function startListening(
     deck.settle()
     const fromSec = deck.positionSec()
     const toSec = clampPosition(requestedSec, playable.durationSec)
-    if (row?.conflict?.newer === 'there') progress.choose(ref, 'there')
     place(toSec)
+    following = false
     recorder.moved(fromSec, toSec)
+    following = true
     host.jumped(fromSec, toSec)
   }
 
@@ -138,6 +140,7 @@ export function startListening(
   function followRow() {
     const before = row
     row = progress.rows.get(key)
+    if (!following) return
     const toSec = restingSec(row)
     if (wanted() && row?.finishedAtMs != null && row.finishedAtMs !== before?.finishedAtMs) {
       recording = false

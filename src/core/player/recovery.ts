@@ -2,7 +2,7 @@ import type { Foundation } from '../foundation'
 import type { AudioSource } from '../ports'
 import type { PlaybackFailure } from './contract'
 import type { Delivery } from './delivery'
-import { isOutage, playbackFailureOf, PlaybackError } from './failures'
+import { mayPass, playbackFailureOf, PlaybackError } from './failures'
 import { sameSources, type Supply } from './supply'
 
 export type Trouble = 'network' | 'decode' | 'unknown' | 'stalled' | 'cut-short'
@@ -57,7 +57,7 @@ export function createRecovery({ scheduler, ports, log }: Foundation, supply: Su
     outageSinceMs ??= nowMs
     const failure = playbackFailureOf(error)
     const patienceMs = hasSounded ? PATIENCE_MS.afterSound : PATIENCE_MS.beforeSound
-    const hopeless = !isOutage(error) || (failure.kind === 'not-downloaded' && !hasSounded)
+    const hopeless = !mayPass(error) || (failure.kind === 'not-downloaded' && !hasSounded)
     if (!hopeless && nowMs - outageSinceMs < patienceMs) return begin('outage', OUTAGE_RETRY_MS)
     log.note('player', 'stopped', error)
     cancel()

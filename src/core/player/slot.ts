@@ -74,7 +74,7 @@ export function createSlot(base: Foundation, services: PlaybackServices) {
     return listening
   }
 
-  base.settings.values.listen((now, before) => now.defaultSpeed !== before.defaultSpeed && applySpeed())
+  base.settings.values.listen((now, before) => now.defaultSpeed !== before?.defaultSpeed && applySpeed())
 
   return {
     state,
@@ -87,6 +87,7 @@ export function createSlot(base: Foundation, services: PlaybackServices) {
     lastItem,
     current: () => current,
     load,
+    speedOf: speeds.of,
     setSpeed(value: number) {
       if (current) speeds.remember(current.playable().ref, value)
       applySpeed()

@@ -61,6 +61,7 @@ export function createSupply(base: Foundation, services: PlaybackServices, playa
     /** Rejects during an outage. Resolves with whether the server had dropped the stream. */
     async check(): Promise<boolean> {
       const way = delivery()
+      if (way === 'local') await downloads.verify(ref)
       if (way === 'direct') await checkServer(connection)
       return way === 'transcode' && !(await stream.checkTranscode())
     },

@@ -3,25 +3,25 @@ import type { Scheduler } from '../time/scheduler'
 
 // Just over the longest skip.
 const LARGE_JUMP_SEC = 61
-const OFFERED_FOR_MS = 15_000
+const OFFERED_FOR_MS = 10_000
 
 /** Remembers where a large jump began. A run of jumps counts as one, so Undo goes back to the first place. */
 export function createUndoOffer(scheduler: Scheduler) {
-  const fromSec = atom<number | null>(null)
+  const offer = atom<{ fromSec: number; toSec: number } | null>(null)
   let cancelExpiry = () => {}
 
   function withdraw() {
     cancelExpiry()
-    fromSec.set(null)
+    offer.set(null)
   }
 
   return {
-    fromSec,
+    offer,
     withdraw,
-    jumped(jumpFromSec: number, toSec: number) {
-      if (Math.abs(toSec - jumpFromSec) < LARGE_JUMP_SEC) return
+    jumped(fromSec: number, toSec: number) {
+      if (Math.abs(toSec - fromSec) < LARGE_JUMP_SEC) return
       cancelExpiry()
-      fromSec.set(fromSec.get() ?? jumpFromSec)
+      offer.set({ fromSec: offer.get()?.fromSec ?? fromSec, toSec })
       cancelExpiry = scheduler.after(OFFERED_FOR_MS, withdraw)
     },
   }
