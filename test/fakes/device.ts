@@ -1,10 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 import { atom } from 'nanostores'
 import { createCore } from '@/core/create-core'
 import { createFakeAudio } from './audio'
 import { createManualClock, type Time } from './clock'
 import { createFakeFiles } from './files'
-import { createFakeNetwork } from './network'
+import { createFakeNetwork, createFakeSignInBrowser, type OpenSocket } from './network'
 import { createDisk, createFakeStorage } from './storage'
 
 export interface DeviceOptions {
@@ -13,6 +13,8 @@ export interface DeviceOptions {
   skewMs?: number
   /** Stands between the device and the servers. */
   link?: (request: Request, send: (request: Request) => Promise<Response>) => Promise<Response>
+  /** Lets the server's socket open. */
+  live?: boolean
   /** Replaces some of the fake ports. */
   ports?: object
 }
@@ -21,7 +23,14 @@ export interface DeviceOptions {
 export async function createDevice(
   time: Time,
   reachServers: (request: Request) => Promise<Response>,
-  { platform = 'android', skewMs = 0, link = (request, send) => send(request), ports }: DeviceOptions = {},
+  {
+    platform = 'android',
+    skewMs = 0,
+    link = (request, send) => send(request),
+    live,
+    ports,
+  }: DeviceOptions = {},
+  socketsOver?: (fetch: (request: Request) => Promise<Response>) => OpenSocket,
 ) {
   const disk = createDisk()
   let connectionType = 'unmetered'
@@ -36,7 +45,7 @@ export async function createDevice(
       const request = input instanceof Request && !init ? input : new Request(input, init)
       return link(request, reachServers).finally(hangIfDead)
     }
-    const network = createFakeNetwork(fetch)
+    const network = createFakeNetwork(fetch, live ? socketsOver?.(fetch) : undefined)
     const audio = createFakeAudio(clock, { fetch })
     const files = createFakeFiles({ clock, network, disk })
     const allPorts = {
@@ -53,11 +62,7 @@ export async function createDevice(
         inForeground: atom(true),
         newId: randomUUID,
       },
-      signInBrowser: {
-        redirectUri: 'audiobookclient://oauth',
-        open: async () => null,
-        sha256Base64: async (text) => createHash('sha256').update(text).digest('base64'),
-      },
+      signInBrowser: createFakeSignInBrowser(),
       startDemo: null,
       ...ports,
     }

@@ -44,7 +44,7 @@ export function createFakeNetwork(
 /** `visit` plays the listener's part at the provider. By default the listener gives up. */
 export function createFakeSignInBrowser(
   visit: (url: string) => Promise<string | null> = async () => null,
-  redirectUri = 'audiobookshelf://oauth',
+  redirectUri = 'audiobookclient://oauth',
 ): SignInBrowser {
   return {
     redirectUri,

@@ -2,6 +2,7 @@ import { ACCOUNTS } from '../../demo-server/options'
 import { createStandIn } from '../../demo-server/stand-in'
 import { createTime } from './clock'
 import { createDevice, type DeviceOptions } from './device'
+import { createFakeSockets } from './sockets'
 
 export const ADDRESS = 'https://books.test'
 
@@ -43,13 +44,21 @@ export function createWorld(options = {}, time = createTime()) {
   }
 
   const server = addServer(ADDRESS, options)
-  const freshDevice = (deviceOptions?: DeviceOptions) => createDevice(time, reachServers, deviceOptions)
+  const sockets = createFakeSockets((url) => servers.get(new URL(url).host))
+  const freshDevice = (deviceOptions?: DeviceOptions) =>
+    createDevice(time, reachServers, deviceOptions, sockets.over)
 
   return {
     time,
     server,
     control: server.control,
+    sockets,
     addServer,
+    /** Makes the first server answer at another address too, until the result is called. */
+    addAddress(address: string) {
+      servers.set(new URL(address).host, server)
+      return () => void servers.delete(new URL(address).host)
+    },
     until,
     signIn,
     freshDevice,

@@ -31,6 +31,8 @@ export interface AccountRecord {
   update(change: Partial<Account>): void
 }
 
+export const MAX_LABEL_LENGTH = 60
+
 export const SIGNED_IN = { signedOut: false, signedOutBy: null }
 
 export function addressesOf({ baseUrl, secondUrl }: Pick<Account, 'baseUrl' | 'secondUrl'>): string[] {

@@ -40,7 +40,6 @@ export function parseAddress(typed: string): TypedAddress {
   if (text.length > MAX_LENGTH || /^[a-z][\w+.-]*:\/\//i.test(rest)) refuse('malformed')
 
   const bracketed = rest.replace(/^([\da-f]*:[\da-f]*:[\da-f:.]*)(?=\/|$)/i, '[$1]')
-  // Without a scheme, port 443 would be dropped as the default, and port 80 must not be.
   const url = parseUrl(`${scheme ?? 'https'}://${bracketed}`)
   if (url.username || url.password) refuse('has-credentials')
 

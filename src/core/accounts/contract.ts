@@ -36,7 +36,8 @@ export interface AccountEdit extends ServerAddress {
   allowUnreachable?: boolean
 }
 
-export type EditResult = { outcome: 'saved' } | (Failed & { field: 'address' | 'secondAddress' })
+export type EditResult =
+  { outcome: 'saved' } | (Failed & { field: 'address' | 'secondAddress'; isUnreachable: boolean })
 
 export interface Accounts {
   /** By account id. */

@@ -119,14 +119,15 @@ export async function createAccounts(base: Foundation): Promise<Accounts> {
     },
     remembersSignIn: ports.secrets.survivesRestart,
     connection: (accountId) => sessionOf(accountId).connection,
-    inspect: (request) => discover(http, request).then((server) => ({ outcome: 'found', server }), failed),
+    inspect: (request) =>
+      discover(base, http, request).then((server) => ({ outcome: 'found', server }), failed),
     signIn: (request) =>
       admit(base, http, request, table.all())
         .then((admission) => enrol(admission, request.label, request.accountId))
         .catch(failed),
     tryDemo: ports.startDemo && (() => tryDemo().catch(failed)),
     headersOf: async (accountId) => (await sessionOf(accountId).keyring.load()).headers,
-    edit: (accountId, edit) => editAccount(http, sessionOf(accountId), edit),
+    edit: (accountId, edit) => editAccount(base, http, sessionOf(accountId), edit),
     switchTo,
     async signOut(accountId) {
       await leaving.run(accountId)

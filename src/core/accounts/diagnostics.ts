@@ -2,7 +2,7 @@ import type { ConnectionStatus } from '../api/connection'
 import type { Foundation } from '../foundation'
 import { addressesOf, type Account } from './account'
 
-/** For pasting into a bug report, so it describes servers without their addresses or users. */
+/** For pasting into a bug report, so it leaves out usernames and labels. */
 export function writeDiagnostics(
   { ports, log }: Foundation,
   servers: { account: Account; status: ConnectionStatus; clockOffsetMs: number }[],

@@ -2,6 +2,7 @@ import { readStatus, STATUS_PATH, type ServerStatus } from '../api/auth'
 import { failureOf, ServerError } from '../api/errors'
 import type { Http, HttpReply } from '../api/http'
 import { failureIn, isRedirect } from '../api/http-reply'
+import type { Foundation } from '../foundation'
 import { isSecure, parseAddress, urlOf } from './address'
 import type { ServerAddress } from './contract'
 import { checkHeaders, headerRecord } from './custom-headers'
@@ -9,7 +10,7 @@ import { ProblemError, type ServerInfo } from './problem'
 
 export const OLDEST_SERVER = { major: 2, minor: 26 }
 const MAX_REDIRECTS = 4
-const PLAIN_PROBE_MS = 3_000
+const PLAIN_PROBE_MS = 5_000
 
 interface Visit {
   http: Http
@@ -27,18 +28,28 @@ const notAServer = (cause: 'sign-in-page' | 'redirect-to-http' | 'other') =>
   new ProblemError({ kind: 'not-a-server', cause })
 
 /** Finds the server behind what was typed. No header goes over plain http before the warning. */
-export async function discover(http: Http, request: ServerAddress): Promise<ServerInfo> {
+export async function discover(
+  { scheduler }: Foundation,
+  http: Http,
+  request: ServerAddress,
+): Promise<ServerInfo> {
   const { scheme, places } = parseAddress(request.address)
   const visit = { http, headers: headerRecord(checkHeaders(request.headers)), signal: request.signal }
   const plainUrl = urlOf('http', places[0])
   const search = (over: 'http' | 'https') => findAmong(visit, places, over)
 
-  if (scheme !== 'http') {
+  if (scheme === 'https') return describe(await search('https'))
+  if (scheme === null) {
+    let overHttp: Promise<boolean> | undefined
+    const tryHttp = () => (overHttp ??= answersOverHttp(visit, plainUrl))
+    // Overlapping the second half of the wait for https keeps the whole check within its 10 s.
+    const cancelEarlyTry = scheduler.after(PLAIN_PROBE_MS, () => void tryHttp())
     try {
       return describe(await search('https'))
     } catch (error) {
-      if (scheme === 'https' || !mayBePlainHttp(error)) throw error
-      if (!(await answersOverHttp(visit, plainUrl))) throw error
+      if (!mayBePlainHttp(error) || !(await tryHttp())) throw error
+    } finally {
+      cancelEarlyTry()
     }
   }
   if (!request.allowHttp) throw new ProblemError({ kind: 'plain-http', address: plainUrl })

@@ -1,6 +1,7 @@
 import { authorize } from '../api/auth'
 import { hasStatus, isOutage } from '../api/errors'
 import type { Http } from '../api/http'
+import type { Foundation } from '../foundation'
 import { addressesOf } from './account'
 import { hostOf, isSecure, likeliestUrl } from './address'
 import type { AccountEdit, EditResult } from './contract'
@@ -11,14 +12,19 @@ import type { Session } from './session'
 import { tokenLife } from './token-life'
 
 /** Checks the new addresses, then changes the account in place, so that all its rows and files stay. */
-export async function editAccount(http: Http, session: Session, edit: AccountEdit): Promise<EditResult> {
+export async function editAccount(
+  base: Foundation,
+  http: Http,
+  session: Session,
+  edit: AccountEdit,
+): Promise<EditResult> {
   const account = session.account.get()
   let field: 'address' | 'secondAddress' = 'address'
 
   async function resolve(typed: string): Promise<string> {
     if (addressesOf(account).includes(likeliestUrl(typed))) return likeliestUrl(typed)
     try {
-      const { baseUrl } = await discover(http, { ...edit, address: typed })
+      const { baseUrl } = await discover(base, http, { ...edit, address: typed })
       await confirmSameUser(baseUrl)
       return baseUrl
     } catch (error) {
@@ -55,6 +61,6 @@ export async function editAccount(http: Http, session: Session, edit: AccountEdi
     await session.restart({ ...session.account.get(), ...next, label, hasHeaders: headers.length > 0 })
     return { outcome: 'saved' }
   } catch (error) {
-    return { outcome: 'failed', problem: problemOf(error), field }
+    return { outcome: 'failed', problem: problemOf(error), field, isUnreachable: isOutage(error) }
   }
 }

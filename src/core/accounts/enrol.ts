@@ -9,13 +9,18 @@ interface Saved {
   stillAnswers(account: Account): Promise<boolean>
 }
 
+// A server answers both at its root and under its base path.
+const isSameOrigin = (a: string, b: string) => new URL(a).origin === new URL(b).origin
+const hasOrigin = (account: Account, url: string) =>
+  addressesOf(account).some((saved) => isSameOrigin(saved, url))
+
 /** The saved account that a sign-in renews, if any. User ids are UUIDs, so they also identify the server. */
 export async function findSameAccount({ baseUrl, method, grant }: Admission, saved: Saved) {
   const ofKind = saved.accounts.filter((account) => (account.method === 'demo') === (method === 'demo'))
   if (method === 'demo') return ofKind[0]
   const sameUser = ofKind.filter((account) => account.userId === grant.profile.userId)
   const certain =
-    sameUser.find((account) => addressesOf(account).includes(baseUrl)) ??
+    sameUser.find((account) => hasOrigin(account, baseUrl)) ??
     sameUser.find((account) => account.id === saved.intendedId)
   if (certain) return certain
   // A server restored from another's backup has the same ids, so only one that is gone has moved.
@@ -43,7 +48,10 @@ export function accountFrom(
 
 function addressesAfter(baseUrl: string, before?: Account) {
   if (!before) return { baseUrl, secondUrl: null }
-  if (addressesOf(before).includes(baseUrl)) return { baseUrl: before.baseUrl, secondUrl: before.secondUrl }
+  const renewed = (saved: string) => (isSameOrigin(saved, baseUrl) ? baseUrl : saved)
+  if (hasOrigin(before, baseUrl)) {
+    return { baseUrl: renewed(before.baseUrl), secondUrl: before.secondUrl && renewed(before.secondUrl) }
+  }
   // Nobody has been warned about a new pair, so it may not include plain http.
   const kept = isSecure(baseUrl) ? addressesOf(before).reverse().find(isSecure) : undefined
   return { baseUrl, secondUrl: before.secondUrl === null ? null : (kept ?? null) }

@@ -2,7 +2,7 @@ import { atom, type ReadableAtom } from 'nanostores'
 import { bearer, type Tokens } from '../api/auth'
 import { failureOf, ServerError } from '../api/errors'
 import type { Foundation } from '../foundation'
-import { SIGNED_IN, type Account, type AccountRecord } from './account'
+import { SIGNED_IN, type AccountRecord } from './account'
 import { headerRecord, type CustomHeader } from './custom-headers'
 import { singleFlight } from './single-flight'
 import type { Vault } from './vault'
@@ -23,7 +23,9 @@ export interface Keyring {
   replaceHeaders(headers: CustomHeader[]): Promise<void>
   /** Uses the tokens at once, and keeps trying to save them, since the old ones are spent. */
   rotate(tokens: Tokens): Promise<void>
-  signOut(by: NonNullable<Account['signedOutBy']>): Promise<void>
+  /** Signs out, unless the vault has other tokens, as it does after the demo server has started anew. */
+  refuse(tokens: Tokens): Promise<void>
+  signOut(): Promise<void>
 }
 
 const SAVE_AGAIN_MS = 5_000
@@ -62,13 +64,18 @@ export function createKeyring({ scheduler, log }: Foundation, account: AccountRe
 
   const load = async () => keys.get() ?? read()
 
-  async function useTokens(tokens: Tokens | null) {
+  async function adopt(tokens: Tokens | null) {
     cancelSave()
     hold({ headers: keys.get()?.headers ?? [], tokens })
     await vault.writeTokens(tokens).catch((error) => {
       log.note('accounts', 'could not write to the keychain', error)
-      cancelSave = scheduler.after(SAVE_AGAIN_MS, () => void useTokens(keys.get()?.tokens ?? null))
+      cancelSave = scheduler.after(SAVE_AGAIN_MS, () => void adopt(keys.get()?.tokens ?? null))
     })
+  }
+
+  function signOut(by: 'listener' | 'server') {
+    account.update({ signedOut: true, signedOutBy: by })
+    return adopt(null)
   }
 
   return {
@@ -85,10 +92,14 @@ export function createKeyring({ scheduler, log }: Foundation, account: AccountRe
       await vault.writeHeaders(headers)
       hold({ tokens: keys.get()?.tokens ?? null, headers })
     },
-    rotate: useTokens,
-    signOut(by) {
-      account.update({ signedOut: true, signedOutBy: by })
-      return useTokens(null)
+    rotate: adopt,
+    async refuse(refused) {
+      const others = await vault.readTokens().catch(() => null)
+      if (keys.get()?.tokens !== refused) return
+      if (others && others.accessToken !== refused.accessToken) return adopt(others)
+      log.note('accounts', 'the server ended the sign-in')
+      return signOut('server')
     },
+    signOut: () => signOut('listener'),
   }
 }

@@ -50,7 +50,9 @@ export function createRenewal({ ports, log }: Foundation, { account, keyring, li
     return refresh(line.sendSecret, refreshToken).catch((error) => {
       // The reply may have been lost, and the server repeats it only for a short while.
       const failure = failureOf(error)
-      const mayHaveArrived = failure?.kind === 'unreachable' && ['other', 'timed-out'].includes(failure.cause)
+      const mayHaveArrived =
+        hasStatus(error, 502, 504) ||
+        (failure?.kind === 'unreachable' && ['other', 'timed-out'].includes(failure.cause))
       return mayHaveArrived ? refresh(line.sendSecret, refreshToken) : Promise.reject(error)
     })
   }
@@ -69,10 +71,7 @@ export function createRenewal({ ports, log }: Foundation, { account, keyring, li
     // A proxy that refuses everything refuses this too, which proves that the server was never asked.
     if (!grant) await confirmServerAnswers()
     if (keyring.keys.get()?.tokens !== tokens) return
-    if (!grant) {
-      log.note('accounts', 'the server ended the sign-in')
-      return keyring.signOut('server')
-    }
+    if (!grant) return keyring.refuse(tokens)
     const refreshToken = grant.tokens.refreshToken ?? tokens.refreshToken
     clock.observe(grant.reply)
     await keyring.rotate({ ...grant.tokens, refreshToken })

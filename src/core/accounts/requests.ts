@@ -20,10 +20,13 @@ interface Parts {
   located(): Promise<void>
 }
 
+const FUTILE_RENEWAL_GAP_MS = 30_000
+
 export function createRequests(
-  { log }: Foundation,
+  { log, ports }: Foundation,
   { account, http, line, renewal, reachability, clock, located }: Parts,
 ): Pick<Connection, 'request' | 'requestIfChanged' | 'ready'> {
+  let nextRenewalMs = 0
   const hasTwoAddresses = () => account.get().secondUrl !== null
 
   async function sendOnce(request: HttpRequest): Promise<HttpReply> {
@@ -40,9 +43,11 @@ export function createRequests(
   async function sendSignedIn(request: HttpRequest): Promise<HttpReply> {
     const token = await renewal.token()
     let reply = await sendOnce(request)
-    if (reply.status === 401) {
+    if (reply.status === 401 && ports.clock.monotonicMs() >= nextRenewalMs) {
       await renewal.replace(token)
       reply = await sendOnce(request)
+      // A new token did not help, and more of them would use up the server's allowance for signing in.
+      if (reply.status === 401) nextRenewalMs = ports.clock.monotonicMs() + FUTILE_RENEWAL_GAP_MS
     }
     if (reply.status === 401 && hasTwoAddresses()) {
       line.shun()

@@ -9,31 +9,32 @@ export interface ServerClock {
 }
 
 const DATE_STEP_MS = 1_000
+// A busy server renews its cached Date a little late.
+const DATE_LAG_MS = 500
 
 /**
- * A Date header bounds the difference between the clocks. An estimate within the bounds stands, so
- * clocks that agree are never "corrected", and one just outside them moves no further than it must.
+ * A Date header bounds the difference between the clocks. The highest lower bound is kept, since a
+ * position stamped in the server's future would block later ones. It drops only when a clock is reset.
  */
-export function nextOffsetMs(offsetMs: number, reply: HttpReply): number {
+export function nextOffsetMs(offsetMs: number | undefined, reply: HttpReply): number | undefined {
   const dateMs = Date.parse(reply.header('date') ?? '')
   const isFromCache = reply.header('age') !== null
   if (Number.isNaN(dateMs) || isFromCache || reply.answeredAtMs < reply.askedAtMs) return offsetMs
   const leastMs = dateMs - reply.answeredAtMs
   const mostMs = dateMs + DATE_STEP_MS - reply.askedAtMs
-  const nearestMs = Math.min(Math.max(offsetMs, leastMs), mostMs)
-  return Math.abs(nearestMs - offsetMs) > DATE_STEP_MS ? Math.round((leastMs + mostMs) / 2) : nearestMs
+  return offsetMs === undefined || offsetMs > mostMs + DATE_LAG_MS ? leastMs : Math.max(offsetMs, leastMs)
 }
 
 export function createServerClocks({ store, ports }: Foundation): (accountId: string) => ServerClock {
   const table = store.table('serverClocks', v.object({ offsetMs: v.number() }))
   return (accountId) => {
     const rowId = `${accountId}/clock`
-    const offsetMs = () => table.get(rowId)?.offsetMs ?? 0
+    const offsetMs = () => table.get(rowId)?.offsetMs
     return {
-      nowMs: () => ports.clock.nowMs() + offsetMs(),
+      nowMs: () => ports.clock.nowMs() + (offsetMs() ?? 0),
       observe(reply) {
         const next = nextOffsetMs(offsetMs(), reply)
-        if (next !== offsetMs()) table.set(rowId, { offsetMs: next })
+        if (next !== undefined && next !== offsetMs()) table.set(rowId, { offsetMs: next })
       },
     }
   }

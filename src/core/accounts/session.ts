@@ -74,6 +74,8 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
   const lookAgain = () => (isSignedIn() ? reachability.check().catch(ignore) : Promise.resolve())
   const live = createLive(base, {
     routeId: id,
+    // The server's socket refuses API keys.
+    hasSocket: () => account.get().method !== 'api-key',
     token: async (renew) => (renew ? renewal.replace(await renewal.token()) : renewal.token()),
     onBroken: () => void lookAgain(),
   })
@@ -86,9 +88,8 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
   function reflect() {
     status.set(isSignedIn() ? reachability.state.get() : 'signed-out')
     if (!isSignedIn()) reachability.stop()
-    // The server's socket refuses API keys.
-    const canListen = isRouted && status.get() === 'online' && account.get().method !== 'api-key'
-    live.follow(canListen && activeId.get() === id && !isResting() ? line.address() : null)
+    const isInUse = activeId.get() === id && !isResting()
+    live.follow(isRouted && isInUse && status.get() === 'online' ? line.address() : null)
   }
 
   async function unlock() {
@@ -117,7 +118,12 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
     }),
     listening.listen(reflect),
     activeId.listen((active) => (active === id ? void unlock() : reflect())),
-    device.connection.listen(onSurroundingsChanged),
+    device.connection.listen(() => {
+      onSurroundingsChanged()
+      // A socket on the old network would take most of a minute to notice that it is dead.
+      live.follow(null)
+      reflect()
+    }),
     device.inForeground.listen((inFront) => {
       if (inFront && (status.get() !== 'online' || account.get().secondUrl !== null)) onSurroundingsChanged()
       reflect()
@@ -162,7 +168,7 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
       // Only the newest refresh token revokes anything.
       await atMost(base, REFRESH_WAIT_MS, renewal.settled())
       const refreshToken = (await keyring.load().catch(() => null))?.tokens?.refreshToken
-      await keyring.signOut('listener')
+      await keyring.signOut()
       await line.apply().catch(ignore)
       const told = refreshToken ? logOut(line.sendSecret, refreshToken) : Promise.resolve()
       return { revocation: told.then(() => true).catch(() => false) }

@@ -18,7 +18,7 @@ export interface Admission {
   grant: Grant
 }
 
-/** Signs in at the server. `saved` are the accounts whose rules about addresses apply. */
+/** Signs in at the server. Of a saved pair of addresses, only the https one gets the password. */
 export async function admit(
   base: Foundation,
   http: Http,
@@ -27,16 +27,16 @@ export async function admit(
 ): Promise<Admission> {
   const headers = checkHeaders(request.headers)
   base.log.hide(headers.map((header) => header.value))
-  const typedUrl = likeliestUrl(request.address)
-  const known = saved.find(
-    (account) => account.id === request.accountId || addressesOf(account).includes(typedUrl),
-  )
-  const safestUrl = known ? addressForSecrets(known, typedUrl) : typedUrl
-  const address = safestUrl === typedUrl ? request.address : safestUrl
-  const server = await discover(http, { ...request, address, headers })
-  if (known && addressForSecrets(known, server.baseUrl) !== server.baseUrl) {
-    return admit(base, http, { ...request, address: addressForSecrets(known, server.baseUrl) }, [])
-  }
+  const saferThan = (url: string) =>
+    saved
+      .filter((account) => addressesOf(account).includes(url))
+      .map((account) => addressForSecrets(account, url))
+      .find((safest) => safest !== url)
+  const find = (address: string) => discover(base, http, { ...request, address, headers })
+  let server = await find(saferThan(likeliestUrl(request.address)) ?? request.address)
+  // An address typed without a scheme shows only now which one it is.
+  const safer = saferThan(server.baseUrl)
+  if (safer) server = await find(safer)
 
   const route = { baseUrl: server.baseUrl, headers: headerRecord(headers) }
   const send: Send = (each) => http.to(route)({ ...each, signal: request.signal })

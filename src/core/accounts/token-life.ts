@@ -16,7 +16,8 @@ export function tokenLife(token: string, serverNowMs: number): 'fresh' | 'ageing
 
 function claimsOf(token: string) {
   try {
-    const payload = token.split('.')[1] ?? ''
+    const unpadded = token.split('.')[1] ?? ''
+    const payload = unpadded.padEnd(Math.ceil(unpadded.length / 4) * 4, '=')
     return v.parse(claimsSchema, atob(payload.replace(/-/g, '+').replace(/_/g, '/')))
   } catch {
     return null

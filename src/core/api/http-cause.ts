@@ -1,14 +1,14 @@
 import type { UnreachableCause } from './errors'
 
-// Node's codes, then the words of Android's and iOS's errors. The first match wins.
+// Node's codes, Android's exceptions, and iOS's sentences in the app's two languages. The first match wins.
 const CAUSES: [UnreachableCause, RegExp][] = [
+  ['name-not-found', /ENOTFOUND|EAI_AGAIN|EAI_NODATA|UnknownHost|Unable to resolve host/],
+  ['name-not-found', /hostname could not be found|angegebenen Hostnamen/],
   ['certificate', /CERT_|_CERT\b|UNABLE_TO_VERIFY|INVALID_CA\b/],
-  ['certificate', /certificate|CertPath|trust anchor|SSLPeerUnverified|not verified|Code=-120[1-4]\b/i],
-  ['name-not-found', /ENOTFOUND|EAI_AGAIN|EAI_NODATA|UnknownHost|unable to resolve host/i],
-  ['name-not-found', /hostname could not be found|Code=-100[36]\b/i],
-  ['timed-out', /ETIMEDOUT|_TIMEOUT\b|SocketTimeout|timed out|Code=-1001\b/i],
+  ['certificate', /certificate|CertPath|Trust anchor|Chain validation|not verified|Zertifikat/],
+  ['timed-out', /ETIMEDOUT|_TIMEOUT\b|SocketTimeout|\btimeout$|after \d+ms$|timed out|Zeitüberschreitung/],
   ['other', /E(HOST|NET)UNREACH/],
-  ['refused', /ECONNREFUSED|connection refused|failed to connect|could not connect|Code=-1004\b/i],
+  ['refused', /ECONNREFUSED|[Ff]ailed to connect|Could not connect|konnte nicht hergestellt/],
 ]
 
 const MAX_DEPTH = 5

@@ -4,6 +4,7 @@ import type { Socket } from '../ports'
 
 interface Line {
   routeId: string
+  hasSocket(): boolean
   /** A token with life in it. `renew` follows a refusal. */
   token(renew: boolean): Promise<string>
   /** A socket that worked has broken, which is often the first sign of an outage. */
@@ -18,12 +19,14 @@ export interface Live {
 
 const FIRST_RETRY_MS = 1_000
 const LONGEST_RETRY_MS = 60_000
+const POLL_MS = 5 * 60_000
 
 export function createLive({ ports, scheduler, log }: Foundation, line: Line): Live {
   const events = createSignal<{ event: string; payload: unknown }>()
   let address: string | null = null
   let socket: Socket | null = null
   let cancelRetry = () => {}
+  let cancelPoll: (() => void) | null = null
   let failures = 0
   let refusals = 0
 
@@ -33,8 +36,22 @@ export function createLive({ ports, scheduler, log }: Foundation, line: Line): L
     socket = null
   }
 
+  /** Without a socket, listeners are told now and then to catch up. */
+  function poll() {
+    cancelPoll = scheduler.after(POLL_MS, () => {
+      poll()
+      events.emit({ event: 'connected', payload: null })
+    })
+  }
+
+  function stopPolling() {
+    cancelPoll?.()
+    cancelPoll = null
+  }
+
   function retry(reason: string) {
     close()
+    if (!cancelPoll) poll()
     log.note('live', 'no socket', reason)
     cancelRetry = scheduler.after(Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS), open)
   }
@@ -53,6 +70,7 @@ export function createLive({ ports, scheduler, log }: Foundation, line: Line): L
         if (event === 'init') {
           wasAccepted = true
           failures = refusals = 0
+          stopPolling()
           events.emit({ event: 'connected', payload: null })
         } else if (event === 'auth_failed') {
           refusals += 1
@@ -73,7 +91,10 @@ export function createLive({ ports, scheduler, log }: Foundation, line: Line): L
       address = next
       failures = 0
       close()
-      if (next !== null) open()
+      stopPolling()
+      if (next === null) return
+      if (line.hasSocket()) open()
+      else poll()
     },
     on: (name, listener) => events.listen(({ event, payload }) => event === name && listener(payload)),
   }

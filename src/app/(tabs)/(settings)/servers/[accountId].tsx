@@ -1,0 +1,1 @@
+export { EditServerScreen as default } from '@/features/servers/edit-server-screen'

@@ -1,0 +1,32 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useState } from 'react'
+import { useCore } from '@/bindings/core-context'
+import { useTranslation } from '@/i18n'
+import { Inset, Screen, Text } from '@/ui'
+import { SavedHeaders } from './saved-headers'
+import { SignInForm } from './sign-in-form'
+import { WelcomeFrame } from './welcome-frame'
+
+export function AddServerScreen() {
+  const { t } = useTranslation('servers')
+  const { accounts } = useCore()
+  const params = useLocalSearchParams<{ account?: string }>()
+  // Read once: a sign-in changes both, and the screen must not change shape as it leaves.
+  const [account] = useState(() => accounts.rows.get(params.account ?? ''))
+  const [isFirst] = useState(() => accounts.rows.all().length === 0)
+
+  const form = (
+    <SavedHeaders account={account}>
+      {(headers) => <SignInForm account={account} headers={headers} />}
+    </SavedHeaders>
+  )
+  if (isFirst) return <WelcomeFrame>{form}</WelcomeFrame>
+  return (
+    <Screen title={t(account ? 'signInAgain.title' : 'addServer')} back narrow>
+      <Inset>
+        {account && <Text tone="soft">{t('signInAgain.lead', { label: account.label })}</Text>}
+        {form}
+      </Inset>
+    </Screen>
+  )
+}

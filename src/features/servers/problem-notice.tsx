@@ -1,0 +1,31 @@
+import type { Problem } from '@/core/accounts/problem'
+import { useTranslation } from '@/i18n'
+import { Banner } from '@/ui'
+import { useProblemWords } from './use-problem-words'
+
+interface Props {
+  problem: Problem | null
+  /** Replaces the usual detail. */
+  detail?: string
+  onUseAddress(address: string): void
+}
+
+export function ProblemNotice({ problem, detail, onUseAddress }: Props) {
+  const { t } = useTranslation('servers')
+  const words = useProblemWords(problem)
+  if (words?.place !== 'notice') return null
+  return (
+    <Banner
+      tone="error"
+      icon={problem?.kind === 'plain-http' ? 'warning' : 'error'}
+      message={words.title}
+      detail={detail ?? words.detail}
+      action={
+        problem?.kind === 'moved'
+          ? { title: t('problem.moved.use'), onPress: () => onUseAddress(problem.address) }
+          : undefined
+      }
+      style={{ marginVertical: 0 }}
+    />
+  )
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { ActivityIndicator } from 'react-native'
+import { useCore } from '@/bindings/core-context'
+import { SyncStatus } from '@/bindings/sync-status'
+import { useConnectionStatus } from '@/bindings/use-account'
+import { useRows, useValue } from '@/bindings/use-value'
+import type { Account } from '@/core/accounts/contract'
+import { useTranslation } from '@/i18n'
+import { Button, Icon, IconButton, Screen, SwipeRow, Text, useTheme } from '@/ui'
+import { KeychainNotice } from './keychain-notice'
+import { useRemoveServer } from './use-remove-server'
+
+export function ServersScreen() {
+  const { t } = useTranslation('servers')
+  const saved = useRows(useCore().accounts.rows)
+  const add = (
+    <Button
+      variant="quiet"
+      icon="add"
+      title={t('add', { ns: 'common' })}
+      onPress={() => router.push('/add-server')}
+    />
+  )
+  return (
+    <Screen title={t('list.title')} back narrow actions={add}>
+      {saved.map((account) => (
+        <ServerRow key={account.id} account={account} />
+      ))}
+      <KeychainNotice />
+    </Screen>
+  )
+}
+
+function ServerRow({ account }: { account: Account }) {
+  const { t } = useTranslation('servers')
+  const { colors } = useTheme()
+  const { accounts } = useCore()
+  const { id, label } = account
+  const isActive = useValue(accounts.activeId) === id
+  const status = useConnectionStatus(id)
+  const removeServer = useRemoveServer()
+  const [isSwitching, setSwitching] = useState(false)
+  const facts = [account.username, isActive && t('list.active'), status !== 'online' && t(`status.${status}`)]
+
+  async function switchHere() {
+    setSwitching(true)
+    await accounts.switchTo(id)
+    setSwitching(false)
+    router.navigate('/')
+  }
+
+  return (
+    <SwipeRow
+      serif
+      divider
+      current={isActive}
+      title={label}
+      subtitle={account.method === 'demo' ? t('list.demo') : account.baseUrl}
+      leading={
+        isSwitching ? (
+          <ActivityIndicator aria-label={t('list.switching', { label })} color={colors.accent} />
+        ) : (
+          <Icon name={isActive ? 'finished' : 'server'} tone={isActive ? 'accent' : 'soft'} />
+        )
+      }
+      onPress={switchHere}
+      action={{
+        label: t('list.delete', { label }),
+        icon: 'delete',
+        onPress: () => void removeServer(account),
+      }}
+      trailing={
+        account.method !== 'demo' && (
+          <IconButton
+            icon="edit"
+            size={20}
+            tone="soft"
+            label={t('list.edit', { label })}
+            onPress={() => router.push({ pathname: '/servers/[accountId]', params: { accountId: id } })}
+          />
+        )
+      }
+    >
+      <Text variant="small" tone="soft">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      <SyncStatus accountId={id} />
+    </SwipeRow>
+  )
+}

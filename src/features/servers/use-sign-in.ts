@@ -1,0 +1,113 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useCore } from '@/bindings/core-context'
+import type { Account, Credentials, CustomHeader, SignInResult } from '@/core/accounts/contract'
+import type { Problem, ServerInfo } from '@/core/accounts/problem'
+
+type Way = 'form' | 'openid' | 'demo'
+
+export type SignIn = ReturnType<typeof useSignIn>
+
+/** The state of the Add Server form. `account` is the one that is signing in again. */
+export function useSignIn(account: Account | undefined, savedHeaders: CustomHeader[]) {
+  const { accounts } = useCore()
+  const [initial] = useState({
+    address: account?.baseUrl ?? '',
+    label: account?.label ?? '',
+    username: account?.username ?? '',
+    password: '',
+    apiKey: '',
+    usesApiKey: account?.method === 'api-key',
+    headers: savedHeaders,
+  })
+  const [values, setValues] = useState(initial)
+  // These two hold for one address only.
+  const [httpAllowedFor, setHttpAllowedFor] = useState(
+    account?.baseUrl.startsWith('http:') && account.baseUrl,
+  )
+  const [found, setFound] = useState<{ address: string; server: ServerInfo } | null>(null)
+  const [problem, setProblem] = useState<Problem | null>(null)
+  const [lacksUsername, setLacksUsername] = useState(false)
+  const [way, setWay] = useState<Way>('form')
+  const [state, setState] = useState<'editing' | 'busy' | 'signed-in'>('editing')
+  const attempt = useRef<AbortController>(null)
+
+  const { address, headers } = values
+  const server = found?.address === address ? found.server : null
+  // Until the server answers, someone who used single sign-on is not shown a password field.
+  const presumesOpenId = !server && account?.method === 'openid' && address === initial.address
+  const offersOpenId = presumesOpenId || Boolean(server?.openId)
+  const offersPassword = !presumesOpenId && (server?.hasPassword ?? true)
+
+  async function inspect(allowHttp = httpAllowedFor === address, signal?: AbortSignal) {
+    const result = await accounts.inspect({ address, headers, allowHttp, signal })
+    if (result.outcome === 'found') setFound({ address, server: result.server })
+    return result
+  }
+
+  async function run(next: Way, allowHttp: boolean, signal: AbortSignal): Promise<SignInResult | null> {
+    const signIn = (credentials: Credentials) =>
+      accounts.signIn({
+        ...credentials,
+        address,
+        label: values.label,
+        headers,
+        allowHttp,
+        signal,
+        accountId: account?.id,
+      })
+    if (next === 'demo') return accounts.tryDemo?.() ?? null
+    if (next === 'openid') return signIn({ method: 'openid' })
+    if (values.usesApiKey) return signIn({ method: 'api-key', apiKey: values.apiKey })
+    if (values.username.trim() !== '') return signIn({ username: values.username, password: values.password })
+    // With no username, Connect still finds out whether one is needed at all.
+    const result = await inspect(allowHttp, signal)
+    if (result.outcome === 'failed') return result
+    setLacksUsername(!result.server.openId)
+    return null
+  }
+
+  async function submit(next: Way, allowHttp = httpAllowedFor === address) {
+    if (state !== 'editing') return
+    attempt.current = new AbortController()
+    setWay(next)
+    setState('busy')
+    setProblem(null)
+    const result = await run(next, allowHttp, attempt.current.signal)
+    setState(result?.outcome === 'signed-in' ? 'signed-in' : 'editing')
+    if (result?.outcome !== 'failed') return
+    setProblem(result.problem)
+    if (result.problem.kind === 'method-not-offered') setFound({ address, server: result.problem.server })
+    else if (allowHttp && !server) void inspect(true)
+  }
+
+  const inspectSaved = useEffectEvent(() => account && void inspect())
+  useEffect(() => {
+    inspectSaved()
+    return () => attempt.current?.abort()
+  }, [])
+
+  return {
+    values,
+    problem,
+    lacksUsername,
+    offersOpenId,
+    offersPassword,
+    openIdText: server?.openId?.buttonText ?? null,
+    busyWith: state === 'editing' ? null : way,
+    isSignedIn: state === 'signed-in',
+    isDirty: JSON.stringify(values) !== JSON.stringify(initial),
+    change(change: Partial<typeof values>) {
+      setValues((before) => ({ ...before, ...change }))
+      setProblem(null)
+      setLacksUsername(false)
+    },
+    /** Quietly learns the server's ways to sign in. */
+    lookAhead: () => void (address.trim() !== '' && !server && inspect()),
+    submit: (next: Way) => void submit(next),
+    acceptHttp() {
+      setHttpAllowedFor(address)
+      void submit(way, true)
+    },
+    cancel: () => attempt.current?.abort(),
+  }
+}
