@@ -24,7 +24,7 @@ export function useDownloadStatus(ref: PlayableRef, download: Download | undefin
     receivedBytes,
     bytesPerSec,
     share: totalBytes > 0 ? Math.min(1, receivedBytes / totalBytes) : 0,
-    words: state === 'queued' && waitingFor ? t(`waiting.${waitingFor}`) : t(`state.${state}`),
+    words: waitingFor && step?.name === 'pause' ? t(`waiting.${waitingFor}`) : t(`state.${state}`),
     problem: failure && { cause: t(`failure.${failure}`), advice: t(`advice.${failure}`) },
     /** What the listener can do next, apart from removing it. */
     step: step && {

@@ -29,12 +29,41 @@ test('where the system queues transfers, it gets all the files of the two runnin
   ;['tide', 'moor', 'fen'].forEach(expectSameAsServer)
 })
 
+test('the system gets the rest of the queue while the app is away, and two remain when it is back', async () => {
+  const { world, device, download, pace, row, expectSameAsServer } = await setUp()
+  device.files.volume.transferLimit = 100
+  pace(10)
+  await download('tide', 'moor', 'fen')
+  device.setLocked(true)
+  await world.wait(1)
+  expect(device.files.running()).toHaveLength(15)
+  device.setLocked(false)
+  await world.wait(1)
+  expect([row('fen').state, device.files.running().length]).toEqual(['queued', 13])
+  await world.wait(20)
+  ;['tide', 'moor', 'fen'].forEach(expectSameAsServer)
+})
+
+test('files that arrived while the app slept count, even if it wakes offline', async () => {
+  const { world, control, device, download, pace, expectSameAsServer } = await setUp()
+  device.files.volume.transferLimit = 100
+  pace(10)
+  await download('fen')
+  const { finished } = device.files.volume
+  device.files.running().forEach(({ path }, index) => finished.set(path, control.fileBytes('fen', index)))
+  device.setConnection('none')
+  await world.wait(1)
+  expectSameAsServer('fen')
+})
+
 test('the queue moves on while the phone is locked and its timers are frozen', async () => {
   const { world, control, device, download, pace, expectSameAsServer } = await setUp()
   pace(2)
   await download('tide', 'moor', 'fen')
   device.setLocked(true)
   control.fault({ kind: 'cut', route: '/download', times: 1 })
+  await world.wait(1)
+  expect(device.files.running()).toHaveLength(2)
   await world.wait(30)
   ;['tide', 'moor', 'fen'].forEach(expectSameAsServer)
 })

@@ -76,5 +76,15 @@ export function createAttempt(parts: Parts, covers: Covers): Attempt {
     return setback
   }
 
-  return (...given) => attempt(...given).catch((error) => setbackOfError(error, log))
+  async function hasArrived(row: Download) {
+    const wanted = records.current(row) ? audioFilesOf(row, records.manifests.get(keyOf(row.ref))) : []
+    for (const file of [...wanted].reverse()) if ((await examine(files, file)) !== 'whole') return false
+    return wanted.length > 0
+  }
+
+  // The platform may have finished the files while the app slept, whatever has gone wrong since.
+  return async (row, ...rest) => {
+    const setback = await attempt(row, ...rest).catch((error) => setbackOfError(error, log))
+    return setback && (await hasArrived(row).catch(() => false)) ? null : setback
+  }
 }

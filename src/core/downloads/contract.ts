@@ -28,6 +28,7 @@ export interface Download {
   failure: DownloadFailure | null
   /** 0 until the item's details are known. */
   totalBytes: number
+  fileCount: number
   /** As of the last change of state. `activity` has the live figure. */
   receivedBytes: number
   /** On the server's clock. */
@@ -47,7 +48,7 @@ export type Obstacle = 'offline' | 'wifi' | 'unreachable' | 'signed-out'
 export interface Activity {
   receivedBytes: number
   bytesPerSec: number
-  /** Set while it is queued. */
+  /** Set while it is queued, here or by the platform. */
   waitingFor: Obstacle | 'turn' | 'retry' | null
 }
 

@@ -4,9 +4,8 @@ import type { Download } from './contract'
 import type { AudioFile } from './manifest'
 import type { Parts } from './parts'
 import { setbackOfError, setbackOfTransfer, type Setback } from './setbacks'
+import { filesAtOnce } from './slots'
 import type { Stopper } from './stopper'
-
-export const AT_ONCE = 2
 
 /** Fetches and checks a download's missing files, in order. The first setback ends it. */
 export async function fetchFiles(
@@ -59,6 +58,6 @@ export async function fetchFiles(
       if (setback) setbacks.push(setback)
     }
   }
-  await Promise.all(Array.from({ length: Math.ceil(files.transferLimit / AT_ONCE) }, work))
+  await Promise.all(Array.from({ length: filesAtOnce(files.transferLimit) }, work))
   return setbacks[0] ?? null
 }

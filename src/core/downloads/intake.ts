@@ -20,6 +20,7 @@ export function createIntake(parts: Parts, libraries: Pick<Libraries, 'summary'>
       state: 'queued',
       failure: null,
       totalBytes: 0,
+      fileCount: 1,
       receivedBytes: 0,
       addedAtMs: accounts.connection(ref.accountId).serverNowMs(),
       serial,

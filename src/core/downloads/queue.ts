@@ -1,12 +1,13 @@
 import { keyOf } from '../model/refs'
 import type { Attempt } from './attempt'
 import type { Download } from './contract'
-import { AT_ONCE } from './fetch-files'
 import type { Parts } from './parts'
 import { judge, NO_STREAK, type Setback, type Streak } from './setbacks'
+import { hasSlot, inQueueOrder } from './slots'
 import { createStopper, type Stopper } from './stopper'
 
 interface Run {
+  row: Download
   stopper: Stopper
   over: Promise<void>
 }
@@ -19,12 +20,9 @@ interface Retry {
 
 export type Queue = ReturnType<typeof createQueue>
 
-/** The listener's own downloads go before automatic ones. */
-export const inQueueOrder = (a: Download, b: Download) =>
-  Number(a.automatic) - Number(b.automatic) || a.serial - b.serial
-
 /** Keeps two downloads running. Runs and retries go by folder, which is new each time that an item is added. */
-export function createQueue({ records, meters, obstacles, transfers, scheduler }: Parts, attempt: Attempt) {
+export function createQueue(parts: Parts, attempt: Attempt) {
+  const { ports, records, meters, obstacles, transfers, scheduler } = parts
   const runs = new Map<string, Run>()
   const retries = new Map<string, Retry>()
   let isOpen = false
@@ -57,7 +55,7 @@ export function createQueue({ records, meters, obstacles, transfers, scheduler }
 
   function begin(row: Download) {
     const stopper = createStopper()
-    meters.rest(row, null)
+    meters.rest(row, 'turn')
     records.rows.update(keyOf(row.ref), { state: 'downloading' })
     const over = attempt(row, stopper, retries.get(row.folder)?.setback ?? null).then((setback) => {
       runs.delete(row.folder)
@@ -68,7 +66,7 @@ export function createQueue({ records, meters, obstacles, transfers, scheduler }
       } else if (now && setback && setback !== 'stopped' && !stopper.isStopped()) retryOrFail(now, setback)
       advance()
     })
-    runs.set(row.folder, { stopper, over })
+    runs.set(row.folder, { row, stopper, over })
   }
 
   async function stop({ folder }: Download) {
@@ -78,18 +76,21 @@ export function createQueue({ records, meters, obstacles, transfers, scheduler }
     await Promise.all([run?.over, transfers.pauseUnattended(folder)])
   }
 
-  function steer(row: Download) {
+  const fitsBeside = (others: Download[], row: Download) =>
+    hasSlot(others, row, ports.files.transferLimit, ports.device.inForeground.get())
+
+  function steer(row: Download, runningAhead: Download[]) {
     const obstacle = obstacles.of(row.ref.accountId)
     // One slow request makes a server "unreachable". That is no reason to stop a transfer that is moving.
     const mustStop = obstacle !== null && obstacle !== 'unreachable'
     if (row.state === 'downloading') {
-      if (!mustStop) return
+      if (!mustStop && fitsBeside(runningAhead, row)) return void runningAhead.push(row)
       void stop(row)
       return settle(row, { state: 'queued' })
     }
     const isResting = retries.get(row.folder)?.isDue === false
-    const hasSlot = isOpen && runs.size < AT_ONCE && !runs.has(row.folder)
-    if (!obstacle && !isResting && hasSlot) begin(row)
+    const running = [...runs.values()].map((run) => records.current(run.row) ?? run.row)
+    if (isOpen && !obstacle && !isResting && !runs.has(row.folder) && fitsBeside(running, row)) begin(row)
     else meters.rest(row, obstacle ?? (isResting ? 'retry' : 'turn'))
   }
 
@@ -98,9 +99,10 @@ export function createQueue({ records, meters, obstacles, transfers, scheduler }
     isAdvancing = true
     void Promise.resolve().then(() => {
       isAdvancing = false
+      const runningAhead: Download[] = []
       records.transaction(() => {
         for (const row of [...records.rows.all()].sort(inQueueOrder)) {
-          if (row.state === 'queued' || row.state === 'downloading') steer(row)
+          if (row.state === 'queued' || row.state === 'downloading') steer(row, runningAhead)
           else meters.rest(row, null)
         }
       })
@@ -109,6 +111,7 @@ export function createQueue({ records, meters, obstacles, transfers, scheduler }
 
   records.rows.watchAll(advance)
   obstacles.onChange(advance)
+  ports.device.inForeground.listen(advance)
   advance()
 
   return {

@@ -18,6 +18,7 @@ const downloadSchema = v.object({
   state: v.picklist(DOWNLOAD_STATES),
   failure: v.nullable(v.picklist(DOWNLOAD_FAILURES)),
   totalBytes: v.number(),
+  fileCount: v.optional(v.number(), 1),
   receivedBytes: v.number(),
   addedAtMs: v.number(),
   serial: v.number(),
@@ -46,8 +47,8 @@ export function openRecords(store: UserStore) {
 
   function describe(playable: Playable) {
     const { ref, libraryId, title, byline, coverVersion, durationSec, tracks } = playable
-    const totalBytes = totalBytesOf(tracks)
-    rows.update(keyOf(ref), { libraryId, title, byline, coverVersion, durationSec, totalBytes })
+    const size = { totalBytes: totalBytesOf(tracks), fileCount: tracks.length }
+    rows.update(keyOf(ref), { libraryId, title, byline, coverVersion, durationSec, ...size })
   }
 
   return {
