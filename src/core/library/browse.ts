@@ -14,6 +14,12 @@ export interface TitleFilter {
 
 export const NO_FILTER: TitleFilter = { status: null, downloaded: false, genre: null }
 
+export interface TitlesView {
+  sort: TitleSort
+  text: string
+  filter: TitleFilter
+}
+
 /** What the listener has done with one account's items. */
 export interface Marks {
   accountId: string
@@ -48,11 +54,7 @@ export function isFiltering({ status, downloaded, genre }: TitleFilter): boolean
   return status !== null || downloaded || genre !== null
 }
 
-export function titlesIn(
-  listing: Listing,
-  view: { sort: TitleSort; text: string; filter: TitleFilter },
-  marks: Marks,
-) {
+export function titlesIn(listing: Listing, view: TitlesView, marks: Marks) {
   const { status, downloaded, genre } = view.filter
   let titles = named(listing.titles[view.sort], view.text)
   for (const test of [

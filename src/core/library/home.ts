@@ -1,11 +1,12 @@
 import { atom, type ReadableAtom } from 'nanostores'
 import type { Accounts } from '../accounts/contract'
-import type { Downloads } from '../downloads/contract'
+import type { Download, Downloads } from '../downloads/contract'
 import type { Foundation } from '../foundation'
+import type { ItemSummary } from '../model/item'
 import type { ProgressBook } from '../progress/contract'
 import { openAccountCache } from './account-cache'
 import type { Catalogue, Libraries } from './contract'
-import { NO_SHELVES, shelvesOf, type Shelves } from './shelves'
+import { itemsOn, NO_SHELVES, shelvesOf, type Shelves } from './shelves'
 import { folderOf } from './source'
 
 export interface HomeServices {
@@ -19,7 +20,9 @@ export interface Home {
   /** The selected library's shelves. Null until there is a saved Home or a first reply. */
   shelves: ReadableAtom<Shelves | null>
   /** The complete downloads to show with them, newest first. They need no copy of the library. */
-  downloaded: ReadableAtom<ReturnType<Downloads['rows']['all']>>
+  downloaded: ReadableAtom<readonly Download[]>
+  /** An item on the shelves, which may be opened before its library has been loaded. */
+  summary(itemId: string): ItemSummary | undefined
 }
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b)
@@ -30,7 +33,7 @@ export function createHome(
   { accounts, libraries, progress, downloads }: HomeServices,
 ): Home {
   const shelves = atom<Shelves | null>(null)
-  const downloaded = atom<ReturnType<Downloads['rows']['all']>>([])
+  const downloaded = atom<readonly Download[]>([])
   let followed: Catalogue | null = null
   let stopFollowing = () => {}
 
@@ -89,5 +92,6 @@ export function createHome(
   libraries.selected.subscribe(followSelection)
   accounts.activeId.listen(followSelection)
   downloads.rows.watchAll(updateDownloaded)
-  return { shelves, downloaded }
+  const summary = (itemId: string) => itemsOn(shelves.get() ?? NO_SHELVES).find(({ id }) => id === itemId)
+  return { shelves, downloaded, summary }
 }

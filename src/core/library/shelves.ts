@@ -17,6 +17,12 @@ export interface Shelves {
 
 export const NO_SHELVES: Shelves = { continueListening: [], continueSeries: [], recentlyAdded: [] }
 
+export const itemsOn = (shelves: Shelves) => [
+  ...shelves.continueListening,
+  ...shelves.continueSeries,
+  ...shelves.recentlyAdded,
+]
+
 interface Facts {
   accountId: string
   catalogue: Catalogue
@@ -31,7 +37,7 @@ export function shelvesOf({ accountId, catalogue, progress, saved }: Facts): She
   const statusFor = ({ id }: ItemSummary) => statusOf(progress.get(keyOf({ accountId, itemId: id })))
   const standIns = listing?.complete
     ? []
-    : [glimpse?.inProgress ?? [], glimpse?.newest ?? [], ...Object.values(saved)].flat()
+    : [glimpse?.inProgress ?? [], glimpse?.newest ?? [], itemsOn(saved)].flat()
   const standInsById = new Map(
     standIns.filter(({ libraryId }) => libraryId === catalogue.libraryId).map((item) => [item.id, item]),
   )

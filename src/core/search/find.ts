@@ -8,7 +8,7 @@ const MOST_ITEMS = 100
 const MOST_GROUPS = 5
 const MOST_TERMS = 12
 const FIELD_WEIGHT = 4
-const BONUS = { wholeName: 40, startOfName: 10 }
+const BONUS = { wholeName: 40, startOfName: 8 }
 
 export type ResultKind = 'book' | 'podcast' | NamedKind
 

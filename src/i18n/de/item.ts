@@ -1,1 +1,22 @@
-export default {}
+export default {
+  book: 'Buch',
+  credit: { author: 'Von', narrator: 'Gelesen von' },
+  sequence: 'Band {{sequence}}',
+  description: 'Beschreibung',
+  chapters: 'Kapitel',
+  chapterNumber: 'Kapitel {{number}}',
+  markFinished: 'Als beendet markieren',
+  markUnfinished: 'Als nicht beendet markieren',
+  bookmarks: 'Lesezeichen',
+  history: 'Verlauf',
+  notLoaded: 'Dieses Buch konnte nicht geladen werden',
+  unplayable: {
+    'ebook-only':
+      'Dieser Eintrag hat kein Audio und lässt sich nicht abspielen. Vielleicht ist er ein E-Book.',
+    missing: 'Die Dateien dieses Buchs fehlen auf dem Server, daher lässt es sich nicht abspielen.',
+  },
+  refusal: {
+    gone: 'Dieses Buch ist nicht mehr auf dem Server',
+    forbidden: 'Dein Konto darf dieses Buch nicht öffnen',
+  },
+}

@@ -1,0 +1,61 @@
+import { router, type Href } from 'expo-router'
+import { memo } from 'react'
+import type { ItemSummary, MediaType } from '@/core/model/item'
+import type { PlayableRef } from '@/core/model/refs'
+import { Tile } from '@/ui'
+import { useCoverSource } from './item-cover'
+import { itemHref } from './links'
+import { useItemMarks } from './use-item-marks'
+import { useItemWords } from './use-item-words'
+
+interface PlayableTileProps {
+  playableRef: PlayableRef
+  mediaType: MediaType
+  title: string
+  byline: string
+  coverVersion: number | null
+  href: Href
+  size: number
+  onLongPress?: () => void
+}
+
+export function PlayableTile({
+  playableRef,
+  mediaType,
+  byline,
+  coverVersion,
+  href,
+  ...tile
+}: PlayableTileProps) {
+  const { share, badge, spoken } = useItemMarks(playableRef)
+  return (
+    <Tile
+      {...tile}
+      source={useCoverSource(playableRef, coverVersion, 'small')}
+      kind={mediaType}
+      subtitle={byline}
+      progress={share}
+      badge={badge}
+      label={[tile.title, byline, ...spoken].filter(Boolean).join(', ')}
+      onPress={() => router.push(href)}
+    />
+  )
+}
+
+interface ItemTileProps extends Pick<PlayableTileProps, 'size' | 'onLongPress'> {
+  accountId: string
+  item: ItemSummary
+}
+
+export const ItemTile = memo(function ItemTile({ accountId, item, ...tile }: ItemTileProps) {
+  return (
+    <PlayableTile
+      {...tile}
+      {...useItemWords(item)}
+      playableRef={{ accountId, itemId: item.id, episodeId: null }}
+      mediaType={item.mediaType}
+      coverVersion={item.coverVersion}
+      href={itemHref(item)}
+    />
+  )
+})

@@ -1,0 +1,29 @@
+import { shareHeard, statusOf } from '@/core/model/progress'
+import { keyOf, type PlayableRef } from '@/core/model/refs'
+import { useFormat, useTranslation } from '@/i18n'
+import type { IconName } from '@/ui'
+import { useCore } from './core-context'
+import { useRowPart } from './use-value'
+
+const FINISHED = -1
+
+/** What a list shows of the listener's dealings with an item. It changes by whole percents, not with each tick. */
+export function useItemMarks(ref: PlayableRef): { share: number; badge?: IconName; spoken: string[] } {
+  const { progress, downloads } = useCore()
+  const { t } = useTranslation('library')
+  const format = useFormat()
+  const key = keyOf(ref)
+  const percent = useRowPart(progress.rows, key, (row) =>
+    statusOf(row) === 'finished' ? FINISHED : Math.ceil(shareHeard(row) * 100),
+  )
+  const downloaded = useRowPart(downloads.rows, key, (row) => row?.state === 'complete')
+
+  const finished = percent === FINISHED
+  const share = finished ? 0 : percent / 100
+  const spoken = [
+    finished && t('status.finished'),
+    share > 0 && t('shareHeard', { share: format.percent(share) }),
+    downloaded && t('downloaded'),
+  ].filter((words) => words !== false)
+  return { share, badge: finished ? 'finished' : downloaded ? 'downloaded' : undefined, spoken }
+}

@@ -1,0 +1,56 @@
+import * as v from 'valibot'
+import { expect, test } from 'vitest'
+import { atOnce } from '../library/slices'
+import { detailOfExpanded, expandedItem, readListRow } from './library-items'
+
+const item = (mediaType, media) => ({
+  id: 'i',
+  libraryId: 'l',
+  mediaType,
+  media: { metadata: { title: 'Tide' }, ...media },
+})
+const track = {
+  contentUrl: '/api/items/i/file/7',
+  duration: 30,
+  mimeType: 'audio/mpeg',
+  metadata: { size: 9 },
+}
+const detailOf = (input) => atOnce(detailOfExpanded(v.parse(expandedItem, input)))
+
+test('an odd field costs that field, and only a row without an identity is dropped', () => {
+  const odd = item('book', {
+    duration: 'long',
+    numTracks: 1,
+    metadata: { title: 'Tide', genres: [7, 'Sea'], authorName: {} },
+  })
+  expect(readListRow(odd)).toMatchObject({
+    item: { title: 'Tide', durationSec: 0, genres: ['Sea'] },
+    joined: { authors: '' },
+  })
+  expect([null, 'text', { ...odd, id: 5 }, { ...odd, media: null }].map(readListRow)).toEqual([
+    null,
+    null,
+    null,
+    null,
+  ])
+})
+
+test('an odd episode affects that episode alone', () => {
+  const episodes = [{ id: 'a', audioTrack: track }, null, { id: 'b', publishedAt: 'soon', audioTrack: 5 }]
+  expect(detailOf(item('podcast', { episodes })).episodes).toMatchObject([
+    { id: 'a', durationSec: 30, track: { fileId: '7', sizeBytes: 9 } },
+    { id: 'b', publishedAtMs: null, track: null },
+  ])
+})
+
+test('odd chapters are left out and the rest put in order', () => {
+  const chapters = [
+    { title: 'Two', start: 10, end: 30 },
+    { start: null },
+    { title: 'One', start: 0, end: 10 },
+  ]
+  expect(detailOf(item('book', { tracks: [track], chapters })).chapters.map(({ title }) => title)).toEqual([
+    'One',
+    'Two',
+  ])
+})

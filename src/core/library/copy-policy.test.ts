@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest'
+import { wantsFullPass } from './copy-policy'
+
+const HOUR_MS = 3_600_000
+const quiet = {
+  demand: 'in-use',
+  onCellular: false,
+  complete: true,
+  total: 10_000,
+  pagedTotal: 10_000,
+  heldCount: 10_000,
+  sinceCheckMs: 1000,
+}
+
+test.each([
+  ['a large library checked a moment ago', {}, false],
+  ['one checked an hour ago', { sinceCheckMs: HOUR_MS }, true],
+  ['one checked in what is now the future', { sinceCheckMs: -1 }, true],
+  ['a small library', { total: 900, pagedTotal: 900, heldCount: 900 }, true],
+  ['new items that are already held', { total: 10_002, heldCount: 10_002 }, false],
+  ['a count that does not add up', { total: 9999 }, true],
+  ['changed pages on cellular', { onCellular: true, total: 9999, sinceCheckMs: HOUR_MS }, false],
+  ['changed pages on cellular, when asked', { onCellular: true, total: 9999, demand: 'asked' }, true],
+  ['unchanged pages on cellular', { onCellular: true, sinceCheckMs: HOUR_MS }, true],
+  ['a first copy on cellular of the library in use', { onCellular: true, complete: false }, true],
+  [
+    'a first copy on cellular of another library',
+    { onCellular: true, complete: false, demand: 'speculative' },
+    false,
+  ],
+])('a full pass for %s: %j gives %s', (_, facts, wanted) => {
+  expect(wantsFullPass({ ...quiet, ...facts })).toBe(wanted)
+})

@@ -1,0 +1,69 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useCore } from '@/bindings/core-context'
+import { AwaitingCopy, CopyProgress, LibraryBanner, NoLibrary } from '@/bindings/library-notices'
+import { useCatalogue, useListing } from '@/bindings/use-catalogue'
+import { useSelected, useValue } from '@/bindings/use-value'
+import type { Catalogue } from '@/core/library/contract'
+import { NAMED_KINDS, type NamedKind } from '@/core/library/groups'
+import { fold } from '@/core/model/text'
+import { useTranslation } from '@/i18n'
+import { EmptyState, Screen } from '@/ui'
+import { AwaitingCollections } from './awaiting-collections'
+import { GroupItems } from './group-items'
+import { useCollections } from './use-collections'
+
+export function GroupScreen() {
+  const { accounts, libraries } = useCore()
+  const {
+    library,
+    kind,
+    name = '',
+    id,
+  } = useLocalSearchParams<Partial<Record<'library' | 'kind' | 'name' | 'id', string>>>()
+  const accountId = useValue(accounts.activeId)
+  const catalogue = useCatalogue(useSelected(libraries.selected, (selected) => library ?? selected?.id))
+  const hasLibraries = useSelected(libraries.list, (list) => list.length > 0)
+  const namedKind = NAMED_KINDS.find((known) => known === kind)
+
+  function content() {
+    if (accountId === null || !catalogue) return hasLibraries ? <Gone /> : <NoLibrary />
+    const shared = { accountId, catalogue }
+    return namedKind ? (
+      <NamedGroup {...shared} kind={namedKind} name={name} />
+    ) : (
+      <Collection {...shared} id={id} />
+    )
+  }
+
+  return (
+    <Screen title={name} back scroll={false}>
+      {catalogue && <LibraryBanner catalogue={catalogue} />}
+      {catalogue && <CopyProgress catalogue={catalogue} />}
+      {content()}
+    </Screen>
+  )
+}
+
+interface Props {
+  accountId: string
+  catalogue: Catalogue
+}
+
+function NamedGroup({ accountId, catalogue, kind, name }: Props & { kind: NamedKind; name: string }) {
+  const listing = useListing(catalogue)
+  const group = listing?.groups[kind].get(fold(name))
+  if (group) return <GroupItems accountId={accountId} group={group} />
+  return listing?.complete ? <Gone /> : <AwaitingCopy catalogue={catalogue} />
+}
+
+function Collection({ accountId, catalogue, id }: Props & { id: string | undefined }) {
+  const { groups, failure } = useCollections(catalogue)
+  const group = groups?.find((collection) => collection.id === id)
+  if (group) return <GroupItems accountId={accountId} group={group} />
+  return groups ? <Gone /> : <AwaitingCollections catalogue={catalogue} failure={failure} />
+}
+
+function Gone() {
+  const { t } = useTranslation('library')
+  return <EmptyState title={t('groupEmpty')} message={t('groupEmptyHint')} />
+}

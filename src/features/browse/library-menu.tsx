@@ -1,0 +1,46 @@
+import { useState } from 'react'
+import { useCore } from '@/bindings/core-context'
+import { useValue } from '@/bindings/use-value'
+import { useTranslation } from '@/i18n'
+import { Button, Chip, ChoiceSheet, useLayout } from '@/ui'
+
+export function LibraryMenu() {
+  const { libraries } = useCore()
+  const { t } = useTranslation('library')
+  const { wide } = useLayout()
+  const [open, setOpen] = useState(false)
+  const list = useValue(libraries.list)
+  const selected = useValue(libraries.selected)
+  if (!selected) return null
+
+  function refresh() {
+    setOpen(false)
+    void libraries.refresh()
+  }
+
+  return (
+    <>
+      <Chip
+        menu
+        title={selected.name}
+        label={t('libraryNamed', { name: selected.name })}
+        style={{ maxWidth: wide ? 260 : '35%' }}
+        onPress={() => setOpen(true)}
+      />
+      <ChoiceSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t('library')}
+        options={list.map(({ id, name, mediaType }) => ({
+          value: id,
+          label: name,
+          icon: mediaType,
+          detail: t(`libraryKind.${mediaType}`),
+        }))}
+        value={selected.id}
+        onChange={libraries.select}
+        footer={<Button variant="secondary" icon="refresh" title={t('refresh')} onPress={refresh} />}
+      />
+    </>
+  )
+}

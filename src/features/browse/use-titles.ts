@@ -1,0 +1,24 @@
+import { useMemo } from 'react'
+import { useCore } from '@/bindings/core-context'
+import { useRows, useSelected } from '@/bindings/use-value'
+import { titlesIn, type TitlesView } from '@/core/library/browse'
+import type { Listing, Title } from '@/core/library/listing'
+
+export function useTitles(
+  accountId: string,
+  listing: Listing | null,
+  { sort, text, filter }: TitlesView,
+): readonly Title[] {
+  const { progress, downloads } = useCore()
+  const downloadRows = useRows(downloads.rows)
+  // The rows change with every tick; the outline only when a status does.
+  const outline = useSelected(progress.outline, (count) => (filter.status ? count : null))
+  return useMemo(() => {
+    const marks = {
+      accountId,
+      downloads: downloadRows,
+      progress: outline === null ? [] : progress.rows.all(),
+    }
+    return listing ? titlesIn(listing, { sort, text, filter }, marks) : []
+  }, [accountId, listing, sort, text, filter, downloadRows, progress, outline])
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useCore } from '@/bindings/core-context'
+import { AwaitingCopy, CopyProgress, LibraryBanner, NoLibrary } from '@/bindings/library-notices'
+import { SearchButton } from '@/bindings/search-button'
+import { SyncStatus } from '@/bindings/sync-status'
+import { useCatalogue } from '@/bindings/use-catalogue'
+import { useValue } from '@/bindings/use-value'
+import type { Library } from '@/core/model/item'
+import { useTranslation } from '@/i18n'
+import { EmptyState, Inset, Screen } from '@/ui'
+import { ContinueListening } from './continue-listening'
+import { DownloadedShelf, ItemShelf } from './shelves'
+import { LibraryChips } from './library-chips'
+
+interface Props {
+  /** Draws the shelves of episodes that open a podcast library's Home. */
+  episodeShelves?: (libraryId: string) => ReactNode
+}
+
+export function HomeScreen({ episodeShelves }: Props) {
+  const { accounts, libraries, home } = useCore()
+  const { t } = useTranslation('library')
+  const accountId = useValue(accounts.activeId)
+  const library = useValue(libraries.selected)
+  const catalogue = useCatalogue(library?.id)
+  const shelves = useValue(home.shelves)
+  if (accountId === null) return null
+
+  return (
+    <Screen title={t('tabs.home', { ns: 'common' })} actions={<SearchButton />}>
+      <Inset>
+        <SyncStatus accountId={accountId} />
+      </Inset>
+      <LibraryChips />
+      {catalogue ? <LibraryBanner catalogue={catalogue} /> : <NoLibrary />}
+      {catalogue && !shelves && <AwaitingCopy catalogue={catalogue} />}
+      {library && shelves && (
+        <>
+          {library.mediaType === 'podcast' && episodeShelves?.(library.id)}
+          <ContinueListening accountId={accountId} items={shelves.continueListening} />
+          <ItemShelf title={t('continueSeries')} accountId={accountId} items={shelves.continueSeries} />
+          <ItemShelf
+            title={t('recentlyAdded')}
+            accountId={accountId}
+            items={shelves.recentlyAdded}
+            onSeeAll={() => router.navigate('/browse?tab=titles&sort=added')}
+          />
+          {shelves.recentlyAdded.length === 0 && <EmptyLibrary library={library} />}
+        </>
+      )}
+      <DownloadedShelf />
+      {catalogue && <CopyProgress catalogue={catalogue} />}
+    </Screen>
+  )
+}
+
+function EmptyLibrary({ library }: { library: Library }) {
+  const { t } = useTranslation('library')
+  if (library.mediaType === 'book')
+    return <EmptyState title={t('empty.titles')} message={t('emptyHint.titles')} />
+  const action = { title: t('addPodcast'), onPress: () => router.push('/podcast-search') }
+  return <EmptyState icon="podcast" title={t('empty.shows')} message={t('emptyHint.shows')} action={action} />
+}

@@ -1,0 +1,24 @@
+import { useCore } from '@/bindings/core-context'
+import { useValue } from '@/bindings/use-value'
+import { useTranslation } from '@/i18n'
+import { Chip, ChipRow } from '@/ui'
+
+export function LibraryChips() {
+  const { libraries } = useCore()
+  const { t } = useTranslation('library')
+  const selected = useValue(libraries.selected)
+  return (
+    <ChipRow>
+      {useValue(libraries.list).map(({ id, name, mediaType }) => (
+        <Chip
+          key={id}
+          title={name}
+          label={`${name}, ${t(`libraryKind.${mediaType}`)}`}
+          icon={mediaType}
+          selected={id === selected?.id}
+          onPress={() => libraries.select(id)}
+        />
+      ))}
+    </ChipRow>
+  )
+}

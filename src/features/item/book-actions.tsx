@@ -1,0 +1,52 @@
+import { View } from 'react-native'
+import { useCore } from '@/bindings/core-context'
+import { DownloadControl } from '@/bindings/download-control'
+import { PlayControl } from '@/bindings/play-control'
+import { ProgressLine } from '@/bindings/progress-line'
+import { ResumeOffer } from '@/bindings/resume-offer'
+import { useRowPart } from '@/bindings/use-value'
+import type { Chapter, ItemSummary } from '@/core/model/item'
+import { statusOf } from '@/core/model/progress'
+import { keyOf, type PlayableRef } from '@/core/model/refs'
+import { useTranslation } from '@/i18n'
+import { Banner, Button, space } from '@/ui'
+
+interface Props {
+  bookRef: PlayableRef
+  book: ItemSummary
+  title: string
+  chapters: readonly Chapter[]
+  /** The server no longer gives this book. */
+  refused: boolean
+}
+
+export function BookActions({ bookRef, book, title, chapters, refused }: Props) {
+  const { progress, downloads, player } = useCore()
+  const { t } = useTranslation('item')
+  const finished = useRowPart(progress.rows, keyOf(bookRef), (row) => statusOf(row) === 'finished')
+  const downloaded = useRowPart(downloads.rows, keyOf(bookRef), (row) => row?.state === 'complete')
+  if (book.unplayable && !downloaded)
+    return <Banner icon="warning" message={t(`unplayable.${book.unplayable}`)} />
+  if (refused && !downloaded) return null
+
+  return (
+    <View style={{ gap: space.sm }}>
+      <ProgressLine playableRef={bookRef} />
+      <ResumeOffer
+        playableRef={bookRef}
+        chapters={chapters}
+        onChosen={(fromSec) => void player.play(bookRef, { fromSec })}
+      />
+      <PlayControl playableRef={bookRef} durationSec={book.durationSec} title={title} />
+      <DownloadControl playableRef={bookRef} title={title} />
+      <Button
+        variant="quiet"
+        icon={finished ? 'undo' : 'check'}
+        title={t(finished ? 'markUnfinished' : 'markFinished')}
+        onPress={() =>
+          finished ? progress.markUnfinished(bookRef) : progress.markFinished(bookRef, book.durationSec)
+        }
+      />
+    </View>
+  )
+}
