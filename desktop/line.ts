@@ -1,0 +1,9 @@
+/** Runs jobs one after another. A failure reaches only its own caller. */
+export function createLine() {
+  let last: Promise<unknown> = Promise.resolve()
+  return <Result>(job: () => Promise<Result>): Promise<Result> => {
+    const result = last.then(job)
+    last = result.catch(() => {})
+    return result
+  }
+}

@@ -1,0 +1,50 @@
+import { type HostContext, whenDropped } from '../http/context'
+import type { DiskCache } from '../storage/disk-cache'
+import { cacheKeyOf, mediaTargetOf } from './media-target'
+import type { Upstream } from './upstream'
+
+const LIMIT_BYTES = 20 * 1024 * 1024
+const PICTURE = /^image\/(jpeg|png|webp|gif|avif)\b/
+
+/** With `ts`, a changed cover has a new address. */
+const isVersioned = (c: HostContext) => c.req.query('ts') !== undefined
+
+function show(c: HostContext, picture: Buffer): Response {
+  const caching = isVersioned(c) ? 'private, max-age=604800, immutable' : 'private, max-age=600'
+  // Browsers tell picture formats apart by their bytes.
+  return c.body(new Uint8Array(picture), 200, { 'content-type': 'image/jpeg', 'cache-control': caching })
+}
+
+export function createCovers(upstream: Upstream, cache: DiskCache, laneOrigin: string) {
+  async function download(c: HostContext): Promise<Buffer | null> {
+    const headers = { accept: 'image/webp,*/*' }
+    const incoming = await upstream.send({ ...mediaTargetOf(c), headers, signal: whenDropped(c) })
+    if (incoming.statusCode !== 200 || !PICTURE.test(incoming.headers['content-type'] ?? '')) {
+      incoming.resume()
+      return null
+    }
+    const chunks: Buffer[] = []
+    let sizeBytes = 0
+    for await (const chunk of incoming) {
+      if ((sizeBytes += chunk.length) > LIMIT_BYTES) return null
+      chunks.push(chunk)
+    }
+    return Buffer.concat(chunks)
+  }
+
+  return {
+    /** Never waits for a server: a cover that is not on disk is sent to the covers' own lane. */
+    async kept(c: HostContext): Promise<Response> {
+      const picture = isVersioned(c) ? await cache.read(cacheKeyOf(mediaTargetOf(c))) : null
+      return picture ? show(c, picture) : c.redirect(laneOrigin + c.env.incoming.url, 307)
+    },
+
+    async fetched(c: HostContext): Promise<Response> {
+      const key = cacheKeyOf(mediaTargetOf(c))
+      const fresh = await download(c).catch(() => null)
+      if (fresh) await cache.write(key, fresh).catch(() => {})
+      const picture = fresh ?? (await cache.read(key))
+      return picture ? show(c, picture) : c.notFound()
+    },
+  }
+}

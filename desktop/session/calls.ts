@@ -1,0 +1,68 @@
+import * as v from 'valibot'
+import type { Demo } from '../demo'
+import type { DownloadFolder } from '../downloads/folder'
+import type { Transfers } from '../downloads/transfers'
+import { Refusal } from '../errors'
+import { createLine } from '../line'
+import { type CallInput, type CallName, type CallResult, callSchemas } from '../protocol'
+import type { MediaFailures } from '../relay/media-failures'
+import type { Upstream } from '../relay/upstream'
+import type { HostSecrets } from '../secrets/secrets'
+import type { RowLog } from '../storage/row-log'
+
+export interface Services {
+  rows: RowLog
+  secrets: HostSecrets
+  upstream: Upstream
+  failures: MediaFailures
+  folder: DownloadFolder
+  transfers: Transfers
+  demo: Demo
+  openSignIn(url: string): Promise<void>
+}
+
+type Handlers = {
+  [Name in CallName]: (input: CallInput<Name>) => CallResult<Name> | Promise<CallResult<Name>>
+}
+
+const schemas: { [Name in CallName]: v.GenericSchema<unknown, CallInput<Name>> } = callSchemas
+const isCallName = (name: string): name is CallName => Object.hasOwn(schemas, name)
+
+export function createCalls(services: Services) {
+  const { rows, secrets, upstream, failures, folder, transfers, demo } = services
+  // A start that follows a pause or a removal must not overtake it.
+  const inOrder = createLine()
+
+  const handlers: Handlers = {
+    saveRows: ({ changes }) => rows.write(changes),
+    getSecret: ({ key }) => secrets.get(key),
+    setSecret: ({ key, value }) => secrets.set(key, value),
+    setRoute: ({ routeId, route }) => upstream.setRoute(routeId, route),
+    takeMediaFailure: ({ uri }) => failures.take(uri),
+    startTransfer: (transfer) => inOrder(async () => transfers.start(transfer)),
+    pauseTransfer: ({ path }) => inOrder(() => transfers.pause(path)),
+    removeFiles: ({ path }) => inOrder(() => transfers.remove(path)),
+    listTransfers: () => inOrder(async () => transfers.list().map(({ path }) => path)),
+    inspectFile: ({ path }) => inOrder(() => folder.inspect(path)),
+    listFolders: () => inOrder(folder.list),
+    freeBytes: () => folder.freeBytes(),
+    startDemo: () => demo.start(),
+    openSignIn({ url }) {
+      // The address comes from a server, and the system would start any program that a scheme names.
+      if (!/^https?:\/\//i.test(url)) throw new Refusal('The sign-in page is not a web address.')
+      return services.openSignIn(new URL(url).href)
+    },
+  }
+
+  function dispatch<Name extends CallName>(name: Name, input: unknown) {
+    const parsed = v.safeParse(schemas[name], input)
+    // The schema's own message would quote the input, which may be a secret.
+    if (!parsed.success) throw new Refusal(`The host cannot read this ${name} call.`)
+    return handlers[name](parsed.output)
+  }
+
+  return async (name: string, input: unknown): Promise<unknown> => {
+    if (!isCallName(name)) throw new Refusal(`The host has no call named ${name}.`)
+    return dispatch(name, input)
+  }
+}

@@ -1,0 +1,158 @@
+import { join, resolve } from 'node:path'
+import { createDemo } from './demo'
+import { openDownloadFolder } from './downloads/folder'
+import { createTransfers } from './downloads/transfers'
+import { listen, type Listener } from './http/listener'
+import type { Pages } from './http/pages'
+import { createSites } from './http/sites'
+import { SCHEME, VERSION } from './product'
+import { createMediaFailures } from './relay/media-failures'
+import { createUpstream } from './relay/upstream'
+import type { Keychain } from './secrets/keychain'
+import { createSecrets } from './secrets/secrets'
+import { createCalls } from './session/calls'
+import { createDeparture } from './session/departure'
+import { createEntrance } from './session/entrance'
+import { createWindows } from './session/windows'
+import { createDataDir, keepToken, newToken } from './storage/data-folder'
+import { createDiskCache } from './storage/disk-cache'
+import { claimDataDir } from './storage/instance'
+import { openRowLog } from './storage/row-log'
+
+export interface HostOptions {
+  dataDir: string
+  /** 0 takes any free one. */
+  port: number
+  pages: Pages
+  /** Null keeps secrets in memory for this run. */
+  openKeychain(): Promise<Keychain | null>
+  /** Shows a sign-in page. Its reply comes back through `finishSignIn` or a second launch. */
+  openSignIn(url: string): Promise<void>
+  demoAssetsDir?: string
+  /** How long a closed window has to come back, as it does on a reload. */
+  graceMs?: number
+}
+
+export interface Host extends Awaited<ReturnType<typeof serve>> {
+  port: number
+  close(): Promise<void>
+}
+
+const MB = 1_000_000
+const SYSTEMS: Partial<Record<NodeJS.Platform, string>> = {
+  win32: 'Windows',
+  darwin: 'macOS',
+  linux: 'Linux',
+}
+
+type OnClose = (step: () => Promise<unknown>) => void
+
+async function serve(main: Listener, launchToken: string, options: HostOptions, onClose: OnClose) {
+  const { origin } = main
+  const inData = (...names: string[]) => join(options.dataDir, ...names)
+  const openLane = async () => {
+    const lane = await listen(0, origin)
+    onClose(lane.close)
+    return lane
+  }
+  const [api, audio, covers] = [await openLane(), await openLane(), await openLane()]
+  const lanes = { api: api.origin, audio: audio.origin, covers: covers.origin }
+
+  const key = await keepToken(inData('window-key'))
+  const secrets = createSecrets(options.openKeychain(), await keepToken(inData('id')))
+  const rows = await openRowLog(inData('rows.log'))
+  const folder = await openDownloadFolder(inData('downloads'))
+  const caches = {
+    catalogue: createDiskCache(inData('cache', 'catalogue'), 1_000 * MB),
+    covers: createDiskCache(inData('cache', 'covers'), 250 * MB),
+    audio: createDiskCache(inData('cache', 'audio'), 500 * MB),
+  }
+  const demo = createDemo(options.dataDir, options.demoAssetsDir)
+  const upstream = createUpstream(demo.locate)
+  const departure = createDeparture(options.graceMs ?? 10_000, () => transfers.list().length > 0)
+  const transfers = createTransfers({
+    upstream,
+    folder,
+    isUnattended: (): boolean => !windows.isOpen(),
+    emit: (event): void => windows.tell({ type: 'transfer', event }),
+    onIdle: (): void => departure.check(),
+  })
+  const failures = createMediaFailures()
+  const services = {
+    rows,
+    secrets,
+    upstream,
+    failures,
+    folder,
+    transfers,
+    demo,
+    openSignIn: options.openSignIn,
+  }
+  const windows = createWindows({
+    answer: createCalls(services),
+    onOpened: departure.windowOpened,
+    onGone: departure.windowGone,
+    async welcome() {
+      // A new window sets its own routes, so a server that was only being added does not stay reachable.
+      upstream.keepOnlyRoutes(transfers.list().map(({ routeId }) => routeId))
+      return {
+        lanes,
+        version: VERSION,
+        system: SYSTEMS[process.platform] ?? process.platform,
+        signInRedirectUri: `${SCHEME}://oauth`,
+        hasKeychain: await secrets.hasKeychain(),
+        stored: await rows.load(),
+      }
+    },
+  })
+  const finishSignIn = (url: string) => windows.tell({ type: 'signed-in', url })
+  const entrance = createEntrance({
+    origin,
+    key,
+    launchToken,
+    onLaunch: (signInReply) => (signInReply ? finishSignIn(signInReply) : departure.windowExpected()),
+  })
+  const sites = createSites({
+    ...services,
+    ...{ origin, lanes, key, caches, windows },
+    entrance: entrance.app,
+    pages: options.pages(lanes),
+    onPageRequested: departure.windowExpected,
+  })
+  main.serve(sites.main)
+  api.serve(sites.api)
+  audio.serve(sites.audio)
+  covers.serve(sites.covers)
+  for (const step of [demo.close, upstream.close, secrets.settle, rows.settle, transfers.stopAll])
+    onClose(step)
+
+  return {
+    /** Opens the app. It holds the key, and stays the same for a data folder and port. */
+    url: entrance.url,
+    newWindowUrl: () => entrance.addresses().windowUrl,
+    finishSignIn,
+    /** Resolves once a window has come and gone, and downloads are done. */
+    unneeded: departure.unneeded,
+  }
+}
+
+/** Starts the host of the desktop app on loopback. It opens no window and ends no process. */
+export async function startHost(given: HostOptions): Promise<Host> {
+  const options = { ...given, dataDir: resolve(given.dataDir) }
+  await createDataDir(options.dataDir)
+  const main = await listen(options.port)
+  const steps: (() => Promise<unknown>)[] = []
+  const close = async () => {
+    await main.close()
+    for (const step of steps.splice(0).reverse()) await step()
+  }
+  try {
+    const launchToken = newToken()
+    steps.push((await claimDataDir(options.dataDir, main.port, launchToken)).release)
+    const served = await serve(main, launchToken, options, (step) => steps.push(step))
+    return { ...served, port: main.port, close }
+  } catch (error) {
+    await close()
+    throw error
+  }
+}
