@@ -120,13 +120,14 @@ export function createTransport(playlist: AudioPlaylist, clock: Clock, emit: (ev
     receive(event: NativeStatus) {
       if (!cue) return
       const command = commandOf(event)
-      if (event.error) return fail(cue, reasonOf(event.error.code), event.error.message ?? '')
       // Android also "finishes" when its list is emptied.
       if (event.didJustFinish && event.trackCount > 0 && cue.step === 'following') {
         cue.step = 'ended'
         cue.place = { index: sources.length - 1, offsetSec: sources.at(-1)?.durationSec ?? 0 }
       }
+      const received = cue
       refresh()
+      if (event.error && cue === received) fail(cue, reasonOf(event.error.code), event.error.message ?? '')
       if (command) emit({ type: 'command', command })
     },
     load(id: number, files: AudioSource[], from: AudioPlace, playing: boolean) {

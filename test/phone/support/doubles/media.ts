@@ -1,0 +1,47 @@
+import { handset, reachServer } from '../handset'
+import { pathOfUri } from './file-system'
+
+const HEAD_BYTES = 512
+const MPEG2_KBPS = [0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160]
+const SEGMENT_SEC = 6
+
+/** Carries one of Media3's error codes. */
+const failure = (code: number) => Object.assign(new Error('Source error'), { code })
+
+async function download(uri: string, headers): Promise<{ bytes: Buffer; sizeBytes: number }> {
+  try {
+    const response = await reachServer(uri, { headers })
+    if (!response.ok) throw failure(2004)
+    const bytes = Buffer.from(await response.arrayBuffer())
+    return { bytes, sizeBytes: Number(response.headers.get('content-range')?.split('/')[1] ?? bytes.length) }
+  } catch (error) {
+    throw error?.code === 2004 ? error : failure(2001)
+  }
+}
+
+/** Knows the stand-in's MP3 and MP4 files. */
+function durationOf(head: Buffer, sizeBytes: number): number {
+  if (head[0] === 0xff) return (sizeBytes * 8) / (MPEG2_KBPS[head[2] >> 4] * 1000)
+  const at = head.indexOf('mvhd')
+  if (at < 0) throw failure(3003)
+  return head.readUInt32BE(at + 20) / head.readUInt32BE(at + 16)
+}
+
+/** Fetches audio for a time in a source, as a player would, and gives the source's length in seconds. */
+export async function readMedia({ uri, headers }, atSec: number): Promise<number> {
+  if (uri.startsWith('file:')) {
+    const bytes = handset.files.get(pathOfUri(uri))
+    if (!bytes) throw failure(2005)
+    return durationOf(Buffer.from(bytes.subarray(0, HEAD_BYTES)), bytes.length)
+  }
+  if (!new URL(uri).pathname.endsWith('.m3u8')) {
+    const { bytes, sizeBytes } = await download(uri, { ...headers, range: `bytes=0-${HEAD_BYTES - 1}` })
+    return durationOf(bytes, sizeBytes)
+  }
+  const { bytes } = await download(uri, headers)
+  const segments = [...bytes.toString().matchAll(/#EXTINF:([\d.]+),\n(\S+)/g)]
+  const segment = segments[Math.floor(atSec / SEGMENT_SEC)] ?? segments.at(-1)
+  if (!segment) throw failure(3002)
+  await download(new URL(segment[2], uri).href, headers)
+  return segments.reduce((sum, [, seconds]) => sum + Number(seconds), 0)
+}

@@ -1,0 +1,50 @@
+import { createSignal } from '@/core/model/signal'
+
+export type Link = 'none' | 'cellular' | 'wifi'
+
+/** What dies with the app. */
+export function newProcess() {
+  return {
+    alive: true,
+    linkChanges: createSignal<Link>(),
+    appStates: createSignal<string>(),
+    /** Milliseconds of native time, which passes whether or not JavaScript's timers run. */
+    ticks: createSignal<number>(),
+    playlists: [],
+    audioMode: null,
+    sockets: new Set(),
+  }
+}
+
+export function newHandset() {
+  return {
+    server: null,
+    link: 'wifi' as Link,
+    locked: false,
+    files: new Map<string, Uint8Array>(),
+    folders: new Set(['/app/documents', '/app/cache']),
+    freeBytes: 64e9,
+    keychain: new Map<string, { value: string; accessible?: number }>(),
+    transfers: new Map(),
+    transferBytesPerSec: Infinity,
+    /** Plays the listener's part in the system browser, and gives the address that it returns to. */
+    browse: async (_url: string): Promise<string | null> => null,
+    process: newProcess(),
+  }
+}
+
+/** The simulated phone, which all the doubles share. It is new for each test. */
+export const handset = newHandset()
+
+/** A promise that a killed app never sees settle. */
+export function whileAlive<Value>(promise: Promise<Value>): Promise<Value> {
+  const { process } = handset
+  return promise.finally(() => (process.alive ? undefined : new Promise(() => {})))
+}
+
+export async function reachServer(uri: string, init: RequestInit = {}): Promise<Response> {
+  if (handset.link === 'none') {
+    throw Object.assign(new Error('fetch failed'), { cause: { code: 'ENETUNREACH' } })
+  }
+  return handset.server.fetch(uri, init)
+}
