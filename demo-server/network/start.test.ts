@@ -1,9 +1,9 @@
-import { mkdtempSync, rmSync } from 'node:fs'
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { io } from 'socket.io-client'
 import { expect, it, onTestFinished } from 'vitest'
-import { startStandIn } from '..'
+import { DEMO_ACCOUNT, startStandIn } from '..'
 
 async function start(options = {}) {
   const server = await startStandIn(options)
@@ -58,17 +58,21 @@ it.each(['websocket', 'polling'])(
   },
 )
 
-it('keeps sign-ins and progress in a state file', async () => {
+it('keeps progress in a state file, and no token', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'stand-in-'))
   onTestFinished(() => rmSync(folder, { recursive: true }))
   const options = { library: 'demo', stateFile: join(folder, 'demo', 'state.json') }
   const first = await start(options)
-  const path = `/api/me/progress/${first.control.itemId('Contour Lines')}?token=${first.control.accessToken()}`
-  await fetch(first.url + path, {
-    method: 'PATCH',
-    headers: { 'content-type': 'application/json' },
-    body: '{"currentTime":77}',
+  const headers = { 'content-type': 'application/json', 'x-return-tokens': 'true' }
+  const login = await fetch(`${first.url}/login`, {
+    method: 'POST',
+    headers,
+    body: JSON.stringify(DEMO_ACCOUNT),
   })
+  const { accessToken, refreshToken } = (await login.json()).user
+  const path = `/api/me/progress/${first.control.itemId('Contour Lines')}?token=${accessToken}`
+  await fetch(first.url + path, { method: 'PATCH', headers, body: '{"currentTime":77}' })
   await first.close()
-  expect(await (await fetch((await start(options)).url + path)).json()).toMatchObject({ currentTime: 77 })
+  expect(readFileSync(options.stateFile, 'utf8')).not.toContain(refreshToken)
+  expect((await start(options)).control.progress('Contour Lines').currentTime).toBe(77)
 })

@@ -8,7 +8,7 @@ import { keepAccounts } from './state-file'
 export interface StartOptions extends StandInOptions {
   /** Any free one by default. */
   port?: number
-  /** Keeps sign-ins, progress, bookmarks, playlists and statistics from one run to the next. */
+  /** Keeps progress, bookmarks, playlists and statistics from one run to the next. */
   stateFile?: string
 }
 

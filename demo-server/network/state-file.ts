@@ -4,7 +4,7 @@ import type { State } from '../state/state'
 
 const FORMAT = 1
 
-type Saved = { format: number } & Pick<State, 'tokenSecret' | 'serial' | 'users'>
+type Saved = { format: number } & Pick<State, 'serial' | 'users'>
 
 function read(path: string): Saved | undefined {
   try {
@@ -20,7 +20,6 @@ export function keepAccounts(state: State, path: string): () => void {
   const saved = read(path)
   if (saved?.format === FORMAT) {
     Object.assign(state, {
-      tokenSecret: saved.tokenSecret,
       serial: Math.max(state.serial, saved.serial),
       users: saved.users,
     })
@@ -34,8 +33,9 @@ export function keepAccounts(state: State, path: string): () => void {
   mkdirSync(dirname(path), { recursive: true })
   let written = ''
   return () => {
-    const { tokenSecret, serial, users } = state
-    const text = JSON.stringify({ format: FORMAT, tokenSecret, serial, users } satisfies Saved)
+    // No token reaches the file, so clients sign in again after each start.
+    const users = state.users.map((user) => ({ ...user, signIns: [] }))
+    const text = JSON.stringify({ format: FORMAT, serial: state.serial, users } satisfies Saved)
     if (text === written) return
     writeFileSync(`${path}.new`, text, { mode: 0o600 })
     renameSync(`${path}.new`, path)
