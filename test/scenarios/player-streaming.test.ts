@@ -91,6 +91,17 @@ test('an unsupported codec starts a server transcode at the saved position', asy
   expect(heard().positionSec - heard().playedSec).toBeCloseTo(120)
 })
 
+test('a transcode that runs ahead of its playlist is started that much earlier, and still ends', async () => {
+  const { device, player, play, wait, heard, row, control } = await createListener()
+  control.listen('lossless', { toSec: 215, listenedSec: 215 })
+  device.core.progress.check(device.ref('lossless'))
+  await wait(1)
+  await play('lossless', 2)
+  expect([heard().positionSec, player.positionSec.get()]).toEqual([expect.closeTo(212), expect.closeTo(217)])
+  await wait(30)
+  expect(row('lossless').finishedAtMs).not.toBeNull()
+})
+
 test('sound does not wait for a session, a book opens and closes one, and an episode needs none', async () => {
   const { player, play, wait, heard, delay, control } = await createListener()
   delay('/play', 3000)
@@ -139,6 +150,19 @@ test('an item that is deleted on the server mid-stream stops with a plain error'
   control.removeItem('weir')
   await wait(30)
   expect([phase(), player.failure.get().cause.kind]).toEqual(['failed', 'no-audio'])
+})
+
+test('in a tunnel, what was buffered under an earlier token still plays', async () => {
+  const { device, player, play, wait, heard } = await createListener({ server: { accessTokenSec: 20 } })
+  device.audio.traits.bufferSec = 600
+  await play('long', 40)
+  player.pause()
+  device.setConnection('none')
+  await wait(5)
+  player.skipBack()
+  player.resume()
+  await wait(20)
+  expect([heard().phase, player.positionSec.get()]).toEqual(['playing', expect.closeTo(45)])
 })
 
 test('a pause during an outage is final', async () => {

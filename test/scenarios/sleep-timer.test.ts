@@ -63,6 +63,18 @@ test('after a jump, the timer ends with the chapter that is then playing', async
   expect([heard().phase, heard().positionSec]).toEqual(['paused', expect.closeTo(400)])
 })
 
+test('a timer left running on a paused player never pulls back a place reached elsewhere', async () => {
+  const { device, player, sleep, play, wait, control } = await inBed()
+  await play('weir', 5)
+  sleep.startUntilChapterEnd()
+  player.pause()
+  await wait(10)
+  control.listen('weir', { toSec: 380, listenedSec: 375 })
+  device.audio.press({ name: 'play' })
+  await wait(30)
+  expect([player.positionSec.get(), control.progress('weir').currentTime]).toEqual([400, 400])
+})
+
 test('in the last chapter the book finishes, and nothing follows it', async () => {
   const { device, sleep, play, wait, loadedId, row } = await inBed()
   device.core.upNext.add([device.ref('bells')])

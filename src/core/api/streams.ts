@@ -33,6 +33,20 @@ export function closeStream(connection: Connection, stream: Stream): Promise<voi
   return connection.request({ method: 'POST', path, body: {} })
 }
 
+const SEGMENT_SEC = 6
+const TRANSCODE_RUN_UP_SEC = 30
+const TRANSCODE_REACH_SEC = 60
+
+/**
+ * The server starts transcoding shortly before its saved position, and numbers that first segment as if it began
+ * on a multiple of 6 s. So the sound runs ahead of the playlist's time, until a request for a place out of
+ * reach makes it start again on a true multiple.
+ */
+export function transcodeRun({ openedAtSec }: Stream) {
+  const fromSec = Math.max(openedAtSec - TRANSCODE_RUN_UP_SEC, 0)
+  return { fromSec, reachSec: openedAtSec + TRANSCODE_REACH_SEC, leadSec: fromSec % SEGMENT_SEC }
+}
+
 export function playlistPath(stream: Stream): string {
   return `/hls/${encodeURIComponent(stream.id)}/output.m3u8`
 }

@@ -1,12 +1,13 @@
 import type { Foundation } from '../foundation'
 import type { Playable } from '../model/item'
-import { clampPosition, placeAt, positionAt } from '../model/timeline'
+import { clampPosition } from '../model/timeline'
 import type { AudioEvent, AudioPlace, AudioSource } from '../ports'
 import type { PlaybackFailure } from './contract'
 import { largestIndexBytes } from './delivery'
 import { createListeningMeter } from './listening-meter'
 import { createRecovery, type Trouble } from './recovery'
-import { sameSources, type Supply } from './supply'
+import { createReel, type Reel } from './reel'
+import type { Supply } from './supply'
 import { createTransport } from './transport'
 
 export interface DeckHost {
@@ -21,6 +22,7 @@ export interface DeckHost {
   failed(failure: PlaybackFailure): void
 }
 
+const LAST_INSTANT_SEC = 0.9
 const STALL_MS = 10_000
 const SLOW_LINK_BYTES_PER_MS = 500
 // Some files are really shorter than the server measured, which shows when a second try stops there too.
@@ -34,7 +36,7 @@ export function createDeck(base: Foundation, supply: Supply, host: DeckHost, sta
   const transport = createTransport(base.ports)
   const meter = createListeningMeter(clock)
   const recovery = createRecovery(base, supply, { load, giveUp: host.failed })
-  let loaded: AudioSource[] | null = null
+  let loaded: Reel | null = null
   let cue = host.nextCue()
   let positionSec = startSec
   let positionAtMs = clock.monotonicMs()
@@ -42,7 +44,9 @@ export function createDeck(base: Foundation, supply: Supply, host: DeckHost, sta
   let announced = false
   let stopWatchdog = () => {}
 
-  const isFresh = () => loaded !== null && sameSources(loaded, supply.sources())
+  const isFresh = () => loaded?.isFreshAt(positionSec) ?? false
+  // Without the server, what is buffered under an old token is all there is.
+  const shouldRenew = () => !isFresh() && supply.connection.status.get() === 'online'
 
   function moveTo(toSec: number) {
     positionSec = clampPosition(toSec, host.playable().durationSec)
@@ -74,14 +78,14 @@ export function createDeck(base: Foundation, supply: Supply, host: DeckHost, sta
 
   function load(sources: AudioSource[]) {
     settle()
-    loaded = sources
+    loaded = createReel(supply, sources, positionSec)
     announced = false
     moveTo(positionSec)
     transport.ask(true)
     const opensIndex = supply.delivery() === 'direct'
     armWatchdog(opensIndex ? largestIndexBytes(host.playable()) / SLOW_LINK_BYTES_PER_MS : 0)
     audio.setRate(rate)
-    audio.load((cue = host.nextCue()), sources, placeAt(sources, positionSec), true)
+    audio.load((cue = host.nextCue()), sources, loaded.placeAt(positionSec), true)
   }
 
   function reload() {
@@ -97,22 +101,26 @@ export function createDeck(base: Foundation, supply: Supply, host: DeckHost, sta
     return reachedSec - possibleSec > (recovery.strikes() > 0 ? whenRepeated : atFirst * Math.max(rate, 1))
   }
 
-  function takeStatus(sources: AudioSource[], status: Extract<AudioEvent, { type: 'status' }>) {
-    const ended = status.phase === 'ended'
+  function takeStatus(reel: Reel, status: Extract<AudioEvent, { type: 'status' }>) {
+    const { durationSec } = host.playable()
+    // A transcode that runs ahead never makes its playlist's last segment.
+    const ranOut = status.phase === 'waiting' && positionSec > durationSec - LAST_INSTANT_SEC
+    const ended = status.phase === 'ended' || ranOut
     const playing = status.phase === 'playing'
-    const reachedSec = ended ? host.playable().durationSec : positionAt(sources, status)
-    const movedOn = ended || status.index > placeAt(sources, positionSec).index
+    const reachedSec = ended ? durationSec : reel.positionAt(status)
+    const movedOn = ended || status.index > reel.placeAt(positionSec).index
     if (movedOn && isCutShort(reachedSec)) return repair('cut-short')
 
     const listenedSec = meter.read(reachedSec, rate, playing)
     if (playing || ended || listenedSec > 0) moveTo(reachedSec)
     else positionAtMs = clock.monotonicMs()
     if (listenedSec > 0) sounded(listenedSec)
+    else if (playing && reel.isOverrun(status)) armWatchdog()
     // What was heard may have brought a pause or a seek.
     if (!transport.wanted() || status.cue !== cue) return
     if (ended) return finish()
     host.soundChanged(playing)
-    if (status.phase === 'waiting' && !isFresh() && supply.sources()) reload()
+    if (status.phase === 'waiting' && shouldRenew() && supply.sources()) reload()
   }
 
   function sounded(listenedSec: number) {
@@ -140,7 +148,7 @@ export function createDeck(base: Foundation, supply: Supply, host: DeckHost, sta
 
   return {
     positionSec: () => positionSec,
-    positionOf: (place: AudioPlace) => (loaded ? positionAt(loaded, place) : null),
+    positionOf: (place: AudioPlace) => loaded?.positionAt(place) ?? null,
     pause() {
       halt()
       audio.pause()
@@ -150,7 +158,7 @@ export function createDeck(base: Foundation, supply: Supply, host: DeckHost, sta
     play() {
       transport.ask(true)
       moveTo(positionSec)
-      if (!isFresh()) return reload()
+      if (!loaded) return reload()
       armWatchdog()
       audio.play()
     },
@@ -158,9 +166,9 @@ export function createDeck(base: Foundation, supply: Supply, host: DeckHost, sta
       meter.stop()
       moveTo(toSec)
       if (!loaded) return
-      if (!isFresh()) return reload()
+      if (shouldRenew()) return reload()
       if (transport.wanted()) armWatchdog()
-      audio.seek((cue = host.nextCue()), placeAt(loaded, positionSec))
+      audio.seek((cue = host.nextCue()), loaded.placeAt(positionSec))
     },
     setRate(newRate: number) {
       settle()

@@ -1,20 +1,21 @@
 import type { Foundation } from '../foundation'
 import type { Playable } from '../model/item'
-import { playableOf } from '../model/playable'
 import { resumePositionSec, type Progress } from '../model/progress'
 import { keyOf } from '../model/refs'
 import { clampPosition } from '../model/timeline'
 import type { PlaybackFailure, PlayerState } from './contract'
-import { createDeck } from './deck'
+import { createDeck, type Deck } from './deck'
 import type { PlaybackServices } from './services'
 import { rewoundSec } from './smart-rewind'
 import { createSupply } from './supply'
+import { watchPlayable } from './watch-playable'
 
 export interface ListeningHost {
   nextCue(): number
   stateChanged(state: PlayerState): void
-  positionChanged(positionSec: number): void
-  heard(listenedSec: number): void
+  /** The position changed other than by playing. */
+  placed(positionSec: number): void
+  heard(positionSec: number, listenedSec: number): void
   jumped(fromSec: number, toSec: number): void
   /** Another device has gone further, and the listener must say which place stands. */
   ask(): void
@@ -34,7 +35,7 @@ export function startListening(
   first: Playable,
   host: ListeningHost,
 ) {
-  const { progress, downloads, libraries } = services
+  const { progress } = services
   const { ref } = first
   const key = keyOf(ref)
   let playable = first
@@ -46,7 +47,7 @@ export function startListening(
   let following = true
 
   const supply = createSupply(base, services, () => playable)
-  const deck = createDeck(
+  const deck: Deck = createDeck(
     base,
     supply,
     {
@@ -54,9 +55,8 @@ export function startListening(
       nextCue: host.nextCue,
       heard(positionSec, listenedSec) {
         if (!recording) return
-        host.positionChanged(positionSec)
         recorder.advanced(positionSec, listenedSec)
-        host.heard(listenedSec)
+        host.heard(deck.positionSec(), listenedSec)
       },
       soundChanged: (sounding) => enter(sounding ? 'playing' : 'waiting'),
       overruled: (playing) => (playing ? play({ attended: false }) : pause()),
@@ -87,7 +87,7 @@ export function startListening(
   /** Moves without recording: for rewinds, and for places that the row already has. */
   function place(toSec: number) {
     if (toSec !== deck.positionSec()) deck.seek(toSec)
-    host.positionChanged(deck.positionSec())
+    host.placed(deck.positionSec())
   }
 
   function pause(as: 'paused' | 'failed' = 'paused') {
@@ -99,7 +99,6 @@ export function startListening(
 
   function ended() {
     enter('paused')
-    host.positionChanged(playable.durationSec)
     recorder.ended()
     void supply.release()
     host.ended()
@@ -166,31 +165,15 @@ export function startListening(
     if (hasOwnPlace) host.jumped(fromSec, deck.positionSec())
   }
 
-  function adopt(next: Playable | null | undefined) {
-    if (!next || JSON.stringify(next) === JSON.stringify(playable)) return
-    const replaced = next.tracks.some(({ fileId }, index) => fileId !== playable.tracks[index]?.fileId)
-    playable = next
-    host.stateChanged({ playable, phase })
-    if (replaced) deck.changeSource()
-  }
-
-  let downloaded = downloads.local(ref) !== null
-  function followDownload() {
-    const local = downloads.local(ref)
-    adopt(local?.playable)
-    if (downloaded === (local !== null)) return
-    downloaded = !downloaded
-    supply.forgive()
-    deck.changeSource()
-  }
-
   const subscriptions = [
     progress.rows.watch(key, followRow),
-    downloads.rows.watch(key, followDownload),
     supply.connection.status.listen((status) => status === 'online' && deck.hurry()),
-    libraries.details.onRefreshed(({ accountId, item }) => {
-      if (accountId !== ref.accountId || item.id !== ref.itemId) return
-      adopt(downloads.local(ref)?.playable ?? playableOf(item, ref))
+    watchPlayable(services, first, (next, filesChanged) => {
+      playable = next
+      host.stateChanged({ playable, phase })
+      if (!filesChanged) return
+      supply.forgive()
+      deck.changeSource()
     }),
   ]
 

@@ -3,7 +3,8 @@ import type { AudioSource } from '../ports'
 import type { PlaybackFailure } from './contract'
 import type { Delivery } from './delivery'
 import { mayPass, playbackFailureOf, PlaybackError } from './failures'
-import { sameSources, type Supply } from './supply'
+import { sameSources } from './reel'
+import type { Supply } from './supply'
 
 export type Trouble = 'network' | 'decode' | 'unknown' | 'stalled' | 'cut-short'
 
@@ -19,7 +20,7 @@ function strikesAllowed(way: Delivery, trouble: Trouble, hasSounded: boolean): n
   if (trouble === 'stalled' && !hasSounded) return 2
   // A segment that the server has yet to make answers 404, which players report in any of these ways.
   if (way === 'transcode') return 15
-  return hasSounded && trouble !== 'decode' ? 30 : 2
+  return hasSounded && trouble !== 'decode' && trouble !== 'cut-short' ? 30 : 2
 }
 
 interface Outcomes {

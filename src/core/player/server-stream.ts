@@ -1,6 +1,6 @@
 import type { Connection } from '../api/connection'
 import { hasStatus } from '../api/errors'
-import { closeStream, openStream, playlistPath, type Stream } from '../api/streams'
+import { closeStream, openStream, playlistPath, transcodeRun, type Stream } from '../api/streams'
 import type { Log } from '../log/log'
 import type { PlayableRef } from '../model/refs'
 
@@ -8,7 +8,7 @@ export type ServerStream = ReturnType<typeof createServerStream>
 
 /** The server's open session for one item. Its steps take turns, since opening one closes the one before. */
 export function createServerStream(connection: Connection, ref: PlayableRef, deviceInfo: object, log: Log) {
-  let open: { method: 'direct' | 'transcode'; stream: Stream } | null = null
+  let open: { method: 'direct' | 'transcode'; stream: Stream; leadSec?: number } | null = null
   let turn: Promise<unknown> = Promise.resolve()
 
   function inTurn(step: () => Promise<void>): Promise<void> {
@@ -21,6 +21,14 @@ export function createServerStream(connection: Connection, ref: PlayableRef, dev
 
   return {
     transcode,
+    /** How far the transcode's sound runs ahead of its own time, given that it is played from here. */
+    leadSecFrom(positionSec: number): number {
+      if (open?.method !== 'transcode') return 0
+      const run = transcodeRun(open.stream)
+      open.leadSec ??= positionSec > run.reachSec ? 0 : run.leadSec
+      if (positionSec < run.fromSec) open.leadSec = 0
+      return open.leadSec
+    },
     open: (method: 'direct' | 'transcode') =>
       inTurn(async () => {
         if (open?.method === method) return

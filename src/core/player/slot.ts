@@ -12,7 +12,7 @@ import { createUndoOffer } from './undo-offer'
 
 export type PlaybackEvent =
   | { type: 'heard'; listenedSec: number }
-  | { type: 'jumped' }
+  | { type: 'placed' }
   | { type: 'loaded' }
   | { type: 'ended'; ref: PlayableRef }
 
@@ -56,14 +56,20 @@ export function createSlot(base: Foundation, services: PlaybackServices) {
     const listening: Listening = startListening(base, services, playable, {
       nextCue: () => ++cues,
       stateChanged: publish,
-      positionChanged: positionSec.set,
-      heard: (listenedSec) => events.emit({ type: 'heard', listenedSec }),
-      jumped(fromSec, toSec) {
-        undo.jumped(fromSec, toSec)
-        events.emit({ type: 'jumped' })
+      placed(atSec) {
+        positionSec.set(atSec)
+        events.emit({ type: 'placed' })
       },
+      heard(atSec, listenedSec) {
+        positionSec.set(atSec)
+        events.emit({ type: 'heard', listenedSec })
+      },
+      jumped: undo.jumped,
       ask: () => question.set(listening.playable()),
-      ended: () => events.emit({ type: 'ended', ref }),
+      ended() {
+        positionSec.set(listening.playable().durationSec)
+        events.emit({ type: 'ended', ref })
+      },
       failed: (cause) => failure.set({ ref, cause }),
     })
     current = listening

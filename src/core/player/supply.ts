@@ -50,6 +50,7 @@ export function createSupply(base: Foundation, services: PlaybackServices, playa
     connection,
     delivery,
     sources,
+    leadSecFrom: (positionSec: number) => (delivery() === 'transcode' ? stream.leadSecFrom(positionSec) : 0),
     /** Resolves once `sources` can be played. */
     async ready(): Promise<void> {
       const way = delivery()
@@ -83,8 +84,4 @@ export function createSupply(base: Foundation, services: PlaybackServices, playa
     forgive: () => abandoned.clear(),
     release: stream.close,
   }
-}
-
-export function sameSources(a: AudioSource[] | null, b: AudioSource[] | null): boolean {
-  return JSON.stringify(a) === JSON.stringify(b)
 }

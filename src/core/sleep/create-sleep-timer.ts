@@ -1,6 +1,6 @@
 import { atom } from 'nanostores'
 import type { Foundation } from '../foundation'
-import { chapterSpanAt } from '../model/chapters'
+import { chapterSpanAt, type Span } from '../model/chapters'
 import type { Player } from '../player/contract'
 import type { Slot } from '../player/slot'
 import { SLEEP_EXTENSION_MIN, type SleepTimer } from './contract'
@@ -11,7 +11,7 @@ const FADE_SEC = 10
 // Statuses come twice a second, so the last stretch is timed, where timers run.
 const LAST_STRETCH_SEC = 0.6
 
-type Goal = { mode: 'minutes'; leftSec: number } | { mode: 'chapter'; endSec: number }
+type Goal = { mode: 'minutes'; leftSec: number } | ({ mode: 'chapter' } & Span)
 
 /** Driven by what is heard, so it needs no timer and is right at any speed. */
 export function createSleepTimer(base: Foundation, player: Player, slot: Slot) {
@@ -29,9 +29,9 @@ export function createSleepTimer(base: Foundation, player: Player, slot: Slot) {
     return goal.mode === 'minutes' ? goal.leftSec : (goal.endSec - slot.positionSec.get()) / slot.speed.get()
   }
 
-  function chapterEndAfter(positionSec: number): Goal {
+  function chapterGoal(positionSec: number): Goal & Span {
     const { chapters = [], durationSec = 0 } = slot.state.get().playable ?? {}
-    return { mode: 'chapter', endSec: chapterSpanAt(chapters, positionSec, durationSec).endSec }
+    return { mode: 'chapter', ...chapterSpanAt(chapters, positionSec, durationSec) }
   }
 
   function run(next: typeof running) {
@@ -80,10 +80,12 @@ export function createSleepTimer(base: Foundation, player: Player, slot: Slot) {
   }
 
   slot.events.listen((event) => {
-    if (event.type === 'heard') heard(event.listenedSec)
-    else if (event.type !== 'ended' && running?.goal.mode === 'chapter') {
-      run({ ...running, goal: chapterEndAfter(slot.positionSec.get()) })
-    }
+    if (event.type === 'heard') return heard(event.listenedSec)
+    if (event.type === 'ended' || running?.goal.mode !== 'chapter') return
+    const { goal } = running
+    const atSec = slot.positionSec.get()
+    const stillAhead = event.type === 'placed' && atSec >= goal.startSec && atSec < goal.endSec
+    run({ ...running, goal: stillAhead ? goal : chapterGoal(atSec) })
   })
   slot.speed.listen(() => run(running))
   slot.state.listen(({ phase }) => phase !== 'playing' && run(phase === 'idle' ? null : running))
@@ -93,13 +95,14 @@ export function createSleepTimer(base: Foundation, player: Player, slot: Slot) {
     remainingSec,
     wayBack: wayBack.offer,
     startMinutes,
-    startUntilChapterEnd: () => start(chapterEndAfter(slot.positionSec.get())),
+    startUntilChapterEnd: () => start(chapterGoal(slot.positionSec.get())),
     extend() {
       if (!running) return
       const { goal } = running
       const isLastChapter = goal.mode === 'chapter' && goal.endSec === slot.state.get().playable?.durationSec
       // Whoever extends it is still awake, so this becomes the place to go back to.
-      if (goal.mode === 'chapter' && !isLastChapter) start(chapterEndAfter(goal.endSec))
+      if (goal.mode === 'chapter' && !isLastChapter)
+        start({ ...goal, endSec: chapterGoal(goal.endSec).endSec })
       else startMinutes(leftSec(goal) / 60 + SLEEP_EXTENSION_MIN)
     },
     cancel() {

@@ -1,0 +1,76 @@
+import { useEffect } from 'react'
+import { resumePositionSec, shareHeard } from '@/core/model/progress'
+import { keyOf, type PlayableRef } from '@/core/model/refs'
+import { wantsSound } from '@/core/player/contract'
+import { useFormat, useTranslation } from '@/i18n'
+import { Button, IconButton } from '@/ui'
+import { useCore } from './core-context'
+import { useCanPlay } from './use-can-play'
+import { useRowPart, useSelected } from './use-value'
+
+interface Props {
+  playableRef: PlayableRef
+  durationSec: number
+  title: string
+  /** An icon with a ring, for a row of a list. */
+  compact?: boolean
+}
+
+/** Play, Resume or Pause for one item. It selects coarse values, so a position tick rarely renders it. */
+export function PlayControl({ playableRef, durationSec, title, compact }: Props) {
+  const { player, progress } = useCore()
+  const { t } = useTranslation('player')
+  const common = useTranslation().t
+  const format = useFormat()
+  const { accountId, itemId, episodeId } = playableRef
+  const key = keyOf(playableRef)
+
+  const sounding = useSelected(
+    player.state,
+    (state) => wantsSound(state) && state.playable !== null && keyOf(state.playable.ref) === key,
+  )
+  const opening = useSelected(player.opening, (ref) => ref !== null && keyOf(ref) === key)
+  const speed = useSelected(player.speed, () => player.speedOf(playableRef))
+  const canPlay = useCanPlay(playableRef)
+  const percent = useRowPart(progress.rows, key, (row) =>
+    resumePositionSec(row) > 0 ? Math.ceil(shareHeard(row) * 100) : 0,
+  )
+  const timeLeft = useRowPart(progress.rows, compact ? null : key, (row) =>
+    resumePositionSec(row) > 0 ? format.duration((durationSec - resumePositionSec(row)) / speed) : null,
+  )
+
+  useEffect(() => {
+    if (!compact) player.prepare({ accountId, itemId, episodeId })
+  }, [player, compact, accountId, itemId, episodeId])
+
+  const active = sounding || opening
+  const disabled = !active && !canPlay
+  const action = disabled ? t('notDownloaded') : common(active ? 'pause' : percent > 0 ? 'resume' : 'play')
+  const icon = disabled ? 'offline' : active ? 'pause' : 'play'
+  const onPress = () => (active ? player.pause() : void player.play(playableRef))
+
+  if (compact) {
+    return (
+      <IconButton
+        icon={icon}
+        tone={disabled ? 'soft' : 'accent'}
+        label={t('named', { action, title })}
+        progress={percent / 100}
+        disabled={disabled}
+        onPress={onPress}
+      />
+    )
+  }
+  return (
+    <Button
+      icon={icon}
+      title={action}
+      label={action}
+      detail={timeLeft && !disabled ? t('left', { time: timeLeft }) : undefined}
+      progress={percent > 0 ? percent / 100 : undefined}
+      busy={opening}
+      disabled={disabled}
+      onPress={onPress}
+    />
+  )
+}

@@ -1,0 +1,146 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { Animated, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useCore } from '@/bindings/core-context'
+import { ResumeOffer } from '@/bindings/resume-offer'
+import { useCoverSource } from '@/bindings/item-cover'
+import { useRowPart } from '@/bindings/use-value'
+import type { Playable } from '@/core/model/item'
+import { keyOf } from '@/core/model/refs'
+import { useTranslation } from '@/i18n'
+import {
+  Backdrop,
+  EmptyState,
+  GutterContext,
+  IconButton,
+  Screen,
+  Text,
+  goBack,
+  space,
+  useDragToDismiss,
+  useLayout,
+  useWindowTitle,
+} from '@/ui'
+import { ChapterList } from './chapter-list'
+import { FittedCover, Titles } from './now-playing'
+import { PlayerSheets, type PlayerSheet } from './player-sheets'
+import { Scrubber } from './scrubber'
+import { ExtendSleep, WayBackOffer } from './sleep-controls'
+import { Tools } from './tools'
+import { Transport } from './transport'
+import { useLoadedItem } from './use-playback'
+import { Volume } from './volume'
+
+const CHAPTERS_BESIDE_FROM_WIDTH = 800
+const COVER_BESIDE_BELOW_HEIGHT = 520
+
+export function PlayerScreen() {
+  const { t } = useTranslation('player')
+  const playable = useLoadedItem()
+  if (playable) return <LoadedPlayer playable={playable} />
+  return (
+    <Screen back title={t('title')}>
+      <EmptyState
+        icon="headphones"
+        title={t('nothing')}
+        message={t('nothingHint')}
+        action={{ title: t('toLibrary'), onPress: () => router.dismissTo('/browse') }}
+      />
+    </Screen>
+  )
+}
+
+function LoadedPlayer({ playable }: { playable: Playable }) {
+  const { t } = useTranslation('player')
+  const common = useTranslation().t
+  const { width, height, wide } = useLayout()
+  const { top, right, bottom, left } = useSafeAreaInsets()
+  const [sheet, setSheet] = useState<PlayerSheet | null>(null)
+  const [translateY] = useState(() => new Animated.Value(0))
+  const drag = useDragToDismiss(translateY, goBack)
+  const cover = useCoverSource(playable.ref, playable.coverVersion, 'small')
+  useWindowTitle(playable.title)
+
+  const hasChapters = playable.chapters.length > 0
+  const coverBeside = height < COVER_BESIDE_BELOW_HEIGHT && width > height
+  const chaptersBeside = hasChapters && !coverBeside && width >= CHAPTERS_BESIDE_FROM_WIDTH
+  const edges = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }
+
+  return (
+    <Animated.View role="main" style={[styles.fill, { transform: [{ translateY }] }]}>
+      <Backdrop
+        source={cover}
+        title={playable.ref.episodeId ? playable.byline : playable.title}
+        style={edges}
+      >
+        <View style={styles.bar} {...drag}>
+          <IconButton icon="down" size={26} label={t('minimise')} onPress={goBack} />
+          <View style={styles.barMiddle}>
+            <ExtendSleep playable={playable} />
+          </View>
+          {wide && <Volume />}
+          <IconButton icon="queue" label={t('queue.title')} onPress={() => setSheet('queue')} />
+          <IconButton icon="more" label={common('more')} onPress={() => setSheet('more')} />
+        </View>
+        <View style={styles.panes}>
+          {coverBeside && (
+            <View style={styles.coverPane}>
+              <FittedCover playable={playable} />
+            </View>
+          )}
+          <ScrollView style={styles.column} contentContainerStyle={styles.controls}>
+            {!coverBeside && <FittedCover playable={playable} />}
+            <Offers playable={playable} />
+            <View>
+              <Titles playable={playable} />
+              <Scrubber playable={playable} />
+            </View>
+            <Transport playable={playable} size="large" />
+            <Tools playable={playable} showsChapters={hasChapters && !chaptersBeside} onOpen={setSheet} />
+          </ScrollView>
+          {chaptersBeside && (
+            <View style={styles.chapters}>
+              <Text variant="section" heading={2} style={styles.heading}>
+                {t('chapters')}
+              </Text>
+              <GutterContext value={space.xl}>
+                <ChapterList key={keyOf(playable.ref)} playable={playable} />
+              </GutterContext>
+            </View>
+          )}
+        </View>
+      </Backdrop>
+      <PlayerSheets playable={playable} shown={sheet} onShow={setSheet} />
+    </Animated.View>
+  )
+}
+
+function Offers({ playable: { ref, chapters } }: { playable: Playable }) {
+  const { progress } = useCore()
+  const inConflict = useRowPart(progress.rows, keyOf(ref), (row) => Boolean(row?.conflict))
+  return (
+    <GutterContext value={0}>
+      <WayBackOffer />
+      {inConflict && <ResumeOffer playableRef={ref} chapters={chapters} />}
+    </GutterContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  barMiddle: { flex: 1, alignItems: 'center' },
+  panes: { flex: 1, flexDirection: 'row', justifyContent: 'center', columnGap: '4%' },
+  coverPane: { flex: 1, maxWidth: 360, padding: space.xl, paddingTop: 0 },
+  column: { flex: 1, maxWidth: 480 },
+  controls: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingBottom: space.xl,
+  },
+  chapters: { width: '38%', maxWidth: 440, maxHeight: 760, height: '100%', alignSelf: 'center' },
+  heading: { paddingHorizontal: space.xl, paddingVertical: space.md },
+})

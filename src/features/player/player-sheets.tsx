@@ -1,0 +1,76 @@
+import { router } from 'expo-router'
+import { BookmarksSheet } from '@/bindings/bookmarks-sheet'
+import { useCore } from '@/bindings/core-context'
+import { HistorySheet } from '@/bindings/history-sheet'
+import { playableHref } from '@/bindings/links'
+import { useSelected } from '@/bindings/use-value'
+import type { Playable } from '@/core/model/item'
+import { useTranslation } from '@/i18n'
+import { Menu, Sheet, goBack } from '@/ui'
+import { ChapterList } from './chapter-list'
+import { SleepSheet } from './sleep-controls'
+import { SpeedSheet } from './speed-sheet'
+import { UpNextList } from './up-next-list'
+
+export type PlayerSheet = 'speed' | 'sleep' | 'chapters' | 'bookmarks' | 'history' | 'queue' | 'more'
+
+interface Props {
+  playable: Playable
+  shown: PlayerSheet | null
+  onShow: (sheet: PlayerSheet | null) => void
+}
+
+export function PlayerSheets({ playable, shown, onShow }: Props) {
+  const { player, settings } = useCore()
+  const { t } = useTranslation('player')
+  const byChapter = useSelected(settings.values, ({ scrubberSpan }) => scrubberSpan === 'chapter')
+  const { ref, chapters } = playable
+  const isEpisode = ref.episodeId !== null
+  const onClose = () => onShow(null)
+  const places = { playableRef: ref, chapters, onClose, onJump: player.seek }
+
+  return (
+    <>
+      <SpeedSheet open={shown === 'speed'} onClose={onClose} isEpisode={isEpisode} />
+      <SleepSheet open={shown === 'sleep'} onClose={onClose} playable={playable} />
+      <Sheet open={shown === 'chapters'} onClose={onClose} title={t('chapters')} scroll={false}>
+        <ChapterList playable={playable} onChosen={onClose} />
+      </Sheet>
+      <Sheet open={shown === 'queue'} onClose={onClose} title={t('queue.title')} scroll={false}>
+        <UpNextList onPlay={onClose} />
+      </Sheet>
+      <BookmarksSheet open={shown === 'bookmarks'} {...places} />
+      <HistorySheet open={shown === 'history'} {...places} />
+      <Menu
+        open={shown === 'more'}
+        onClose={onClose}
+        title={playable.title}
+        actions={[
+          { title: t('bookmark.list'), icon: 'bookmark', onPress: () => onShow('bookmarks') },
+          { title: t('history'), icon: 'history', onPress: () => onShow('history') },
+          chapters.length > 0 && {
+            title: t(byChapter ? 'spanBook' : 'spanChapter'),
+            icon: 'clock',
+            onPress: () => settings.change({ scrubberSpan: byChapter ? 'book' : 'chapter' }),
+          },
+          {
+            title: t(isEpisode ? 'showEpisode' : 'showBook'),
+            icon: isEpisode ? 'podcast' : 'book',
+            onPress() {
+              goBack()
+              router.navigate(playableHref(ref))
+            },
+          },
+          {
+            title: t('stop'),
+            icon: 'close',
+            onPress() {
+              goBack()
+              player.close()
+            },
+          },
+        ]}
+      />
+    </>
+  )
+}

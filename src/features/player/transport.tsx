@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native'
+import { useCore } from '@/bindings/core-context'
+import { useSelected, useValue } from '@/bindings/use-value'
+import type { Playable } from '@/core/model/item'
+import { wantsSound } from '@/core/player/contract'
+import { useTranslation } from '@/i18n'
+import { IconButton, PlayButton } from '@/ui'
+import { useChapterIndex } from './use-playback'
+
+export function PlayPause({ size }: { size: number }) {
+  const { player } = useCore()
+  const { t } = useTranslation()
+  const state = useValue(player.state)
+  const playing = wantsSound(state)
+  return (
+    <PlayButton
+      size={size}
+      playing={playing}
+      busy={state.phase === 'waiting'}
+      label={t(playing ? 'pause' : 'play')}
+      onPress={player.toggle}
+    />
+  )
+}
+
+export function Skip({ direction, size }: { direction: 'skipBack' | 'skipForward'; size: number }) {
+  const { player, settings } = useCore()
+  const { t } = useTranslation('player')
+  const seconds = useSelected(settings.values, (values) => values[`${direction}Sec`])
+  return (
+    <IconButton
+      icon={direction}
+      size={size}
+      seconds={seconds}
+      label={t(direction, { seconds })}
+      onPress={player[direction]}
+    />
+  )
+}
+
+const SIZES = { large: { chapter: 22, skip: 36, play: 80 }, small: { chapter: 18, skip: 28, play: 44 } }
+
+export function Transport({ playable, size }: { playable: Playable; size: keyof typeof SIZES }) {
+  const { player } = useCore()
+  const { t } = useTranslation('player')
+  const { chapter, skip, play } = SIZES[size]
+  const isLastChapter = useChapterIndex(playable) === playable.chapters.length - 1
+  const hasChapters = playable.chapters.length > 0
+  return (
+    <View style={[styles.row, !hasChapters && styles.short]}>
+      {hasChapters && (
+        <IconButton
+          icon="previous"
+          size={chapter}
+          label={t('previousChapter')}
+          onPress={player.previousChapter}
+        />
+      )}
+      <Skip direction="skipBack" size={skip} />
+      <PlayPause size={play} />
+      <Skip direction="skipForward" size={skip} />
+      {hasChapters && (
+        <IconButton
+          icon="next"
+          size={chapter}
+          label={t('nextChapter')}
+          disabled={isLastChapter}
+          onPress={player.nextChapter}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  short: { justifyContent: 'space-evenly' },
+})

@@ -1,0 +1,24 @@
+import { useCore } from '@/bindings/core-context'
+import { useCanPlay } from '@/bindings/use-can-play'
+import { useSelected } from '@/bindings/use-value'
+import { chapterIndexAt } from '@/core/model/chapters'
+import type { Playable } from '@/core/model/item'
+import { useTranslation } from '@/i18n'
+
+export function useLoadedItem(): Playable | null {
+  return useSelected(useCore().player.state, ({ playable }) => playable)
+}
+
+/** Renders again at a change of chapter, not at each tick. -1 where there is none. */
+export function useChapterIndex({ chapters }: Playable): number {
+  return useSelected(useCore().player.positionSec, (positionSec) => chapterIndexAt(chapters, positionSec))
+}
+
+/** The chapter's title, or why there is no sound. */
+export function useStatusLine(playable: Playable): string | undefined {
+  const { t } = useTranslation('player')
+  const chapter = playable.chapters[useChapterIndex(playable)]
+  const phase = useSelected(useCore().player.state, (state) => state.phase)
+  if (useCanPlay(playable.ref) || phase === 'playing') return chapter?.title
+  return t(phase === 'waiting' ? 'waiting' : 'notDownloaded')
+}
