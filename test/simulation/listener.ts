@@ -13,6 +13,7 @@ export function createListener(device, { dice, weather, truth }) {
   let unsavedDeeds = []
   let writesUntilKill = Infinity
   let killed = false
+  let deeds = 0
 
   device.disk.beforeWrite = () => {
     if (--writesUntilKill < 0) {
@@ -38,30 +39,34 @@ export function createListener(device, { dice, weather, truth }) {
     unsavedDeeds.push(() => {
       truth.places.set(book.id, { positionSec, finished })
       truth.listenedSec += listenedSec
+      deeds++
       placesIn(book).delete(leaving)
       placesIn(book).add(positionSec)
     })
   }
 
+  /** The app stops a listener whose Play turns out to be behind another device. This one insists. */
   function stayIfAsked(book) {
-    const conflict = rowOf(book)?.conflict
-    if (
-      conflict?.newer === 'there' &&
-      conflict.here?.positionSec === truth.places.get(book.id)?.positionSec
-    ) {
-      device.core.progress.choose(device.ref(book.id), 'here')
+    const { progress } = device.core
+    const ref = device.ref(book.id)
+    const row = rowOf(book)
+    const mine = truth.places.get(book.id)
+    if (row.conflict?.newer === 'there' && row.conflict.here?.positionSec === mine.positionSec) {
+      progress.choose(ref, 'here')
+    } else if (row.finishedAtMs !== null && !mine.finished && !row.dirty) {
+      progress.record(ref, book.durationSec).moved(row.positionSec, mine.positionSec)
     }
   }
 
-  async function linger(book) {
+  async function linger(book, deedsBefore) {
     for (let waitedSec = 0; waitedSec < ATTENTIVE_SEC; waitedSec += 2) {
       await weather.wait(2, 2)
       await revive()
-      stayIfAsked(book)
+      if (deeds > deedsBefore) stayIfAsked(book)
     }
     writesUntilKill = Infinity
     await revive()
-    stayIfAsked(book)
+    if (deeds > deedsBefore) stayIfAsked(book)
     await weather.wait(4, 4)
   }
 
@@ -137,8 +142,9 @@ export function createListener(device, { dice, weather, truth }) {
       if (dice.chance(30)) writesUntilKill = dice.between(0, 12)
       device.clock.freezeTimers(dice.chance(25))
       if (dice.chance(30)) editBookmarks(book)
+      const deedsBefore = deeds
       await play(book)
-      await linger(book)
+      await linger(book, deedsBefore)
       device.clock.freezeTimers(false)
     },
   }

@@ -17,6 +17,8 @@ export function createWeather(dice, time) {
         return reply
       }
       if (weather.serverDown) throw new TypeError('fetch failed: ECONNREFUSED')
+      // Copying the catalogue would be most of the work, and has no part in the sync.
+      if (request.url.endsWith('/api/libraries')) return Response.json({ libraries: [] })
       if (!dice.chance(weather.faultPercent)) return deliver(request)
 
       const fault = dice.pick(['lost request', 'lost reply', 'duplicate', 'bad gateway', 'late'])

@@ -50,7 +50,8 @@ export function merge(local: ProgressRow, record: ServerProgress, moment: MergeM
 
   // No record can be newer than the moment at which it was read, whatever its writer's clock said.
   const there = { positionSec, atMs: Math.min(updatedAtMs, moment.nowMs) }
-  const sinceMs = moment.uninformedSinceMs ?? local.updatedAtMs
+  const changesAnything = differ(placeOf(local), there) || finishedAtMs !== null
+  const sinceMs = (changesAnything ? moment.uninformedSinceMs : undefined) ?? local.updatedAtMs
   const thereIsNewer = there.atMs + (local.dirty ? 0 : CLOCK_ERROR_MS) > sinceMs
   return thereIsNewer ? adopt(row, record, there) : keep(row, record, there)
 }
