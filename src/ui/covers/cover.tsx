@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { StyleSheet, Text as NativeText, View } from 'react-native'
 import { host } from '../host'
 import { FOIL, clothFor } from '../theme/palette'
@@ -6,6 +5,7 @@ import { makeStyles } from '../theme/theme'
 import { radius } from '../theme/tokens'
 import { Artwork } from './artwork'
 import type { CoverSource } from './source'
+import { useArtwork } from './use-artwork'
 
 export interface CoverProps {
   source: CoverSource | null | undefined
@@ -37,27 +37,14 @@ const useStyles = makeStyles(({ colors }) => ({
 /** Decoration only: whatever holds a cover gives the name. */
 export function Cover({ source, title, size, kind = 'book', raised }: CoverProps) {
   const styles = useStyles()
-  // Kept with its address, because a list reuses this component for other covers.
-  const [seen, setSeen] = useState<{ uri: string; ratio: number | 'failed' }>()
-  const outcome = seen && seen.uri === source?.uri ? seen.ratio : 1
-  const ratio = outcome === 'failed' ? 1 : outcome
+  const { ratio, failed, trying, onLoad, onError } = useArtwork(source?.uri)
   const shape = { width: size * Math.min(1, ratio), height: size / Math.max(1, ratio) }
 
   return (
     <View aria-hidden style={[styles.stand, raised && styles.centred, { width: size, height: size }]}>
       <View style={[styles.boards, kind === 'book' && styles.book, raised && styles.raised, shape]}>
-        {source && outcome !== 'failed' ? (
-          <Artwork
-            source={source}
-            onError={() => setSeen({ uri: source.uri, ratio: 'failed' })}
-            onLoad={(width, height) => {
-              if (Math.abs(width / height - 1) > 0.04)
-                setSeen({ uri: source.uri, ratio: Math.min(2, Math.max(0.5, width / height)) })
-            }}
-          />
-        ) : (
-          <Cloth title={title} size={size} />
-        )}
+        {(!source || failed) && <Cloth title={title} size={size} />}
+        {source && trying && <Artwork source={source} onLoad={onLoad} onError={onError} />}
         {kind === 'book' && <View style={styles.spine} />}
       </View>
     </View>

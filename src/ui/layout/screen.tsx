@@ -57,6 +57,10 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   wideHeader: { marginTop: space.lg },
   title: { flex: 1, minWidth: 0, paddingRight: space.md },
+  // A tab's name is one word, which must not break: the actions move under it instead.
+  wrapping: { flexWrap: 'wrap' },
+  whole: { flexGrow: 1, maxWidth: '100%', paddingRight: space.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   fill: { flex: 1 },
   content: { flexGrow: 1, paddingBottom: space.xxl },
 }))
@@ -81,6 +85,7 @@ export function Screen({ title, hideTitle, header, back, actions, scroll = true,
       maxWidth: READING_WIDTH + 2 * gutter,
       alignSelf: inShell ? 'flex-start' : 'center',
     } as const)
+  const isTabRoot = !back && !header
   const hasHeader = !hideTitle || back || actions || header
 
   return (
@@ -91,6 +96,7 @@ export function Screen({ title, hideTitle, header, back, actions, scroll = true,
             style={[
               styles.header,
               wide && styles.wideHeader,
+              isTabRoot && styles.wrapping,
               measure,
               { paddingLeft: back ? gutter - space.lg : gutter, paddingRight: gutter - space.md },
             ]}
@@ -98,20 +104,15 @@ export function Screen({ title, hideTitle, header, back, actions, scroll = true,
             {back && (
               <IconButton icon="back" size={26} label={t('back')} onPress={back === true ? goBack : back} />
             )}
-            <View style={styles.title}>
+            <View style={isTabRoot ? styles.whole : styles.title}>
               {header ??
                 (!hideTitle && (
-                  <Text
-                    variant={back ? 'title' : 'display'}
-                    heading={1}
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={1.4}
-                  >
+                  <Text variant={back ? 'title' : 'display'} heading={1} numberOfLines={2}>
                     {title}
                   </Text>
                 ))}
             </View>
-            {actions}
+            <View style={styles.actions}>{actions}</View>
           </View>
         ) : null}
         {scroll ? (

@@ -21,9 +21,12 @@ const FACES = {
   strong: { fontWeight: '600' },
 } satisfies Record<string, TextStyle>
 
-function font(variant: TextVariant) {
+/** Headings start large, so they grow less than body text when the reader asks for more. */
+const GROWTH_LIMIT: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.55, section: 1.8 }
+
+function font(variant: TextVariant, scale = host.textScale) {
   const { size, line, face } = typeScale[variant]
-  return { ...FACES[face], fontSize: size * host.textScale, lineHeight: line * host.textScale }
+  return { ...FACES[face], fontSize: size * scale, lineHeight: line * scale }
 }
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -58,12 +61,15 @@ export function Text({
   ...rest
 }: TextProps) {
   const styles = useStyles()
+  const limit = rest.maxFontSizeMultiplier ?? GROWTH_LIMIT[variant]
   return (
     <NativeText
       role={heading && 'heading'}
       aria-level={heading}
+      maxFontSizeMultiplier={limit}
       style={[
         styles[variant],
+        limit != null && host.textScale > limit && font(variant, limit),
         styles[tone],
         tabular && styles.tabular,
         strong && styles.strong,

@@ -8,7 +8,7 @@ export const READING_WIDTH = 720
 export const RAISED = '0 6px 24px rgba(0,0,0,0.22)'
 
 export const typeScale = {
-  display: { size: 30, line: 40, face: 'serif' },
+  display: { size: 28, line: 38, face: 'serif' },
   title: { size: 24, line: 31, face: 'serif' },
   section: { size: 19, line: 26, face: 'serif' },
   book: { size: 16, line: 22, face: 'serif' },

@@ -1,0 +1,124 @@
+import AxeBuilder from '@axe-core/playwright'
+import type { Page } from '@playwright/test'
+import { expect, expectSound, soundOf, test } from './support'
+
+const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true })
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
+const heading = (page: Page) => page.getByRole('heading', { level: 1 })
+const covers = (page: Page) =>
+  page
+    .getByRole('main')
+    .getByRole('button')
+    .filter({ has: page.locator('img') })
+
+async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze()
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([])
+}
+
+test('each tab keeps its own place, and back, forward and reload retrace the way', async ({ app, page }) => {
+  await app.signIn()
+  await tab(page, 'Browse').click()
+  const cover = covers(page).first()
+  const name = await cover.getAttribute('aria-label')
+  await cover.press('Enter')
+  await expect(page).toHaveURL(/\/item\//)
+  const book = page.url()
+
+  await tab(page, 'Settings').click()
+  await button(page, /^Listening/).click()
+  await expect(page).toHaveTitle('Listening – Audiobook Client')
+  await expect(heading(page)).toHaveText(['Listening'])
+
+  await page.goBack()
+  await expect(heading(page)).toHaveText(['Settings'])
+  await page.goForward()
+  await expect(heading(page)).toHaveText(['Listening'])
+
+  await tab(page, 'Browse').click()
+  await expect(page).toHaveURL(book)
+  await button(page, /^Back$/).press('Enter')
+  await expect(page.locator(':focus')).toHaveAccessibleName(name)
+
+  await tab(page, 'Settings').click()
+  await expect(heading(page)).toHaveText(['Listening'])
+  await page.reload()
+  await expect(heading(page)).toHaveText(['Listening'])
+  await tab(page, 'Settings').click()
+  await expect(heading(page)).toHaveText(['Settings'])
+})
+
+test('settings can be changed by keyboard on a small screen, and survive a restart', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 720 })
+  await app.signIn()
+  await tab(page, 'Settings').press('Space')
+  await button(page, /^Skip back/).press('Enter')
+  await expect(
+    page.getByRole('dialog', { name: 'Skip back' }).getByRole('radio', { checked: true }),
+  ).toHaveText('15 s')
+  await page.getByRole('radio', { name: '45 s' }).press('Space')
+  await expect(button(page, 'Skip back 45 s')).toBeFocused()
+
+  const wifiOnly = page.getByRole('switch', { name: 'Download on Wi-Fi only' })
+  await wifiOnly.press('Space')
+  await expect(wifiOnly).not.toBeChecked()
+  await expectAccessible(page)
+
+  await app.restart('/settings')
+  await expect(button(page, 'Skip back 45 s')).toBeVisible()
+  await expect(wifiOnly).not.toBeChecked()
+})
+
+test('shortcuts steer the player, and leave typing alone', async ({ app, page }) => {
+  await app.signIn()
+  await tab(page, 'Browse').click()
+  await covers(page).first().click()
+  await page
+    .getByRole('main')
+    .getByRole('button', { name: /^(Play|Resume)\b/ })
+    .first()
+    .click()
+  await expectSound(page)
+  const playing = async () => (await soundOf(page))?.playing
+
+  await tab(page, 'Home').click()
+  await page.keyboard.press('Space')
+  await expect.poll(playing).toBe(false)
+
+  await page.keyboard.press('/')
+  const search = page.getByRole('textbox', { name: 'Search' })
+  await expect(search).toBeFocused()
+  await page.keyboard.type('a /?')
+  await expect(search).toHaveValue('a /?')
+  expect(await playing()).toBe(false)
+
+  await button(page, /^Open player/).click()
+  const position = page.getByRole('slider', { name: /^(?!Volume)/ })
+  const before = await position.getAttribute('aria-valuetext')
+  await page.keyboard.press('ArrowRight')
+  await expect(position).not.toHaveAttribute('aria-valuetext', before)
+
+  await page.keyboard.press('?')
+  await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' })).toBeVisible()
+  await page.keyboard.press('Escape')
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await expect(page).toHaveURL(/\/player/)
+  await page.keyboard.press('Escape')
+  await expect(search).toHaveValue('a /?')
+})
+
+test.describe('on a German device in the dark', () => {
+  test.use({ locale: 'de-DE', colorScheme: 'dark' })
+
+  test('the app speaks German, and an unknown address leads to the start', async ({ app, page }) => {
+    await app.open('/nirgendwo')
+    await expect(page.locator('html')).toHaveAttribute('lang', 'de')
+    await expectAccessible(page)
+    await button(page, 'Zum Start').click()
+    await expect(page).toHaveURL(/\/add-server/)
+  })
+})
