@@ -13,15 +13,12 @@ const NAME = /^[\w%@=+-][\w.%@=+-]*$/
 const TYPES: Record<string, string> = {
   '.mp3': 'audio/mpeg',
   '.m4a': 'audio/mp4',
-  '.m4b': 'audio/mp4',
-  '.mp4': 'audio/mp4',
   '.aac': 'audio/aac',
   '.flac': 'audio/flac',
   '.ogg': 'audio/ogg',
-  '.opus': 'audio/ogg',
   '.wav': 'audio/wav',
+  '.webm': 'audio/webm',
   '.jpg': 'image/jpeg',
-  '.webp': 'image/webp',
 }
 
 /** No download's name holds a tilde, so these never collide with one. */

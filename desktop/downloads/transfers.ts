@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { sep } from 'node:path'
+import { dirname, sep } from 'node:path'
 import type { TransferEvent, TransferFailure } from '../../src/core/ports'
 import type { CallInput } from '../protocol'
 import type { Upstream } from '../relay/upstream'
@@ -31,6 +31,8 @@ type Entry = CallInput<'startTransfer'> & {
 const AT_ONCE = 2
 const REPORT_MS = 250
 const TIMING: TransferTiming = { stallMs: 30_000, retryMs: [2_000, 10_000, 30_000] }
+
+const isPicture = ({ path }: Entry) => path.endsWith('.jpg')
 
 /** The host's own queue, which goes on when the window has closed. */
 export function createTransfers(dependencies: Dependencies, timing = TIMING) {
@@ -73,9 +75,18 @@ export function createTransfers(dependencies: Dependencies, timing = TIMING) {
     advance()
   }
 
+  /** Pictures are small and need no slot. A free slot goes first to a folder that has none. */
+  function nextToRun(): Entry | undefined {
+    const all = [...entries.values()]
+    const waiting = all.filter(({ running }) => !running)
+    const busy = all.filter((entry) => entry.running && !isPicture(entry)).map(({ file }) => dirname(file))
+    if (busy.length >= AT_ONCE) return waiting.find(isPicture)
+    return waiting.find(({ file }) => !busy.includes(dirname(file))) ?? waiting[0]
+  }
+
   function advance() {
     if (entries.size === 0) onIdle()
-    for (const entry of [...entries.values()].slice(0, AT_ONCE)) entry.running ??= run(entry)
+    for (let entry; (entry = nextToRun());) entry.running = run(entry)
   }
 
   async function stopWhere(matches: (entry: Entry) => boolean) {

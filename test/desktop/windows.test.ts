@@ -1,0 +1,83 @@
+import { writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { createDeparture } from '../../desktop/session/departure'
+import { callRunningHost } from '../../desktop/storage/instance'
+import { openWindow, testHost } from './support'
+
+const save = (window, json: string) => window.call('saveRows', { changes: [['place', json]] })
+
+test('a new window starts from what the old one saved while handing over', async () => {
+  const host = await testHost()
+  const first = await openWindow(host.url)
+  const opening = openWindow(host.url)
+  await first.heard(({ type }) => type === 'replaced')
+  await save(first, '42')
+  await first.close()
+  expect((await opening).welcome.stored.entries).toEqual([['place', '42']])
+
+  const returning = await openWindow(host.url, first.welcome.turn)
+  await returning.heard(({ type }) => type === 'replaced')
+})
+
+test('a window whose socket dropped carries on, and hears what it missed', async () => {
+  const host = await testHost()
+  const window = await openWindow(host.url)
+  await window.close()
+  await callRunningHost(host.dataDir, 'audiobookclient://oauth?code=1')
+  const again = await openWindow(host.url, window.welcome.turn)
+  await save(again, '1')
+  const second = callRunningHost(host.dataDir, 'audiobookclient://oauth?code=2')
+  await Promise.all([second, again.heard(({ url }) => url === 'audiobookclient://oauth?code=2')])
+  await again.heard(({ url }) => url === 'audiobookclient://oauth?code=1')
+})
+
+test('a restarted host keeps its address and data, and tells an old window to start afresh', async () => {
+  const host = await testHost()
+  const window = await openWindow(host.url)
+  await save(window, '7')
+  await host.close()
+  const next = await testHost({ dataDir: host.dataDir, port: host.port })
+  expect(next.url).toBe(host.url)
+  await (await openWindow(host.url, window.welcome.turn)).heard(({ type }) => type === 'outdated')
+  expect((await openWindow(host.url)).welcome.stored.entries).toEqual([['place', '7']])
+})
+
+test('one data folder has one host, and a note left by a dead one blocks nothing', async () => {
+  const host = await testHost()
+  await expect(testHost({ dataDir: host.dataDir })).rejects.toThrow('already running')
+  expect(await callRunningHost(host.dataDir)).toMatchObject({ url: host.url })
+  await host.close()
+  for (const note of ['', JSON.stringify({ pid: process.pid, port: host.port, token: 'old' })]) {
+    await writeFile(join(host.dataDir, 'running.json'), note)
+    await (await testHost({ dataDir: host.dataDir })).close()
+  }
+})
+
+test('a taken port gets a clear message', async () => {
+  const { port } = await testHost()
+  await expect(testHost({ port })).rejects.toThrow(
+    `Port ${port} is in use by another program. Choose another with --port.`,
+  )
+})
+
+test('the host stays before its first window and through a slow reload, and leaves after a close', async () => {
+  vi.useFakeTimers()
+  onTestFinished(() => void vi.useRealTimers())
+  const departure = createDeparture(10_000, () => false)
+  let hasLeft = false
+  void departure.unneeded.then(() => (hasLeft = true))
+  const leftAfter = (ms: number) => vi.advanceTimersByTimeAsync(ms).then(() => hasLeft)
+
+  departure.windowExpected()
+  departure.check()
+  expect(await leftAfter(3_600_000)).toBe(false)
+  departure.windowOpened()
+  departure.windowGone(true)
+  departure.windowExpected()
+  expect(await leftAfter(30_000)).toBe(false)
+  departure.windowOpened()
+  expect(await leftAfter(3_600_000)).toBe(false)
+  departure.windowGone(true)
+  expect(await leftAfter(10_000)).toBe(true)
+})
