@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
 import { useCore } from '@/bindings/core-context'
 import { GroupRow, groupRowHeight } from '@/bindings/group-row'
 import { AwaitingCopy } from '@/bindings/library-notices'
@@ -7,7 +8,7 @@ import { named } from '@/core/library/browse'
 import type { Catalogue } from '@/core/library/contract'
 import type { Group, GroupKind, NamedKind } from '@/core/library/groups'
 import { useTranslation } from '@/i18n'
-import { EmptyState, List, useLayout } from '@/ui'
+import { EmptyState, List, READING_WIDTH, useLayout } from '@/ui'
 import { AwaitingCollections } from './awaiting-collections'
 import { FilterBar } from './filter-bar'
 import { useCollections } from './use-collections'
@@ -43,7 +44,7 @@ const keyOf = (group: Group) => group.id ?? group.foldedName
 function GroupList({ accountId, kind, groups, awaiting }: ListProps) {
   const { libraries } = useCore()
   const { t } = useTranslation('library')
-  const { fontScale } = useLayout()
+  const { fontScale, gutter } = useLayout()
   const [text, setText] = useState('')
   const shown = useMemo(() => named(groups, text), [groups, text])
   const renderGroup = useCallback(
@@ -65,7 +66,7 @@ function GroupList({ accountId, kind, groups, awaiting }: ListProps) {
       />
     )
   return (
-    <>
+    <View style={{ flex: 1, maxWidth: READING_WIDTH + 2 * gutter }}>
       <FilterBar text={text} onText={setText} />
       <List
         data={shown}
@@ -76,6 +77,6 @@ function GroupList({ accountId, kind, groups, awaiting }: ListProps) {
         resetKey={text}
         onRefresh={() => void libraries.refresh()}
       />
-    </>
+    </View>
   )
 }

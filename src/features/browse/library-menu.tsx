@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useCore } from '@/bindings/core-context'
 import { useValue } from '@/bindings/use-value'
 import { useTranslation } from '@/i18n'
-import { Button, Chip, ChoiceSheet, useLayout } from '@/ui'
+import { Button, Chip, ChoiceSheet, IconButton, useLayout } from '@/ui'
 
 export function LibraryMenu() {
   const { libraries } = useCore()
@@ -13,6 +13,8 @@ export function LibraryMenu() {
   const selected = useValue(libraries.selected)
   if (!selected) return null
 
+  const opener = { label: t('libraryNamed', { name: selected.name }), onPress: () => setOpen(true) }
+
   function refresh() {
     setOpen(false)
     void libraries.refresh()
@@ -20,13 +22,11 @@ export function LibraryMenu() {
 
   return (
     <>
-      <Chip
-        menu
-        title={selected.name}
-        label={t('libraryNamed', { name: selected.name })}
-        style={{ maxWidth: wide ? 260 : '35%' }}
-        onPress={() => setOpen(true)}
-      />
+      {wide ? (
+        <Chip menu title={selected.name} style={{ maxWidth: 260 }} {...opener} />
+      ) : (
+        <IconButton icon={selected.mediaType} {...opener} />
+      )}
       <ChoiceSheet
         open={open}
         onClose={() => setOpen(false)}

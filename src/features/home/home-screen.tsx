@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 import { useCore } from '@/bindings/core-context'
 import { AwaitingCopy, CopyProgress, LibraryBanner, NoLibrary } from '@/bindings/library-notices'
 import { SearchButton } from '@/bindings/search-button'
@@ -8,7 +9,7 @@ import { useCatalogue } from '@/bindings/use-catalogue'
 import { useValue } from '@/bindings/use-value'
 import type { Library } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
-import { EmptyState, Inset, Screen } from '@/ui'
+import { EmptyState, Screen } from '@/ui'
 import { ContinueListening } from './continue-listening'
 import { DownloadedShelf, ItemShelf } from './shelves'
 import { LibraryChips } from './library-chips'
@@ -28,10 +29,17 @@ export function HomeScreen({ episodeShelves }: Props) {
   if (accountId === null) return null
 
   return (
-    <Screen title={t('tabs.home', { ns: 'common' })} actions={<SearchButton />}>
-      <Inset>
-        <SyncStatus accountId={accountId} />
-      </Inset>
+    <Screen
+      title={t('tabs.home', { ns: 'common' })}
+      actions={
+        <>
+          <View style={{ maxWidth: '45%' }}>
+            <SyncStatus accountId={accountId} />
+          </View>
+          <SearchButton />
+        </>
+      }
+    >
       <LibraryChips />
       {catalogue ? <LibraryBanner catalogue={catalogue} /> : <NoLibrary />}
       {catalogue && !shelves && <AwaitingCopy catalogue={catalogue} />}
