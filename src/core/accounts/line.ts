@@ -19,7 +19,7 @@ export interface Line {
   locate(): Promise<Found>
   /** On another network, the first address gets another chance. */
   reconsider(): void
-  /** Gives up the present address until then, because a different server answers there. */
+  /** Makes the present address the last resort until then, because a different server answers there. */
   shun(): void
   /** For the refresh token, which may have to go to the other address. Adds no bearer. */
   sendSecret: Send
@@ -86,11 +86,17 @@ export function createLine(base: Foundation, http: Http, account: AccountRecord,
     })
   }
 
+  function search(): Promise<Found> {
+    const { baseUrl, secondUrl } = account.get()
+    if (secondUrl === null) return ask(baseUrl)
+    const isSwapped = shunned === null ? prefersChosen && chosen === secondUrl : shunned === baseUrl
+    const [first, second] = isSwapped ? [secondUrl, baseUrl] : [baseUrl, secondUrl]
+    return second === shunned ? ask(first).catch(() => ask(second)) : race(first, second)
+  }
+
   const locate = singleFlight(async () => {
     await keyring.load()
-    const usable = addressesOf(account.get()).filter((each) => each !== shunned)
-    const [first = address(), second] = prefersChosen && usable[1] === chosen ? usable.reverse() : usable
-    const found = await (second ? race(first, second) : ask(first))
+    const found = await search()
     chosen = found.baseUrl
     prefersChosen = true
     await apply()
@@ -106,7 +112,7 @@ export function createLine(base: Foundation, http: Http, account: AccountRecord,
       prefersChosen = false
       shunned = null
     },
-    shun: () => void (shunned = address()),
+    shun: () => void (shunned ??= address()),
     sendSecret: (request) =>
       http.to({ baseUrl: addressForSecrets(account.get(), address()), headers: customHeaders() })(request),
   }

@@ -6,6 +6,8 @@ export interface Reachability {
   state: ReadableAtom<'online' | 'offline' | 'unreachable'>
   /** The server itself answered a real request. */
   answered(): void
+  /** A probe found it. */
+  found(): void
   missed(error: unknown): void
   /** Looks for the server now. Rejects when it is not found. */
   check(): Promise<void>
@@ -65,20 +67,24 @@ export function createReachability({ ports, scheduler, log }: Foundation, watch:
       missed(error)
       throw error
     }
+    found()
+  }
+
+  function found() {
     stop()
     become('online')
   }
 
   return {
     state,
+    found,
     missed,
     check,
     stop,
     answered() {
       // Only here, so that a server which answers probes and nothing else is not hammered.
       probes = 0
-      stop()
-      become('online')
+      found()
     },
   }
 }

@@ -69,8 +69,11 @@ export function createRequests(
       if (!isOutage(error)) throw error
       if (line.address() === address) reachability.missed(error)
       if (!hasTwoAddresses()) throw error
-      await reachability.check()
-      if (!mayRepeat || line.address() === address) throw error
+      await line.locate()
+      // Turning online at the same address would wake every waiting caller into the same failure, endlessly.
+      if (line.address() === address) throw error
+      reachability.found()
+      if (!mayRepeat) throw error
       return send(request, false)
     }
   }

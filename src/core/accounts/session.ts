@@ -1,6 +1,7 @@
 import { atom, type ReadableAtom } from 'nanostores'
 import { logOut, readUserProfile } from '../api/auth'
 import type { Connection, ConnectionStatus } from '../api/connection'
+import { isOutage } from '../api/errors'
 import type { Http } from '../api/http'
 import type { Foundation } from '../foundation'
 import { createLive } from '../live/create-live'
@@ -69,6 +70,8 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
       const { status, reply } = await line.locate()
       if (isSignedIn() && account.get().secondUrl === null) clock.observe(reply)
       if (status.serverVersion) account.update({ serverVersion: status.serverVersion })
+      // An address that answers is of no use while a spent token can be renewed only at the other one.
+      await renewal.token().catch((error) => (isOutage(error) ? Promise.reject(error) : undefined))
     },
   })
   const lookAgain = () => (isSignedIn() ? reachability.check().catch(ignore) : Promise.resolve())

@@ -5,6 +5,8 @@ import { Text, TextField, type FieldHandle } from '@/ui'
 import { errorAt, useProblemWords } from './use-problem-words'
 import type { SignIn } from './use-sign-in'
 
+const NEXT = { enterKeyHint: 'next', submitBehavior: 'submit', blurOnSubmit: false } as const
+
 export function SignInFields({ form }: { form: SignIn }) {
   const { t } = useTranslation('servers')
   const { values, change } = form
@@ -16,13 +18,6 @@ export function SignInFields({ form }: { form: SignIn }) {
     enterKeyHint: 'go',
     onSubmitEditing: () => form.submit(isOpenIdOnly ? 'openid' : 'form'),
   } as const
-  const before = (next: typeof identity) =>
-    ({
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      blurOnSubmit: false,
-      onSubmitEditing: () => next.current?.focus(),
-    }) as const
 
   return (
     <>
@@ -34,7 +29,8 @@ export function SignInFields({ form }: { form: SignIn }) {
         onChangeText={(address) => change({ address })}
         onBlur={form.lookAhead}
         error={errorAt(words, 'address')}
-        {...(isOpenIdOnly ? last : before(identity))}
+        {...(isOpenIdOnly ? last : NEXT)}
+        onSubmitEditing={isOpenIdOnly ? last.onSubmitEditing : () => identity.current?.focus()}
       />
       {values.usesApiKey ? (
         <TextField
@@ -60,7 +56,8 @@ export function SignInFields({ form }: { form: SignIn }) {
             value={values.username}
             onChangeText={(username) => change({ username })}
             error={form.lacksUsername ? t('field.usernameMissing') : null}
-            {...before(password)}
+            onSubmitEditing={() => password.current?.focus()}
+            {...NEXT}
           />
           <TextField
             ref={password}

@@ -38,11 +38,11 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
   const offersOpenId = presumesOpenId || Boolean(server?.openId)
   const offersPassword = !presumesOpenId && (server?.hasPassword ?? true)
 
-  async function inspect(allowHttp = httpAllowedFor === address, signal?: AbortSignal) {
-    const result = await accounts.inspect({ address, headers, allowHttp, signal })
-    if (result.outcome === 'found') setFound({ address, server: result.server })
-    return result
-  }
+  const inspect = (allowHttp = httpAllowedFor === address, signal?: AbortSignal) =>
+    accounts.inspect({ address, headers, allowHttp, signal }).then((result) => {
+      if (result.outcome === 'found') setFound({ address, server: result.server })
+      return result
+    })
 
   async function run(next: Way, allowHttp: boolean, signal: AbortSignal): Promise<SignInResult | null> {
     const signIn = (credentials: Credentials) =>
