@@ -34,7 +34,7 @@ export function DownloadControl({ playableRef, title, compact }: Props) {
       return { icon: 'download', words: t('download'), label: t('named.download', { title }), onPress }
     }
     if (download.state === 'complete') {
-      const onPress = () => actions.remove(download)
+      const onPress = () => void actions.remove(download)
       return {
         icon: 'downloaded',
         tone: 'accent',
@@ -79,7 +79,7 @@ export function DownloadControl({ playableRef, title, compact }: Props) {
               icon: status.step.icon,
               onPress: status.step.run,
             },
-            { title: t('cancel'), icon: 'close', danger: true, onPress: () => actions.remove(download) },
+            { title: t('cancel'), icon: 'close', danger: true, onPress: () => void actions.remove(download) },
           ]}
         />
       )}

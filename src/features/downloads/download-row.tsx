@@ -37,11 +37,11 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
     </>
   ) : problem ? (
     <>
-      <Text variant="small" tone="danger">
-        {problem.cause}
-      </Text>
       <Text variant="caption" tone="soft" tabular>
         {joined(words, totalBytes > 0 && total)}
+      </Text>
+      <Text variant="small" tone="danger">
+        {problem.cause}
       </Text>
       <Text variant="caption" tone="soft">
         {problem.advice}
@@ -55,7 +55,7 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
       <ProgressBar value={share} />
       {totalBytes > 0 && (
         <Text variant="caption" tone="soft" tabular>
-          {t('received', { received: format.bytes(receivedBytes), total })}
+          {receivedBytes > 0 ? t('received', { received: format.bytes(receivedBytes), total }) : total}
         </Text>
       )}
     </View>
@@ -81,7 +81,13 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
       trailing={
         <>
           {step ? (
-            <IconButton icon={step.icon} label={t(`named.${step.name}`, { title })} onPress={step.run} />
+            <IconButton
+              size={20}
+              tone="accent"
+              icon={step.icon}
+              label={t(`named.${step.name}`, { title })}
+              onPress={step.run}
+            />
           ) : (
             <PlayControl compact playableRef={ref} durationSec={download.durationSec} title={title} />
           )}
@@ -90,7 +96,7 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
             size={20}
             tone="soft"
             label={t(isComplete ? 'named.delete' : 'named.cancel', { title })}
-            onPress={() => actions.remove(download)}
+            onPress={() => void actions.remove(download)}
           />
         </>
       }

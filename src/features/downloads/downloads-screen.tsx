@@ -11,7 +11,7 @@ import { DownloadRow } from './download-row'
 import { DownloadsHeader } from './downloads-header'
 
 interface Heading {
-  section: 'unfinished' | 'complete'
+  section: 'failed' | 'unfinished' | 'complete'
   count: number
 }
 
@@ -24,12 +24,17 @@ const renderEntry = (entry: Entry) =>
 
 function arrange(rows: readonly Download[], accountId: string | null) {
   const own = rows.filter(({ ref }) => ref.accountId === accountId)
-  const unfinished = own.filter(({ state }) => state !== 'complete').sort(inQueueOrder)
+  const failed = own.filter(({ state }) => state === 'failed').sort(inQueueOrder)
+  const unfinished = own.filter(({ state }) => state !== 'complete' && state !== 'failed').sort(inQueueOrder)
   const complete = own.filter(({ state }) => state === 'complete').sort((a, b) => b.serial - a.serial)
   const headed = (section: Heading['section'], some: Download[]): Entry[] =>
     some.length > 0 ? [{ section, count: some.length }, ...some] : []
   return {
-    entries: [...headed('unfinished', unfinished), ...headed('complete', complete)],
+    entries: [
+      ...headed('failed', failed),
+      ...headed('unfinished', unfinished),
+      ...headed('complete', complete),
+    ],
     firstQueued: unfinished.find(({ state }) => state === 'queued'),
     otherAccountsBytes: rows.reduce(
       (sum, row) => sum + (row.ref.accountId === accountId ? 0 : row.receivedBytes),

@@ -65,7 +65,7 @@ export default {
   },
   used: '{{size}} auf diesem Gerät belegt',
   usedElsewhere: '{{size}} davon gehören zu deinen anderen Servern',
-  sections: { unfinished: 'In Arbeit', complete: 'Offline verfügbar' },
+  sections: { failed: 'Bitte prüfen', unfinished: 'In Arbeit', complete: 'Offline verfügbar' },
   empty: {
     title: 'Noch keine Downloads',
     message: 'Lade ein Buch oder eine Folge herunter, um ohne Verbindung zu hören.',

@@ -64,7 +64,7 @@ export default {
   },
   used: '{{size}} used on this device',
   usedElsewhere: '{{size}} of it belongs to your other servers',
-  sections: { unfinished: 'In progress', complete: 'Ready to play offline' },
+  sections: { failed: 'Needs attention', unfinished: 'In progress', complete: 'Ready to play offline' },
   empty: {
     title: 'No downloads yet',
     message: 'Download a book or an episode to listen without a connection.',
