@@ -49,6 +49,19 @@ test('a locked phone resumes by itself after a dead zone, at the last second hea
   expect(heardAtSec(phone)).toBeCloseTo(phone.sound().soundedSec, 0)
 })
 
+test('a locked phone pauses for a call and goes on after it, and the call is not listening time', async () => {
+  const phone = await playLocked()
+  await phone.wait(9)
+  await phone.startCall()
+  await phone.wait(40)
+  await phone.endCall()
+  await phone.wait(10)
+  await phone.unplugHeadphones()
+  await phone.wait(5)
+  expect(phone.sound()).toMatchObject({ playing: false, soundedSec: 20 })
+  expect(Math.abs(phone.server.control.stats().totalTime - 20)).toBeLessThanOrEqual(1)
+})
+
 test('a kill on a locked phone loses at most two seconds', async () => {
   const phone = await playLocked()
   await phone.wait(23.75)

@@ -55,9 +55,14 @@ export function createTransport(playlist: AudioPlaylist, clock: Clock, emit: (ev
   function droppedAFile({ step, place, placedAtMs }: Cue, status: NativeStatus): boolean {
     if (!onIos || status.currentIndex <= place.index) return false
     const playedSec = ((clock.monotonicMs() - placedAtMs) / 1000) * rate
-    return (
-      step !== 'following' || secondsUntil(status.currentIndex, place, sources) > playedSec + END_SLACK_SEC
-    )
+    return step === 'opening' || secondsUntil(status.currentIndex, place, sources) > playedSec + END_SLACK_SEC
+  }
+
+  /** Android also "finishes" when its list is emptied, and a seek to the end may finish before it lands. */
+  function isTheEnd({ step, place }: Cue, event: NativeStatus): boolean {
+    if (!event.didJustFinish || event.trackCount === 0) return false
+    const nearTheEnd = secondsUntil(sources.length, place, sources) < END_SLACK_SEC
+    return step === 'following' || (step === 'seeking' && nearTheEnd)
   }
 
   function follow(current: Cue, status: NativeStatus) {
@@ -120,8 +125,7 @@ export function createTransport(playlist: AudioPlaylist, clock: Clock, emit: (ev
     receive(event: NativeStatus) {
       if (!cue) return
       const command = commandOf(event)
-      // Android also "finishes" when its list is emptied.
-      if (event.didJustFinish && event.trackCount > 0 && cue.step === 'following') {
+      if (isTheEnd(cue, event)) {
         cue.step = 'ended'
         cue.place = { index: sources.length - 1, offsetSec: sources.at(-1)?.durationSec ?? 0 }
       }
@@ -147,8 +151,9 @@ export function createTransport(playlist: AudioPlaylist, clock: Clock, emit: (ev
       refresh()
     },
     pause() {
+      // Pausing a player that a call has paused would stop Android from resuming after the call.
+      if (wanted || playlist.currentStatus.playing) tell('pause')
       wanted = false
-      tell('pause')
       refresh()
     },
     setRate(next: number) {
