@@ -6,7 +6,7 @@ import { delimiter, join } from 'node:path'
 const NEEDS = [
   { programs: ['chromium', 'chromium-browser', 'google-chrome'], debian: 'chromium', setting: 'CHROMIUM' },
   { programs: ['gnome-keyring-daemon'], debian: 'gnome-keyring' },
-  { programs: ['dbus-daemon'], debian: 'dbus' },
+  { programs: ['dbus-run-session'], debian: 'dbus' },
   { programs: ['openssl'], debian: 'openssl' },
 ]
 

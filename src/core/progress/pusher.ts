@@ -38,14 +38,13 @@ export function createPusher({ store }: Foundation, accounts: Accounts, ledger: 
       .sort((a, b) => b.updatedAtMs - a.updatedAtMs)
     const reports = sessions.map((session) => reportOf(session, row, nowMs))
     const newestMs = reports[0]?.updatedAtMs ?? 0
-    const sent = [place, ...(newestMs > place.atMs ? [{ ...place, atMs: newestMs }] : [])]
+    const reported = reports.slice(0, 1).map(({ positionSec }) => ({ positionSec, atMs: newestMs }))
+    const sent = [...(row.dirty ? [place] : []), ...reported, ...row.sent]
+      .filter((entry, index, all) => index === all.findIndex(({ atMs }) => atMs === entry.atMs))
+      .slice(0, SENT_PLACES_KEPT)
     ledger.change(() => {
       sessions.forEach(ledger.sessions.sending)
-      const earlier = row.sent.filter(({ atMs }) => sent.every((other) => other.atMs !== atMs))
-      ledger.put({
-        ...row,
-        sent: [...(row.dirty ? sent : sent.slice(1)), ...earlier].slice(0, SENT_PLACES_KEPT),
-      })
+      ledger.put({ ...row, sent })
     })
     const sessionWillStand = row.seen !== null && row.seen.updatedAtMs <= place.atMs && newestMs >= place.atMs
     return {
