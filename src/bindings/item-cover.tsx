@@ -5,7 +5,8 @@ import { Cover, type CoverSource } from '@/ui'
 import { useCore } from './core-context'
 import { useRowPart } from './use-value'
 
-const LARGE_FROM = 200
+/** Up to here the lists' cover serves, which is already on the device. The server takes a moment to make another. */
+const LARGE_FROM = 240
 
 /** The cover kept with a download when there is one, else the server's. */
 export function useCoverSource(

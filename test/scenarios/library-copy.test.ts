@@ -248,3 +248,22 @@ test('each server keeps its own libraries and choice, and a deleted one leaves n
   expect(libraries.selected.get().mediaType).toBe('podcast')
   expect([...device.disk.cache.keys()].filter((key) => key.startsWith(secondId))).toEqual([])
 })
+
+test('books whose names the server will not settle are listed, and join their groups once opened', async () => {
+  const world = createWorld({
+    library: {
+      books: [
+        { id: 'duo', title: 'Duo', narrators: ['Ash, Ember'] },
+        { title: 'Pair', narrators: ['Ash', 'Ember'] },
+      ],
+    },
+  })
+  world.control.fault({ kind: 'status', status: 403, route: '/batch/get' })
+  const device = await world.device()
+  await world.wait(1)
+  expect(itemsOf(device).map(({ narrators }) => narrators)).toEqual([[], []])
+
+  await world.until(device.core.libraries.details.refresh(device.ref('duo')))
+  await world.wait(0)
+  expect(itemsOf(device).map(({ narrators }) => narrators)).toEqual([['Ash, Ember'], []])
+})

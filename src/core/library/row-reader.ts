@@ -1,4 +1,5 @@
 import * as v from 'valibot'
+import { hasStatus } from '../api/errors'
 import { expandedItem, readListRow, summaryOfExpanded, type ListRow } from '../api/library-items'
 import { batchRequest, namesRequest, readListedName } from '../api/library-requests'
 import type { ItemSummary } from '../model/item'
@@ -63,6 +64,16 @@ export function createRowReader(source: Source): (rows: readonly ListRow[]) => P
     }
   }
 
+  async function fetchExpanded(itemIds: string[]): Promise<unknown[]> {
+    try {
+      return (await connection.request({ ...batchRequest(itemIds), signal })).libraryItems
+    } catch (error) {
+      // One item that the user may not open makes the server refuse them all.
+      if (hasStatus(error, 403)) return []
+      throw error
+    }
+  }
+
   return async (rows) => {
     const items = new Map<string, ItemSummary>()
     const unsettled = () => rows.filter(({ item }) => !items.has(item.id))
@@ -71,10 +82,9 @@ export function createRowReader(source: Source): (rows: readonly ListRow[]) => P
 
     const ambiguousIds = unsettled().map(({ item }) => item.id)
     for (let start = 0; start < ambiguousIds.length; start += BATCH_SIZE) {
-      const request = batchRequest(ambiguousIds.slice(start, start + BATCH_SIZE))
-      const { libraryItems } = await connection.request({ ...request, signal })
-      await inSlices(readExpanded(libraryItems, items))
+      await inSlices(readExpanded(await fetchExpanded(ambiguousIds.slice(start, start + BATCH_SIZE)), items))
     }
-    return [...items.values()]
+    // An item that stays in doubt is listed, in no group, until it is opened.
+    return rows.map(({ item }) => items.get(item.id) ?? item)
   }
 }

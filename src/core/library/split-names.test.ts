@@ -32,7 +32,7 @@ test.each([
   ['a number that may be part of the name', row({ series: 'Room #9' }), ['Room', 'Room #9']],
   ['a name missing from the lists', row({ authors: 'Ash, Oak' }), ['Ash']],
   ['an edit newer than the lists', row({ authors: 'Ash, Ember' }, 101), ['Ash', 'Ember']],
-])('it does not guess when there is %s', (_, doubtful, names) => {
+])('it does not guess given %s', (_, doubtful, names) => {
   expect(splitNames(doubtful, known(names))).toBeNull()
 })
 

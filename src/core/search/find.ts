@@ -1,16 +1,16 @@
 import type { Group, NamedKind } from '../library/groups'
 import type { ItemSummary } from '../model/item'
 import { fold, wordsOf } from '../model/text'
-import { FIELD_COUNT, type WordIndex } from './word-index'
+import { FIELD_COUNT, RESULT_KINDS, type WordIndex } from './word-index'
 import { characterTerms, forgivingRater, strictRater, type Rater } from './word-match'
 
 const MOST_ITEMS = 100
 const MOST_GROUPS = 5
 const MOST_TERMS = 12
 const FIELD_WEIGHT = 4
-const BONUS = { wholeName: 40, startOfName: 8 }
+const WHOLE_NAME_BONUS = 40
 
-export type ResultKind = 'book' | 'podcast' | NamedKind
+export type ResultKind = (typeof RESULT_KINDS)[number]
 
 /** The best matches of one kind, best first. `count` includes those left out. */
 export type ResultSection =
@@ -19,6 +19,9 @@ export type ResultSection =
 
 type Entry = WordIndex['entries'][number]
 interface Ranking {
+  kind: ResultKind
+  limit: number
+  scoreToBeat: number
   count: number
   best: { entry: Entry; score: number }[]
 }
@@ -45,35 +48,43 @@ function scoresIn({ entries, words, starts, places }: WordIndex, raters: readonl
   return totals
 }
 
-function enter({ best }: Ranking, entry: Entry, score: number, limit: number) {
-  if (score <= (best[limit - 1]?.score ?? 0)) return
+function enter(ranking: Ranking, entry: Entry, score: number) {
+  const { best, limit } = ranking
   const place = best.findIndex((other) => other.score < score)
   best.splice(place < 0 ? best.length : place, 0, { entry, score })
   if (best.length > limit) best.pop()
+  ranking.scoreToBeat = best[limit - 1]?.score ?? 0
 }
 
+const isOfItems = (kind: ResultKind) => kind === 'book' || kind === 'podcast'
+
 function rank(indexes: readonly WordIndex[], raters: readonly Rater[], phrase: string): ResultSection[] {
-  const rankings = new Map<ResultKind, Ranking>()
+  const rankings = RESULT_KINDS.map((kind): Ranking => ({
+    kind,
+    limit: isOfItems(kind) ? MOST_ITEMS : MOST_GROUPS,
+    count: 0,
+    scoreToBeat: 0,
+    best: [],
+  }))
   for (const index of indexes) {
+    const { entries, kinds, nameLengths } = index
     const scores = scoresIn(index, raters)
     for (let at = 0; at < scores.length; at++) {
-      const score = scores[at]
-      const entry = score && index.entries[at]
-      if (!entry) continue
-      const kind = 'item' in entry ? entry.item.mediaType : entry.kind
-      if (kind === 'collection') continue
-      const { foldedName } = entry
-      const bonus =
-        foldedName === phrase ? BONUS.wholeName : foldedName.startsWith(phrase) ? BONUS.startOfName : 0
-      const ranking = rankings.get(kind) ?? { count: 0, best: [] }
-      if (ranking.count++ === 0) rankings.set(kind, ranking)
-      enter(ranking, entry, score + bonus, 'item' in entry ? MOST_ITEMS : MOST_GROUPS)
+      const found = scores[at]
+      const ranking = found && rankings[kinds[at] ?? 0]
+      if (!ranking) continue
+      ranking.count++
+      const isWholeName = nameLengths[at] === phrase.length && entries[at]?.foldedName === phrase
+      const score = isWholeName ? found + WHOLE_NAME_BONUS : found
+      const entry = score > ranking.scoreToBeat && entries[at]
+      if (entry) enter(ranking, entry, score)
     }
   }
-  return [...rankings]
-    .sort(([, a], [, b]) => (b.best[0]?.score ?? 0) - (a.best[0]?.score ?? 0))
-    .map(([kind, { count, best }]) =>
-      kind === 'book' || kind === 'podcast'
+  return rankings
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => (b.best[0]?.score ?? 0) - (a.best[0]?.score ?? 0))
+    .map(({ kind, count, best }) =>
+      isOfItems(kind)
         ? { kind, count, items: best.flatMap(({ entry }) => ('item' in entry ? entry.item : [])) }
         : { kind, count, groups: best.flatMap(({ entry }) => ('item' in entry ? [] : entry)) },
     )

@@ -4,12 +4,17 @@ import { each, type Work } from '../library/slices'
 import { fold, wordsOf } from '../model/text'
 
 /** Where a word stands in an entry. A higher one counts for more. */
-export const FIELD = { narrator: 0, subtitle: 1, authorOrSeries: 2, name: 3 }
-export const FIELD_COUNT = 4
+export const FIELD = { narrator: 0, subtitle: 1, authorOrSeries: 2, name: 3, startOfName: 5 }
+export const FIELD_COUNT = 8
+
+export const RESULT_KINDS = ['book', 'podcast', ...NAMED_KINDS] as const
 
 /** Every distinct word of a library, with the places where it stands. */
 export interface WordIndex {
   entries: readonly (Title | Group)[]
+  /** By entry, so that ranking thousands of matches need not visit them. `kinds` index RESULT_KINDS. */
+  kinds: Uint8Array
+  nameLengths: Uint32Array
   words: readonly string[]
   /** The places of word `n` run from `starts[n]` to `starts[n + 1]`. */
   starts: Uint32Array
@@ -19,6 +24,9 @@ export interface WordIndex {
 
 export function* buildWordIndex(listing: Listing): Work<WordIndex> {
   const entries: (Title | Group)[] = []
+  const entryCount = NAMED_KINDS.reduce((sum, kind) => sum + listing.groups[kind].size, listing.items.length)
+  const kinds = new Uint8Array(entryCount)
+  const nameLengths = new Uint32Array(entryCount)
   const placesByWord = new Map<string, number[]>()
   const wordsByName = new Map<string, string[]>()
   let placeCount = 0
@@ -39,21 +47,24 @@ export function* buildWordIndex(listing: Listing): Work<WordIndex> {
     note(words, field)
   }
 
+  function add(entry: Title | Group, kind: (typeof RESULT_KINDS)[number]) {
+    const words = wordsOf(entry.foldedName)
+    note(words.splice(0, 1), FIELD.startOfName)
+    note(words, FIELD.name)
+    kinds[entries.length] = RESULT_KINDS.indexOf(kind)
+    nameLengths[entries.length] = entry.foldedName.length
+    entries.push(entry)
+  }
+
   yield* each(listing.titles.title, (title) => {
-    const { subtitle, authors, series, narrators } = title.item
-    note(wordsOf(title.foldedName), FIELD.name)
+    const { mediaType, subtitle, authors, series, narrators } = title.item
     if (subtitle) note(wordsOf(fold(subtitle)), FIELD.subtitle)
     for (const name of authors) noteName(name, FIELD.authorOrSeries)
     for (const { name } of series) noteName(name, FIELD.authorOrSeries)
     for (const name of narrators) noteName(name, FIELD.narrator)
-    entries.push(title)
+    add(title, mediaType)
   })
-  for (const kind of NAMED_KINDS) {
-    yield* each(listing.groups[kind].values(), (group) => {
-      noteName(group.name, FIELD.name)
-      entries.push(group)
-    })
-  }
+  for (const kind of NAMED_KINDS) yield* each(listing.groups[kind].values(), (group) => add(group, kind))
 
   const words: string[] = []
   const starts = new Uint32Array(placesByWord.size + 1)
@@ -64,5 +75,5 @@ export function* buildWordIndex(listing: Listing): Work<WordIndex> {
     end += own.length
     starts[words.push(word)] = end
   })
-  return { entries, words, starts, places }
+  return { entries, kinds, nameLengths, words, starts, places }
 }

@@ -1,5 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router'
 import { useEffect, useMemo } from 'react'
+import { ChapterList } from '@/bindings/chapter-list'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
 import { useFailureText } from '@/bindings/failure-text'
@@ -24,7 +25,6 @@ import {
 import { BookActions } from './book-actions'
 import { BookHeading } from './book-heading'
 import { BookMenu } from './book-menu'
-import { ChapterList } from './chapter-list'
 import { refusalOf } from './refusal'
 
 export function BookScreen() {
@@ -133,7 +133,7 @@ function KnownBook({
       )}
       <DetailLayout aside={aside}>
         {(top) => (
-          <ChapterList bookRef={bookRef} chapters={chapters} playable={canPlay}>
+          <ChapterList playableRef={bookRef} chapters={chapters} playable={canPlay}>
             {top}
             {about}
           </ChapterList>

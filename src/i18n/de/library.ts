@@ -33,6 +33,8 @@ export default {
     collections: 'Sammlungen',
     authors: 'Autoren',
     narrators: 'Sprecher',
+    latest: 'Neueste',
+    'in-progress': 'Angefangen',
   },
   kind: { series: 'Reihe', collection: 'Sammlung', author: 'Autor', narrator: 'Sprecher' },
   playlists: 'Playlists',

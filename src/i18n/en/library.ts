@@ -33,6 +33,8 @@ export default {
     collections: 'Collections',
     authors: 'Authors',
     narrators: 'Narrators',
+    latest: 'Latest',
+    'in-progress': 'In progress',
   },
   kind: { series: 'Series', collection: 'Collection', author: 'Author', narrator: 'Narrator' },
   playlists: 'Playlists',

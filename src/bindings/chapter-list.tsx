@@ -1,6 +1,6 @@
 import { useCallback, type ReactNode } from 'react'
-import { useCore } from '@/bindings/core-context'
-import { useRowPart } from '@/bindings/use-value'
+import { useCore } from './core-context'
+import { useRowPart } from './use-value'
 import { chapterIndexAt } from '@/core/model/chapters'
 import type { Chapter } from '@/core/model/item'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
@@ -8,19 +8,19 @@ import { useFormat, useTranslation } from '@/i18n'
 import { List, Row, rowHeight, Section, useLayout } from '@/ui'
 
 interface Props {
-  bookRef: PlayableRef
+  playableRef: PlayableRef
   chapters: readonly Chapter[]
   playable: boolean
   /** Scrolls above the chapters. */
   children: ReactNode
 }
 
-export function ChapterList({ bookRef, chapters, playable, children }: Props) {
+export function ChapterList({ playableRef, chapters, playable, children }: Props) {
   const { progress, player } = useCore()
   const { t } = useTranslation('item')
   const format = useFormat()
   const { fontScale } = useLayout()
-  const currentIndex = useRowPart(progress.rows, keyOf(bookRef), (row) =>
+  const currentIndex = useRowPart(progress.rows, keyOf(playableRef), (row) =>
     row && row.positionSec > 0 && row.finishedAtMs === null ? chapterIndexAt(chapters, row.positionSec) : -1,
   )
   const renderChapter = useCallback(
@@ -31,10 +31,10 @@ export function ChapterList({ bookRef, chapters, playable, children }: Props) {
         lines={1}
         divider
         current={index === currentIndex}
-        onPress={playable ? () => void player.play(bookRef, { fromSec: startSec }) : undefined}
+        onPress={playable ? () => void player.play(playableRef, { fromSec: startSec }) : undefined}
       />
     ),
-    [t, format, currentIndex, playable, player, bookRef],
+    [t, format, currentIndex, playable, player, playableRef],
   )
   return (
     <List
