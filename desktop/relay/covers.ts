@@ -4,6 +4,8 @@ import { cacheKeyOf, mediaTargetOf } from './media-target'
 import type { Upstream } from './upstream'
 
 const LIMIT_BYTES = 20 * 1024 * 1024
+/** A cover that never comes would hold one of the lane's six connections for good. */
+const PATIENCE_MS = 30_000
 const PICTURE = /^image\/(jpeg|png|webp|gif|avif)\b/
 
 /** With `ts`, a changed cover has a new address. */
@@ -18,7 +20,12 @@ function show(c: HostContext, picture: Buffer): Response {
 export function createCovers(upstream: Upstream, cache: DiskCache, laneOrigin: string) {
   async function download(c: HostContext): Promise<Buffer | null> {
     const headers = { accept: 'image/webp,*/*' }
-    const incoming = await upstream.send({ ...mediaTargetOf(c), headers, signal: whenDropped(c) })
+    const patience = new AbortController()
+    const giveUp = () => patience.abort()
+    const timer = setTimeout(giveUp, PATIENCE_MS)
+    whenDropped(c).addEventListener('abort', giveUp)
+    c.env.outgoing.once('close', () => clearTimeout(timer))
+    const incoming = await upstream.send({ ...mediaTargetOf(c), headers, signal: patience.signal })
     if (incoming.statusCode !== 200 || !PICTURE.test(incoming.headers['content-type'] ?? '')) {
       incoming.resume()
       return null

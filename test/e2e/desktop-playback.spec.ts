@@ -53,3 +53,27 @@ test('a refused audio request is not taken for a format that needs a transcode',
   await expectSound(page)
   expect(server.control.requests.filter(({ path }) => path.includes('/hls/'))).toEqual([])
 })
+
+test.describe('with a shelf full of covers', () => {
+  const shelf = Array.from({ length: 12 }, (_, index) => ({ title: `Volume ${index}`, durationSec: 60 }))
+  test.use({ serverOptions: { library: { books: shelf } } })
+
+  test('covers that never come hold up no request, save or sound', async ({ app, page, server }) => {
+    server.control.fault({ kind: 'hang', route: '/cover' })
+    await app.signIn()
+    await expect
+      .poll(() => server.control.requests.filter(({ path }) => path.endsWith('/cover')).length)
+      .toBeGreaterThanOrEqual(6)
+    await page
+      .getByRole('button', { name: /^Volume/ })
+      .first()
+      .click()
+    await play(page)
+    await expect.poll(async () => (await soundOf(page))?.offsetSec).toBeGreaterThan(1)
+    await page
+      .getByRole('button', { name: /^Pause/ })
+      .first()
+      .click()
+    await expect.poll(() => server.control.sessions()).toHaveLength(1)
+  })
+})

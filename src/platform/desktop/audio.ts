@@ -16,6 +16,7 @@ export function createAudio(link: HostLink): Audio & { halt(): void } {
     (command) => events.emit({ type: 'command', command }),
     (offsetSec) => events.emit({ type: 'command', command: { name: 'seek', to: { index, offsetSec } } }),
   )
+  const listeners = { onChange, onFailure, onOpened: (deck: Deck) => deck === current && apply() }
   let sources: AudioSource[] = []
   let current: Deck | null = null
   let next: Deck | null = null
@@ -27,9 +28,10 @@ export function createAudio(link: HostLink): Audio & { halt(): void } {
   let ticker: ReturnType<typeof setInterval> | undefined
   let preloader: ReturnType<typeof setTimeout> | undefined
 
-  function phaseOf({ element }: Deck): AudioPhase {
+  function phaseOf({ element, failure }: Deck): AudioPhase {
     if (element.ended && index === sources.length - 1) return 'ended'
     if (!isWanted) return 'paused'
+    if (failure || element.error) return 'waiting'
     return element.paused || element.seeking || element.readyState < element.HAVE_FUTURE_DATA
       ? 'waiting'
       : 'playing'
@@ -80,12 +82,13 @@ export function createAudio(link: HostLink): Audio & { halt(): void } {
   }
 
   function onFailure(deck: Deck) {
-    if (deck === current && deck.failure) events.emit({ type: 'failed', cue, ...deck.failure })
+    if (deck !== current || !deck.failure) return
+    events.emit({ type: 'failed', cue, ...deck.failure })
   }
 
   function preload() {
     const source = sources[index + 1]
-    if (source) next ??= openDeck(link, source, 0, { onChange, onFailure })
+    if (source) next ??= openDeck(link, source, 0, listeners)
   }
 
   function releaseDecks() {
@@ -104,7 +107,7 @@ export function createAudio(link: HostLink): Audio & { halt(): void } {
     if (ready) next = null
     releaseDecks()
     index = place.index
-    current = ready ?? openDeck(link, source, place.offsetSec, { onChange, onFailure })
+    current = ready ?? openDeck(link, source, place.offsetSec, listeners)
     if (ready && place.offsetSec > 0) ready.seek(place.offsetSec)
     apply()
   }

@@ -1,4 +1,4 @@
-import { needsHlsLibrary } from './deck'
+import { needsHlsLibrary } from './hls'
 
 /** ffprobe's names, which the server reports, as browsers spell them. */
 const CODECS: Record<string, string> = { aac: 'mp4a.40.2', eac3: 'ec-3', ac3: 'ac-3' }

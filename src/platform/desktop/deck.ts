@@ -1,4 +1,5 @@
-import { type AudioEvent, type AudioSource, HLS_MIME_TYPE } from '@/core/ports/audio'
+import type { AudioEvent, AudioSource } from '@/core/ports'
+import { attachHls, needsHlsLibrary } from './hls'
 import type { HostLink } from './host-link'
 
 export type DeckFailure = Pick<Extract<AudioEvent, { type: 'failed' }>, 'reason' | 'detail'>
@@ -14,13 +15,12 @@ export interface Deck {
 }
 
 interface Listeners {
+  onOpened(deck: Deck): void
   onChange(deck: Deck): void
   onFailure(deck: Deck): void
 }
 
-const CHANGES = ['playing', 'waiting', 'pause', 'seeked', 'ended', 'timeupdate', 'loadedmetadata']
-
-export const needsHlsLibrary = (mimeType: string) => mimeType === HLS_MIME_TYPE && 'MediaSource' in window
+const CHANGES = ['playing', 'waiting', 'pause', 'seeked', 'ended', 'timeupdate']
 
 async function explain(link: HostLink, uri: string, error: MediaError): Promise<DeckFailure> {
   const detail = error.message || `Media error ${error.code}`
@@ -71,23 +71,7 @@ export function openDeck(link: HostLink, source: AudioSource, startSec: number, 
   function arrive() {
     if (wantedSec) element.currentTime = wantedSec
     wantedSec = null
-  }
-
-  /** A browser's own HLS starts at the first segment, which makes the server transcode from there. */
-  async function attachHls() {
-    const { default: Hls } = await import('hls.js/light')
-    if (signal.aborted) return
-    const hls = new Hls({ startPosition: deck.offsetSec(), enableWorker: false, backBufferLength: 120 })
-    signal.addEventListener('abort', () => hls.destroy())
-    hls.on(Hls.Events.ERROR, (_, { fatal, type, details }) => {
-      const isNetwork = type === Hls.ErrorTypes.NETWORK_ERROR
-      // The host has already waited for the segment, so its refusal is final.
-      const isRefused =
-        details === Hls.ErrorDetails.FRAG_LOAD_ERROR && element.readyState < element.HAVE_FUTURE_DATA
-      if (fatal || isRefused) fail({ reason: isNetwork ? 'network' : 'decode', detail: details })
-    })
-    hls.loadSource(source.uri)
-    hls.attachMedia(element)
+    listeners.onOpened(deck)
   }
 
   element.addEventListener('loadedmetadata', arrive, { signal })
@@ -102,7 +86,9 @@ export function openDeck(link: HostLink, source: AudioSource, startSec: number, 
   element.preload = 'auto'
   document.body.append(element)
   if (needsHlsLibrary(source.mimeType)) {
-    attachHls().catch((error) => fail({ reason: 'unknown', detail: String(error) }))
+    attachHls(element, source.uri, deck.offsetSec, signal, fail).catch((error) =>
+      fail({ reason: 'unknown', detail: String(error) }),
+    )
   } else {
     element.src = source.uri
   }
