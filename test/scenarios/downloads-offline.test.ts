@@ -174,3 +174,17 @@ test('a download that completes during streaming takes over at the same place', 
   expect(device.audio.now().phase).toBe('playing')
   expect(Math.abs(device.audio.now().positionSec - 121)).toBeLessThan(1.5)
 })
+
+test('removing the download that is playing goes on as a stream from the same place', async () => {
+  const setup = await setUp()
+  const { world, device, download } = setup
+  await download('tide')
+  await listen(setup, 'tide', 20)
+  await world.until(device.core.downloads.remove(device.ref('tide')))
+  await world.wait(10)
+  expect(device.audio.now()).toMatchObject({
+    phase: 'playing',
+    source: { uri: expect.stringMatching(/^https:/) },
+  })
+  expect(Math.abs(device.audio.now().positionSec - 30)).toBeLessThan(1.5)
+})
