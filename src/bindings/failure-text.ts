@@ -1,5 +1,4 @@
-import type { ServerFailure } from '@/core/api/errors'
-import { MAX_REPLY_BYTES } from '@/core/api/http'
+import { MAX_REPLY_BYTES, type ServerFailure } from '@/core/api/errors'
 import { useFormat, useTranslation } from '@/i18n'
 
 export interface FailureWords {

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 import { expect, test } from 'vitest'
-import { MAX_REPLY_BYTES } from '@/core/api/http'
+import { MAX_REPLY_BYTES } from '@/core/api/errors'
 import { failWith, GATE, redirect, setUp } from './account-setup'
 
 const HOUR_MS = 3_600_000

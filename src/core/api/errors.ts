@@ -1,3 +1,5 @@
+export const MAX_REPLY_BYTES = 64_000_000
+
 export type UnreachableCause = 'name-not-found' | 'refused' | 'timed-out' | 'certificate' | 'other'
 
 export type ServerFailure =

@@ -2,11 +2,10 @@ import { createFetch, FetchError } from 'ofetch'
 import type { Foundation } from '../foundation'
 import type { Route } from '../ports'
 import type { ServerRequest } from './connection'
-import { failureOf, ServerError, type ServerFailure } from './errors'
+import { failureOf, MAX_REPLY_BYTES, ServerError, type ServerFailure } from './errors'
 import { causeOf, wordsOf } from './http-cause'
 import { startDeadline, type Deadline } from './http-deadline'
 
-export const MAX_REPLY_BYTES = 64_000_000
 const SILENCE_MS = 10_000
 
 export interface HttpRequest extends Omit<ServerRequest<unknown>, 'schema'> {
