@@ -26,6 +26,12 @@ export function isOwnWrite(row: ProgressRow, record: ServerProgress): boolean {
   )
 }
 
+/** One of our earlier writes, or a mark that we have since undone, has landed on top of a newer one. */
+function cameLate(row: ProgressRow, record: ServerProgress): boolean {
+  const markIsUndone = row.finishedAtMs === null && row.sent.some(({ atMs }) => atMs === record.finishedAtMs)
+  return isOwnWrite(row, record) && (markIsUndone || record.updatedAtMs < (row.seen?.updatedAtMs ?? 0))
+}
+
 /** Hiding an item, or an idle client repeating itself, moves the record's time although nobody listened. */
 function movedElsewhere(row: ProgressRow, record: ServerProgress): boolean {
   if (isOwnWrite(row, record)) return false
@@ -42,8 +48,7 @@ export function merge(local: ProgressRow, record: ServerProgress, moment: MergeM
     refused: false,
     seen: { positionSec, finishedAtMs, updatedAtMs },
   }
-  if (isOwnWrite(local, record) && updatedAtMs < (local.seen?.updatedAtMs ?? 0)) {
-    // One of our earlier writes has arrived late, over a newer one.
+  if (cameLate(local, record)) {
     return { row: { ...row, dirty: true, needsOverwrite: true }, history: null }
   }
   if (!movedElsewhere(local, record)) return { row, history: null }
