@@ -69,9 +69,8 @@ export const podcastRoutes = router()
     requireAdmin(c)
     const { rssFeed } = bodyOf(c, FeedRequest, 'Invalid request body. "rssFeed" must be a valid URL')
     const feed = c.env.state.settings.feeds.find(({ url }) => url === new URL(rssFeed).href)
-    return json(c, {
-      podcast: feedJson(feed ?? refuse(404, 'Podcast RSS feed request failed or invalid response data')),
-    })
+    if (!feed?.episodes.length) return refuse(404, 'Podcast RSS feed request failed or invalid response data')
+    return json(c, { podcast: feedJson(feed) })
   })
   .post('/podcasts', (c) => {
     const { state } = c.env
@@ -123,7 +122,13 @@ export const podcastRoutes = router()
   .get('/libraries/:id/episode-downloads', (c) => {
     const { current, waiting } =
       libraryTypeOf(c) === 'podcast' ? queueJson(c.env.state) : { current: [], waiting: [] }
-    return json(c, { currentDownload: current[0], queue: waiting })
+    const reply = { currentDownload: current[0], queue: waiting }
+    if (c.req.query('sort') === 'random') return json(c, reply)
+    // Like every reply under /libraries, it is kept until the database changes, and the queue is not in there.
+    const { queueReplies } = c.env.state.memory
+    const key = `${c.var.user.id} ${c.req.url}`
+    if (!queueReplies.has(key)) queueReplies.set(key, reply)
+    return json(c, queueReplies.get(key))
   })
   .get('/libraries/:id/podcast-titles', (c) => {
     const { state } = c.env

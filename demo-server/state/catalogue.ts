@@ -24,6 +24,7 @@ export function createFile(state: State, spec: FileSpec, stem: string, modifiedA
 function register<T extends Item>(state: State, item: T): T {
   state.items.set(item.id, item)
   state.memory.sortedLists.clear()
+  state.memory.queueReplies.clear()
   return item
 }
 
@@ -98,12 +99,14 @@ export function loadLibrary(state: State, spec: LibrarySpec): void {
 export function touch(state: State, item: Item): void {
   item.updatedAtMs = Math.max(state.now(), item.updatedAtMs + 1)
   state.memory.sortedLists.clear()
+  state.memory.queueReplies.clear()
 }
 
 /** Bookmarks and listening sessions outlive their item, as on the real server. */
 export function removeItem(state: State, item: Item): void {
   state.items.delete(item.id)
   state.memory.sortedLists.clear()
+  state.memory.queueReplies.clear()
   const remains = (ref: MediaRef) => ref.libraryItemId !== item.id
   for (const user of state.users) {
     user.progress = user.progress.filter(remains)

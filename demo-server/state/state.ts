@@ -16,6 +16,7 @@ export interface ServerEvent {
 export interface Memory {
   openSessions: Map<string, OpenSession>
   sortedLists: Map<string, Item[]>
+  queueReplies: Map<string, object>
   episodeQueue: EpisodeFetch[]
   authCalls: { count: number; resetAtMs: number }
   openIdAttempts: Map<string, { state: string; challenge: string; redirectUri: string }>
@@ -49,6 +50,7 @@ export const nextId = (state: State) => stableId(state.seed, String(++state.seri
 export const freshMemory = (): Memory => ({
   openSessions: new Map(),
   sortedLists: new Map(),
+  queueReplies: new Map(),
   episodeQueue: [],
   authCalls: { count: 0, resetAtMs: 0 },
   openIdAttempts: new Map(),
