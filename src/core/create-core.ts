@@ -8,6 +8,8 @@ import { createLibraries } from './library/create-libraries'
 import { createShowPreferences } from './library/show-preferences'
 import { createLog } from './log/log'
 import { createPlayback } from './player/create-playback'
+import { createPodcasts } from './podcasts/create-podcasts'
+import { createEpisodeIndex } from './podcasts/episode-index'
 import type { Ports } from './ports'
 import { createProgress } from './progress/create-progress'
 import { createSettings } from './settings/settings'
@@ -33,7 +35,9 @@ export async function createCore(ports: Ports) {
   const catalogue = { accounts, sync, progress, bookmarks, shows, libraries }
   const offline = createDownloadServices(base, catalogue)
   const browsing = createBrowsing(base, { ...catalogue, ...offline })
-  const playback = createPlayback(base, { ...catalogue, ...offline })
+  const episodes = createEpisodeIndex(base, { ...catalogue, ...offline })
+  const podcasts = createPodcasts(base, { ...catalogue, episodes })
+  const playback = createPlayback(base, { ...catalogue, ...offline, episodes })
   const automaticDownloads = createAutomaticDownloads(base, { ...catalogue, ...offline, ...playback })
 
   // Registered after the player's step, so the final sync carries the last second heard.
@@ -45,6 +49,8 @@ export async function createCore(ports: Ports) {
     ...catalogue,
     downloads: offline.downloads,
     automaticDownloads,
+    episodes,
+    podcasts,
     ...browsing,
     ...playback,
     settings: base.settings,

@@ -160,7 +160,7 @@ export function summaryOfExpanded(found: ExpandedItem): ItemSummary {
   return { ...item, authors: authors.map(({ name }) => name), narrators, series }
 }
 
-function readEpisode(input: unknown): Episode | null {
+export function readEpisode(input: unknown): Episode | null {
   const { success, output } = v.safeParse(episode, input)
   if (!success) return null
   return {

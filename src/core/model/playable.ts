@@ -1,18 +1,48 @@
-import type { ItemDetail, Playable, Track } from './item'
+import type { Episode, ItemDetail, ItemSummary, Playable, Track } from './item'
 import type { PlayableRef } from './refs'
+
+/** An episode with as much of its show as it takes to list and play it. */
+export interface ShowEpisode {
+  ref: PlayableRef
+  show: Pick<ItemSummary, 'libraryId' | 'title' | 'coverVersion'>
+  episode: Episode
+}
 
 /** Null when the item holds no audio for this reference. */
 export function playableOf(item: ItemDetail, ref: PlayableRef): Playable | null {
-  const shared = { ref, libraryId: item.libraryId, coverVersion: item.coverVersion }
-  if (ref.episodeId === null) {
-    if (item.unplayable || item.tracks.length === 0) return null
-    const { title, durationSec, chapters, tracks } = item
-    return { ...shared, title, byline: item.authors.join(', '), durationSec, chapters, tracks }
+  if (ref.episodeId !== null) {
+    const episode = item.episodes.find(({ id }) => id === ref.episodeId)
+    return episode ? playableOfEpisode({ ref, show: item, episode }) : null
   }
-  const episode = item.episodes.find(({ id }) => id === ref.episodeId)
-  if (!episode?.track) return null
+  if (item.unplayable || item.tracks.length === 0) return null
+  const { libraryId, coverVersion, title, durationSec, chapters, tracks } = item
+  return {
+    ref,
+    libraryId,
+    coverVersion,
+    title,
+    byline: item.authors.join(', '),
+    durationSec,
+    chapters,
+    tracks,
+  }
+}
+
+export function playableOfEpisode({ ref, show, episode }: ShowEpisode): Playable | null {
+  const { libraryId, coverVersion } = show
   const { title, durationSec, chapters, track } = episode
-  return { ...shared, title, byline: item.title, durationSec, chapters, tracks: [track] }
+  return (
+    track && {
+      ref,
+      libraryId,
+      coverVersion,
+      title,
+      byline: show.title,
+      durationSec,
+      chapters,
+      tracks: [track],
+    }
+  )
 }
 
 export function trackPath(itemId: string, track: Track): string {

@@ -2,6 +2,7 @@ import type { Accounts } from '../accounts/contract'
 import type { Downloads } from '../downloads/contract'
 import type { Libraries } from '../library/contract'
 import type { ShowPreferences } from '../library/show-preferences'
+import type { EpisodeIndex } from '../podcasts/episode-index'
 import type { ProgressBook } from '../progress/contract'
 
 export interface PlaybackServices {
@@ -10,4 +11,5 @@ export interface PlaybackServices {
   libraries: Libraries
   downloads: Downloads
   shows: ShowPreferences
+  episodes: Pick<EpisodeIndex, 'find'>
 }

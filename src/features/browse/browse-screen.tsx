@@ -1,4 +1,6 @@
 import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
 import { useCore } from '@/bindings/core-context'
 import { CopyProgress, LibraryBanner, NoLibrary } from '@/bindings/library-notices'
 import { SearchButton } from '@/bindings/search-button'
@@ -7,19 +9,26 @@ import { useValue } from '@/bindings/use-value'
 import type { GroupKind } from '@/core/library/groups'
 import { TITLE_SORTS } from '@/core/library/listing'
 import { useTranslation } from '@/i18n'
-import { Chip, ChipRow, IconButton, Screen, Tabs } from '@/ui'
+import { IconButton, Screen, space, Tabs, useGutter } from '@/ui'
 import { CollectionsTab, NamedGroupsTab } from './group-tabs'
 import { LibraryMenu } from './library-menu'
 import { TitlesTab } from './titles-tab'
 import { useFollowedParam } from './use-followed-param'
 
-const TABS = ['titles', 'series', 'collections', 'authors', 'narrators'] as const
+const BOOK_TABS = ['titles', 'series', 'collections', 'authors', 'narrators'] as const
+const PODCAST_TABS = ['titles', 'latest', 'in-progress'] as const
+const TABS = [...BOOK_TABS, ...PODCAST_TABS] as const
 const KIND_OF_TAB = { series: 'series', authors: 'author', narrators: 'narrator' } satisfies Record<
   string,
   GroupKind
 >
 
-export function BrowseScreen() {
+interface Props {
+  /** Draws a podcast library's tabs of episodes. */
+  episodeList: (libraryId: string, list: 'latest' | 'in-progress') => ReactNode
+}
+
+export function BrowseScreen({ episodeList }: Props) {
   const { accounts, libraries } = useCore()
   const { t } = useTranslation('library')
   const accountId = useValue(accounts.activeId)
@@ -27,6 +36,7 @@ export function BrowseScreen() {
   const catalogue = useCatalogue(library?.id)
   const [chosenTab, setTab] = useFollowedParam('tab', TABS)
   const [sort, setSort] = useFollowedParam('sort', TITLE_SORTS)
+  const gutter = useGutter()
   const title = t('tabs.browse', { ns: 'common' })
 
   if (accountId === null || !library || !catalogue) {
@@ -36,7 +46,8 @@ export function BrowseScreen() {
       </Screen>
     )
   }
-  const tab = library.mediaType === 'podcast' ? 'titles' : chosenTab
+  const tabs: readonly (typeof chosenTab)[] = library.mediaType === 'book' ? BOOK_TABS : PODCAST_TABS
+  const tab = tabs.includes(chosenTab) ? chosenTab : 'titles'
   const key = `${library.id}/${tab}`
   const shared = { accountId, catalogue }
 
@@ -52,22 +63,29 @@ export function BrowseScreen() {
         </>
       }
     >
-      {library.mediaType === 'book' ? (
+      <View>
         <Tabs
           label={t('browseBy')}
-          options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
+          options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
           value={tab}
           onChange={setTab}
         />
-      ) : (
-        <ChipRow>
-          <Chip icon="add" title={t('addPodcast')} onPress={() => router.push('/podcast-search')} />
-        </ChipRow>
-      )}
+        {library.mediaType === 'podcast' && (
+          <IconButton
+            icon="add"
+            tone="accent"
+            label={t('addPodcast')}
+            style={{ position: 'absolute', right: gutter - space.md }}
+            onPress={() => router.push('/podcast-search')}
+          />
+        )}
+      </View>
       <LibraryBanner catalogue={catalogue} />
       <CopyProgress catalogue={catalogue} />
       {tab === 'titles' ? (
         <TitlesTab key={key} {...shared} mediaType={library.mediaType} sort={sort} onSort={setSort} />
+      ) : tab === 'latest' || tab === 'in-progress' ? (
+        episodeList(library.id, tab)
       ) : tab === 'collections' ? (
         <CollectionsTab key={key} {...shared} />
       ) : (

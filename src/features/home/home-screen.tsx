@@ -16,7 +16,7 @@ import { LibraryChips } from './library-chips'
 
 interface Props {
   /** Draws the shelves of episodes that open a podcast library's Home. */
-  episodeShelves?: (libraryId: string) => ReactNode
+  episodeShelves: (libraryId: string) => ReactNode
 }
 
 export function HomeScreen({ episodeShelves }: Props) {
@@ -33,7 +33,7 @@ export function HomeScreen({ episodeShelves }: Props) {
       title={t('tabs.home', { ns: 'common' })}
       actions={
         <>
-          <View style={{ maxWidth: '45%' }}>
+          <View style={{ maxWidth: 170 }}>
             <SyncStatus accountId={accountId} />
           </View>
           <SearchButton />
@@ -45,7 +45,7 @@ export function HomeScreen({ episodeShelves }: Props) {
       {catalogue && !shelves && <AwaitingCopy catalogue={catalogue} />}
       {library && shelves && (
         <>
-          {library.mediaType === 'podcast' && episodeShelves?.(library.id)}
+          {library.mediaType === 'podcast' && episodeShelves(library.id)}
           <ContinueListening accountId={accountId} items={shelves.continueListening} />
           <ItemShelf title={t('continueSeries')} accountId={accountId} items={shelves.continueSeries} />
           <ItemShelf

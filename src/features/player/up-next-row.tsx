@@ -1,6 +1,7 @@
 import { useCore } from '@/bindings/core-context'
 import { useCanPlay } from '@/bindings/use-can-play'
 import { ItemCover } from '@/bindings/item-cover'
+import { useEpisode } from '@/bindings/use-episode'
 import { useValue } from '@/bindings/use-value'
 import type { PlayableRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
@@ -12,23 +13,22 @@ interface Props {
   playableRef: PlayableRef
   index: number
   count: number
+  lines: number
   onPlay?: () => void
 }
 
 function useLabel(ref: PlayableRef) {
   const { downloads, libraries } = useCore()
   const { t } = useTranslation('player')
+  const { found } = useEpisode(ref)
   const saved = useValue(libraries.details.state(ref)).item ?? downloads.kept(ref)
   const item = saved ?? libraries.summary(ref)
-  const episode = saved?.episodes.find(({ id }) => id === ref.episodeId)
-  return {
-    item,
-    title: (ref.episodeId === null ? item?.title : episode?.title) ?? t('queue.unknown'),
-    byline: ref.episodeId === null ? item?.authors.join(', ') : item?.title,
-  }
+  if (found) return { item: found.show, title: found.episode.title, byline: found.show.title }
+  if (ref.episodeId !== null) return { item, title: t('queue.unknown'), byline: item?.title }
+  return { item, title: item?.title ?? t('queue.unknown'), byline: item?.authors.join(', ') }
 }
 
-export function UpNextRow({ playableRef: ref, index, count, onPlay }: Props) {
+export function UpNextRow({ playableRef: ref, index, count, lines, onPlay }: Props) {
   const { player, upNext } = useCore()
   const { t } = useTranslation('player')
   const { item, title, byline } = useLabel(ref)
@@ -49,7 +49,7 @@ export function UpNextRow({ playableRef: ref, index, count, onPlay }: Props) {
   return (
     <Row
       serif
-      lines={1}
+      lines={lines}
       title={title}
       subtitle={canPlay ? byline : t('notDownloaded')}
       label={t('named', { action: t('play', { ns: 'common' }), title })}

@@ -1,0 +1,1 @@
+export { FetchScreen as default } from '@/features/podcasts/curate/fetch-screen'

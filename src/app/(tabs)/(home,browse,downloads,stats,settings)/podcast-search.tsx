@@ -1,0 +1,1 @@
+export { PodcastSearchScreen as default } from '@/features/podcasts/curate/podcast-search-screen'

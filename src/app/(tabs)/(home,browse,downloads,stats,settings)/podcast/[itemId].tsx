@@ -1,0 +1,1 @@
+export { ShowScreen as default } from '@/features/podcasts/show/show-screen'

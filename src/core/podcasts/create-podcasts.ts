@@ -1,0 +1,29 @@
+import type { Accounts } from '../accounts/contract'
+import type { Foundation } from '../foundation'
+import { keyOf, type ItemRef } from '../model/refs'
+import { createCuration } from './curation'
+import { createEpisodeShelves, type ShelfServices } from './episode-shelves'
+import { createShowFetches, type ShowFetches } from './show-fetches'
+
+function held<Value>(values: Map<string, Value>, key: string, create: () => Value): Value {
+  const value = values.get(key) ?? create()
+  values.set(key, value)
+  return value
+}
+
+export function createPodcasts(base: Foundation, services: ShelfServices & { accounts: Accounts }) {
+  const { accounts, libraries } = services
+  const shelves = new Map<string, ReturnType<typeof createEpisodeShelves>>()
+  const fetches = new Map<string, ShowFetches>()
+  return {
+    ...createCuration(base, services),
+    shelvesOf: (accountId: string, libraryId: string) =>
+      held(shelves, `${accountId}/${libraryId}`, () =>
+        createEpisodeShelves(base, services, accountId, libraryId),
+      ),
+    fetchesOf: ({ accountId, itemId }: ItemRef, libraryId: string) =>
+      held(fetches, keyOf({ accountId, itemId }), () =>
+        createShowFetches(base, { accounts, details: libraries.details }, { accountId, itemId }, libraryId),
+      ),
+  }
+}

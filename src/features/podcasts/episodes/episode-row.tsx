@@ -1,0 +1,121 @@
+import { router } from 'expo-router'
+import { StyleSheet, View } from 'react-native'
+import { useCore } from '@/bindings/core-context'
+import { DownloadControl } from '@/bindings/download-control'
+import { ItemCover } from '@/bindings/item-cover'
+import { playableHref } from '@/bindings/links'
+import { PlayControl } from '@/bindings/play-control'
+import { useRowPart, useSelected } from '@/bindings/use-value'
+import { keyOf } from '@/core/model/refs'
+import type { ShowEpisode } from '@/core/model/playable'
+import { useFormat, useTranslation } from '@/i18n'
+import { Icon, IconButton, Row, rowHeight, space, Text, useLayout } from '@/ui'
+import { dotted, useEpisodeWords } from '../use-episode-words'
+import { useIsPlayed, useMarkAction } from './use-mark-action'
+
+const COVER_SIZE = 56
+
+/** A show's own list shares a tablet's width with its cover, so it needs more room for all four buttons. */
+export function useEpisodeRowShape(withShow: boolean) {
+  const { contentWidth, fontScale } = useLayout()
+  const roomy = contentWidth >= (withShow ? 700 : 1000)
+  return { roomy, height: rowHeight(fontScale, { lines: (roomy ? 2.5 : 3) + (withShow ? 0.7 : 0) }) }
+}
+
+interface Props {
+  entry: ShowEpisode
+  /** For a list of several shows' episodes. */
+  withShow?: boolean
+  onMore: (entry: ShowEpisode) => void
+}
+
+export function EpisodeRow({ entry, withShow = false, onMore }: Props) {
+  const { progress, player } = useCore()
+  const { t } = useTranslation('podcasts')
+  const format = useFormat()
+  const words = useEpisodeWords()
+  const { roomy, height } = useEpisodeRowShape(withShow)
+  const { ref, show, episode } = entry
+  const key = keyOf(ref)
+  const title = words.title(episode)
+  const mark = useMarkAction(entry)
+  const played = useIsPlayed(ref)
+  const isLoaded = useSelected(
+    player.state,
+    ({ playable }) => playable !== null && keyOf(playable.ref) === key,
+  )
+  const speed = useSelected(player.speed, () => player.speedOf(ref))
+  const standing = useRowPart(progress.rows, key, (row) => {
+    if (!row || row.positionSec === 0 || episode.durationSec === 0) return words.length(episode)
+    return t('left', { ns: 'player', time: format.duration((episode.durationSec - row.positionSec) / speed) })
+  })
+  const facts = dotted(words.date(episode), played ? t('played') : standing)
+
+  return (
+    <Row
+      serif
+      divider
+      lines={roomy ? 1 : 2}
+      current={isLoaded}
+      title={title}
+      label={[title, withShow && show.title, facts].filter(Boolean).join(', ')}
+      style={{ height }}
+      leading={
+        withShow && (
+          <ItemCover
+            itemRef={ref}
+            coverVersion={show.coverVersion}
+            title={show.title}
+            mediaType="podcast"
+            size={COVER_SIZE}
+          />
+        )
+      }
+      trailing={
+        <>
+          <IconButton
+            icon="more"
+            tone="soft"
+            label={t('moreFor', { ns: 'library', title })}
+            onPress={() => onMore(entry)}
+          />
+          {roomy && (
+            <IconButton
+              icon={mark.icon}
+              tone="soft"
+              label={t('named', { action: mark.title, title })}
+              onPress={mark.onPress}
+            />
+          )}
+          {(roomy || !withShow) && <DownloadControl compact playableRef={ref} title={title} />}
+          <PlayControl compact playableRef={ref} durationSec={episode.durationSec} title={title} />
+        </>
+      }
+      onPress={() => router.push(playableHref(ref))}
+      onLongPress={() => onMore(entry)}
+    >
+      {withShow && (
+        <Text variant="caption" numberOfLines={1}>
+          {show.title}
+        </Text>
+      )}
+      <View style={styles.facts}>
+        {played && <Icon name="finished" size={14} tone="accent" />}
+        <Text
+          variant={roomy ? 'small' : 'caption'}
+          tone="soft"
+          tabular
+          numberOfLines={1}
+          style={styles.words}
+        >
+          {facts}
+        </Text>
+      </View>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  words: { flexShrink: 1 },
+})

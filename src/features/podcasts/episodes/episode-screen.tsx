@@ -1,0 +1,132 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import { View } from 'react-native'
+import { ChapterList } from '@/bindings/chapter-list'
+import { ConnectionBanner } from '@/bindings/connection-banner'
+import { useCore } from '@/bindings/core-context'
+import { DownloadControl } from '@/bindings/download-control'
+import { useFailureText } from '@/bindings/failure-text'
+import { PlayControl } from '@/bindings/play-control'
+import { ProgressLine } from '@/bindings/progress-line'
+import { ResumeOffer } from '@/bindings/resume-offer'
+import { useEpisode } from '@/bindings/use-episode'
+import { useValue } from '@/bindings/use-value'
+import type { PlayableRef } from '@/core/model/refs'
+import type { ShowEpisode } from '@/core/model/playable'
+import { useFormat, useTranslation } from '@/i18n'
+import {
+  Button,
+  DetailLayout,
+  ErrorState,
+  IconButton,
+  Inset,
+  LinkText,
+  LoadingState,
+  RichText,
+  Screen,
+  Section,
+  space,
+  Text,
+  useDetailLayout,
+  useToast,
+} from '@/ui'
+import { showHref } from '../links'
+import { CoverWithHeading, Heading } from '../masthead'
+import { dotted, useEpisodeWords } from '../use-episode-words'
+import { useEpisodeMenu } from './episode-menu'
+import { useMarkAction } from './use-mark-action'
+
+export function EpisodeScreen() {
+  const accountId = useValue(useCore().accounts.activeId)
+  const { itemId, episodeId } = useLocalSearchParams<{ itemId: string; episodeId: string }>()
+  return accountId === null ? null : <Lookup key={episodeId} episodeRef={{ accountId, itemId, episodeId }} />
+}
+
+function Lookup({ episodeRef }: { episodeRef: PlayableRef }) {
+  const { t } = useTranslation('podcasts')
+  const failureText = useFailureText()
+  const { found, failure, retry } = useEpisode(episodeRef)
+  if (found) return <KnownEpisode entry={found} />
+  return (
+    <Screen title={t('episode')} hideTitle back>
+      {found === null ? (
+        <ErrorState title={t('episodeGone')} />
+      ) : failure ? (
+        <ErrorState title={t('episodeNotLoaded')} message={failureText(failure)} onRetry={retry} />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  )
+}
+
+function KnownEpisode({ entry }: { entry: ShowEpisode }) {
+  const { player } = useCore()
+  const { t } = useTranslation('podcasts')
+  const format = useFormat()
+  const toast = useToast()
+  const words = useEpisodeWords()
+  const { twoPane } = useDetailLayout()
+  const { open, menu } = useEpisodeMenu({ linksToShow: true })
+  const { ref, show, episode } = entry
+  const { durationSec, chapters, descriptionHtml } = episode
+  const title = words.title(episode)
+  const playFrom = (fromSec: number) => void player.play(ref, { fromSec })
+
+  // Notes also hold times of day, and a jump to the end would mark the episode played.
+  function followTimestamp(positionSec: number) {
+    if (durationSec === 0 || positionSec < durationSec) playFrom(positionSec)
+    else toast({ message: t('pastTheEnd', { duration: format.clock(durationSec) }) })
+  }
+
+  const heading = (
+    <Heading title={title} facts={dotted(words.date(episode), words.length(episode))}>
+      <LinkText onPress={() => router.push(showHref(ref.itemId))}>{show.title}</LinkText>
+    </Heading>
+  )
+  const aside = (
+    <>
+      <CoverWithHeading showRef={ref} show={show} heading={heading} />
+      <View style={{ gap: space.sm }}>
+        <ProgressLine playableRef={ref} />
+        <ResumeOffer playableRef={ref} chapters={chapters} onChosen={playFrom} />
+        <PlayControl playableRef={ref} durationSec={durationSec} title={title} />
+        <DownloadControl playableRef={ref} title={title} />
+        <Button variant="quiet" {...useMarkAction(entry)} />
+      </View>
+    </>
+  )
+
+  return (
+    <Screen
+      title={title}
+      hideTitle
+      back
+      scroll={false}
+      actions={<IconButton icon="more" label={t('more', { ns: 'common' })} onPress={() => open(entry)} />}
+    >
+      <ConnectionBanner />
+      <DetailLayout aside={aside}>
+        {(top) => (
+          <ChapterList playableRef={ref} chapters={chapters} playable>
+            {top}
+            {twoPane && <Inset>{heading}</Inset>}
+            <Section title={t('showNotes')}>
+              <Inset>
+                {descriptionHtml ? (
+                  <RichText
+                    html={descriptionHtml}
+                    collapsible={chapters.length > 0}
+                    onTimestamp={followTimestamp}
+                  />
+                ) : (
+                  <Text tone="soft">{t('noShowNotes')}</Text>
+                )}
+              </Inset>
+            </Section>
+          </ChapterList>
+        )}
+      </DetailLayout>
+      {menu}
+    </Screen>
+  )
+}

@@ -1,0 +1,6 @@
+import type { Href } from 'expo-router'
+import { itemHref } from '@/bindings/links'
+
+export const showHref = (itemId: string): Href => itemHref({ id: itemId, mediaType: 'podcast' })
+
+export const fetchHref = (itemId: string): Href => `/podcast-episodes/${encodeURIComponent(itemId)}`

@@ -1,0 +1,59 @@
+import { useMemo, useState, useSyncExternalStore } from 'react'
+import { useCore } from '@/bindings/core-context'
+import { useRowPart, useValue } from '@/bindings/use-value'
+import { inShowOrder } from '@/core/library/show-preferences'
+import type { Episode } from '@/core/model/item'
+import { keyOf, type ItemRef } from '@/core/model/refs'
+import {
+  episodeToPlay,
+  passing,
+  titled,
+  type EpisodeFacts,
+  type EpisodeFilter,
+} from '@/core/podcasts/episode-filter'
+
+export type EpisodeListView = ReturnType<typeof useEpisodeList>
+
+/** A show's episodes as the listener has ordered and narrowed them. */
+export function useEpisodeList(showRef: ItemRef, episodes: readonly Episode[] | undefined) {
+  const { shows, progress, downloads } = useCore()
+  const [filter, setFilter] = useState<EpisodeFilter>('all')
+  const [text, setText] = useState('')
+  const order = useRowPart(shows.rows, keyOf(showRef), () => shows.of(showRef).order)
+  const outline = useValue(progress.outline)
+  const downloadedIds = useSyncExternalStore(downloads.rows.watchAll, () =>
+    downloads.rows
+      .all()
+      .filter(
+        ({ ref, state }) =>
+          state === 'complete' && ref.accountId === showRef.accountId && ref.itemId === showRef.itemId,
+      )
+      .map(({ ref }) => ref.episodeId)
+      .join(' '),
+  )
+
+  const facts = useMemo((): EpisodeFacts & { outline: number } => {
+    const downloaded = new Set(downloadedIds.split(' '))
+    return {
+      outline,
+      progressOf: ({ id }) => progress.rows.get(keyOf({ ...showRef, episodeId: id })),
+      isDownloaded: ({ id }) => downloaded.has(id),
+    }
+  }, [progress, showRef, outline, downloadedIds])
+  const inOrder = useMemo(() => inShowOrder(episodes ?? [], order), [episodes, order])
+  const named = useMemo(() => titled(inOrder, text), [inOrder, text])
+  const shown = useMemo(() => passing(named, filter, facts), [named, filter, facts])
+  const next = useMemo(() => episodeToPlay(inOrder, facts), [inOrder, facts])
+
+  return {
+    shown,
+    total: inOrder.length,
+    next,
+    filter,
+    setFilter,
+    text,
+    setText,
+    order,
+    toggleOrder: () => shows.change(showRef, { order: order === 'newest' ? 'oldest' : 'newest' }),
+  }
+}
