@@ -5,7 +5,7 @@ import type { Playable } from '@/core/model/item'
 import { Text, space } from '@/ui'
 import { useStatusLine } from './use-playback'
 
-export function PlayableCover({ playable, size }: { playable: Playable; size: number }) {
+export function PlayableCover({ playable, ...look }: { playable: Playable; size: number; raised?: boolean }) {
   const { ref, coverVersion, title, byline } = playable
   const isEpisode = ref.episodeId !== null
   return (
@@ -14,7 +14,7 @@ export function PlayableCover({ playable, size }: { playable: Playable; size: nu
       coverVersion={coverVersion}
       title={isEpisode ? byline : title}
       mediaType={isEpisode ? 'podcast' : 'book'}
-      size={size}
+      {...look}
     />
   )
 }
@@ -27,7 +27,7 @@ export function FittedCover({ playable }: { playable: Playable }) {
       style={styles.room}
       onLayout={({ nativeEvent: { layout } }) => setSize(Math.floor(Math.min(layout.width, layout.height)))}
     >
-      <View style={styles.cover}>{size > 0 && <PlayableCover playable={playable} size={size} />}</View>
+      <View style={styles.cover}>{size > 0 && <PlayableCover raised playable={playable} size={size} />}</View>
     </View>
   )
 }

@@ -33,6 +33,7 @@ import { useLoadedItem } from './use-playback'
 import { Volume } from './volume'
 
 const CHAPTERS_BESIDE_FROM_WIDTH = 800
+const VOLUME_FROM_WIDTH = 480
 const COVER_BESIDE_BELOW_HEIGHT = 520
 
 export function PlayerScreen() {
@@ -54,7 +55,7 @@ export function PlayerScreen() {
 function LoadedPlayer({ playable }: { playable: Playable }) {
   const { t } = useTranslation('player')
   const common = useTranslation().t
-  const { width, height, wide } = useLayout()
+  const { width, height } = useLayout()
   const { top, right, bottom, left } = useSafeAreaInsets()
   const [sheet, setSheet] = useState<PlayerSheet | null>(null)
   const [translateY] = useState(() => new Animated.Value(0))
@@ -79,7 +80,7 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
           <View style={styles.barMiddle}>
             <ExtendSleep playable={playable} />
           </View>
-          {wide && <Volume />}
+          {width >= VOLUME_FROM_WIDTH && <Volume />}
           <IconButton icon="queue" label={t('queue.title')} onPress={() => setSheet('queue')} />
           <IconButton icon="more" label={common('more')} onPress={() => setSheet('more')} />
         </View>
@@ -89,7 +90,10 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
               <FittedCover playable={playable} />
             </View>
           )}
-          <ScrollView style={styles.column} contentContainerStyle={styles.controls}>
+          <ScrollView
+            style={styles.column}
+            contentContainerStyle={[styles.controls, coverBeside && styles.tight]}
+          >
             {!coverBeside && <FittedCover playable={playable} />}
             <Offers playable={playable} />
             <View>
@@ -141,6 +145,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingBottom: space.xl,
   },
+  tight: { gap: space.xs, paddingBottom: space.xs },
   chapters: { width: '38%', maxWidth: 440, maxHeight: 760, height: '100%', alignSelf: 'center' },
   heading: { paddingHorizontal: space.xl, paddingVertical: space.md },
 })

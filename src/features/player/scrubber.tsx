@@ -61,7 +61,7 @@ export function Scrubber({ playable }: { playable: Playable }) {
 }
 
 const styles = StyleSheet.create({
-  times: { flexDirection: 'row', gap: space.sm, marginTop: -space.sm, pointerEvents: 'none' },
+  times: { flexDirection: 'row', gap: space.sm, marginBottom: -space.xs },
   side: { flexGrow: 1, minWidth: 64 },
   middle: { flexShrink: 1 },
   end: { textAlign: 'right' },

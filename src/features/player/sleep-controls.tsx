@@ -1,3 +1,4 @@
+import type { ViewStyle } from 'react-native'
 import { useCore } from '@/bindings/core-context'
 import { useValue } from '@/bindings/use-value'
 import type { Playable } from '@/core/model/item'
@@ -6,7 +7,7 @@ import { useFormat, useTranslation } from '@/i18n'
 import { Banner, Chip, IconButton, Menu, type MenuAction } from '@/ui'
 import { useChapterIndex } from './use-playback'
 
-export function SleepButton({ onPress }: { onPress: () => void }) {
+export function SleepButton(button: { onPress: () => void; style: ViewStyle }) {
   const { sleep } = useCore()
   const { t } = useTranslation('player')
   const format = useFormat()
@@ -21,7 +22,7 @@ export function SleepButton({ onPress }: { onPress: () => void }) {
       tone={running ? 'accent' : undefined}
       label={running ? t('sleep.running', { time: spoken }) : t('sleep.title')}
       caption={running ? format.clock(remainingSec) : t('sleep.caption')}
-      onPress={onPress}
+      {...button}
     />
   )
 }

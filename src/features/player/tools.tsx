@@ -34,13 +34,15 @@ export function Tools({ playable, showsChapters, onOpen }: Props) {
   return (
     <View style={styles.row}>
       <IconButton
+        style={styles.tool}
         icon="speed"
         label={t('speed.button', { speed })}
         caption={speed}
         onPress={() => onOpen('speed')}
       />
-      <SleepButton onPress={() => onOpen('sleep')} />
+      <SleepButton style={styles.tool} onPress={() => onOpen('sleep')} />
       <IconButton
+        style={styles.tool}
         icon="addBookmark"
         label={t('bookmark.add')}
         caption={t('bookmark.caption')}
@@ -48,6 +50,7 @@ export function Tools({ playable, showsChapters, onOpen }: Props) {
       />
       {showsChapters && (
         <IconButton
+          style={styles.tool}
           icon="chapters"
           label={t('chapters')}
           caption={t('chapters')}
@@ -58,4 +61,4 @@ export function Tools({ playable, showsChapters, onOpen }: Props) {
   )
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', justifyContent: 'space-around' } })
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, tool: { flex: 1 } })

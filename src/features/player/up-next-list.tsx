@@ -15,8 +15,17 @@ export function UpNextList({ onPlay }: { onPlay?: () => void }) {
   const entries = useValue(upNext.entries)
   const autoplayNext = useSelected(settings.values, (values) => values.autoplayNext)
 
+  const isLong = entries.length > LONGEST_PLAIN_LIST
+
   const row = ({ ref }: (typeof entries)[number], index: number) => (
-    <UpNextRow key={keyOf(ref)} playableRef={ref} index={index} count={entries.length} onPlay={onPlay} />
+    <UpNextRow
+      key={keyOf(ref)}
+      playableRef={ref}
+      index={index}
+      count={entries.length}
+      lines={isLong ? 1 : 2}
+      onPlay={onPlay}
+    />
   )
   const autoplay = (
     <SwitchRow
@@ -26,7 +35,7 @@ export function UpNextList({ onPlay }: { onPlay?: () => void }) {
     />
   )
 
-  if (entries.length > LONGEST_PLAIN_LIST) {
+  if (isLong) {
     const itemHeight = rowHeight(fontScale, { leading: COVER_SIZE })
     return (
       <List

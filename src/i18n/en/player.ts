@@ -49,7 +49,7 @@ export default {
     bookEnd: 'End of book',
     episodeEnd: 'End of episode',
     extendMinutes: 'Add {{minutes}} minutes',
-    extendChapter: 'Add a chapter',
+    extendChapter: 'One more chapter',
     turnOff: 'Turn off',
     stopped: 'The sleep timer stopped playback.',
     goBack: 'Go back to {{time}}',
