@@ -36,5 +36,8 @@ interface Props {
 
 export function ItemCover({ itemRef, coverVersion, mediaType, ...cover }: Props) {
   const source = useCoverSource(itemRef, coverVersion, cover.size > LARGE_FROM ? 'large' : 'small')
-  return <Cover source={source} kind={mediaType} {...cover} />
+  const small = useCoverSource(itemRef, coverVersion, 'small')
+  return (
+    <Cover source={source} preview={small?.uri === source?.uri ? null : small} kind={mediaType} {...cover} />
+  )
 }

@@ -7,11 +7,7 @@ import { EmptyState, ErrorState, Screen, Text, UiProvider, useTheme } from '@/ui
 
 function Failure({ error, ...state }: ComponentProps<typeof ErrorState> & { error: unknown }) {
   return (
-    <ScrollView
-      role="main"
-      style={{ backgroundColor: useTheme().colors.ground }}
-      contentContainerStyle={{ flexGrow: 1 }}
-    >
+    <ScrollView style={{ backgroundColor: useTheme().colors.ground }} contentContainerStyle={{ flexGrow: 1 }}>
       <ErrorState {...state}>
         <Text variant="caption" tone="soft" center selectable>
           {error instanceof Error ? error.message : String(error)}
@@ -48,6 +44,16 @@ function Crash({ error, retry }: ErrorBoundaryProps) {
       error={error}
       onRetry={() => void retry()}
     />
+  )
+}
+
+/** Replaces one screen only, so the tabs and the way back still work. */
+export function ScreenCrash(props: ErrorBoundaryProps) {
+  const { t } = useTranslation('shell')
+  return (
+    <Screen title={t('crash.title')} hideTitle back scroll={false}>
+      <Crash {...props} />
+    </Screen>
   )
 }
 

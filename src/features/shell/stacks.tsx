@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useSegments } from 'expo-router'
 import { useMemo } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { ToastOutlet, space, useReducedMotion, useTheme } from '@/ui'
+import { TARGET, ToastOutlet, space, useReducedMotion, useTheme } from '@/ui'
+import { ScreenCrash } from './failure-screens'
 
 /** A covered screen keeps its state, and stops rendering until it is uncovered. */
 const SCREENS_ABOVE_TO_REST = 1
@@ -17,6 +18,7 @@ export function RootStack() {
   return (
     <ThemeProvider value={theme}>
       <Stack
+        unstable_screenErrorBoundary={ScreenCrash}
         activityEnabled={SCREENS_ABOVE_TO_REST}
         screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
       >
@@ -36,10 +38,10 @@ export function RootStack() {
   )
 }
 
-/** The shell has an outlet of its own, above its bars. */
+/** The shell has an outlet of its own, above its bars. Other screens have their controls at the bottom. */
 function ToastsOutsideShell() {
-  const { bottom } = useSafeAreaInsets()
-  return useInShell() ? null : <ToastOutlet bottom={bottom + space.md} />
+  const { top } = useSafeAreaInsets()
+  return useInShell() ? null : <ToastOutlet top={top + TARGET + space.lg} />
 }
 
 export const useInShell = () => useSegments()[0] === '(tabs)'

@@ -9,6 +9,8 @@ import { useArtwork } from './use-artwork'
 
 export interface CoverProps {
   source: CoverSource | null | undefined
+  /** A smaller picture that is likely to be cached. It shows until `source` arrives, or if it fails. */
+  preview?: CoverSource | null
   title: string
   /** The side of the square that the cover stands in. */
   size: number
@@ -35,16 +37,21 @@ const useStyles = makeStyles(({ colors }) => ({
 }))
 
 /** Decoration only: whatever holds a cover gives the name. */
-export function Cover({ source, title, size, kind = 'book', raised }: CoverProps) {
+export function Cover({ source, preview, title, size, kind = 'book', raised }: CoverProps) {
   const styles = useStyles()
-  const { ratio, failed, trying, onLoad, onError } = useArtwork(source?.uri)
+  const full = useArtwork(source?.uri)
+  const small = useArtwork(preview?.uri)
+  const ratio = full.ratio === 1 ? small.ratio : full.ratio
   const shape = { width: size * Math.min(1, ratio), height: size / Math.max(1, ratio) }
 
   return (
     <View aria-hidden style={[styles.stand, raised && styles.centred, { width: size, height: size }]}>
       <View style={[styles.boards, kind === 'book' && styles.book, raised && styles.raised, shape]}>
-        {(!source || failed) && <Cloth title={title} size={size} />}
-        {source && trying && <Artwork source={source} onLoad={onLoad} onError={onError} />}
+        {(!source || full.failed) && <Cloth title={title} size={size} />}
+        {preview && small.trying && (
+          <Artwork source={preview} onLoad={small.onLoad} onError={small.onError} />
+        )}
+        {source && full.trying && <Artwork source={source} onLoad={full.onLoad} onError={full.onError} />}
         {kind === 'book' && <View style={styles.spine} />}
       </View>
     </View>

@@ -58,7 +58,7 @@ const useStyles = makeStyles(({ colors }) => ({
   wideHeader: { marginTop: space.lg },
   title: { flex: 1, minWidth: 0, paddingRight: space.md },
   // A tab's name is one word, which must not break: the actions move under it instead.
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   whole: { flexGrow: 1, maxWidth: '100%', paddingRight: space.xs },
   actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   fill: { flex: 1 },

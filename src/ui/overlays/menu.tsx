@@ -77,7 +77,16 @@ export function ChoiceSheet<T extends string | number | boolean | null>({
   return (
     <Sheet {...sheet} scroll={!long}>
       <View role="radiogroup" aria-label={sheet.title} style={long && { flex: 1 }}>
-        {long ? <List data={options} keyOf={keyOf} renderItem={row} /> : options.map(row)}
+        {long ? (
+          <List
+            initialIndex={options.findIndex((option) => option.value === value)}
+            data={options}
+            keyOf={keyOf}
+            renderItem={row}
+          />
+        ) : (
+          options.map(row)
+        )}
       </View>
     </Sheet>
   )

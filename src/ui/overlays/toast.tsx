@@ -59,12 +59,12 @@ const useStyles = makeStyles(({ colors }) => ({
   message: { flex: 1, paddingVertical: space.md },
 }))
 
-/** Where toasts appear: `bottom` above the lower edge of its parent. */
-export function ToastOutlet({ bottom }: { bottom: number }) {
+/** Where toasts appear: at this distance from an edge of its parent. */
+export function ToastOutlet(edge: { top: number } | { bottom: number }) {
   const toast = useContext(CurrentContext)
   const inverse = themes[useTheme().dark ? 'light' : 'dark']
   return (
-    <View aria-live="polite" style={[useStyles().outlet, { bottom }]}>
+    <View aria-live="polite" style={[useStyles().outlet, edge]}>
       <ThemeContext value={inverse}>{toast && <ToastView key={toast.message} {...toast} />}</ThemeContext>
     </View>
   )
