@@ -3,6 +3,9 @@ import type { Collection, Library } from '../model/item'
 import type { ServerRequest } from './connection'
 import { expandedItem, lenientList } from './library-items'
 
+/** For replies that cannot be paged, which a small server takes long to build for a large library. */
+const WHOLE_LIBRARY_MS = 60_000
+
 const libraryPath = (libraryId: string, rest: string) =>
   `/api/libraries/${encodeURIComponent(libraryId)}/${rest}`
 const itemPath = (itemId: string) => `/api/items/${encodeURIComponent(itemId)}`
@@ -61,6 +64,7 @@ const uncheckedList = v.fallback(v.array(v.unknown()), [])
 
 export const namesRequest = (libraryId: string) => ({
   path: libraryPath(libraryId, 'filterdata'),
+  timeoutMs: WHOLE_LIBRARY_MS,
   schema: v.object({
     authors: uncheckedList,
     narrators: uncheckedList,
@@ -84,6 +88,7 @@ const collection = v.pipe(
 
 export const collectionsRequest = (libraryId: string) => ({
   path: libraryPath(libraryId, 'collections'),
+  timeoutMs: WHOLE_LIBRARY_MS,
   schema: v.object({ results: requiredList(collection) }),
 })
 
