@@ -8,11 +8,13 @@ import { createLibraries } from './library/create-libraries'
 import { createShowPreferences } from './library/show-preferences'
 import { createLog } from './log/log'
 import { createPlayback } from './player/create-playback'
+import { createPlaylists } from './playlists/create-playlists'
 import { createPodcasts } from './podcasts/create-podcasts'
 import { createEpisodeIndex } from './podcasts/episode-index'
 import type { Ports } from './ports'
 import { createProgress } from './progress/create-progress'
 import { createSettings } from './settings/settings'
+import { createStats } from './stats/create-stats'
 import { openUserStore } from './store/user-store'
 import { createSync } from './sync/create-sync'
 import { createScheduler } from './time/scheduler'
@@ -30,6 +32,8 @@ export async function createCore(ports: Ports) {
   const sync = createSync(base, { accounts })
   const progress = createProgress(base, { accounts, sync })
   const bookmarks = createBookmarks(base, { accounts, sync })
+  const playlists = createPlaylists(base, { accounts, sync })
+  const stats = createStats(base, { accounts, sync, progress })
   const shows = createShowPreferences(store)
   const libraries = await createLibraries(base, { accounts, progress })
   const catalogue = { accounts, sync, progress, bookmarks, shows, libraries }
@@ -51,6 +55,8 @@ export async function createCore(ports: Ports) {
     automaticDownloads,
     episodes,
     podcasts,
+    playlists,
+    stats,
     ...browsing,
     ...playback,
     settings: base.settings,

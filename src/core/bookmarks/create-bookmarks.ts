@@ -97,7 +97,7 @@ export function createBookmarks(
       for (const row of bookRows(accountId)) counts[row.refused ? 'refused' : 'waiting'] += row.unsent.length
       return counts
     },
-    changedElsewhere: 'user_updated',
+    changedElsewhere: ['user_updated'],
   })
 
   return {

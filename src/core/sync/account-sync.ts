@@ -71,11 +71,12 @@ export function createAccountSync(
   }
 
   for (const part of parts) {
-    if (!part.changedElsewhere) continue
-    connection.onLive(part.changedElsewhere, () => {
-      pullsDue.add(part)
-      void run()
-    })
+    for (const event of part.changedElsewhere ?? []) {
+      connection.onLive(event, () => {
+        pullsDue.add(part)
+        void run()
+      })
+    }
   }
 
   return {

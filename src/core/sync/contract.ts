@@ -14,8 +14,8 @@ export interface OutboxPart {
   count(accountId: string): Pick<SyncState, 'waiting' | 'refused'>
   /** Reads the server's side. Called at launch, on reconnecting and when the app comes to the front. */
   pull?(connection: Connection): Promise<void>
-  /** A live event after which `pull` runs. */
-  changedElsewhere?: string
+  /** Live events after which `pull` runs. */
+  changedElsewhere?: string[]
   /** Sends all that waits. When it rejects, the sync tries again later. */
   push(connection: Connection): Promise<void>
 }

@@ -4,7 +4,10 @@ import { keyOf, type PlayableRef } from '../model/refs'
 import type { PlaybackServices } from '../player/services'
 
 /** Without its server, only a download can play. */
-export function canPlayNow({ accounts, downloads }: PlaybackServices, ref: PlayableRef): boolean {
+export function canPlayNow(
+  { accounts, downloads }: Pick<PlaybackServices, 'accounts' | 'downloads'>,
+  ref: PlayableRef,
+): boolean {
   return downloads.local(ref) !== null || accounts.connection(ref.accountId).status.get() === 'online'
 }
 

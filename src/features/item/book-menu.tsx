@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { AddToPlaylistSheet } from '@/bindings/add-to-playlist-sheet'
 import { BookmarksSheet } from '@/bindings/bookmarks-sheet'
 import { useCore } from '@/bindings/core-context'
 import { HistorySheet } from '@/bindings/history-sheet'
@@ -11,14 +12,16 @@ import { IconButton, Menu } from '@/ui'
 
 interface Props {
   bookRef: PlayableRef
+  libraryId: string
   title: string
   chapters: readonly Chapter[]
 }
 
-export function BookMenu({ bookRef, title, chapters }: Props) {
+export function BookMenu({ bookRef, libraryId, title, chapters }: Props) {
   const { player } = useCore()
   const { t } = useTranslation('item')
-  const [shown, setShown] = useState<'menu' | 'bookmarks' | 'history' | null>(null)
+  const addToPlaylist = useTranslation('playlists').t('addTo')
+  const [shown, setShown] = useState<'menu' | 'bookmarks' | 'history' | 'playlist' | null>(null)
   const queueActions = useQueueActions([bookRef])
   const hideAction = useHideAction(bookRef)
   const onClose = () => setShown(null)
@@ -37,10 +40,17 @@ export function BookMenu({ bookRef, title, chapters }: Props) {
         title={title}
         actions={[
           ...queueActions,
+          { title: addToPlaylist, icon: 'addToList', onPress: () => setShown('playlist') },
           { title: t('bookmarks'), icon: 'bookmark', onPress: () => setShown('bookmarks') },
           { title: t('history'), icon: 'history', onPress: () => setShown('history') },
           hideAction,
         ]}
+      />
+      <AddToPlaylistSheet
+        playableRef={bookRef}
+        libraryId={libraryId}
+        open={shown === 'playlist'}
+        onClose={onClose}
       />
       <BookmarksSheet {...places} open={shown === 'bookmarks'} />
       <HistorySheet {...places} open={shown === 'history'} />

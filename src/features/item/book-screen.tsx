@@ -124,7 +124,11 @@ function KnownBook({
       hideTitle
       back
       scroll={false}
-      actions={canPlay && <BookMenu bookRef={bookRef} title={title} chapters={chapters} />}
+      actions={
+        canPlay && (
+          <BookMenu bookRef={bookRef} libraryId={summary.libraryId} title={title} chapters={chapters} />
+        )
+      }
     >
       {refusal ? (
         <Banner message={t(`refusal.${refusal}`)} />

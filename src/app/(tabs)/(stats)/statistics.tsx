@@ -1,3 +1,1 @@
-export default function Route() {
-  return null
-}
+export { StatsScreen as default } from '@/features/stats/stats-screen'

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import { useCallback, useState } from 'react'
+import { AddToPlaylistSheet } from '@/bindings/add-to-playlist-sheet'
 import { BookmarksSheet } from '@/bindings/bookmarks-sheet'
 import { useCore } from '@/bindings/core-context'
 import { HistorySheet } from '@/bindings/history-sheet'
@@ -56,6 +57,7 @@ function EpisodeMenu({ entry, part, onPart, linksToShow }: Props) {
   const { player } = useCore()
   const { t } = useTranslation('podcasts')
   const { t: tItem } = useTranslation('item')
+  const addToPlaylist = useTranslation('playlists').t('addTo')
   const { ref, episode } = entry
   const onClose = () => onPart(null)
   const places = {
@@ -74,6 +76,7 @@ function EpisodeMenu({ entry, part, onPart, linksToShow }: Props) {
           useMarkAction(entry),
           useDownloadAction(entry),
           ...useQueueActions([ref]),
+          { title: addToPlaylist, icon: 'addToList', onPress: () => onPart('playlist') },
           { title: tItem('bookmarks'), icon: 'bookmark', onPress: () => onPart('bookmarks') },
           { title: tItem('history'), icon: 'history', onPress: () => onPart('history') },
           useHideAction(ref),
@@ -83,6 +86,12 @@ function EpisodeMenu({ entry, part, onPart, linksToShow }: Props) {
             onPress: () => router.push(showHref(ref.itemId)),
           },
         ]}
+      />
+      <AddToPlaylistSheet
+        playableRef={ref}
+        libraryId={entry.show.libraryId}
+        open={part === 'playlist'}
+        onClose={onClose}
       />
       <BookmarksSheet {...places} open={part === 'bookmarks'} />
       <HistorySheet {...places} open={part === 'history'} />

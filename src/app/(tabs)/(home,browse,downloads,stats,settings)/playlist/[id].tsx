@@ -1,0 +1,1 @@
+export { PlaylistScreen as default } from '@/features/playlists/playlist-screen'

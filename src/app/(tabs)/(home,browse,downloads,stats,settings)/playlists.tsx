@@ -1,0 +1,1 @@
+export { PlaylistsScreen as default } from '@/features/playlists/playlists-screen'

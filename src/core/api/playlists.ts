@@ -1,0 +1,72 @@
+import * as v from 'valibot'
+import type { PlaylistEntry, ServerPlaylist } from '../model/playlist'
+import type { Connection } from './connection'
+import { readEpisode, readListRow } from './library-items'
+import { listOf } from './own-lists'
+
+const entrySchema = v.pipe(
+  v.object({
+    libraryItemId: v.string(),
+    episodeId: v.nullish(v.string(), null),
+    libraryItem: v.optional(v.unknown()),
+    episode: v.optional(v.unknown()),
+  }),
+  v.transform((found): PlaylistEntry => {
+    const row = readListRow(found.libraryItem)
+    const episode = readEpisode(found.episode)
+    return {
+      itemId: found.libraryItemId,
+      episodeId: found.episodeId,
+      title: (episode ?? row?.item)?.title ?? '',
+      byline: (episode ? row?.item.title : row?.joined.authors) ?? '',
+      durationSec: (episode ?? row?.item)?.durationSec ?? 0,
+      coverVersion: row?.item.coverVersion ?? null,
+    }
+  }),
+)
+
+const schema = v.pipe(
+  v.object({ id: v.string(), libraryId: v.string(), name: v.string(), items: listOf(entrySchema) }),
+  v.transform(({ id, libraryId, name, items }): ServerPlaylist => ({
+    serverId: id,
+    libraryId,
+    name,
+    entries: items,
+  })),
+)
+
+const PATH = '/api/playlists'
+const pathOf = (...ids: (string | null)[]) =>
+  [PATH, ...ids.filter((id) => id !== null).map(encodeURIComponent)].join('/')
+const wireEntry = ({ itemId, episodeId }: PlaylistEntry) => ({
+  libraryItemId: itemId,
+  ...(episodeId !== null && { episodeId }),
+})
+
+export function playlistApi(connection: Connection) {
+  return {
+    list: (etag: string | null) =>
+      connection.requestIfChanged({ path: PATH, schema: v.object({ playlists: listOf(schema) }) }, etag),
+    /** Empty, since one deleted book among the entries would have the whole playlist refused. Not safe to repeat. */
+    create: (libraryId: string, name: string) =>
+      connection.request({ method: 'POST', path: PATH, body: { libraryId, name, items: [] }, schema }),
+    rename: (serverId: string, name: string) =>
+      connection.request({ method: 'PATCH', path: pathOf(serverId), body: { name }, schema }),
+    /** It must name exactly the entries that the server has. */
+    reorder: (serverId: string, entries: PlaylistEntry[]) =>
+      connection.request({
+        method: 'PATCH',
+        path: pathOf(serverId),
+        body: { items: entries.map(wireEntry) },
+        schema,
+      }),
+    add: (serverId: string, entry: PlaylistEntry) =>
+      connection.request({ method: 'POST', path: pathOf(serverId, 'item'), body: wireEntry(entry), schema }),
+    /** Not the batch route, which leaves gaps in the order that misplace the next entry added. */
+    removeEntry: (serverId: string, { itemId, episodeId }: PlaylistEntry) =>
+      connection.request({ method: 'DELETE', path: pathOf(serverId, 'item', itemId, episodeId), schema }),
+    remove: (serverId: string) => connection.request({ method: 'DELETE', path: pathOf(serverId) }),
+  }
+}
+
+export type PlaylistApi = ReturnType<typeof playlistApi>

@@ -1,0 +1,72 @@
+import type { Accounts } from '../accounts/contract'
+import type { Foundation } from '../foundation'
+import { cleanName, entryKey, nameProblem, type PlaylistEntry } from '../model/playlist'
+import type { Sync } from '../sync/contract'
+import { applyChanges, holds, NO_CHANGES, without, type Changes } from './changes'
+import type { Playlists } from './contract'
+import { createPlaylistOutbox } from './outbox'
+import { blankRow, playlistRowSchema, type PlaylistRow } from './playlist-row'
+
+function checkedName(typed: string): string {
+  const problem = nameProblem(typed)
+  if (problem) throw new RangeError(`Not a playlist name: ${problem}`)
+  return cleanName(typed)
+}
+
+function keysWith(entries: PlaylistEntry[], entry: PlaylistEntry, index: number): string[] {
+  const keys = without(entries, entry).map(entryKey)
+  keys.splice(Math.max(index, 0), 0, entryKey(entry))
+  return keys
+}
+
+export function createPlaylists(
+  base: Foundation,
+  { accounts, sync }: { accounts: Accounts; sync: Sync },
+): Playlists {
+  const rows = base.store.table('playlists', playlistRowSchema)
+  const { part, failures, isKnown } = createPlaylistOutbox(base, accounts, rows)
+  sync.add(part)
+
+  function save(row: PlaylistRow, unsent: Changes) {
+    rows.set(row.id, { ...row, ...applyChanges(row, unsent), unsent, refused: false })
+    void sync.push(row.accountId)
+  }
+
+  function edit(id: string, change: (unsent: Changes, entries: PlaylistEntry[]) => Partial<Changes> | null) {
+    const row = rows.get(id)
+    const unsent = row?.unsent ?? NO_CHANGES
+    const more = row && change(unsent, row.entries)
+    if (more) save(row, { ...unsent, ...more })
+  }
+
+  return {
+    rows,
+    failures,
+    isKnown,
+    create(accountId, libraryId, name, entries = []) {
+      const row = blankRow(accountId, libraryId, base.ports.device.newId())
+      save(row, { ...NO_CHANGES, name: checkedName(name), added: entries })
+      return row.id
+    },
+    rename: (id, name) => edit(id, () => ({ name: checkedName(name) })),
+    add: (id, entry, atIndex) =>
+      edit(id, ({ added, removedKeys, orderedKeys }, entries) => {
+        if (holds(entries, entry)) return null
+        // The server may still hold a removed entry at its old place.
+        const needsPlacing = atIndex !== undefined || removedKeys.includes(entryKey(entry))
+        return {
+          added: [...added, entry],
+          removedKeys: removedKeys.filter((key) => key !== entryKey(entry)),
+          orderedKeys: needsPlacing ? keysWith(entries, entry, atIndex ?? entries.length) : orderedKeys,
+        }
+      }),
+    move: (id, entry, toIndex) =>
+      edit(id, (_, entries) => ({ orderedKeys: keysWith(entries, entry, toIndex) })),
+    removeEntry: (id, entry) =>
+      edit(id, ({ added, removedKeys }) => ({
+        added: without(added, entry),
+        removedKeys: [...removedKeys, entryKey(entry)],
+      })),
+    remove: (id) => edit(id, () => ({ deleted: true })),
+  }
+}

@@ -1,0 +1,105 @@
+import { map } from 'nanostores'
+import type { Accounts } from '../accounts/contract'
+import type { Connection } from '../api/connection'
+import { failureOf, type ServerFailure } from '../api/errors'
+import { playlistApi, type PlaylistApi } from '../api/playlists'
+import type { Foundation } from '../foundation'
+import type { ServerPlaylist } from '../model/playlist'
+import type { Table } from '../store/table'
+import type { OutboxPart } from '../sync/contract'
+import { sendEach } from '../sync/each-record'
+import { openEtags } from '../sync/etags'
+import { blankRow, orphaned, rebased, type PlaylistRow } from './playlist-row'
+import { sendChanges } from './send-changes'
+
+export function createPlaylistOutbox({ store }: Foundation, accounts: Accounts, rows: Table<PlaylistRow>) {
+  const etags = openEtags(store, 'playlists')
+  const failures = map<Record<string, ServerFailure | null>>({})
+  const rowsOf = (accountId: string) => rows.all().filter((row) => row.accountId === accountId)
+  const waitingOf = (accountId: string) => rowsOf(accountId).filter((row) => row.unsent && !row.refused)
+
+  function settle(row: PlaylistRow, server: ServerPlaylist | null) {
+    const next = server ? rebased(row, server) : orphaned(row)
+    if (next) rows.set(row.id, next)
+    else rows.remove(row.id)
+  }
+
+  function absorb(accountId: string, playlists: ServerPlaylist[]) {
+    const unclaimed = new Map(playlists.map((playlist) => [playlist.serverId, playlist]))
+    for (const row of rowsOf(accountId)) {
+      if (row.serverId === null) continue
+      settle(row, unclaimed.get(row.serverId) ?? null)
+      unclaimed.delete(row.serverId)
+    }
+    for (const playlist of unclaimed.values()) {
+      // A new playlist under a name that we offered is ours: the reply to its creation was lost.
+      const ours = rowsOf(accountId).find(
+        (row) => row.offeredName === playlist.name && row.libraryId === playlist.libraryId,
+      )
+      settle(ours ?? blankRow(accountId, playlist.libraryId, playlist.serverId), playlist)
+    }
+  }
+
+  async function read(connection: Connection, etag: string | null): Promise<ServerPlaylist[]> {
+    const { accountId } = connection
+    try {
+      const changed = await playlistApi(connection).list(etag)
+      if (changed && accounts.rows.get(accountId)) {
+        store.transaction(() => {
+          absorb(accountId, changed.reply.playlists)
+          etags.set(accountId, changed.etag)
+        })
+      }
+      failures.setKey(accountId, null)
+      return changed?.reply.playlists ?? []
+    } catch (error) {
+      failures.setKey(accountId, failureOf(error))
+      throw error
+    }
+  }
+
+  async function createOnServer(api: PlaylistApi, row: PlaylistRow) {
+    rows.update(row.id, { offeredName: row.name })
+    // Unless the offer is on disk, a kill during the request would make a second playlist.
+    if (!(await store.flush())) throw new Error('A new playlist could not be saved on the device')
+    const created = await api.create(row.libraryId, row.name)
+    rows.update(row.id, { serverId: created.serverId, offeredName: null })
+    return created
+  }
+
+  async function pushRow(api: PlaylistApi, id: string, playlists: ServerPlaylist[]) {
+    const row = rows.get(id)
+    if (!row?.unsent) return
+    const found = playlists.find(({ serverId }) => serverId === row.serverId)
+    if (!found && row.gone) return rows.remove(id)
+    const server = await sendChanges(api, found ?? (await createOnServer(api, row)), row.unsent)
+    const latest = rows.get(id)
+    if (!latest) return
+    const editedMeanwhile = JSON.stringify(latest.unsent) !== JSON.stringify(row.unsent)
+    settle({ ...latest, unsent: editedMeanwhile ? latest.unsent : null }, server)
+  }
+
+  const part: OutboxPart = {
+    pull: async (connection) => void (await read(connection, etags.get(connection.accountId))),
+    async push(connection) {
+      const { accountId } = connection
+      if (waitingOf(accountId).length === 0) return
+      const playlists = await read(connection, null)
+      // Another device may undo these edits, which would bring back the very list that the tag stands for.
+      if (accounts.rows.get(accountId)) etags.set(accountId, null)
+      await sendEach(
+        waitingOf(accountId),
+        ({ id }) => pushRow(playlistApi(connection), id, playlists),
+        ({ id }) => rows.update(id, { refused: true }),
+      )
+    },
+    count: (accountId) => ({
+      waiting: waitingOf(accountId).length,
+      refused: rowsOf(accountId).filter((row) => row.refused).length,
+    }),
+    changedElsewhere: ['playlist_added', 'playlist_updated', 'playlist_removed'],
+  }
+
+  const isKnown = (accountId: string) => etags.get(accountId) !== null || failures.get()[accountId] === null
+  return { part, failures, isKnown }
+}

@@ -1,0 +1,81 @@
+import { map } from 'nanostores'
+import * as v from 'valibot'
+import type { Accounts } from '../accounts/contract'
+import { failureOf, type ServerFailure } from '../api/errors'
+import { fetchStats } from '../api/stats'
+import type { Foundation } from '../foundation'
+import { statusOf } from '../model/progress'
+import { createDayReader } from '../model/server-day'
+import { statsSchema } from '../model/stats'
+import type { ProgressBook } from '../progress/contract'
+import type { Rows } from '../store/table'
+import type { Sync } from '../sync/contract'
+import { createRunner } from '../sync/runner'
+
+const snapshotSchema = v.object({
+  ...statsSchema.entries,
+  fetchedAtMs: v.number(),
+  /** The server's date at that moment. Streak and chart count from it, so old figures stay true to their date. */
+  today: v.string(),
+})
+
+export type StatsSnapshot = v.InferOutput<typeof snapshotSchema>
+
+export const snapshotId = (accountId: string) => `${accountId}/all`
+
+interface Services {
+  accounts: Accounts
+  sync: Sync
+  progress: ProgressBook
+}
+
+/** The server adds up every session for each reading, so it is asked only while someone looks. */
+export function createStats({ store, log }: Foundation, { accounts, sync, progress }: Services) {
+  const table = store.table('stats', snapshotSchema)
+  const snapshots: Rows<StatsSnapshot> = table
+  const failures = map<Record<string, ServerFailure | null>>({})
+  const readers = new Map<string, () => Promise<void>>()
+
+  async function read(accountId: string) {
+    try {
+      const connection = accounts.connection(accountId)
+      // So that the figures include what was just heard here.
+      if (sync.state(accountId).get().waiting > 0) await sync.push(accountId)
+      const stats = await fetchStats(connection)
+      const account = accounts.rows.get(accountId)
+      if (!account) return
+      const fetchedAtMs = connection.serverNowMs()
+      table.set(snapshotId(accountId), {
+        ...stats,
+        fetchedAtMs,
+        today: createDayReader(account.timeZone)(fetchedAtMs),
+      })
+      failures.setKey(accountId, null)
+    } catch (error) {
+      log.note('stats', 'could not be read', error)
+      failures.setKey(accountId, failureOf(error))
+    }
+  }
+
+  return {
+    /** By `snapshotId`. */
+    snapshots,
+    /** How each account's last reading went: null when it worked. */
+    failures,
+    /** Never rejects. */
+    refresh(accountId: string): Promise<void> {
+      const reader = readers.get(accountId) ?? createRunner(() => read(accountId))
+      readers.set(accountId, reader)
+      return reader()
+    },
+    /** Newest first. */
+    finishedBooks: (accountId: string) =>
+      progress.rows
+        .all()
+        .filter(
+          (row) => row.accountId === accountId && row.episodeId === null && statusOf(row) === 'finished',
+        )
+        .map((row) => ({ itemId: row.itemId, atMs: row.finishedAtMs ?? row.updatedAtMs }))
+        .sort((a, b) => b.atMs - a.atMs),
+  }
+}
