@@ -54,10 +54,19 @@ export const newestRequest = (libraryId: string, count: number) => ({
   schema: page,
 })
 
-export const inProgressRequest = (count: number) => ({
-  path: '/api/me/items-in-progress',
-  query: { limit: count },
-  schema: v.object({ libraryItems: v.array(v.unknown()) }),
+/** Not `/api/me/items-in-progress`: with a long show in progress, that takes the server gigabytes and stalls it. */
+export const inProgressRequest = (libraryId: string, count: number) => ({
+  path: libraryPath(libraryId, 'items'),
+  // The filter's value is "in-progress" in base64.
+  query: {
+    limit: count,
+    page: 0,
+    filter: 'progress.aW4tcHJvZ3Jlc3M=',
+    sort: 'progress',
+    desc: 1,
+    minified: 1,
+  },
+  schema: page,
 })
 
 const uncheckedList = v.fallback(v.array(v.unknown()), [])

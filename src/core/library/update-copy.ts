@@ -32,8 +32,8 @@ export async function updateCopy({ ports, log }: Foundation, update: Update): Pr
 
   async function fetchInProgress(): Promise<ItemSummary[]> {
     try {
-      const { libraryItems } = await connection.request({ ...inProgressRequest(GLIMPSE_COUNT), signal })
-      return await glanceAt(libraryItems)
+      const { results } = await connection.request({ ...inProgressRequest(libraryId, GLIMPSE_COUNT), signal })
+      return await glanceAt(results)
     } catch (error) {
       log.note('library', 'no early list of items in progress', error)
       return []
