@@ -47,8 +47,8 @@ test('a refused audio request is not taken for a format that needs a transcode',
   server,
 }) => {
   await app.signIn()
+  server.control.fault({ kind: 'status', status: 401, route: /\/file\/|\/track\//, times: 2 })
   await app.open('/item/bells')
-  server.control.fault({ kind: 'status', status: 401, route: /\/file\/|\/track\//, times: 1 })
   await play(page)
   await expectSound(page)
   expect(server.control.requests.filter(({ path }) => path.includes('/hls/'))).toEqual([])

@@ -4,12 +4,13 @@ import { canDecode } from './can-decode'
 import { type Deck, openDeck } from './deck'
 import type { HostLink } from './host-link'
 import { createMediaSession } from './media-session'
+import { createSpareDeck } from './spare-deck'
 
 const TICK_MS = 400
 /** The next file waits this long, so that it takes no bandwidth from the start of the present one. */
 const PRELOAD_AFTER_MS = 300
 
-/** Two audio elements: the file being heard, and the next one, opened ahead. */
+/** An audio element for the file being heard, one for the next, and one for a book whose page is open. */
 export function createAudio(link: HostLink): Audio & { halt(): void } {
   const events = createSignal<AudioEvent>()
   const session = createMediaSession(
@@ -17,9 +18,11 @@ export function createAudio(link: HostLink): Audio & { halt(): void } {
     (offsetSec) => events.emit({ type: 'command', command: { name: 'seek', to: { index, offsetSec } } }),
   )
   const listeners = { onChange, onFailure, onOpened: (deck: Deck) => deck === current && apply() }
+  const open = (source: AudioSource, offsetSec: number) => openDeck(link, source, offsetSec, listeners)
+  const next = createSpareDeck(open)
+  const prepared = createSpareDeck(open)
   let sources: AudioSource[] = []
   let current: Deck | null = null
-  let next: Deck | null = null
   let cue = 0
   let index = 0
   let rate = 1
@@ -88,13 +91,13 @@ export function createAudio(link: HostLink): Audio & { halt(): void } {
 
   function preload() {
     const source = sources[index + 1]
-    if (source) next ??= openDeck(link, source, 0, listeners)
+    if (source) next.hold(source, 0).engage()
   }
 
   function releaseDecks() {
     current?.release()
-    next?.release()
-    current = next = null
+    current = null
+    next.clear()
     clearTimeout(preloader)
     preloader = undefined
   }
@@ -102,13 +105,11 @@ export function createAudio(link: HostLink): Audio & { halt(): void } {
   function moveTo(place: AudioPlace) {
     const source = sources[place.index]
     if (!source) return
-    const isUsable = next?.source.uri === source.uri && !next.failure && !next.element.error
-    const ready = isUsable ? next : null
-    if (ready) next = null
+    const ready = next.take(source, place.offsetSec) ?? prepared.take(source, place.offsetSec)
     releaseDecks()
     index = place.index
-    current = ready ?? openDeck(link, source, place.offsetSec, listeners)
-    if (ready && place.offsetSec > 0) ready.seek(place.offsetSec)
+    current = ready ?? open(source, place.offsetSec)
+    current.engage()
     apply()
   }
 
@@ -123,6 +124,7 @@ export function createAudio(link: HostLink): Audio & { halt(): void } {
     halt,
     listen: events.listen,
     setNowPlaying: session.show,
+    prepare: (source, offsetSec) => void prepared.hold(source, offsetSec),
     load(newCue, newSources, from, playing) {
       cue = newCue
       sources = newSources

@@ -11,6 +11,8 @@ export interface Deck {
   failure: DeckFailure | null
   offsetSec(): number
   seek(offsetSec: number): void
+  /** Until now it has fetched only enough to start. */
+  engage(): void
   release(): void
 }
 
@@ -53,6 +55,10 @@ export function openDeck(link: HostLink, source: AudioSource, startSec: number, 
       if (wantedSec === null) element.currentTime = offsetSec
       else wantedSec = offsetSec
     },
+    engage() {
+      element.preload = 'auto'
+      if (!element.isConnected) document.body.append(element)
+    },
     release() {
       released.abort()
       element.pause()
@@ -83,8 +89,7 @@ export function openDeck(link: HostLink, source: AudioSource, startSec: number, 
       signal,
     },
   )
-  element.preload = 'auto'
-  document.body.append(element)
+  element.preload = 'metadata'
   if (needsHlsLibrary(source.mimeType)) {
     attachHls(element, source.uri, deck.offsetSec, signal, fail).catch((error) =>
       fail({ reason: 'unknown', detail: String(error) }),
