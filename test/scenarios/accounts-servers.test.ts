@@ -138,6 +138,9 @@ test('beside an https address, plain http never gets the password or the refresh
   expect(await ask()).toBe('ok')
   world.time.skip(2 * 3_600_000)
   expect(await ask()).toMatchObject({ kind: 'unreachable' })
+  expect(await signIn({ address: HOME, allowHttp: true })).toMatchObject({
+    problem: { kind: 'https-needed' },
+  })
   closed.clear()
   expect(await ask()).toBe('ok')
   await run(accounts().signOut(id()))
@@ -163,6 +166,19 @@ test.each([
   await device.restart()
   expect([await ask(), status()]).toEqual(['ok', 'online'])
   expect(sent.some(({ url, headers }) => url.origin === HOME && headers.authorization)).toBe(sawToken)
+})
+
+test('a stranger at the home address gets no token while the other address is down too', async () => {
+  const { world, device, edit, ask, sent, closed } = await signedIn()
+  world.addAddress(HOME)
+  await edit({ address: HOME, secondAddress: ADDRESS, allowHttp: true })
+  await ask()
+  world.addServer(HOME).control.fault({ kind: 'html' })
+  closed.add(ADDRESS)
+  sent.length = 0
+  device.setConnection('cellular')
+  expect(await ask()).not.toBe('ok')
+  expect(sent.filter(({ url, headers }) => url.origin === HOME && headers.authorization)).toEqual([])
 })
 
 test.each([401, 502])(

@@ -96,7 +96,12 @@ export function createLine(base: Foundation, http: Http, account: AccountRecord,
 
   const locate = singleFlight(async () => {
     await keyring.load()
-    const found = await search()
+    const found = await search().catch(async (error) => {
+      // Whoever is at a plain-http address now is not the server, and must stop getting the token.
+      if (!isSecure(address())) chosen = null
+      await apply()
+      throw error
+    })
     chosen = found.baseUrl
     prefersChosen = true
     await apply()

@@ -17,6 +17,8 @@ export type Problem =
   | { kind: 'plain-http'; address: string }
   /** Another origin, to which nothing is sent until the listener enters it. */
   | { kind: 'moved'; address: string }
+  /** The address is the plain half of a saved pair, and the https half does not answer. */
+  | { kind: 'https-needed'; address: string }
   | { kind: 'request-failed'; failure: ServerFailure }
   | { kind: 'not-a-server'; cause: 'sign-in-page' | 'redirect-to-http' | 'other' }
   | { kind: 'too-old'; version: string | null }

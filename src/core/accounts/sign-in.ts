@@ -1,5 +1,5 @@
 import { authorize, logIn, type Grant } from '../api/auth'
-import { hasStatus } from '../api/errors'
+import { hasStatus, isOutage } from '../api/errors'
 import type { Http, Send } from '../api/http'
 import type { Foundation } from '../foundation'
 import { addressesOf, addressForSecrets, type Account } from './account'
@@ -27,17 +27,7 @@ export async function admit(
 ): Promise<Admission> {
   const headers = checkHeaders(request.headers)
   base.log.hide(headers.map((header) => header.value))
-  const saferThan = (url: string) =>
-    saved
-      .filter((account) => addressesOf(account).includes(url))
-      .map((account) => addressForSecrets(account, url))
-      .find((safest) => safest !== url)
-  const find = (address: string) => discover(base, http, { ...request, address, headers })
-  let server = await find(saferThan(likeliestUrl(request.address)) ?? request.address)
-  // An address typed without a scheme shows only now which one it is.
-  const safer = saferThan(server.baseUrl)
-  if (safer) server = await find(safer)
-
+  const server = await findServer(base, http, request, saved)
   const route = { baseUrl: server.baseUrl, headers: headerRecord(headers) }
   const send: Send = (each) => http.to(route)({ ...each, signal: request.signal })
   const grant = await present(base, send, server, request, route.headers.cookie)
@@ -48,6 +38,27 @@ export async function admit(
     headers,
     grant: { ...grant, profile },
   }
+}
+
+async function findServer(base: Foundation, http: Http, request: SignInRequest, saved: readonly Account[]) {
+  // A key is the bearer itself, which an allowed address gets anyway.
+  if (request.method === 'api-key') return discover(base, http, request)
+  const saferThan = (url: string) =>
+    saved
+      .filter((account) => addressesOf(account).includes(url))
+      .map((account) => addressForSecrets(account, url))
+      .find((safest) => safest !== url)
+  const findInstead = (address: string) =>
+    discover(base, http, { ...request, address }).catch((error) => {
+      throw isOutage(error) ? new ProblemError({ kind: 'https-needed', address }) : error
+    })
+
+  const saferThanTyped = saferThan(likeliestUrl(request.address))
+  if (saferThanTyped) return findInstead(saferThanTyped)
+  // An address typed without a scheme shows only now which one it is.
+  const server = await discover(base, http, request)
+  const safer = saferThan(server.baseUrl)
+  return safer ? findInstead(safer) : server
 }
 
 function present(base: Foundation, send: Send, server: ServerInfo, request: SignInRequest, cookie?: string) {

@@ -60,6 +60,7 @@ export function EditServerForm({ account, headers }: { account: Account; headers
   const addressField = (field: 'address' | 'secondAddress') => ({
     label: t(`field.${field}`),
     value: values[field],
+    readOnly: result?.outcome === 'busy',
     onChangeText: (text: string) => change({ [field]: text }),
     onSubmitEditing: () => void save(),
     error: failed?.field === field ? errorAt(words, 'address') : null,

@@ -34,6 +34,8 @@ export function useProblemWords(problem: Problem | null): ProblemWords | null {
       return notice(t('plainHttp.title'), t('plainHttp.detail', { address: problem.address }))
     case 'moved':
       return notice(t('problem.moved.title'), t('problem.moved.detail', { address: problem.address }))
+    case 'https-needed':
+      return notice(t('failure.unreachable'), t('problem.httpsNeeded', { address: problem.address }))
     case 'request-failed': {
       const { title, detail } = wordsFor(problem.failure)
       return notice(problem.failure.kind === 'offline' ? t('failure.unreachable') : title, detail)

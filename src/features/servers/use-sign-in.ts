@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { Keyboard } from 'react-native'
 import { useCore } from '@/bindings/core-context'
 import type { Account, Credentials, CustomHeader, SignInResult } from '@/core/accounts/contract'
 import type { Problem, ServerInfo } from '@/core/accounts/problem'
+import { host } from '@/ui'
 
 type Way = 'form' | 'openid' | 'demo'
 
@@ -68,6 +70,8 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
 
   async function submit(next: Way, allowHttp = httpAllowedFor === address) {
     if (state !== 'editing') return
+    // The outcome appears at the foot of the form, which the keyboard would cover.
+    if (!host.isDesktop) Keyboard.dismiss()
     attempt.current = new AbortController()
     setWay(next)
     setState('busy')
@@ -97,6 +101,8 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
     isSignedIn: state === 'signed-in',
     isDirty: JSON.stringify(values) !== JSON.stringify(initial),
     change(change: Partial<typeof values>) {
+      // A warning about the old address must not be accepted for the new one.
+      if (change.address !== undefined) attempt.current?.abort()
       setValues((before) => ({ ...before, ...change }))
       setProblem(null)
       setLacksUsername(false)

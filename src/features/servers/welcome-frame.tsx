@@ -17,6 +17,7 @@ const useStyles = makeStyles(({ colors }) => ({
   foil: { color: FOIL },
   largeName: { fontSize: 52, lineHeight: 62 },
   largeTagline: { fontSize: 20, lineHeight: 30, maxWidth: 400, marginTop: space.md },
+  roomy: { paddingTop: 48, paddingBottom: space.xl },
   page: { flexGrow: 1 },
   column: { width: '100%', maxWidth: FORM_WIDTH, alignSelf: 'center' },
   centred: { flexGrow: 1, justifyContent: 'center' },
@@ -37,6 +38,7 @@ export function WelcomeFrame({ children }: { children: ReactNode }) {
       <View
         style={[
           styles.stamp,
+          wide && styles.roomy,
           !isBeside && styles.column,
           { paddingHorizontal: isBeside ? left + 64 : gutter },
         ]}
@@ -52,7 +54,7 @@ export function WelcomeFrame({ children }: { children: ReactNode }) {
           {t('welcome.tagline')}
         </Text>
       </View>
-      <Bookshelf width={clothWidth} height={Math.round(height * (isBeside ? 0.32 : wide ? 0.16 : 0.08))} />
+      <Bookshelf width={clothWidth} height={Math.round(height * (isBeside ? 0.32 : wide ? 0.16 : 0.1))} />
     </View>
   )
 

@@ -1,8 +1,8 @@
 export default {
   welcome: {
-    tagline: 'Dein eigenes Regal mit Hörbüchern und Podcasts, wo immer du bist.',
+    tagline: 'Dein eigenes Regal mit Hörbüchern und Podcasts.',
     title: 'Willkommen',
-    lead: 'Verbinde dich mit deinem Audiobookshelf-Server und hör los.',
+    lead: 'Verbinde dich mit deinem Audiobookshelf-Server.',
     demo: 'Demo ausprobieren',
   },
   addServer: 'Server hinzufügen',
@@ -159,6 +159,8 @@ export default {
       title: 'Dieser Server ist noch nicht eingerichtet',
       detail: 'Öffne seine Adresse im Browser und lege das erste Konto an.',
     },
+    httpsNeeded:
+      'Zum Schutz deines Passworts läuft die Anmeldung nur über {{address}}, und diese Adresse antwortet gerade nicht.',
     notOffered: 'Diese Art der Anmeldung bietet der Server nicht an.',
     wrongPassword: 'Benutzername oder Passwort falsch',
     wrongApiKey: 'Der Server nimmt diesen API-Schlüssel nicht an.',

@@ -1,8 +1,8 @@
 export default {
   welcome: {
-    tagline: 'Your own shelf of audiobooks and podcasts, wherever you are.',
+    tagline: 'Your own shelf of audiobooks and podcasts.',
     title: 'Welcome',
-    lead: 'Connect to your Audiobookshelf server to start listening.',
+    lead: 'Connect to your Audiobookshelf server.',
     demo: 'Try the demo',
   },
   addServer: 'Add Server',
@@ -155,6 +155,8 @@ export default {
       title: 'This server is not set up yet',
       detail: 'Open its address in a browser and create the first account.',
     },
+    httpsNeeded:
+      'To keep your password safe, this server is signed in to only at {{address}}, which does not answer now.',
     notOffered: 'This server does not offer that way to sign in.',
     wrongPassword: 'Wrong username or password',
     wrongApiKey: 'The server does not accept this API key.',
