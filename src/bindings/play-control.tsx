@@ -1,4 +1,3 @@
-import { useEffect } from 'react'
 import { resumePositionSec, shareHeard } from '@/core/model/progress'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { wantsSound } from '@/core/player/contract'
@@ -22,7 +21,6 @@ export function PlayControl({ playableRef, durationSec, title, compact }: Props)
   const { t } = useTranslation('player')
   const common = useTranslation().t
   const format = useFormat()
-  const { accountId, itemId, episodeId } = playableRef
   const key = keyOf(playableRef)
 
   const sounding = useSelected(
@@ -38,10 +36,6 @@ export function PlayControl({ playableRef, durationSec, title, compact }: Props)
   const timeLeft = useRowPart(progress.rows, compact ? null : key, (row) =>
     resumePositionSec(row) > 0 ? format.duration((durationSec - resumePositionSec(row)) / speed) : null,
   )
-
-  useEffect(() => {
-    if (!compact) player.prepare({ accountId, itemId, episodeId })
-  }, [player, compact, accountId, itemId, episodeId])
 
   const active = sounding || opening
   const disabled = !active && !canPlay

@@ -43,6 +43,7 @@ export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions 
   let nowPlaying: NowPlaying | null = null
   let caughtUpAtMs = 0
   let playedSec = 0
+  let prepared: { uri: string; offsetSec: number } | null = null
   let stopTicking = () => {}
 
   function phase(): AudioPhase {
@@ -127,6 +128,7 @@ export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions 
 
   const port: Audio = {
     canDecode: (_mimeType, codec) => !traits.undecodable.includes(codec),
+    prepare: ({ uri }, atSec) => void (prepared = { uri, offsetSec: atSec }),
     load: (newCue, newSources, from, playing) =>
       change(() => {
         ;[cue, sources, wanted, broken] = [newCue, newSources, playing, false]
@@ -156,6 +158,7 @@ export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions 
   return {
     ...port,
     traits,
+    prepared: () => prepared,
     /** What the listener would hear and see now. `playedSec` is all the real time that there has been sound. */
     now() {
       catchUp()

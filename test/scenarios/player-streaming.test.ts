@@ -102,6 +102,24 @@ test('a transcode that runs ahead of its playlist is started that much earlier, 
   expect(row('lossless').finishedAtMs).not.toBeNull()
 })
 
+test('looking at a book opens its file at the saved place, but not on cellular and never a transcode', async () => {
+  const { device, player, wait, control } = await createListener()
+  control.listen('weir', { toSec: 250, listenedSec: 250 })
+  device.core.progress.check(device.ref('weir'))
+  player.prepare(device.ref('lossless'))
+  await wait(1)
+  device.setConnection('cellular')
+  player.prepare(device.ref('weir'))
+  await wait(1)
+  expect([device.audio.prepared(), control.openSessions()]).toEqual([null, []])
+
+  device.setConnection('unmetered')
+  player.prepare(device.ref('weir'))
+  await wait(1)
+  const uri = expect.stringContaining(control.item('weir').media.tracks[2].contentUrl)
+  expect(device.audio.prepared()).toEqual({ uri, offsetSec: expect.closeTo(10, 0) })
+})
+
 test('sound does not wait for a session, a book opens and closes one, and an episode needs none', async () => {
   const { player, play, wait, heard, delay, control } = await createListener()
   delay('/play', 3000)

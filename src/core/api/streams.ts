@@ -44,7 +44,11 @@ const TRANSCODE_REACH_SEC = 60
  */
 export function transcodeRun({ openedAtSec }: Stream) {
   const fromSec = Math.max(openedAtSec - TRANSCODE_RUN_UP_SEC, 0)
-  return { fromSec, reachSec: openedAtSec + TRANSCODE_REACH_SEC, leadSec: fromSec % SEGMENT_SEC }
+  return {
+    fromSec: fromSec < SEGMENT_SEC ? 0 : fromSec,
+    reachSec: openedAtSec + TRANSCODE_REACH_SEC,
+    leadSec: fromSec % SEGMENT_SEC,
+  }
 }
 
 export function playlistPath(stream: Stream): string {

@@ -1,8 +1,10 @@
 import type { Foundation } from '../foundation'
 import { nextChapterSec, previousChapterSec } from '../model/chapters'
 import type { Playable } from '../model/item'
+import { keyOf } from '../model/refs'
 import { wantsSound, type Player } from './contract'
 import type { Opener } from './opener'
+import { prepare } from './prepare'
 import type { PlaybackServices } from './services'
 import type { Slot } from './slot'
 
@@ -43,9 +45,10 @@ export function createPlayer(
       await opener.play(ref, { attended: true, fromSec: options?.fromSec })
     },
     prepare(ref) {
-      const connection = services.accounts.connection(ref.accountId)
-      if (services.downloads.local(ref) || connection.status.get() !== 'online') return
-      connection.ready().catch((error: unknown) => base.log.note('player', 'could not prepare', error))
+      if (slot.current()?.key === keyOf(ref) && wantsSound(state.get())) return
+      prepare(base, services, ref).catch((error: unknown) =>
+        base.log.note('player', 'could not prepare', error),
+      )
     },
     resume,
     pause,

@@ -44,6 +44,8 @@ export type AudioEvent =
 /** Plays a list of files in order. It keeps the next one ready, and moves on to it by itself. */
 export interface Audio {
   canDecode(mimeType: string, codec: string | null): boolean
+  /** Opens a file ahead and in silence, in case the next load starts there. What is playing goes on. */
+  prepare?(source: AudioSource, offsetSec: number): void
   load(cue: number, sources: AudioSource[], from: AudioPlace, playing: boolean): void
   seek(cue: number, to: AudioPlace): void
   play(): void

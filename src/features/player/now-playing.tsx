@@ -32,11 +32,11 @@ export function FittedCover({ playable }: { playable: Playable }) {
   )
 }
 
-export function Titles({ playable }: { playable: Playable }) {
+export function Titles({ playable, lines }: { playable: Playable; lines: number }) {
   const status = useStatusLine(playable)
   return (
     <View style={styles.titles}>
-      <Text variant="title" heading={1} center numberOfLines={2}>
+      <Text variant="title" heading={1} center numberOfLines={lines}>
         {playable.title}
       </Text>
       {playable.byline !== '' && (

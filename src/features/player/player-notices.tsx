@@ -2,7 +2,8 @@ import { useEffect } from 'react'
 import { useCore } from '@/bindings/core-context'
 import { useFailureText } from '@/bindings/failure-text'
 import { ResumeOffer } from '@/bindings/resume-offer'
-import { useValue } from '@/bindings/use-value'
+import { useRowPart, useValue } from '@/bindings/use-value'
+import { keyOf } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
 import { Inset, Sheet, useToast } from '@/ui'
 
@@ -51,8 +52,14 @@ function useFailureToast() {
 }
 
 function Question() {
-  const { player } = useCore()
+  const { player, progress } = useCore()
   const playable = useValue(player.question)
+  const undecided = useRowPart(progress.rows, playable && keyOf(playable.ref), (row) =>
+    Boolean(row?.conflict),
+  )
+  useEffect(() => {
+    if (!undecided) player.dismissQuestion()
+  }, [player, undecided])
   if (!playable) return null
   return (
     <Sheet open title={playable.title} onClose={player.dismissQuestion}>

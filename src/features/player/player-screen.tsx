@@ -2,10 +2,7 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { Animated, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useCore } from '@/bindings/core-context'
-import { ResumeOffer } from '@/bindings/resume-offer'
 import { useCoverSource } from '@/bindings/item-cover'
-import { useRowPart } from '@/bindings/use-value'
 import type { Playable } from '@/core/model/item'
 import { keyOf } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
@@ -23,6 +20,7 @@ import {
   useWindowTitle,
 } from '@/ui'
 import { ChapterList } from './chapter-list'
+import { ConflictOffer, useHasTwoPlaces } from './conflict-offer'
 import { FittedCover, Titles } from './now-playing'
 import { PlayerSheets, type PlayerSheet } from './player-sheets'
 import { Scrubber } from './scrubber'
@@ -34,6 +32,7 @@ import { Volume } from './volume'
 
 const CHAPTERS_BESIDE_FROM_WIDTH = 800
 const VOLUME_FROM_WIDTH = 480
+const COVER_AND_OFFER_FROM_HEIGHT = 880
 const COVER_BESIDE_BELOW_HEIGHT = 520
 
 export function PlayerScreen() {
@@ -61,11 +60,13 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
   const [translateY] = useState(() => new Animated.Value(0))
   const drag = useDragToDismiss(translateY, goBack)
   const cover = useCoverSource(playable.ref, playable.coverVersion, 'small')
+  const hasTwoPlaces = useHasTwoPlaces(playable)
   useWindowTitle(playable.title)
 
   const hasChapters = playable.chapters.length > 0
   const coverBeside = height < COVER_BESIDE_BELOW_HEIGHT && width > height
   const chaptersBeside = hasChapters && !coverBeside && width >= CHAPTERS_BESIDE_FROM_WIDTH
+  const coverAbove = !coverBeside && (!hasTwoPlaces || height >= COVER_AND_OFFER_FROM_HEIGHT)
   const edges = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }
 
   return (
@@ -94,10 +95,13 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
             style={styles.column}
             contentContainerStyle={[styles.controls, coverBeside && styles.tight]}
           >
-            {!coverBeside && <FittedCover playable={playable} />}
-            <Offers playable={playable} />
+            {coverAbove && <FittedCover playable={playable} />}
+            {hasTwoPlaces && <ConflictOffer playable={playable} />}
+            <GutterContext value={0}>
+              <WayBackOffer />
+            </GutterContext>
             <View>
-              <Titles playable={playable} />
+              <Titles playable={playable} lines={coverAbove ? 2 : 1} />
               <Scrubber playable={playable} />
             </View>
             <Transport playable={playable} size="large" />
@@ -120,17 +124,6 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
   )
 }
 
-function Offers({ playable: { ref, chapters } }: { playable: Playable }) {
-  const { progress } = useCore()
-  const inConflict = useRowPart(progress.rows, keyOf(ref), (row) => Boolean(row?.conflict))
-  return (
-    <GutterContext value={0}>
-      <WayBackOffer />
-      {inConflict && <ResumeOffer playableRef={ref} chapters={chapters} />}
-    </GutterContext>
-  )
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
@@ -145,7 +138,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingBottom: space.xl,
   },
-  tight: { gap: space.xs, paddingBottom: space.xs },
+  tight: { gap: space.sm, paddingBottom: space.xs },
   chapters: { width: '38%', maxWidth: 440, maxHeight: 760, height: '100%', alignSelf: 'center' },
   heading: { paddingHorizontal: space.xl, paddingVertical: space.md },
 })
