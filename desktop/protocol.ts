@@ -55,6 +55,8 @@ export interface Welcome {
   hasKeychain: boolean
   signInRedirectUri: string
   stored: Awaited<ReturnType<Storage['load']>>
+  /** The cache entries that the last window read first, and the key under which this one lists its own. */
+  headStart: { listKey: string; entries: [key: string, text: string | null][] }
 }
 
 export type HostEvent = { type: 'transfer'; event: TransferEvent } | { type: 'signed-in'; url: string }

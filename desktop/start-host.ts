@@ -13,6 +13,7 @@ import { createSecrets } from './secrets/secrets'
 import { createCalls } from './session/calls'
 import { createDeparture } from './session/departure'
 import { createEntrance } from './session/entrance'
+import { readHeadStart } from './session/head-start'
 import { createWindows } from './session/windows'
 import { createDataDir, keepToken, newToken } from './storage/data-folder'
 import { createDiskCache } from './storage/disk-cache'
@@ -102,6 +103,7 @@ async function serve(main: Listener, launchToken: string, options: HostOptions, 
         signInRedirectUri: `${SCHEME}://oauth`,
         hasKeychain: await secrets.hasKeychain(),
         stored: await rows.load(),
+        headStart: await readHeadStart(caches.catalogue),
       }
     },
   })

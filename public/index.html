@@ -7,6 +7,27 @@
     <meta name="theme-color" content="#F1F2F3" />
     <link rel="icon" sizes="192x192" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
+    <script>
+      // Calls the host while the bundle is still loading. src/platform/desktop/arrival.ts takes it from here.
+      {
+        // Kept per origin and not in a cookie, which every other port on this machine would be sent.
+        const keepKeyOf = (url) => {
+          const key = /#key=(\w+)$/.exec(url)?.[1]
+          if (key) localStorage.setItem('window-key', key)
+          return key
+        }
+        if (keepKeyOf(location.href)) history.replaceState(null, '', location.pathname + location.search)
+        addEventListener('hashchange', ({ newURL }) => keepKeyOf(newURL) && location.reload())
+
+        const root = `/host/${localStorage.getItem('window-key')}`
+        const socket = sessionStorage.getItem('standing-by')
+          ? null
+          : new WebSocket(`ws://${location.host}${root}/window`)
+        sessionStorage.removeItem('standing-by')
+        window.arrival = { root, socket, heard: [] }
+        if (socket) socket.onmessage = ({ data }) => window.arrival.heard.push(data)
+      }
+    </script>
     <style id="expo-reset">
       /* The ground is known before any script runs, so a dark window never flashes white. */
       html {

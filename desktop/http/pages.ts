@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { join, sep } from 'node:path'
 import { Hono } from 'hono'
@@ -11,9 +12,15 @@ export type Pages = (lanes: Lanes) => Site
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/
 
-function pageHeaders(lanes: Lanes) {
+function pageHeaders(html: string, lanes: Lanes) {
+  const ownScripts = [...html.matchAll(/<script>(.*?)<\/script>/gs)].map(
+    // A browser hashes the script after making its line ends alike.
+    ([, code = '']) =>
+      `'sha256-${createHash('sha256').update(code.replaceAll('\r\n', '\n')).digest('base64')}'`,
+  )
   const policy = [
     "default-src 'self'",
+    `script-src 'self' ${ownScripts.join(' ')}`,
     "style-src 'self' 'unsafe-inline'",
     // Podcast artwork is on any host.
     "img-src 'self' data: blob: http: https:",
@@ -49,6 +56,7 @@ export const exportedPages =
         return c.body(body, 200, { 'content-type': type, 'cache-control': caching })
       }
       if (/^\/(_expo|assets)\//.test(c.req.path)) return c.notFound()
-      return c.html(await readFile(join(webDir, 'index.html'), 'utf8'), 200, pageHeaders(lanes))
+      const html = await readFile(join(webDir, 'index.html'), 'utf8')
+      return c.html(html, 200, pageHeaders(html, lanes))
     }),
   })

@@ -1,10 +1,11 @@
 import type { Ports } from '@/core/ports'
 import { createAudio } from './desktop/audio'
+import { createCache } from './desktop/cache'
 import { createDevice } from './desktop/device'
 import { createFiles } from './desktop/files'
 import { createNetwork } from './desktop/network'
 import { createSignInBrowser } from './desktop/sign-in-browser'
-import { createCache, createSecrets, createStorage } from './desktop/storage'
+import { createSecrets, createStorage } from './desktop/storage'
 import { claimApp, watchWindowLife } from './desktop/window-life'
 import { systemClock } from './system-clock'
 

@@ -81,3 +81,18 @@ test('the host stays before its first window and through a slow reload, and leav
   departure.windowGone(true)
   expect(await leftAfter(10_000)).toBe(true)
 })
+
+test('a window is welcomed with the small cache entries that the last one read first', async () => {
+  const host = await testHost()
+  const { origin, root, welcome, close } = await openWindow(host.url)
+  const put = (key: string, body: string) =>
+    fetch(`${origin}${root}/cache?key=${key}`, { method: 'PUT', body })
+  await put('home', 'shelves')
+  await put('large', 'x'.repeat(200_000))
+  await put(welcome.headStart.listKey, JSON.stringify(['home', 'large', 'absent']))
+  await close()
+  expect(Object.fromEntries((await openWindow(host.url)).welcome.headStart.entries)).toEqual({
+    home: 'shelves',
+    absent: null,
+  })
+})

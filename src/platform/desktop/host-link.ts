@@ -7,6 +7,7 @@ import type {
   HostMessage,
   Welcome,
 } from '../../../desktop/protocol'
+import { stepAside } from './arrival'
 
 export type LinkEvent = HostEvent | { type: 'replaced' | 'outdated' | 'lost' | 'restored' }
 
@@ -29,11 +30,10 @@ interface OpenCall {
 const RETRY_MS = 500
 
 /** The window's socket to the host, which no other traffic can hold up. Null when the host refuses it. */
-export function connectToHost(key: string): Promise<HostLink | null> {
-  const root = `/host/${key}`
+export function connectToHost(root: string, first: WebSocket, heard: string[]): Promise<HostLink | null> {
   const events = createSignal<LinkEvent>()
   const openCalls = new Map<number, OpenCall>()
-  let socket: WebSocket
+  let socket = first
   let turn: string | null = null
   let lastId = 0
   let isClosed = false
@@ -68,9 +68,9 @@ export function connectToHost(key: string): Promise<HostLink | null> {
       }
     }
 
-    function open() {
-      let hasOpened = false
-      socket = new WebSocket(`ws://${location.host}${root}/window${turn ? `?turn=${turn}` : ''}`)
+    function adopt(next: WebSocket) {
+      socket = next
+      let hasOpened = socket.readyState === WebSocket.OPEN
       socket.onmessage = ({ data }) => receive(JSON.parse(data))
       socket.onopen = () => {
         hasOpened = true
@@ -82,10 +82,18 @@ export function connectToHost(key: string): Promise<HostLink | null> {
         if (isClosed) return
         // Browsers drop sockets when the computer sleeps, so only a failed retry means that the host is gone.
         if (!hasOpened) events.emit({ type: 'lost' })
-        setTimeout(open, hasOpened ? 0 : RETRY_MS)
+        const reopen = () => adopt(new WebSocket(`ws://${location.host}${root}/window?turn=${turn}`))
+        setTimeout(reopen, hasOpened ? 0 : RETRY_MS)
       }
     }
 
-    open()
+    if (first.readyState === WebSocket.CLOSED) {
+      // Welcomed and then dropped: another window took over while this one was loading.
+      if (heard.length === 0) resolve(null)
+      else stepAside()
+      return
+    }
+    adopt(first)
+    for (const text of heard.splice(0)) receive(JSON.parse(text))
   })
 }

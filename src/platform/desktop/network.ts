@@ -12,13 +12,18 @@ export function createNetwork(link: HostLink): Network {
   const { root } = link
   const { lanes } = link.welcome
   const cookies = new WeakMap<Response, string[]>()
+  const seenRoutes = new Set<string>()
   let routesSet: Promise<unknown> = Promise.resolve()
 
   return {
     setRoute(routeId, route) {
       const set = link.call('setRoute', { routeId, route })
       routesSet = set.catch(() => {})
-      return set
+      // Start-up need not wait for a new route: `fetch` does, and the first picture is a render away.
+      const isNew = !seenRoutes.has(routeId)
+      if (route) seenRoutes.add(routeId)
+      else seenRoutes.delete(routeId)
+      return isNew ? Promise.resolve() : set
     },
 
     async fetch(routeId, path, { signal, method, headers, body }) {

@@ -1,25 +1,18 @@
+import { stepAside } from './arrival'
 import { connectToHost, type HostLink } from './host-link'
 import { showNotice } from './notice'
-import { takeWindowKey } from './window-key'
 
-const STANDBY = 'standing-by'
 const SAVE_CHECK_MS = 20
 const SAVE_CHECKS = 50
 
-const never = () => new Promise<never>(() => {})
-
 /** Resolves once this window has the app. A window that cannot have it says why, and starts nothing. */
 export async function claimApp(): Promise<HostLink> {
-  const key = takeWindowKey()
-  if (sessionStorage.getItem(STANDBY)) {
-    sessionStorage.removeItem(STANDBY)
-    showNotice('elsewhere', () => location.reload())
-    return never()
-  }
-  const link = key ? await connectToHost(key) : null
+  const { root, socket, heard } = window.arrival
+  const link = socket && (await connectToHost(root, socket, heard))
   if (link) return link
-  showNotice('locked')
-  return never()
+  if (socket) showNotice('locked')
+  else showNotice('elsewhere', () => location.reload())
+  return new Promise<never>(() => {})
 }
 
 /** `windDown` stops the sound and makes the core save, without waiting for anything. */
@@ -32,10 +25,7 @@ export function watchWindowLife(link: HostLink, windDown: () => void): void {
       await new Promise((resolve) => setTimeout(resolve, SAVE_CHECK_MS))
     }
     link.close()
-    // Only a new page is sure to have nothing of the old core still running.
-    sessionStorage.setItem(STANDBY, 'yes')
-    if (matchMedia('(display-mode: standalone)').matches) window.close()
-    location.reload()
+    stepAside()
   }
 
   addEventListener('pagehide', windDown)

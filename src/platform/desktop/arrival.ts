@@ -1,0 +1,21 @@
+/** What the script in public/index.html has done before the bundle runs. */
+export interface Arrival {
+  /** The start of every path that the host guards. It holds this window's key. */
+  root: string
+  /** Null in a window that has stepped aside for another. */
+  socket: WebSocket | null
+  heard: string[]
+}
+
+declare global {
+  interface Window {
+    arrival: Arrival
+  }
+}
+
+/** Leaves the app to another window. Only a new page is sure to have nothing of the old core still running. */
+export function stepAside(): void {
+  sessionStorage.setItem('standing-by', 'yes')
+  if (matchMedia('(display-mode: standalone)').matches) window.close()
+  location.reload()
+}

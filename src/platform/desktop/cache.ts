@@ -1,0 +1,50 @@
+import type { Cache } from '@/core/ports'
+import type { HostLink } from './host-link'
+
+const FIRST_READS = 4
+
+/** In the data folder, so that it belongs to that folder whichever browser or port shows the app. */
+export function createCache(link: HostLink): Cache {
+  const addressOf = (key: string) => `${link.root}/cache?key=${encodeURIComponent(key)}`
+  const { listKey, entries } = link.welcome.headStart
+  const atHand = new Map(entries)
+  const firstReads = new Set<string>()
+  let changes: Promise<unknown> = Promise.resolve()
+
+  function change(key: string, request: RequestInit): Promise<void> {
+    const done = changes.then(async () => {
+      const response = await fetch(addressOf(key), request)
+      if (!response.ok) throw new Error(await response.text())
+    })
+    changes = done.catch(() => {})
+    return done
+  }
+
+  /** The next start gets these with its welcome, and draws Home without another round trip. */
+  function noteRead(key: string) {
+    if (firstReads.size === FIRST_READS) return
+    firstReads.add(key)
+    if (atHand.has(key)) return
+    change(listKey, { method: 'PUT', body: JSON.stringify([...firstReads]) }).catch(() => {})
+  }
+
+  return {
+    async read(key) {
+      const earlierChanges = changes
+      noteRead(key)
+      const text = atHand.get(key)
+      if (text !== undefined) return text
+      await earlierChanges
+      const response = await fetch(addressOf(key), { cache: 'no-store' }).catch(() => null)
+      return response?.status === 200 ? response.text() : null
+    },
+    write(key, text) {
+      atHand.delete(key)
+      return change(key, { method: 'PUT', body: text })
+    },
+    remove(prefix) {
+      atHand.clear()
+      return change(prefix, { method: 'DELETE' })
+    },
+  }
+}
