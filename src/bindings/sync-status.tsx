@@ -2,6 +2,7 @@ import { View } from 'react-native'
 import { useTranslation } from '@/i18n'
 import { Icon, makeStyles, space, Text } from '@/ui'
 import { useCore } from './core-context'
+import { useConnectionStatus } from './use-account'
 import { useValue } from './use-value'
 
 const useStyles = makeStyles(() => ({
@@ -13,6 +14,8 @@ export function SyncStatus({ accountId }: { accountId: string }) {
   const { t } = useTranslation('sync')
   const styles = useStyles()
   const { waiting, refused } = useValue(useCore().sync.state(accountId))
+  const signedOut = useConnectionStatus(accountId) === 'signed-out'
+  if (signedOut && waiting + refused === 0) return null
   const words = [
     waiting > 0 ? t('waiting', { count: waiting }) : t('synced'),
     refused > 0 && t('refused', { count: refused }),

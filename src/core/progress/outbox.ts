@@ -13,6 +13,9 @@ import { createPusher } from './pusher'
 
 /** Beyond this many, one request for all records is cheaper than one for each. */
 const MOST_SINGLE_CHECKS = 5
+/** While an item plays, its record is read more often than this. */
+const STILL_FRESH_MS = 20_000
+const LEAVING_MS = 500
 
 /** Progress as a part of the sync: each item is pulled, merged and then pushed, oldest first. */
 export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, ledger: Ledger) {
@@ -20,6 +23,17 @@ export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, l
   const pushItem = createPusher(base, accounts, ledger)
   const toCheck = new Map<string, PlayableRef>()
   const watched = new Set<string>()
+  const { clock, device } = base.ports
+  let lastPull = { key: '', atMs: 0 }
+  let leftAtMs = -Infinity
+  device.inForeground.listen((inForeground) => (leftAtMs = inForeground ? -Infinity : clock.monotonicMs()))
+
+  /** A window that is closing can start one more request, but will never see a reply. */
+  function isLastChance(ref: PlayableRef): boolean {
+    const nowMs = clock.monotonicMs()
+    const fresh = lastPull.key === keyOf(ref) && nowMs - lastPull.atMs < STILL_FRESH_MS
+    return fresh && nowMs - leftAtMs < LEAVING_MS && !toCheck.has(keyOf(ref))
+  }
 
   function unsentRows(accountId: string): ProgressRow[] {
     const refs = [...ledger.unsentRows(accountId), ...ledger.sessions.unsent(accountId)]
@@ -37,10 +51,14 @@ export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, l
   }
 
   async function syncItem(connection: Connection, ref: PlayableRef) {
-    toCheck.delete(keyOf(ref))
-    await puller.pullOne(connection, ref)
+    const hurried = isLastChance(ref)
+    if (!hurried) {
+      toCheck.delete(keyOf(ref))
+      await puller.pullOne(connection, ref)
+      lastPull = { key: keyOf(ref), atMs: clock.monotonicMs() }
+    }
     if (!hasUnsent(ref) || ledger.rowOf(ref).refused) return
-    if (!(await pushItem(connection, ref))) check(ref)
+    if (!(await pushItem(connection, ref, hurried))) check(ref)
   }
 
   function checkNews(accountId: string, records: ServerProgress[], complete: boolean) {

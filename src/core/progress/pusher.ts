@@ -69,10 +69,10 @@ export function createPusher({ store }: Foundation, accounts: Accounts, ledger: 
     return movedPosition
   }
 
-  return async function push(connection: Connection, ref: PlayableRef): Promise<boolean> {
+  return async function push(connection: Connection, ref: PlayableRef, hurried: boolean): Promise<boolean> {
     const { row, place, sessions, reports, overwrite } = prepare(ref)
     // On a full disk this fails, and the server is then the only safe place for the work.
-    await store.flush()
+    if (!hurried) await store.flush()
 
     if (overwrite) {
       await overwriteProgress(connection, { ...row, updatedAtMs: place.atMs }, row.seen)
