@@ -102,6 +102,10 @@ test.describe('a show of 2,000 episodes on a slow phone', () => {
     await app.open('/podcast/daily')
     const devtools = await page.context().newCDPSession(page)
     await devtools.send('Emulation.setCPUThrottlingRate', { rate: 4 })
+    await page.getByRole('textbox', { name: 'Filter' }).pressSequentially('1234')
+    await expect(button(page, /^Issue \d+,/)).toHaveText([/^Issue 1234/])
+    await button(page, 'Done').click()
+
     await button(page, /^Issue 2000,/).hover()
     const oldest = button(page, /^Issue 1,/)
     await expect(async () => {

@@ -48,6 +48,8 @@ test('Home lists episodes in progress and the latest, and plays them, without lo
   }
   expect(shelf('inProgress')).toEqual(['e3', 'e58', 'e1'])
   expect(showRequests()).toEqual([])
+  // The real server would build the whole show once for each of its episodes.
+  expect(world.control.requests.map(({ path }) => path)).not.toContain('/api/me/items-in-progress')
 })
 
 test('the shelves are there after a start without a connection, and follow marks made then', async () => {
@@ -65,6 +67,17 @@ test('the shelves are there after a start without a connection, and follow marks
   device.core.progress.setHidden(device.ref('show', 'e1'), true)
   await world.wait(0)
   expect([shelf('inProgress'), shelf('latest')[0]]).toEqual([[], 'e58'])
+})
+
+test('a start with nothing changed does not fetch the latest episodes again', async () => {
+  const { world, device, openHome } = await listener()
+  await openHome()
+  await world.wait(5)
+  await device.restart()
+  const before = world.control.requests.length
+  expect((await openHome())('latest')).toHaveLength(50)
+  const asked = world.control.requests.slice(before).filter(({ path }) => path.endsWith('/recent-episodes'))
+  expect(new Set(asked.map(({ status }) => status))).toEqual(new Set([304]))
 })
 
 test('a new episode joins the latest, and a deleted show leaves them', async () => {

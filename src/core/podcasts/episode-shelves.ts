@@ -32,6 +32,11 @@ export interface EpisodeShelves {
   failure: ServerFailure | null
 }
 
+interface LatestList {
+  refs: PlayableRef[]
+  etag: string | null
+}
+
 /** One podcast library's episodes in progress and its latest ones. */
 export function createEpisodeShelves(
   base: Foundation,
@@ -44,9 +49,9 @@ export function createEpisodeShelves(
   const cacheName = `${folderOf(libraryId)}/latest-episodes`
   const shelves = atom<EpisodeShelves>({ inProgress: [], latest: null, failure: null })
   const gone = new Set<string>()
-  let latest: PlayableRef[] | null = null
+  let latest: LatestList | null = null
   let failure: ServerFailure | null = null
-  const loaded = Promise.all([cache.read<PlayableRef[]>(cacheName), episodes.loaded(accountId)]).then(
+  const loaded = Promise.all([cache.read<LatestList>(cacheName), episodes.loaded(accountId)]).then(
     ([saved]) => void (latest = saved),
   )
 
@@ -66,7 +71,7 @@ export function createEpisodeShelves(
       !catalogue?.listing.get()?.complete || catalogue.item(itemId)
     const entriesOf = (refs: PlayableRef[]) =>
       refs.filter(isListed).flatMap((ref) => episodes.known(ref) ?? [])
-    const unplayed = latest?.filter((ref) => statusOf(progress.rows.get(keyOf(ref))) !== 'finished')
+    const unplayed = latest?.refs.filter((ref) => statusOf(progress.rows.get(keyOf(ref))) !== 'finished')
     shelves.set({ inProgress: entriesOf(started()), latest: unplayed ? entriesOf(unplayed) : null, failure })
   }
 
@@ -84,24 +89,25 @@ export function createEpisodeShelves(
   })
 
   async function fetchLatest() {
-    // The reply lacks the version of each cover, which the library's copy has.
-    const [reply] = await Promise.all([
-      connection.request(recentEpisodesRequest(libraryId, MAX_ON_SHELF)),
+    await loaded
+    const held = latest?.refs.flatMap((ref) => episodes.known(ref) ?? []) ?? []
+    const etag = held.length === latest?.refs.length ? latest.etag : null
+    const [changed] = await Promise.all([
+      connection.requestIfChanged(recentEpisodesRequest(libraryId, MAX_ON_SHELF), etag),
       libraries.catalogue(libraryId)?.load(),
-      loaded,
     ])
-    const entries = reply.episodes.flatMap(({ itemId, showTitle, episode }) => {
-      const show = libraries.summary({ accountId, itemId }) ?? {
-        libraryId,
-        title: showTitle,
-        coverVersion: null,
-      }
-      return episode ? showEpisodeOf({ accountId, itemId, episodeId: episode.id }, show, episode) : []
+    const listed = changed?.reply.episodes.flatMap(({ itemId, showTitle, episode }) => {
+      const show = { libraryId, title: showTitle, coverVersion: null }
+      return episode ? { ref: { accountId, itemId, episodeId: episode.id }, show, episode } : []
     })
-    latest = entries.map(({ ref }) => ref)
+    // The reply lacks the version of each cover, which the library's copy has.
+    const entries = (listed ?? held).map(({ ref, show, episode }) =>
+      showEpisodeOf(ref, libraries.summary(ref) ?? show, episode),
+    )
+    latest = { refs: entries.map(({ ref }) => ref), etag: changed ? changed.etag : etag }
     failure = null
     await episodes.remember(accountId, entries)
-    await cache.write(cacheName, latest)
+    if (changed) await cache.write(cacheName, latest)
   }
 
   const refresh = oneAtATime(async () => {

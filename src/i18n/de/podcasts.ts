@@ -12,6 +12,7 @@ export default {
   markUnplayed: 'Als ungehört markieren',
   named: '{{action}}: {{title}}',
   openShow: 'Zum Podcast',
+  about: 'Über diesen Podcast',
   showNotes: 'Shownotes',
   noShowNotes: 'Diese Folge hat keine Shownotes.',
   pastTheEnd: 'Diese Folge dauert nur {{duration}}.',
@@ -32,7 +33,7 @@ export default {
   episodeNotLoaded: 'Diese Folge ließ sich nicht laden',
   episodeGone: 'Diese Folge ist nicht mehr auf dem Server',
   autoDownload: {
-    title: 'Automatisch herunterladen',
+    title: 'Automatische Downloads',
     off: 'Aus',
     newest_one: 'Die neueste Folge',
     newest_other: 'Die neuesten {{count}} Folgen',

@@ -12,6 +12,7 @@ export default {
   markUnplayed: 'Mark unplayed',
   named: '{{action}} {{title}}',
   openShow: 'Go to podcast',
+  about: 'About this podcast',
   showNotes: 'Show notes',
   noShowNotes: 'This episode has no show notes.',
   pastTheEnd: 'This episode is only {{duration}} long.',
@@ -28,7 +29,7 @@ export default {
   episodeNotLoaded: 'This episode could not be loaded',
   episodeGone: 'This episode is no longer on the server',
   autoDownload: {
-    title: 'Download automatically',
+    title: 'Automatic downloads',
     off: 'Off',
     newest_one: 'The newest episode',
     newest_other: 'The newest {{count}} episodes',

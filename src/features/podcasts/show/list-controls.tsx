@@ -4,7 +4,7 @@ import { useFormat, useTranslation } from '@/i18n'
 import { Chip, ChipRow, FilterField, Inset, Section, space } from '@/ui'
 import type { EpisodeListView } from './use-episode-list'
 
-export function ListControls({ list }: { list: EpisodeListView }) {
+export function ListControls({ list, onTyping }: { list: EpisodeListView; onTyping: () => void }) {
   const { t } = useTranslation('podcasts')
   const { number } = useFormat()
   const total = number(list.total)
@@ -19,7 +19,12 @@ export function ListControls({ list }: { list: EpisodeListView }) {
     >
       <View style={styles.controls}>
         <Inset>
-          <FilterField label={t('filter', { ns: 'common' })} value={list.text} onChangeText={list.setText} />
+          <FilterField
+            label={t('filter', { ns: 'common' })}
+            value={list.text}
+            onChangeText={list.setText}
+            onFocus={onTyping}
+          />
         </Inset>
         <ChipRow>
           {EPISODE_FILTERS.map((filter) => (

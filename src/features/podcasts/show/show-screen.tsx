@@ -1,6 +1,6 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router'
-import { useCallback, useMemo } from 'react'
-import { View } from 'react-native'
+import { Redirect, useLocalSearchParams } from 'expo-router'
+import { useCallback, useMemo, useState } from 'react'
+import { Keyboard, View } from 'react-native'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
 import { itemHref } from '@/bindings/links'
@@ -11,15 +11,16 @@ import { useValue } from '@/bindings/use-value'
 import type { Episode, ItemSummary } from '@/core/model/item'
 import type { ItemRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
-import { DetailLayout, EmptyState, Inset, List, RichText, Screen, space, Text, useDetailLayout } from '@/ui'
+import { DetailLayout, IconButton, Inset, List, Screen, space, Text, useDetailLayout } from '@/ui'
 import { AwaitingShow } from '../awaiting-show'
 import { FetchProgress } from '../curate/fetch-progress'
 import { useEpisodeMenu } from '../episodes/episode-menu'
 import { EpisodeRow, useEpisodeRowShape } from '../episodes/episode-row'
-import { fetchHref } from '../links'
 import { CoverWithHeading, Heading } from '../masthead'
 import { dotted, useEpisodeWords } from '../use-episode-words'
+import { About } from './about'
 import { ListControls } from './list-controls'
+import { NoEpisodes } from './no-episodes'
 import { ShowActions } from './show-actions'
 import { useEpisodeList } from './use-episode-list'
 
@@ -52,6 +53,9 @@ function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummar
   const { item } = view
   const list = useEpisodeList(showRef, item?.episodes)
   const { open, menu } = useEpisodeMenu({ linksToShow: false })
+  // A phone's keyboard would cover the matches, so the cover and description make way for the filter.
+  const [isFiltering, setFiltering] = useState(false)
+  const makesWay = isFiltering && !twoPane
   const canFetch = Boolean(useActiveAccount()?.canAddPodcasts && show.show?.feedUrl)
   const title = show.title || t('untitled', { ns: 'library' })
   const episodeCount = t('episodeCount', words.counted(show.show?.episodeCount ?? 0))
@@ -89,44 +93,31 @@ function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummar
     <>
       <Inset>
         {twoPane && heading}
-        {item?.descriptionHtml ? <RichText html={item.descriptionHtml} collapsible /> : null}
+        {item?.descriptionHtml ? <About title={title} html={item.descriptionHtml} /> : null}
       </Inset>
       {canFetch && <FetchProgress showRef={showRef} libraryId={show.libraryId} />}
-      {list.total > 0 && <ListControls list={list} />}
     </>
   )
 
-  function showAll() {
-    list.setFilter('all')
+  function stopFiltering() {
+    Keyboard.dismiss()
     list.setText('')
+    setFiltering(false)
   }
-  const empty = !item ? (
-    <AwaitingShow view={view} />
-  ) : list.total > 0 ? (
-    <EmptyState
-      icon="filter"
-      title={t('noMatch.title')}
-      message={t('noMatch.hint')}
-      action={{ title: t('noMatch.clear'), onPress: showAll }}
-    />
-  ) : (
-    <EmptyState
-      icon="podcast"
-      title={t('noEpisodes.title')}
-      message={t(canFetch ? 'noEpisodes.curator' : 'noEpisodes.listener')}
-      action={
-        canFetch ? { title: t('fetch.choose'), onPress: () => router.push(fetchHref(show.id)) } : undefined
-      }
-    />
-  )
 
   return (
     <Screen
       title={title}
-      hideTitle
+      hideTitle={!makesWay}
       back
       scroll={false}
-      actions={<ShowActions showRef={showRef} canFetch={canFetch} />}
+      actions={
+        makesWay ? (
+          <IconButton icon="close" label={t('done', { ns: 'common' })} onPress={stopFiltering} />
+        ) : (
+          <ShowActions showRef={showRef} canFetch={canFetch} />
+        )
+      }
     >
       {item && <ConnectionBanner failure={view.failure} onRetry={view.refresh} />}
       <DetailLayout aside={aside}>
@@ -136,14 +127,22 @@ function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummar
             keyOf={idOf}
             renderItem={renderEpisode}
             itemHeight={height}
+            resetKey={String(makesWay)}
             onRefresh={view.refresh}
             header={
               <>
-                {top}
-                {about}
+                {!makesWay && top}
+                {!makesWay && about}
+                {list.total > 0 && <ListControls list={list} onTyping={() => setFiltering(true)} />}
               </>
             }
-            empty={empty}
+            empty={
+              item ? (
+                <NoEpisodes itemId={show.id} list={list} canFetch={canFetch} />
+              ) : (
+                <AwaitingShow view={view} />
+              )
+            }
           />
         )}
       </DetailLayout>

@@ -1,5 +1,6 @@
 import { useMemo, useState, useSyncExternalStore } from 'react'
 import { useCore } from '@/bindings/core-context'
+import { useConnectionStatus } from '@/bindings/use-account'
 import { useRowPart, useValue } from '@/bindings/use-value'
 import { inShowOrder } from '@/core/library/show-preferences'
 import type { Episode } from '@/core/model/item'
@@ -20,6 +21,7 @@ export function useEpisodeList(showRef: ItemRef, episodes: readonly Episode[] | 
   const [filter, setFilter] = useState<EpisodeFilter>('all')
   const [text, setText] = useState('')
   const order = useRowPart(shows.rows, keyOf(showRef), () => shows.of(showRef).order)
+  const isOnline = useConnectionStatus(showRef.accountId) === 'online'
   const outline = useValue(progress.outline)
   const downloadedIds = useSyncExternalStore(downloads.rows.watchAll, () =>
     downloads.rows
@@ -43,7 +45,12 @@ export function useEpisodeList(showRef: ItemRef, episodes: readonly Episode[] | 
   const inOrder = useMemo(() => inShowOrder(episodes ?? [], order), [episodes, order])
   const named = useMemo(() => titled(inOrder, text), [inOrder, text])
   const shown = useMemo(() => passing(named, filter, facts), [named, filter, facts])
-  const next = useMemo(() => episodeToPlay(inOrder, facts), [inOrder, facts])
+  const next = useMemo(
+    () =>
+      (isOnline ? undefined : episodeToPlay(passing(inOrder, 'downloaded', facts), facts)) ??
+      episodeToPlay(inOrder, facts),
+    [inOrder, facts, isOnline],
+  )
 
   return {
     shown,
