@@ -1,3 +1,4 @@
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { nameProblem } from '@/core/model/playlist'
 import { playPlaylist } from '@/core/playlists/play-playlist'
@@ -143,6 +144,40 @@ test('a book that has left the library does not hold up the rest', async () => {
   world.control.removeItem('b')
   await expectEverywhere('Road: ac')
 })
+
+test('whatever is edited over a failing connection, the server ends with what the listener meant', async () => {
+  const step = fc.record({
+    action: fc.constantFrom('add', 'add', 'move', 'move', 'remove'),
+    itemId: fc.constantFrom(...'abcde'),
+    index: fc.nat(4),
+    fault: fc.constantFrom(null, 'drop-reply', 'reset'),
+    skip: fc.nat(2),
+    pauseSec: fc.constantFrom(0, 0.1, 3),
+  })
+  const property = fc.asyncProperty(fc.array(step, { minLength: 6, maxLength: 12 }), async (steps) => {
+    const { world, playlists, create, expectEverywhere } = await setUp()
+    const id = create('Road', 'ab')
+    let meant = ['a', 'b']
+    for (const { action, itemId, index, fault, skip, pauseSec } of steps) {
+      if (fault) world.control.fault({ kind: fault, route: '/playlists', times: 1, skip })
+      const others = meant.filter((held) => held !== itemId)
+      if (action === 'add' && !meant.includes(itemId)) {
+        playlists.add(id, entry(itemId))
+        meant = [...meant, itemId]
+      } else if (action === 'move' && meant.includes(itemId)) {
+        playlists.move(id, entry(itemId), index)
+        meant = others.toSpliced(index, 0, itemId)
+      } else if (action === 'remove' && others.length > 0) {
+        playlists.removeEntry(id, entry(itemId))
+        meant = others
+      }
+      await world.wait(pauseSec)
+    }
+    world.control.clearFaults()
+    await expectEverywhere(`Road: ${meant.join('')}`)
+  })
+  await fc.assert(property, { seed: 5, numRuns: 12, endOnFailure: true })
+}, 30_000)
 
 test('entries take the server’s words, for books and episodes', async () => {
   const { world, phone, playlists } = await setUp('a')

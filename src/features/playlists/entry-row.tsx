@@ -53,7 +53,9 @@ export function EntryRow({ playlist, entry, index, reordering, onMenu }: Props) 
       title={title}
       subtitle={subtitle}
       current={loaded}
-      label={[t('playEntry', { title }), ...(canPlay ? spoken : [notDownloaded])].join(', ')}
+      label={
+        reordering ? title : [t('playEntry', { title }), ...(canPlay ? spoken : [notDownloaded])].join(', ')
+      }
       leading={<EntryCover accountId={playlist.accountId} entry={entry} size={COVER_SIZE} />}
       accessory={badge && !reordering && <Icon name={badge} size={18} tone="soft" />}
       trailing={

@@ -35,6 +35,7 @@ export function DailyMinutes({ snapshot }: { snapshot: StatsSnapshot }) {
           options={PERIODS.map((value) => ({ value, label: t('days', { count: value }) }))}
           value={count}
           onChange={setCount}
+          style={{ maxWidth: 360 }}
         />
         <Text variant="small" tone={picked ? 'accent' : 'soft'} tabular>
           {picked ? `${nameOf(picked)} · ${format.duration(picked.sec)}` : summary}

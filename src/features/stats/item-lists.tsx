@@ -8,11 +8,16 @@ import { useValue } from '@/bindings/use-value'
 import type { MediaType } from '@/core/model/item'
 import type { Stats } from '@/core/model/stats'
 import { useFormat, useTranslation } from '@/i18n'
-import { ProgressBar, Row, Section, space } from '@/ui'
+import { makeStyles, Row, Section, space } from '@/ui'
 
 const COVER_SIZE = 48
 const SHOWN_AT_FIRST = 5
 const MOST_FINISHED_SHOWN = 50
+
+// With a track behind it, the bar would read as progress through the book.
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { height: 6, minWidth: 2, marginTop: space.xs, backgroundColor: colors.accent },
+}))
 
 /** Looks items up in the libraries' copies, and renders again as those load. */
 function useSummaryOf(accountId: string) {
@@ -42,6 +47,7 @@ interface LineProps {
 
 function ItemLine({ accountId, item, detail, share }: LineProps) {
   const { id, title, mediaType, coverVersion } = item
+  const styles = useStyles()
   return (
     <Row
       serif
@@ -58,11 +64,7 @@ function ItemLine({ accountId, item, detail, share }: LineProps) {
       }
       onPress={() => router.push(itemHref(item))}
     >
-      {share !== undefined && (
-        <View style={{ marginTop: space.xs }}>
-          <ProgressBar value={share} />
-        </View>
-      )}
+      {share !== undefined && <View style={[styles.bar, { width: `${share * 100}%` }]} />}
     </Row>
   )
 }

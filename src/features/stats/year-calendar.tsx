@@ -140,7 +140,7 @@ function Month({ month, today, width }: { month: MonthTotals; today: string; wid
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   fill: { flex: 1 },
-  months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginRight: -space.sm },
+  months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, marginRight: -space.sm },
   month: { gap: 2 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
   swatch: { width: 10, height: 10 },

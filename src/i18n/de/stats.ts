@@ -29,7 +29,7 @@ export default {
     earlier: 'Früheres Jahr',
     later: 'Späteres Jahr',
     month: '{{month}}: {{days}}, {{total}}',
-    under: 'unter {{time}}',
+    under: '< {{time}}',
     from: 'ab {{time}}',
   },
   mostListened: 'Meistgehört',

@@ -29,7 +29,7 @@ export default {
     earlier: 'Earlier year',
     later: 'Later year',
     month: '{{month}}: {{days}}, {{total}}',
-    under: 'under {{time}}',
+    under: '< {{time}}',
     from: 'from {{time}}',
   },
   mostListened: 'Most listened',
