@@ -2,9 +2,9 @@ import { atom, type ReadableAtom } from 'nanostores'
 import { bearer, type Tokens } from '../api/auth'
 import { failureOf, ServerError } from '../api/errors'
 import type { Foundation } from '../foundation'
+import { singleFlight } from '../model/turns'
 import { SIGNED_IN, type AccountRecord } from './account'
 import { headerRecord, type CustomHeader } from './custom-headers'
-import { singleFlight } from './single-flight'
 import type { Vault } from './vault'
 
 export interface Keys {

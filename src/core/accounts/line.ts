@@ -2,12 +2,12 @@ import { atom, type ReadableAtom } from 'nanostores'
 import { failureOf, ServerError } from '../api/errors'
 import type { Http, Send } from '../api/http'
 import type { Foundation } from '../foundation'
+import { singleFlight } from '../model/turns'
 import { addressesOf, addressForSecrets, type AccountRecord } from './account'
 import { isSecure } from './address'
 import { headerRecord } from './custom-headers'
 import { findAt, type Found } from './discover'
 import { routeHeaders, type Keyring } from './keyring'
-import { singleFlight } from './single-flight'
 
 /** The account's network route: which address it points at, and what it carries. */
 export interface Line {

@@ -1,11 +1,11 @@
 import { authorize, readStatus, refresh, STATUS_PATH, type Grant, type Tokens } from '../api/auth'
 import { failureOf, hasStatus, ServerError } from '../api/errors'
 import type { Foundation } from '../foundation'
+import { singleFlight } from '../model/turns'
 import type { AccountRecord } from './account'
 import type { Keyring } from './keyring'
 import type { Line } from './line'
 import type { ServerClock } from './server-clock'
-import { singleFlight } from './single-flight'
 import { tokenLife } from './token-life'
 
 export interface Renewal {

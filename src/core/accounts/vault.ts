@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import type { Tokens } from '../api/auth'
 import type { Foundation } from '../foundation'
+import { createTurns } from '../model/turns'
 import type { CustomHeader } from './custom-headers'
 
 /** One account's secrets. Every call rejects while the keychain is locked or broken. */
@@ -15,7 +16,7 @@ const tokensSchema = v.object({ accessToken: v.string(), refreshToken: v.nullabl
 const headersSchema = v.array(v.object({ name: v.string(), value: v.string() }))
 
 export function createVault({ ports: { secrets } }: Foundation, accountId: string): Vault {
-  let lastWrite: Promise<unknown> = Promise.resolve()
+  const inTurn = createTurns()
 
   async function read<Value>(name: string, schema: v.GenericSchema<unknown, Value>) {
     const json = await secrets.get(`${name}.${accountId}`)
@@ -26,9 +27,7 @@ export function createVault({ ports: { secrets } }: Foundation, accountId: strin
   // In order, so that a slow save of refreshed tokens cannot undo a sign-out.
   function write(name: string, value: object | null) {
     const key = `${name}.${accountId}`
-    const done = lastWrite.then(() => (value ? secrets.set(key, JSON.stringify(value)) : secrets.remove(key)))
-    lastWrite = done.catch(() => {})
-    return done
+    return inTurn(() => (value ? secrets.set(key, JSON.stringify(value)) : secrets.remove(key)))
   }
 
   return {

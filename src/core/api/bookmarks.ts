@@ -1,7 +1,9 @@
 import * as v from 'valibot'
 import type { Connection } from './connection'
 import { hasStatus } from './errors'
-import { fetchOwnList, listOf } from './own-lists'
+import { listOf } from './fields'
+import { fetchOwnList } from './own-lists'
+import { pathUnder } from './paths'
 
 const bookmarksSchema = v.pipe(
   v.object({
@@ -22,9 +24,9 @@ export async function sendBookmark(
   timeSec: number,
   title: string | null,
 ) {
-  const path = `/api/me/item/${encodeURIComponent(itemId)}/bookmark`
+  const path = pathUnder('/api/me/item', itemId, 'bookmark')
   if (title !== null) return connection.request({ method: 'POST', path, body: { time: timeSec, title } })
-  await connection.request({ method: 'DELETE', path: `${path}/${timeSec}` }).catch((error: unknown) => {
+  await connection.request({ method: 'DELETE', path: pathUnder(path, timeSec) }).catch((error: unknown) => {
     if (!hasStatus(error, 404)) throw error
   })
 }

@@ -5,7 +5,7 @@ import type { MediaSource } from '../ports'
 
 export interface ServerRequest<Reply> {
   method?: 'GET' | 'POST' | 'PATCH' | 'DELETE'
-  /** Encode each id that goes into it. */
+  /** Built with `pathUnder`, which encodes each id. */
   path: string
   query?: Record<string, string | number>
   body?: object

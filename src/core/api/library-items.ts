@@ -1,29 +1,16 @@
 import * as v from 'valibot'
 import type { Chapter, Episode, ItemDetail, ItemSummary, Track } from '../model/item'
+import { amount, flag, measure, optionalListOf, optionalNumber, readAs, text, uncheckedList } from './fields'
 
-// A value of the wrong type counts as absent, so that one odd field does not cost the item.
 const id = v.pipe(v.string(), v.nonEmpty())
-const text = v.fallback(v.string(), '')
+
 const optionalText = v.fallback(
   v.nullable(v.pipe(v.union([v.string(), v.number()]), v.transform(String), v.nonEmpty())),
   null,
 )
-const measure = v.pipe(v.number(), v.finite(), v.minValue(0))
-const amount = v.fallback(measure, 0)
-const flag = v.fallback(v.boolean(), false)
-const uncheckedList = v.fallback(v.array(v.unknown()), [])
-
-/** Leaves out the entries that do not fit. */
-export function lenientList<Entry>(schema: v.GenericSchema<unknown, Entry>) {
-  const entry = v.fallback(v.nullable(schema), null)
-  return v.pipe(
-    v.fallback(v.array(entry), []),
-    v.transform((entries) => entries.filter((found) => found !== null)),
-  )
-}
 
 const chapters = v.pipe(
-  lenientList(v.object({ title: text, start: measure, end: measure })),
+  optionalListOf(v.object({ title: text, start: measure, end: measure })),
   v.transform((found): Chapter[] =>
     found
       .map(({ title, start, end }) => ({ title, startSec: start, endSec: Math.max(start, end) }))
@@ -55,7 +42,7 @@ const episode = v.object({
   guid: optionalText,
   enclosure: v.fallback(v.object({ url: optionalText }), { url: null }),
   title: text,
-  publishedAt: v.fallback(v.nullable(v.pipe(v.number(), v.finite())), null),
+  publishedAt: optionalNumber,
   duration: amount,
   description: optionalText,
   chapters,
@@ -74,7 +61,7 @@ const mediaFields = { coverPath: optionalText, duration: amount, numTracks: amou
 const metadataFields = {
   title: text,
   subtitle: optionalText,
-  genres: lenientList(id),
+  genres: optionalListOf(id),
   author: optionalText,
   feedUrl: optionalText,
   itunesId: optionalText,
@@ -99,9 +86,9 @@ export const expandedItem = v.object({
     autoDownloadEpisodes: flag,
     metadata: v.object({
       ...metadataFields,
-      authors: lenientList(v.object({ name: id })),
-      narrators: lenientList(id),
-      series: lenientList(v.object({ name: id, sequence: optionalText })),
+      authors: optionalListOf(v.object({ name: id })),
+      narrators: optionalListOf(id),
+      series: optionalListOf(v.object({ name: id, sequence: optionalText })),
       description: optionalText,
       publishedYear: optionalText,
     }),
@@ -143,13 +130,13 @@ function summaryWithoutNames(found: v.InferOutput<typeof row> | ExpandedItem): I
 }
 
 export function readListRow(input: unknown): ListRow | null {
-  const { success, output } = v.safeParse(row, input)
-  if (!success) return null
-  const { authorName, narratorName, seriesName } = output.media.metadata
+  const found = readAs(row, input)
+  if (!found) return null
+  const { authorName, narratorName, seriesName } = found.media.metadata
   return {
-    item: summaryWithoutNames(output),
+    item: summaryWithoutNames(found),
     joined: { authors: authorName, narrators: narratorName, series: seriesName },
-    editedAtMs: output.updatedAt > output.addedAt ? output.updatedAt : 0,
+    editedAtMs: found.updatedAt > found.addedAt ? found.updatedAt : 0,
   }
 }
 
@@ -161,18 +148,18 @@ export function summaryOfExpanded(found: ExpandedItem): ItemSummary {
 }
 
 export function readEpisode(input: unknown): Episode | null {
-  const { success, output } = v.safeParse(episode, input)
-  if (!success) return null
+  const found = readAs(episode, input)
+  if (!found) return null
   return {
-    id: output.id,
-    guid: output.guid,
-    enclosureUrl: output.enclosure.url,
-    title: output.title,
-    publishedAtMs: output.publishedAt,
-    durationSec: output.duration || (output.audioTrack?.durationSec ?? 0),
-    descriptionHtml: output.description,
-    chapters: output.chapters,
-    track: output.audioTrack,
+    id: found.id,
+    guid: found.guid,
+    enclosureUrl: found.enclosure.url,
+    title: found.title,
+    publishedAtMs: found.publishedAt,
+    durationSec: found.duration || (found.audioTrack?.durationSec ?? 0),
+    descriptionHtml: found.description,
+    chapters: found.chapters,
+    track: found.audioTrack,
   }
 }
 

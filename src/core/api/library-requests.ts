@@ -1,28 +1,19 @@
 import * as v from 'valibot'
 import type { Collection, Library } from '../model/item'
 import type { ServerRequest } from './connection'
-import { expandedItem, lenientList } from './library-items'
+import { listOf, optionalListOf, readAs, uncheckedList } from './fields'
+import { expandedItem } from './library-items'
+import { itemPath, libraryPath } from './paths'
 
 /** For replies that cannot be paged, which a small server takes long to build for a large library. */
 const WHOLE_LIBRARY_MS = 60_000
-
-const libraryPath = (libraryId: string, rest: string) =>
-  `/api/libraries/${encodeURIComponent(libraryId)}/${rest}`
-const itemPath = (itemId: string) => `/api/items/${encodeURIComponent(itemId)}`
-
-/** The list itself must be there: a reply without it must never read as "nothing". */
-const requiredList = <Entry>(schema: v.GenericSchema<unknown, Entry>) =>
-  v.pipe(
-    v.array(v.unknown()),
-    v.transform((entries) => v.parse(lenientList(schema), entries)),
-  )
 
 const library = v.pipe(
   v.object({
     id: v.string(),
     name: v.string(),
     mediaType: v.picklist(['book', 'podcast']),
-    folders: lenientList(v.object({ id: v.string(), fullPath: v.string() })),
+    folders: optionalListOf(v.object({ id: v.string(), fullPath: v.string() })),
   }),
   v.transform((found): Library => ({
     ...found,
@@ -32,7 +23,7 @@ const library = v.pipe(
 
 export const librariesRequest = {
   path: '/api/libraries',
-  schema: v.object({ libraries: requiredList(library) }),
+  schema: v.object({ libraries: listOf(library) }),
 } satisfies ServerRequest<unknown>
 
 // Rows stay unchecked here, so that the caller can check them a few at a time.
@@ -69,8 +60,6 @@ export const inProgressRequest = (libraryId: string, count: number) => ({
   schema: page,
 })
 
-const uncheckedList = v.fallback(v.array(v.unknown()), [])
-
 export const namesRequest = (libraryId: string) => ({
   path: libraryPath(libraryId, 'filterdata'),
   timeoutMs: WHOLE_LIBRARY_MS,
@@ -85,20 +74,19 @@ export const namesRequest = (libraryId: string) => ({
 const listedName = v.union([v.string(), v.object({ name: v.string() })])
 
 export function readListedName(input: unknown): string | null {
-  const { success, output } = v.safeParse(listedName, input)
-  if (!success) return null
-  return typeof output === 'string' ? output : output.name
+  const found = readAs(listedName, input)
+  return typeof found === 'string' ? found : (found?.name ?? null)
 }
 
 const collection = v.pipe(
-  v.object({ id: v.string(), name: v.string(), books: lenientList(v.object({ id: v.string() })) }),
+  v.object({ id: v.string(), name: v.string(), books: optionalListOf(v.object({ id: v.string() })) }),
   v.transform(({ id, name, books }): Collection => ({ id, name, itemIds: books.map((book) => book.id) })),
 )
 
 export const collectionsRequest = (libraryId: string) => ({
   path: libraryPath(libraryId, 'collections'),
   timeoutMs: WHOLE_LIBRARY_MS,
-  schema: v.object({ results: requiredList(collection) }),
+  schema: v.object({ results: listOf(collection) }),
 })
 
 export const itemRequest = (itemId: string) => ({
@@ -114,9 +102,7 @@ export const batchRequest = (itemIds: string[]) => ({
   schema: v.object({ libraryItems: v.array(v.unknown()) }),
 })
 
-/** Without `ts` the server forbids caching. */
-export const coverPath = (itemId: string, version: number, widthPx: number) =>
-  `${itemPath(itemId)}/cover?width=${widthPx}&format=webp&ts=${version}`
-
 /** What the socket's events about items, series, authors and collections have in common. */
 export const libraryEvent = v.object({ id: v.string(), libraryId: v.optional(v.string()) })
+
+export { coverPath } from './paths'

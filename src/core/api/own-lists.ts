@@ -1,19 +1,6 @@
-import * as v from 'valibot'
+import type * as v from 'valibot'
 import type { Connection } from './connection'
 import { hasStatus } from './errors'
-
-/** A list in which an odd entry is left out instead of spoiling the rest. */
-export function listOf<Entry>(entrySchema: v.GenericSchema<unknown, Entry>) {
-  return v.pipe(
-    v.array(v.unknown()),
-    v.transform((entries) =>
-      entries.flatMap((entry) => {
-        const parsed = v.safeParse(entrySchema, entry)
-        return parsed.success ? [parsed.output] : []
-      }),
-    ),
-  )
-}
 
 /** Servers before 2.36 give these lists only as part of the whole user. */
 export function fetchOwnList<Reply>(

@@ -1,8 +1,9 @@
 import * as v from 'valibot'
 import type { PlaylistEntry, ServerPlaylist } from '../model/playlist'
 import type { Connection } from './connection'
+import { listOf } from './fields'
 import { readEpisode, readListRow } from './library-items'
-import { listOf } from './own-lists'
+import { pathUnder } from './paths'
 
 const entrySchema = v.pipe(
   v.object({
@@ -36,8 +37,6 @@ const schema = v.pipe(
 )
 
 const PATH = '/api/playlists'
-const pathOf = (...ids: (string | null)[]) =>
-  [PATH, ...ids.filter((id) => id !== null).map(encodeURIComponent)].join('/')
 const wireEntry = ({ itemId, episodeId }: PlaylistEntry) => ({
   libraryItemId: itemId,
   ...(episodeId !== null && { episodeId }),
@@ -51,21 +50,30 @@ export function playlistApi(connection: Connection) {
     create: (libraryId: string, name: string) =>
       connection.request({ method: 'POST', path: PATH, body: { libraryId, name, items: [] }, schema }),
     rename: (serverId: string, name: string) =>
-      connection.request({ method: 'PATCH', path: pathOf(serverId), body: { name }, schema }),
+      connection.request({ method: 'PATCH', path: pathUnder(PATH, serverId), body: { name }, schema }),
     /** It must name exactly the entries that the server has. */
     reorder: (serverId: string, entries: PlaylistEntry[]) =>
       connection.request({
         method: 'PATCH',
-        path: pathOf(serverId),
+        path: pathUnder(PATH, serverId),
         body: { items: entries.map(wireEntry) },
         schema,
       }),
     add: (serverId: string, entry: PlaylistEntry) =>
-      connection.request({ method: 'POST', path: pathOf(serverId, 'item'), body: wireEntry(entry), schema }),
+      connection.request({
+        method: 'POST',
+        path: pathUnder(PATH, serverId, 'item'),
+        body: wireEntry(entry),
+        schema,
+      }),
     /** Not the batch route, which leaves gaps in the order that misplace the next entry added. */
     removeEntry: (serverId: string, { itemId, episodeId }: PlaylistEntry) =>
-      connection.request({ method: 'DELETE', path: pathOf(serverId, 'item', itemId, episodeId), schema }),
-    remove: (serverId: string) => connection.request({ method: 'DELETE', path: pathOf(serverId) }),
+      connection.request({
+        method: 'DELETE',
+        path: pathUnder(PATH, serverId, 'item', itemId, episodeId),
+        schema,
+      }),
+    remove: (serverId: string) => connection.request({ method: 'DELETE', path: pathUnder(PATH, serverId) }),
   }
 }
 

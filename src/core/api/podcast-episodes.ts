@@ -1,14 +1,13 @@
 import * as v from 'valibot'
 import type { PlayableRef } from '../model/refs'
-import { lenientList, readEpisode } from './library-items'
-
-export const podcastPath = (itemId: string, rest: string) =>
-  `/api/podcasts/${encodeURIComponent(itemId)}/${rest}`
+import { listOf, text } from './fields'
+import { readEpisode } from './library-items'
+import { libraryPath, podcastPath } from './paths'
 
 const recentEpisode = v.pipe(
   v.looseObject({
     libraryItemId: v.string(),
-    podcast: v.object({ metadata: v.object({ title: v.fallback(v.string(), '') }) }),
+    podcast: v.object({ metadata: v.object({ title: text }) }),
   }),
   v.transform((found) => ({
     itemId: found.libraryItemId,
@@ -19,9 +18,9 @@ const recentEpisode = v.pipe(
 
 /** Unfinished episodes, newest first. */
 export const recentEpisodesRequest = (libraryId: string, count: number) => ({
-  path: `/api/libraries/${encodeURIComponent(libraryId)}/recent-episodes`,
+  path: libraryPath(libraryId, 'recent-episodes'),
   query: { limit: count, page: 0 },
-  schema: v.object({ episodes: v.pipe(v.array(v.unknown()), lenientList(recentEpisode)) }),
+  schema: v.object({ episodes: listOf(recentEpisode) }),
 })
 
 // This route gives the file but no track, which is the same file under an address that ends in its number.
@@ -33,6 +32,6 @@ const loneEpisode = v.pipe(
 )
 
 export const episodeRequest = ({ itemId, episodeId }: PlayableRef) => ({
-  path: podcastPath(itemId, `episode/${encodeURIComponent(episodeId ?? '')}`),
+  path: podcastPath(itemId, 'episode', episodeId ?? ''),
   schema: loneEpisode,
 })

@@ -1,29 +1,28 @@
 import * as v from 'valibot'
-import type { DirectoryResult, Feed, FeedEpisode, Placement } from '../podcasts/contract'
+import type { DirectoryResult, Feed, FeedEpisode, Placement } from '../model/podcast'
 import { failureOf } from './errors'
-import { lenientList } from './library-items'
-import { podcastPath } from './podcast-episodes'
+import { listOf, optionalListOf, optionalNumber } from './fields'
+import { itemPath, libraryPath, podcastPath } from './paths'
 
 /** How long the server waits for the directory before it answers with an empty list. */
 export const DIRECTORY_WAIT_MS = 10_000
 /** The server gives a feed or a cover 30 s. */
 const OUTSIDE_HOST_TIMEOUT_MS = 40_000
 
-const text = v.fallback(v.pipe(v.string(), v.trim()), '')
+const trimmed = v.fallback(v.pipe(v.string(), v.trim()), '')
 const filled = v.pipe(v.string(), v.trim(), v.nonEmpty())
 const optionalText = v.fallback(v.nullable(filled), null)
 const webAddress = v.fallback(v.nullable(v.pipe(filled, v.regex(/^https?:\/\//i))), null)
-const optionalNumber = v.fallback(v.nullable(v.pipe(v.number(), v.finite())), null)
 
 const directoryResult = v.pipe(
   v.object({
     id: v.fallback(v.nullable(v.pipe(v.union([filled, v.number()]), v.transform(String))), null),
     title: filled,
-    artistName: text,
+    artistName: trimmed,
     feedUrl: webAddress,
     cover: webAddress,
     artworkUrl600: webAddress,
-    genres: lenientList(filled),
+    genres: optionalListOf(filled),
   }),
   v.transform((found): DirectoryResult => ({
     directoryId: found.id,
@@ -39,13 +38,13 @@ const directoryResult = v.pipe(
 export const directoryRequest = (term: string) => ({
   path: '/api/search/podcast',
   query: { term },
-  schema: v.pipe(v.array(v.unknown()), lenientList(directoryResult)),
+  schema: listOf(directoryResult),
   timeoutMs: DIRECTORY_WAIT_MS * 1.5,
 })
 
 const feedEpisode = v.pipe(
   v.looseObject({
-    title: text,
+    title: trimmed,
     guid: optionalText,
     enclosure: v.looseObject({ url: filled }),
     publishedAt: optionalNumber,
@@ -63,16 +62,16 @@ const feedEpisode = v.pipe(
 
 const feed = v.object({
   metadata: v.object({
-    title: text,
-    author: text,
+    title: trimmed,
+    author: trimmed,
     description: optionalText,
     image: webAddress,
-    categories: lenientList(filled),
+    categories: optionalListOf(filled),
     language: optionalText,
     type: optionalText,
     explicit: v.fallback(v.union([v.string(), v.boolean()]), false),
   }),
-  episodes: lenientList(feedEpisode),
+  episodes: optionalListOf(feedEpisode),
 })
 
 export const feedRequest = (feedUrl: string) => ({
@@ -146,12 +145,12 @@ export const clearQueueRequest = (itemId: string) => ({ path: podcastPath(itemId
 
 export const automaticFetchingRequest = (itemId: string, on: boolean) => ({
   method: 'PATCH' as const,
-  path: `/api/items/${encodeURIComponent(itemId)}/media`,
+  path: itemPath(itemId, 'media'),
   body: { autoDownloadEpisodes: on },
 })
 
 const queued = v.pipe(
-  v.object({ libraryItemId: v.string(), episodeDisplayTitle: text, guid: optionalText, url: v.string() }),
+  v.object({ libraryItemId: v.string(), episodeDisplayTitle: trimmed, guid: optionalText, url: v.string() }),
   v.transform(({ libraryItemId, episodeDisplayTitle, guid, url }) => ({
     itemId: libraryItemId,
     episode: { title: episodeDisplayTitle, guid, enclosureUrl: url },
@@ -159,11 +158,11 @@ const queued = v.pipe(
 )
 
 export const queueRequest = (libraryId: string) => ({
-  path: `/api/libraries/${encodeURIComponent(libraryId)}/episode-downloads`,
+  path: libraryPath(libraryId, 'episode-downloads'),
   // The server caches this reply, and a failed fetch does not clear it. Only a random sort gets past that cache.
   query: { sort: 'random' },
   schema: v.object({
     currentDownload: v.fallback(v.nullable(queued), null),
-    queue: v.pipe(v.array(v.unknown()), lenientList(queued)),
+    queue: listOf(queued),
   }),
 })

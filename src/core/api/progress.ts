@@ -2,7 +2,9 @@ import * as v from 'valibot'
 import type { PlayableRef } from '../model/refs'
 import type { Connection } from './connection'
 import { hasStatus } from './errors'
-import { fetchOwnList, listOf } from './own-lists'
+import { amount, flag, listOf, optionalNumber, readAs } from './fields'
+import { fetchOwnList } from './own-lists'
+import { itemPath, pathUnder, podcastPath } from './paths'
 
 /** The server's record for one book or episode. */
 export interface ServerProgress {
@@ -15,18 +17,16 @@ export interface ServerProgress {
   updatedAtMs: number
 }
 
-const seconds = v.fallback(v.pipe(v.number(), v.minValue(0)), 0)
-
 const recordSchema = v.pipe(
   v.object({
     libraryItemId: v.string(),
     episodeId: v.nullish(v.string(), null),
-    currentTime: seconds,
-    duration: seconds,
-    isFinished: v.fallback(v.boolean(), false),
-    hideFromContinueListening: v.fallback(v.boolean(), false),
+    currentTime: amount,
+    duration: amount,
+    isFinished: flag,
+    hideFromContinueListening: flag,
     lastUpdate: v.number(),
-    finishedAt: v.fallback(v.nullable(v.number()), null),
+    finishedAt: optionalNumber,
   }),
   v.transform((record): ServerProgress => ({
     itemId: record.libraryItemId,
@@ -44,8 +44,8 @@ const allRecordsSchema = v.pipe(
   v.transform((reply) => reply.mediaProgress),
 )
 
-const idPath = (...ids: (string | null)[]) =>
-  ids.flatMap((id) => (id ? [encodeURIComponent(id)] : [])).join('/')
+const recordPath = ({ itemId, episodeId }: PlayableRef) =>
+  pathUnder('/api/me/progress', itemId, episodeId || null)
 
 const nullWhenMissing = (error: unknown) => (hasStatus(error, 404) ? null : Promise.reject(error))
 
@@ -53,15 +53,12 @@ export const fetchAllProgress = (connection: Connection, etag: string | null) =>
   fetchOwnList(connection, 'progress', allRecordsSchema, etag)
 
 export function fetchProgress(connection: Connection, ref: PlayableRef): Promise<ServerProgress | null> {
-  const path = `/api/me/progress/${idPath(ref.itemId, ref.episodeId)}`
-  return connection.request({ path, schema: recordSchema }).catch(nullWhenMissing)
+  return connection.request({ path: recordPath(ref), schema: recordSchema }).catch(nullWhenMissing)
 }
 
 /** False for an item that was deleted, or that the account may no longer open. */
 export async function isOnServer(connection: Connection, { itemId, episodeId }: PlayableRef) {
-  const path = episodeId
-    ? `/api/podcasts/${idPath(itemId, 'episode', episodeId)}`
-    : `/api/items/${idPath(itemId)}`
+  const path = episodeId ? podcastPath(itemId, 'episode', episodeId) : itemPath(itemId)
   return connection.request({ path }).then(
     () => true,
     (error: unknown) => (hasStatus(error, 403, 404) ? false : Promise.reject(error)),
@@ -69,13 +66,11 @@ export async function isOnServer(connection: Connection, { itemId, episodeId }: 
 }
 
 export function progressInUserEvent(payload: unknown): ServerProgress[] | null {
-  const parsed = v.safeParse(allRecordsSchema, payload)
-  return parsed.success ? parsed.output : null
+  return readAs(allRecordsSchema, payload)
 }
 
 export function progressInSessionEvent(payload: unknown): ServerProgress | null {
-  const parsed = v.safeParse(v.object({ data: recordSchema }), payload)
-  return parsed.success ? parsed.output.data : null
+  return readAs(v.object({ data: recordSchema }), payload)?.data ?? null
 }
 
 /**
@@ -114,7 +109,7 @@ export async function overwriteProgress(
 export async function sendHidden(connection: Connection, ref: PlayableRef, hidden: boolean, atMs: number) {
   await connection.request({
     method: 'PATCH',
-    path: `/api/me/progress/${idPath(ref.itemId, ref.episodeId)}`,
+    path: recordPath(ref),
     body: { hideFromContinueListening: hidden, lastUpdate: atMs, markAsFinishedTimeRemaining: 0 },
   })
 }

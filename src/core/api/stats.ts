@@ -1,18 +1,18 @@
 import * as v from 'valibot'
 import type { Stats } from '../model/stats'
 import type { Connection } from './connection'
+import { amount, text } from './fields'
 
 const TOP_ITEM_COUNT = 10
 
-const seconds = v.fallback(v.pipe(v.number(), v.finite(), v.minValue(0)), 0)
 const isDay = (key: string) => /^\d{4}-\d\d-\d\d$/.test(key) && !Number.isNaN(Date.parse(key))
-const metadata = v.fallback(v.looseObject({ title: v.fallback(v.string(), '') }), { title: '' })
+const metadata = v.fallback(v.looseObject({ title: text }), { title: '' })
 
 const schema = v.pipe(
   v.object({
-    totalTime: seconds,
-    days: v.record(v.string(), seconds),
-    items: v.record(v.string(), v.object({ timeListening: seconds, mediaMetadata: metadata })),
+    totalTime: amount,
+    days: v.record(v.string(), amount),
+    items: v.record(v.string(), v.object({ timeListening: amount, mediaMetadata: metadata })),
   }),
   v.transform(({ totalTime, days, items }): Stats => ({
     totalSec: totalTime,

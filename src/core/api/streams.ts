@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import type { PlayableRef } from '../model/refs'
 import type { Connection } from './connection'
+import { itemPath, pathUnder } from './paths'
 
 const sessionSchema = v.object({ id: v.string(), currentTime: v.fallback(v.number(), 0) })
 
@@ -17,10 +18,9 @@ export async function openStream(
   deviceInfo: object,
   method: 'direct' | 'transcode',
 ): Promise<Stream> {
-  const episode = episodeId === null ? '' : `/${encodeURIComponent(episodeId)}`
   const session = await connection.request({
     method: 'POST',
-    path: `/api/items/${encodeURIComponent(itemId)}/play${episode}`,
+    path: itemPath(itemId, 'play', episodeId),
     body: { deviceInfo, forceDirectPlay: method === 'direct', forceTranscode: method === 'transcode' },
     schema: sessionSchema,
   })
@@ -29,7 +29,7 @@ export async function openStream(
 
 /** The empty body leaves progress alone, which travels through the outbox. */
 export function closeStream(connection: Connection, stream: Stream): Promise<void> {
-  const path = `/api/session/${encodeURIComponent(stream.id)}/close`
+  const path = pathUnder('/api/session', stream.id, 'close')
   return connection.request({ method: 'POST', path, body: {} })
 }
 
@@ -52,7 +52,7 @@ export function transcodeRun({ openedAtSec }: Stream) {
 }
 
 export function playlistPath(stream: Stream): string {
-  return `/hls/${encodeURIComponent(stream.id)}/output.m3u8`
+  return pathUnder('/hls', stream.id, 'output.m3u8')
 }
 
 /** A small request that needs a live token, so that it renews one that the server no longer takes. */

@@ -5,8 +5,8 @@ import type { Connection } from '../api/connection'
 import type { Foundation } from '../foundation'
 import { keyOf, refOf, refFields, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
-import { sendEach } from '../sync/each-record'
 import { openEtags } from '../sync/etags'
+import { sendEach } from '../sync/send-each'
 import { MAX_BOOKMARK_TITLE_LENGTH, type Bookmark, type Bookmarks } from './contract'
 
 const rowSchema = v.object({

@@ -17,13 +17,7 @@ export const DOWNLOAD_FAILURES = [
 ] as const
 export type DownloadFailure = (typeof DOWNLOAD_FAILURES)[number]
 
-export interface Download {
-  ref: PlayableRef
-  libraryId: string
-  title: string
-  byline: string
-  coverVersion: number | null
-  durationSec: number
+export interface Download extends Omit<Playable, 'chapters' | 'tracks'> {
   state: DownloadState
   failure: DownloadFailure | null
   /** 0 until the item's details are known. */

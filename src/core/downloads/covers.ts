@@ -1,8 +1,7 @@
-import { keptCoverPath } from '../api/download-paths'
-import type { ItemRef } from '../model/refs'
+import { keptCoverPath } from '../api/paths'
+import { itemKeyOf, type ItemRef } from '../model/refs'
 import { looksLikeMedia } from './content'
 import type { Parts } from './parts'
-import { itemKeyOf } from './records'
 import { createStopper } from './stopper'
 
 export type Covers = ReturnType<typeof createCovers>

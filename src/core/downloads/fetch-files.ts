@@ -1,4 +1,4 @@
-import { downloadPath } from '../api/download-paths'
+import { downloadPath } from '../api/paths'
 import { examine } from './content'
 import type { Download } from './contract'
 import type { AudioFile } from './manifest'

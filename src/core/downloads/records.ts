@@ -1,20 +1,15 @@
 import * as v from 'valibot'
 import type { Playable } from '../model/item'
-import { keyOf, refFields, type ItemRef } from '../model/refs'
+import { itemSchema, playableFields } from '../model/item-schemas'
+import { keyOf, type ItemRef } from '../model/refs'
 import type { UserStore } from '../store/user-store'
 import { DOWNLOAD_FAILURES, DOWNLOAD_STATES, type Download } from './contract'
-import { itemSchema } from './item-schema'
 import { totalBytesOf, type Manifest } from './manifest'
 
 const ownName = v.pipe(v.string(), v.regex(/^[\w-]+(\.\w+)?$/))
 
 const downloadSchema = v.object({
-  ref: v.object(refFields),
-  libraryId: v.string(),
-  title: v.string(),
-  byline: v.string(),
-  coverVersion: v.nullable(v.number()),
-  durationSec: v.number(),
+  ...playableFields,
   state: v.picklist(DOWNLOAD_STATES),
   failure: v.nullable(v.picklist(DOWNLOAD_FAILURES)),
   totalBytes: v.number(),
@@ -33,8 +28,6 @@ const coverSchema = v.object({
   folder: ownName,
   version: v.number(),
 })
-
-export const itemKeyOf = ({ accountId, itemId }: ItemRef) => keyOf({ accountId, itemId })
 
 export type Records = ReturnType<typeof openRecords>
 

@@ -1,5 +1,5 @@
 import type { ItemSummary } from '../model/item'
-import { oneAtATime } from './one-at-a-time'
+import { oneAtATime } from '../model/turns'
 import { each, type Work } from './slices'
 import { folderOf, type Source } from './source'
 

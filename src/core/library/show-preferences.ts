@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 import type { Episode } from '../model/item'
-import { keyOf, type ItemRef } from '../model/refs'
+import { itemKeyOf, type ItemRef } from '../model/refs'
 import type { Rows } from '../store/table'
 import type { UserStore } from '../store/user-store'
 
@@ -23,9 +23,8 @@ export interface ShowPreferences {
 
 export function createShowPreferences(store: UserStore): ShowPreferences {
   const rows = store.table('shows', preferenceSchema)
-  const idOf = ({ accountId, itemId }: ItemRef) => keyOf({ accountId, itemId })
-  const of = (show: ItemRef) => rows.get(idOf(show)) ?? v.parse(preferenceSchema, show)
-  return { rows, of, change: (show, change) => rows.set(idOf(show), { ...of(show), ...change }) }
+  const of = (show: ItemRef) => rows.get(itemKeyOf(show)) ?? v.parse(preferenceSchema, show)
+  return { rows, of, change: (show, change) => rows.set(itemKeyOf(show), { ...of(show), ...change }) }
 }
 
 /** Episodes without a date count as the oldest. */

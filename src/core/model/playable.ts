@@ -1,4 +1,4 @@
-import type { Episode, ItemDetail, ItemSummary, Playable, Track } from './item'
+import type { Episode, ItemDetail, ItemSummary, Playable } from './item'
 import type { PlayableRef } from './refs'
 
 /** An episode with as much of its show as it takes to list and play it. */
@@ -43,8 +43,4 @@ export function playableOfEpisode({ ref, show, episode }: ShowEpisode): Playable
       tracks: [track],
     }
   )
-}
-
-export function trackPath(itemId: string, track: Track): string {
-  return `/api/items/${encodeURIComponent(itemId)}/file/${encodeURIComponent(track.fileId)}`
 }

@@ -17,6 +17,9 @@ export function keyOf(ref: ItemRef & { episodeId?: string | null }): string {
   return ref.episodeId ? `${itemKey}/${ref.episodeId}` : itemKey
 }
 
+/** The row id of what the episodes of a show share. */
+export const itemKeyOf = ({ accountId, itemId }: ItemRef) => keyOf({ accountId, itemId })
+
 /** The reference alone, from anything that carries one. */
 export function refOf(source: ItemRef & { episodeId?: string | null }): PlayableRef {
   return { accountId: source.accountId, itemId: source.itemId, episodeId: source.episodeId ?? null }

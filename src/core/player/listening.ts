@@ -3,7 +3,7 @@ import type { Playable } from '../model/item'
 import { resumePositionSec, type Progress } from '../model/progress'
 import { keyOf } from '../model/refs'
 import { clampPosition } from '../model/timeline'
-import type { PlaybackFailure, PlayerState } from './contract'
+import { wantsSound, type PlaybackFailure, type PlayerState } from './contract'
 import { createDeck, type Deck } from './deck'
 import type { PlaybackServices } from './services'
 import { rewoundSec } from './smart-rewind'
@@ -69,7 +69,7 @@ export function startListening(
     restingSec(row),
   )
 
-  const wanted = () => phase === 'playing' || phase === 'waiting'
+  const wanted = () => wantsSound({ playable, phase })
 
   function restingSec(of: Progress | undefined): number {
     if (!of) return 0

@@ -3,19 +3,14 @@ import { hasStatus } from '../api/errors'
 import { closeStream, openStream, playlistPath, transcodeRun, type Stream } from '../api/streams'
 import type { Log } from '../log/log'
 import type { PlayableRef } from '../model/refs'
+import { createTurns } from '../model/turns'
 
 export type ServerStream = ReturnType<typeof createServerStream>
 
 /** The server's open session for one item. Its steps take turns, since opening one closes the one before. */
 export function createServerStream(connection: Connection, ref: PlayableRef, deviceInfo: object, log: Log) {
   let open: { method: 'direct' | 'transcode'; stream: Stream; leadSec?: number } | null = null
-  let turn: Promise<unknown> = Promise.resolve()
-
-  function inTurn(step: () => Promise<void>): Promise<void> {
-    const done = turn.then(step)
-    turn = done.catch(() => {})
-    return done
-  }
+  const inTurn = createTurns()
 
   const transcode = () => (open?.method === 'transcode' ? open.stream : null)
 

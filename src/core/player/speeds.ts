@@ -1,11 +1,11 @@
 import * as v from 'valibot'
 import type { Foundation } from '../foundation'
-import { keyOf, type ItemRef } from '../model/refs'
+import { itemKeyOf, type ItemRef } from '../model/refs'
 import { SPEED } from '../settings/settings'
 
 const speedSchema = v.object({ speed: v.pipe(v.number(), v.minValue(SPEED.min), v.maxValue(SPEED.max)) })
 
-export function nearestSpeed(speed: number): number {
+function nearestSpeed(speed: number): number {
   const stepped = Math.round(speed / SPEED.step) / Math.round(1 / SPEED.step)
   return Math.min(Math.max(stepped, SPEED.min), SPEED.max)
 }
@@ -13,11 +13,10 @@ export function nearestSpeed(speed: number): number {
 /** One speed per book or show, over the default. */
 export function createSpeeds({ store, settings }: Foundation) {
   const rows = store.table('speeds', speedSchema)
-  const idOf = ({ accountId, itemId }: ItemRef) => keyOf({ accountId, itemId })
   return {
-    of: (ref: ItemRef) => rows.get(idOf(ref))?.speed ?? settings.values.get().defaultSpeed,
+    of: (ref: ItemRef) => rows.get(itemKeyOf(ref))?.speed ?? settings.values.get().defaultSpeed,
     remember(ref: ItemRef, speed: number) {
-      if (!Number.isNaN(speed)) rows.set(idOf(ref), { speed: nearestSpeed(speed) })
+      if (!Number.isNaN(speed)) rows.set(itemKeyOf(ref), { speed: nearestSpeed(speed) })
     },
   }
 }

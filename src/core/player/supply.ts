@@ -1,7 +1,7 @@
+import { trackPath } from '../api/paths'
 import { checkServer, playlistPath } from '../api/streams'
 import type { Foundation } from '../foundation'
 import type { Playable } from '../model/item'
-import { trackPath } from '../model/playable'
 import type { MediaSource } from '../ports'
 import { HLS_MIME_TYPE, type AudioSource } from '../ports/audio'
 import { deliveriesFor, type Delivery } from './delivery'

@@ -1,44 +1,5 @@
 import type { ServerFailure } from '../api/errors'
-import type { Episode, Library } from '../model/item'
-
-export interface DirectoryResult {
-  directoryId: string | null
-  title: string
-  author: string
-  /** Null for a show that only its publisher's app can play. */
-  feedUrl: string | null
-  artworkUrl: string | null
-  genres: string[]
-}
-
-/** What tells one episode from another, in a feed, in the server's queue and in a show. */
-export type EpisodeIdentity = Pick<Episode, 'title' | 'guid' | 'enclosureUrl'>
-
-export interface FeedEpisode extends EpisodeIdentity, Pick<Episode, 'publishedAtMs' | 'durationSec'> {
-  enclosureUrl: string
-  /** The server wants its own description of the episode back. */
-  asRead: object
-}
-
-export interface Feed {
-  feedUrl: string
-  title: string
-  author: string
-  descriptionHtml: string | null
-  artworkUrl: string | null
-  genres: string[]
-  language: string | null
-  showType: string | null
-  explicit: boolean
-  episodes: FeedEpisode[]
-}
-
-export interface Placement {
-  libraryId: string
-  folder: Library['folders'][number]
-  /** As typed. It is made safe before it is used. */
-  folderName: string
-}
+import type { EpisodeIdentity } from '../model/podcast'
 
 export type PodcastProblem =
   | { kind: 'not-allowed' }

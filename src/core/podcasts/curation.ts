@@ -10,7 +10,7 @@ import {
 import type { Foundation } from '../foundation'
 import type { Libraries } from '../library/contract'
 import type { ItemSummary } from '../model/item'
-import type { DirectoryResult, Feed, Placement } from './contract'
+import type { DirectoryResult, Feed, Placement } from '../model/podcast'
 import { feedKeyOf } from './feed-address'
 import { serverPathOf } from './folder-name'
 import { outcomeOf, PodcastError } from './outcome'

@@ -36,7 +36,7 @@ function pick(show: ItemDetail | null, ref: PlayableRef): ShowEpisode | null {
 export function createEpisodeIndex(base: Foundation, { accounts, libraries, downloads }: Services) {
   const { details } = libraries
   const changes = atom(0)
-  const books = new Map<string, ReturnType<typeof open>>()
+  const indexes = new Map<string, ReturnType<typeof open>>()
 
   function open(accountId: string) {
     const cache = openAccountCache(base, accounts, accountId)
@@ -55,14 +55,14 @@ export function createEpisodeIndex(base: Foundation, { accounts, libraries, down
     return { held, loaded, changed }
   }
 
-  function bookOf(accountId: string) {
-    const book = books.get(accountId) ?? open(accountId)
-    books.set(accountId, book)
-    return book
+  function indexOf(accountId: string) {
+    const index = indexes.get(accountId) ?? open(accountId)
+    indexes.set(accountId, index)
+    return index
   }
 
   async function remember(accountId: string, entries: readonly ShowEpisode[]) {
-    const { held, loaded, changed } = bookOf(accountId)
+    const { held, loaded, changed } = indexOf(accountId)
     await loaded
     for (const entry of entries) {
       held.delete(keyOf(entry.ref))
@@ -89,7 +89,7 @@ export function createEpisodeIndex(base: Foundation, { accounts, libraries, down
 
   details.onRefreshed(async ({ accountId, item }) => {
     if (item.mediaType !== 'podcast') return
-    const { held, loaded, changed } = bookOf(accountId)
+    const { held, loaded, changed } = indexOf(accountId)
     await loaded
     const ofShow = [...held].filter(([, { ref }]) => ref.itemId === item.id)
     for (const [key, { ref }] of ofShow) {
@@ -100,17 +100,17 @@ export function createEpisodeIndex(base: Foundation, { accounts, libraries, down
     if (ofShow.length > 0) changed()
   })
 
-  const known = (ref: PlayableRef) => bookOf(ref.accountId).held.get(keyOf(ref))
+  const known = (ref: PlayableRef) => indexOf(ref.accountId).held.get(keyOf(ref))
 
   return {
     /** Counts the changes to what `known` gives. */
     changes,
     known,
-    loaded: (accountId: string) => bookOf(accountId).loaded,
+    loaded: (accountId: string) => indexOf(accountId).loaded,
     remember,
     /** Null when the server no longer has it. Rejects with a ServerError. */
     async find(ref: PlayableRef): Promise<ShowEpisode | null> {
-      await bookOf(ref.accountId).loaded
+      await indexOf(ref.accountId).loaded
       const found =
         known(ref) ??
         pick(details.state(ref).get().item, ref) ??

@@ -1,4 +1,5 @@
-import type { EpisodeIdentity, ServerFetch } from './contract'
+import type { EpisodeIdentity } from '../model/podcast'
+import type { ServerFetch } from './contract'
 import { episodeSet, episodesNotIn } from './same-episode'
 
 export const isQueued = ({ state }: ServerFetch) => state === 'waiting' || state === 'fetching'

@@ -1,4 +1,4 @@
-import type { Placement } from './contract'
+import type { Placement } from '../model/podcast'
 
 const FALLBACK = 'Podcast'
 /** File systems allow 255 bytes, and a character takes up to four. */

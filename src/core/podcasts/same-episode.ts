@@ -1,5 +1,5 @@
+import type { EpisodeIdentity } from '../model/podcast'
 import { fold } from '../model/text'
-import type { EpisodeIdentity } from './contract'
 import { decoded } from './feed-address'
 
 /** The server's queue escapes addresses, and its shows do not. */

@@ -9,8 +9,10 @@ import {
 } from '../api/podcast-feeds'
 import type { Foundation } from '../foundation'
 import type { Details } from '../library/contract'
+import type { FeedEpisode } from '../model/podcast'
 import type { ItemRef } from '../model/refs'
-import type { FeedEpisode, ServerFetch } from './contract'
+import { createTurns } from '../model/turns'
+import type { ServerFetch } from './contract'
 import { decoded } from './feed-address'
 import { fetchOf, isQueued, isUnsettled, withQueue, withShow } from './fetch-states'
 import { outcomeOf } from './outcome'
@@ -38,16 +40,12 @@ export function createShowFetches(
 ) {
   const connection = accounts.connection(show.accountId)
   const fetches = atom<readonly ServerFetch[]>([])
-  let turn: Promise<unknown> = Promise.resolve()
+  const takeTurn = createTurns()
   let showReadAtMs = ports.clock.monotonicMs()
   let cancelPoll = () => {}
 
   /** One step at a time, so that a second press sees what the first has queued. */
-  function inTurn<Value>(step: () => Promise<Value>): Promise<Value> {
-    const done = turn.then(step).finally(pollSoon)
-    turn = done.catch(() => {})
-    return done
-  }
+  const inTurn = <Value>(step: () => Promise<Value>) => takeTurn(() => step().finally(pollSoon))
 
   async function readQueue() {
     const { currentDownload, queue } = await connection.request(queueRequest(libraryId))

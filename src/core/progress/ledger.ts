@@ -6,7 +6,7 @@ import { keyOf, type PlayableRef } from '../model/refs'
 import type { HistoryEntry } from './contract'
 import { openHistory } from './history'
 import { blankRow, changedHere, progressRowSchema, type ProgressRow } from './progress-row'
-import { openSessions, toMilliseconds } from './sessions'
+import { openSessions, roundedSec } from './sessions'
 
 export interface Heard {
   ref: PlayableRef
@@ -59,7 +59,7 @@ export function openLedger(base: Foundation, accounts: Accounts) {
     unsaved = null
     if (!heard || !accounts.rows.get(heard.ref.accountId)) return
     const { ref, durationSec, listenedSec, atMs } = heard
-    const positionSec = toMilliseconds(heard.positionSec)
+    const positionSec = roundedSec(heard.positionSec)
     const row = rowOf(ref)
     sessions.extend(ref, row.positionSec, positionSec, listenedSec, atMs)
     const here = { positionSec, atMs }

@@ -4,7 +4,7 @@ import { progressInSessionEvent, progressInUserEvent, type ServerProgress } from
 import type { Foundation } from '../foundation'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
-import { sendEach } from '../sync/each-record'
+import { sendEach } from '../sync/send-each'
 import type { Ledger } from './ledger'
 import { isOwnWrite } from './merge'
 import type { ProgressRow } from './progress-row'

@@ -22,7 +22,8 @@ export type Sessions = ReturnType<typeof openSessions>
 
 const NEW_SESSION_AFTER_MS = 30 * 60_000
 
-export const toMilliseconds = (seconds: number) => Math.round(seconds * 1000) / 1000
+/** To the millisecond, so that a sum compares equal after a trip through JSON. */
+export const roundedSec = (seconds: number) => Math.round(seconds * 1000) / 1000
 
 /** The outbox of listening time. */
 export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
@@ -65,7 +66,7 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
     extend(ref: PlayableRef, fromSec: number, positionSec: number, listenedSec: number, atMs: number) {
       const open = openId === null ? undefined : table.get(openId)
       const session = open && continues(open, ref, atMs) ? open : newSession(ref, fromSec, atMs)
-      const total = toMilliseconds(session.listenedSec + listenedSec)
+      const total = roundedSec(session.listenedSec + listenedSec)
       openId = rowId(session)
       table.set(openId, { ...session, positionSec, listenedSec: total, updatedAtMs: atMs, unsent: true })
       if (session !== open) dropSent()
@@ -80,7 +81,7 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
         const { inDoubtSec, listenedSec } = session
         if (session.accountId !== accountId || inDoubtSec === null || listenedSec === inDoubtSec) continue
         const rest = { ...session, id: ports.device.newId(), inDoubtSec: null }
-        table.set(rowId(rest), { ...rest, listenedSec: toMilliseconds(listenedSec - inDoubtSec) })
+        table.set(rowId(rest), { ...rest, listenedSec: roundedSec(listenedSec - inDoubtSec) })
         table.update(rowId(session), { listenedSec: inDoubtSec })
         if (openId === rowId(session)) openId = rowId(rest)
       }

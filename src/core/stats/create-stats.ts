@@ -7,10 +7,10 @@ import type { Foundation } from '../foundation'
 import { statusOf } from '../model/progress'
 import { createDayReader } from '../model/server-day'
 import { statsSchema } from '../model/stats'
+import { oneAtATime } from '../model/turns'
 import type { ProgressBook } from '../progress/contract'
 import type { Rows } from '../store/table'
 import type { Sync } from '../sync/contract'
-import { createRunner } from '../sync/runner'
 
 const snapshotSchema = v.object({
   ...statsSchema.entries,
@@ -64,7 +64,7 @@ export function createStats({ store, log }: Foundation, { accounts, sync, progre
     failures,
     /** Never rejects. */
     refresh(accountId: string): Promise<void> {
-      const reader = readers.get(accountId) ?? createRunner(() => read(accountId))
+      const reader = readers.get(accountId) ?? oneAtATime(() => read(accountId))
       readers.set(accountId, reader)
       return reader()
     },

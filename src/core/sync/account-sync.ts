@@ -1,9 +1,9 @@
 import { atom } from 'nanostores'
 import type { Connection } from '../api/connection'
 import type { Foundation } from '../foundation'
+import { oneAtATime } from '../model/turns'
 import type { Table } from '../store/table'
 import type { OutboxPart, SyncState } from './contract'
-import { createRunner } from './runner'
 
 const FIRST_RETRY_MS = 1_000
 const LONGEST_RETRY_MS = 10_000
@@ -48,7 +48,7 @@ export function createAccountSync(
     }
   }
 
-  const run = createRunner(async () => {
+  const run = oneAtATime(async () => {
     cancelRetry()
     if (stopped) return
     const worked = (await Promise.all(parts.map(runPart))).every(Boolean)

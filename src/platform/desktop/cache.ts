@@ -1,3 +1,4 @@
+import { createTurns } from '@/core/model/turns'
 import type { Cache } from '@/core/ports'
 import type { HostLink } from './host-link'
 
@@ -9,15 +10,13 @@ export function createCache(link: HostLink): Cache {
   const { listKey, entries } = link.welcome.headStart
   const atHand = new Map(entries)
   const firstReads = new Set<string>()
-  let changes: Promise<unknown> = Promise.resolve()
+  const inTurn = createTurns()
 
   function change(key: string, request: RequestInit): Promise<void> {
-    const done = changes.then(async () => {
+    return inTurn(async () => {
       const response = await fetch(addressOf(key), request)
       if (!response.ok) throw new Error(await response.text())
     })
-    changes = done.catch(() => {})
-    return done
   }
 
   /** The next start gets these with its welcome, and draws Home without another round trip. */
@@ -30,7 +29,7 @@ export function createCache(link: HostLink): Cache {
 
   return {
     async read(key) {
-      const earlierChanges = changes
+      const earlierChanges = inTurn(async () => {})
       noteRead(key)
       const text = atHand.get(key)
       if (text !== undefined) return text

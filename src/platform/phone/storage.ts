@@ -1,5 +1,6 @@
 import { Directory, Paths } from 'expo-file-system'
 import type { SQLiteDatabase } from 'expo-sqlite'
+import { createTurns } from '@/core/model/turns'
 import type { Clock, Storage } from '@/core/ports'
 import { isDamage, openEntries } from './database'
 
@@ -11,7 +12,7 @@ const DELETE = `DELETE FROM entries
 export function createStorage(clock: Clock): Storage {
   const folder = () => new Directory(Paths.document, 'store')
   let database: SQLiteDatabase | null = null
-  let lastWrite: Promise<unknown> = Promise.resolve()
+  const inTurn = createTurns()
 
   async function open() {
     return (database ??= await openEntries(folder(), 'FULL'))
@@ -39,11 +40,7 @@ export function createStorage(clock: Clock): Storage {
         return { entries: [], setAside }
       }
     },
-    write(changes) {
-      // One connection holds one transaction at a time.
-      const writing = lastWrite.then(() => save(JSON.stringify(Object.fromEntries(changes))))
-      lastWrite = writing.catch(() => {})
-      return writing
-    },
+    // One connection holds one transaction at a time.
+    write: (changes) => inTurn(() => save(JSON.stringify(Object.fromEntries(changes)))),
   }
 }

@@ -3,9 +3,9 @@ import type { Accounts } from '../../accounts/contract'
 import type { Foundation } from '../../foundation'
 import type { Libraries } from '../../library/contract'
 import { keyOf } from '../../model/refs'
+import { oneAtATime } from '../../model/turns'
 import type { Player } from '../../player/contract'
 import type { ProgressBook } from '../../progress/contract'
-import { createRunner } from '../../sync/runner'
 import type { AutomaticDownloads, Download, Downloads, DownloadUpkeep } from '../contract'
 import { createObstacles } from '../obstacles'
 import { planDownloads } from './plan'
@@ -68,7 +68,7 @@ export function createAutomaticDownloads(base: Foundation, services: Services): 
     await Promise.all(evicting)
   }
 
-  const review = createRunner(async () => {
+  const review = oneAtATime(async () => {
     try {
       if (settings.values.get().removeFinishedDownloads) await cleanUp()
       const account = accounts.rows.get(accounts.activeId.get() ?? '')

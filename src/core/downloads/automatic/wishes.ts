@@ -5,11 +5,10 @@ import { inShowOrder, type ShowPreferences } from '../../library/show-preference
 import type { ItemDetail } from '../../model/item'
 import { playableOf } from '../../model/playable'
 import { statusOf, type Progress } from '../../model/progress'
-import { keyOf, refOf, type ItemRef, type PlayableRef } from '../../model/refs'
+import { itemKeyOf, keyOf, refOf, type ItemRef, type PlayableRef } from '../../model/refs'
 import type { ProgressBook } from '../../progress/contract'
 import type { Downloads } from '../contract'
 import { totalBytesOf } from '../manifest'
-import { itemKeyOf } from '../records'
 import type { Wish } from './plan'
 
 const SHOW_CHECK_EVERY_MS = 55 * 60_000

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react'
 import { useCore } from '@/bindings/core-context'
 import { useActiveAccount, useConnectionStatus } from '@/bindings/use-account'
-import type { DirectoryResult } from '@/core/podcasts/contract'
+import type { DirectoryResult } from '@/core/model/podcast'
 import { readQuery, SEARCH_LENGTH, type Query } from '@/core/podcasts/feed-address'
 import { useTranslation } from '@/i18n'
 import { Banner, EmptyState, FilterField, Inset, List, LoadingState, Screen, space } from '@/ui'

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useCore } from '@/bindings/core-context'
 import { useSelected } from '@/bindings/use-value'
-import type { DirectoryResult } from '@/core/podcasts/contract'
+import type { DirectoryResult } from '@/core/model/podcast'
 import { useTranslation } from '@/i18n'
 import { Button, Cover, Row, space, Text } from '@/ui'
 import { showHref } from '../links'

@@ -1,5 +1,8 @@
 import * as v from 'valibot'
-import type { ItemDetail } from '../model/item'
+import type { ItemDetail, Playable } from './item'
+import { refFields } from './refs'
+
+// These are stored formats: a field added to the model needs a default here, or older rows will not open.
 
 const optionalText = v.nullable(v.string())
 const optionalNumber = v.nullable(v.number())
@@ -26,7 +29,6 @@ const episode = v.object({
   track: v.nullable(track),
 })
 
-/** This is stored format: a field added to the model needs a default here, or older downloads will not open. */
 export const itemSchema: v.GenericSchema<unknown, ItemDetail> = v.object({
   id: v.string(),
   libraryId: v.string(),
@@ -48,4 +50,20 @@ export const itemSchema: v.GenericSchema<unknown, ItemDetail> = v.object({
   tracks: v.array(track),
   episodes: v.array(episode),
   serverFetchesEpisodes: v.boolean(),
+})
+
+/** What names a book or episode in a list. */
+export const playableFields = {
+  ref: v.object(refFields),
+  libraryId: v.string(),
+  title: v.string(),
+  byline: v.string(),
+  coverVersion: optionalNumber,
+  durationSec: v.number(),
+}
+
+export const playableSchema: v.GenericSchema<unknown, Playable> = v.object({
+  ...playableFields,
+  chapters,
+  tracks: v.array(track),
 })

@@ -4,10 +4,10 @@ import { failureOf, hasStatus } from '../api/errors'
  * Sends records one by one, so that one which the server will not take never blocks the rest.
  * A lost connection stops the run at once; a server error is thrown after the others have had their turn.
  */
-export async function sendEach<Record>(
-  records: Iterable<Record>,
-  send: (record: Record) => Promise<void>,
-  onRefused: (record: Record) => void,
+export async function sendEach<Entry>(
+  records: Iterable<Entry>,
+  send: (record: Entry) => Promise<void>,
+  onRefused: (record: Entry) => void,
 ) {
   let serverError: unknown
   for (const record of records) {
