@@ -1,13 +1,13 @@
 import { router } from 'expo-router'
 import { StyleSheet, View } from 'react-native'
-import { ItemCover } from '@/bindings/item-cover'
+import { ItemCover, useCoverSource } from '@/bindings/item-cover'
 import { itemHref } from '@/bindings/links'
 import { PlayControl } from '@/bindings/play-control'
 import { ProgressLine } from '@/bindings/progress-line'
 import { useItemWords } from '@/bindings/use-item-words'
 import type { ItemSummary } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
-import { IconButton, Inset, space, Tap, Text, useLayout } from '@/ui'
+import { Backdrop, IconButton, Inset, radius, space, Tap, Text, useLayout } from '@/ui'
 
 interface Props {
   accountId: string
@@ -18,50 +18,88 @@ interface Props {
 /** The book that was played last, one tap from sounding again. */
 export function LastHeard({ accountId, item, onMore }: Props) {
   const { t } = useTranslation('library')
-  const { wide } = useLayout()
+  const { wide, gutter } = useLayout()
   const { title, byline } = useItemWords(item)
   const ref = { accountId, itemId: item.id, episodeId: null }
+  const source = useCoverSource(ref, item.coverVersion, 'small')
+  const opens = { feedback: 'dim', onPress: () => router.push(itemHref(item)) } as const
+  const label = [title, byline].filter(Boolean).join(', ')
+
+  const cover = (
+    <ItemCover
+      itemRef={ref}
+      coverVersion={item.coverVersion}
+      mediaType="book"
+      title={title}
+      size={wide ? 180 : 112}
+    />
+  )
+  const words = (
+    <>
+      <View>
+        <Text variant={wide ? 'title' : 'section'} numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="small" tone="soft" numberOfLines={1}>
+          {byline}
+        </Text>
+      </View>
+      <ProgressLine playableRef={ref} />
+    </>
+  )
+  const actions = (
+    <View style={styles.actions}>
+      <View style={styles.play}>
+        <PlayControl playableRef={ref} durationSec={item.durationSec} title={title} />
+      </View>
+      <IconButton icon="more" label={t('moreFor', { title })} onPress={onMore} />
+    </View>
+  )
+
+  if (wide)
+    return (
+      <Backdrop source={source} title={title} style={[styles.band, { marginHorizontal: gutter }]}>
+        <Tap aria-label={label} style={styles.cover} {...opens}>
+          {cover}
+        </Tap>
+        <View style={[styles.words, styles.measure]}>
+          <Tap aria-hidden tabIndex={-1} style={styles.lines} {...opens}>
+            {words}
+          </Tap>
+          {actions}
+        </View>
+      </Backdrop>
+    )
   return (
     <Inset gap={space.md} style={styles.block}>
-      <Tap
-        aria-label={[title, byline].filter(Boolean).join(', ')}
-        feedback="dim"
-        style={styles.book}
-        onPress={() => router.push(itemHref(item))}
-      >
-        <ItemCover
-          itemRef={ref}
-          coverVersion={item.coverVersion}
-          mediaType="book"
-          title={title}
-          size={wide ? 160 : 112}
-        />
+      <Tap aria-label={label} style={styles.book} {...opens}>
+        {cover}
         <View aria-hidden style={styles.words}>
-          <View>
-            <Text variant={wide ? 'title' : 'section'} numberOfLines={2}>
-              {title}
-            </Text>
-            <Text variant="small" tone="soft" numberOfLines={1}>
-              {byline}
-            </Text>
-          </View>
-          <ProgressLine playableRef={ref} />
+          {words}
         </View>
       </Tap>
-      <View style={styles.actions}>
-        <View style={styles.play}>
-          <PlayControl playableRef={ref} durationSec={item.durationSec} title={title} />
-        </View>
-        <IconButton icon="more" label={t('moreFor', { title })} onPress={onMore} />
-      </View>
+      {actions}
     </Inset>
   )
 }
 
 const styles = StyleSheet.create({
-  block: { maxWidth: 640, paddingTop: space.xs, paddingBottom: space.lg },
+  block: { paddingTop: space.xs, paddingBottom: space.lg },
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xl,
+    padding: space.xl,
+    marginTop: 6,
+    marginBottom: space.lg,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+  },
   book: { flexDirection: 'row', gap: space.lg },
+  cover: { outlineOffset: 3 },
   words: { flex: 1, justifyContent: 'center', gap: space.md },
+  measure: { maxWidth: 480 },
+  lines: { gap: space.md },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   play: { flex: 1 },
 })

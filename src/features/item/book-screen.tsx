@@ -4,7 +4,7 @@ import { ChapterList } from '@/bindings/chapter-list'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
 import { useFailureText } from '@/bindings/failure-text'
-import { ItemCover } from '@/bindings/item-cover'
+import { ItemCover, useCoverSource } from '@/bindings/item-cover'
 import { itemHref } from '@/bindings/links'
 import { useItemDetail, type ItemView } from '@/bindings/use-item-detail'
 import { useValue } from '@/bindings/use-value'
@@ -71,6 +71,7 @@ function KnownBook({
   const { twoPane, coverSize } = useDetailLayout()
   const { item, failure, loading } = view
   const title = summary.title || tLibrary('untitled')
+  const source = useCoverSource(bookRef, summary.coverVersion, 'small')
   const chapters = item?.chapters ?? []
   const refusal = refusalOf(failure)
   const heading = (
@@ -124,6 +125,7 @@ function KnownBook({
       hideTitle
       back
       scroll={false}
+      tint={{ source, title }}
       actions={
         canPlay && (
           <BookMenu bookRef={bookRef} libraryId={summary.libraryId} title={title} chapters={chapters} />

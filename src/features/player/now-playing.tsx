@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   room: { flexGrow: 1, minHeight: 120, maxHeight: 440, alignSelf: 'stretch' },
   cover: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   titles: { gap: 2 },
-  status: { marginTop: space.md },
+  status: { marginTop: space.xl },
 })

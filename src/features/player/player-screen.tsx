@@ -17,6 +17,7 @@ import {
   space,
   useDragToDismiss,
   useLayout,
+  useScreenFocus,
   useWindowTitle,
 } from '@/ui'
 import { ChapterList } from './chapter-list'
@@ -61,6 +62,7 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
   const drag = useDragToDismiss(translateY, goBack)
   const cover = useCoverSource(playable.ref, playable.coverVersion, 'small')
   const hasTwoPlaces = useHasTwoPlaces(playable)
+  const area = useScreenFocus()
   useWindowTitle(playable.title)
 
   const hasChapters = playable.chapters.length > 0
@@ -70,7 +72,7 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
   const edges = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }
 
   return (
-    <Animated.View role="main" style={[styles.fill, { transform: [{ translateY }] }]}>
+    <Animated.View ref={area} role="main" style={[styles.fill, { transform: [{ translateY }] }]}>
       <Backdrop
         source={cover}
         title={playable.ref.episodeId ? playable.byline : playable.title}

@@ -5,18 +5,28 @@ import { ThemeContext, useTheme } from '../theme/theme'
 import { Artwork } from './artwork'
 import type { CoverProps } from './cover'
 
-interface Props extends Pick<CoverProps, 'source' | 'title'> {
+export type Tint = Pick<CoverProps, 'source' | 'title'>
+
+interface Props extends Tint {
+  /** Tints only the top, and fades into the ground below. */
+  fades?: boolean
   style?: StyleProp<ViewStyle>
   children: ReactNode
 }
 
 /** Fills its parent with the colours of a cover, and strengthens the text on it to match. */
-export function Backdrop({ source, title, style, children }: Props) {
+export function Backdrop({ source, title, fades, style, children }: Props) {
   const theme = tintedThemes[useTheme().dark ? 'dark' : 'light']
+  const { ground } = theme.colors
+  const fade = { backgroundImage: `linear-gradient(180deg, ${ground}00 15%, ${ground} 100%)` }
   return (
-    <View style={[styles.backdrop, { backgroundColor: theme.colors.ground }, style]}>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor: clothFor(title) }]}>
+    <View style={[styles.backdrop, { backgroundColor: ground }, style]}>
+      <View
+        aria-hidden
+        style={[styles.tint, fades && styles.top, !source && { backgroundColor: clothFor(title) }]}
+      >
         {source && <Artwork source={source} blurred />}
+        {fades && <View style={[StyleSheet.absoluteFill, fade]} />}
       </View>
       <ThemeContext value={theme}>{children}</ThemeContext>
     </View>
@@ -24,6 +34,16 @@ export function Backdrop({ source, title, style, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1 },
-  tint: { opacity: TINT_OPACITY, overflow: 'hidden', pointerEvents: 'none' },
+  backdrop: { flexGrow: 1, flexShrink: 1 },
+  tint: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: '100%',
+    opacity: TINT_OPACITY,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  top: { height: 460, maxHeight: '100%' },
 })

@@ -1,7 +1,6 @@
 import { StyleSheet, Text as NativeText, View } from 'react-native'
 import { host } from '../host'
 import { FOIL, clothFor } from '../theme/palette'
-import { makeStyles } from '../theme/theme'
 import { radius } from '../theme/tokens'
 import { Artwork } from './artwork'
 import type { CoverSource } from './source'
@@ -19,10 +18,10 @@ export interface CoverProps {
   raised?: boolean
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   stand: { justifyContent: 'flex-end' },
   centred: { alignItems: 'center' },
-  boards: { overflow: 'hidden', backgroundColor: colors.sunken, borderRadius: radius.md },
+  boards: { overflow: 'hidden', borderRadius: radius.md },
   book: { borderTopLeftRadius: radius.sm, borderBottomLeftRadius: radius.sm },
   raised: { boxShadow: '0 12px 32px rgba(0,0,0,0.28), 0 2px 6px rgba(0,0,0,0.18)' },
   spine: {
@@ -34,19 +33,20 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundImage:
       'linear-gradient(90deg, rgba(0,0,0,0.22) 0%, rgba(255,255,255,0.2) 22%, rgba(0,0,0,0.26) 52%, rgba(255,255,255,0.14) 68%, rgba(255,255,255,0) 100%)',
   },
-}))
+})
 
 /** Decoration only: whatever holds a cover gives the name. */
 export function Cover({ source, preview, title, size, kind = 'book', raised }: CoverProps) {
-  const styles = useStyles()
   const full = useArtwork(source?.uri)
   const small = useArtwork(preview?.uri)
   const ratio = full.ratio === 1 ? small.ratio : full.ratio
   const shape = { width: size * Math.min(1, ratio), height: size / Math.max(1, ratio) }
+  // Until its picture arrives, a cover is a plain binding.
+  const binding = { backgroundColor: `${clothFor(title)}99` }
 
   return (
     <View aria-hidden style={[styles.stand, raised && styles.centred, { width: size, height: size }]}>
-      <View style={[styles.boards, kind === 'book' && styles.book, raised && styles.raised, shape]}>
+      <View style={[styles.boards, kind === 'book' && styles.book, raised && styles.raised, shape, binding]}>
         {(!source || full.failed) && <Cloth title={title} size={size} />}
         {preview && small.trying && (
           <Artwork source={preview} onLoad={small.onLoad} onError={small.onError} />

@@ -4,9 +4,18 @@ import type { Host } from './contract'
 
 const TAKES_ALL_KEYS = 'input, textarea, select'
 const TAKES_SPACE = 'button, [role="tab"], [role="switch"], [role="radio"], [role="checkbox"]'
+const MINI_PLAYER = '[role="region"]'
 
 const page = document.documentElement
 const lastFocused = new WeakMap<HTMLElement, HTMLElement>()
+
+/** A screen reader says the heading of a screen that opens. */
+function startOf(area: HTMLElement) {
+  const start = area.querySelector('h1') ?? area
+  start.tabIndex = -1
+  start.style.outline = 'none'
+  return start
+}
 
 export const host: Host = {
   isDesktop: true,
@@ -32,12 +41,17 @@ export const host: Host = {
     if (!(area instanceof HTMLElement)) return () => {}
     // Focus that is still on something visible, such as a tab, stays there.
     const focused = document.activeElement
-    if (focused === document.body || !focused?.checkVisibility())
-      lastFocused.get(area)?.focus({ preventScroll: true })
-    const remember = ({ target }: FocusEvent) =>
-      target instanceof HTMLElement && lastFocused.set(area, target)
-    area.addEventListener('focusin', remember)
-    return () => area.removeEventListener('focusin', remember)
+    if (focused === document.body || !focused?.checkVisibility()) {
+      const last = lastFocused.get(area)
+      const next = last?.checkVisibility() ? last : startOf(area)
+      next.focus({ preventScroll: true })
+    }
+    function remember({ target }: FocusEvent) {
+      if (!(area instanceof HTMLElement && target instanceof HTMLElement)) return
+      if (area.contains(target) || target.closest(MINI_PLAYER)) lastFocused.set(area, target)
+    }
+    document.addEventListener('focusin', remember)
+    return () => document.removeEventListener('focusin', remember)
   },
   openLink: async (url) => window.open(url, '_blank', 'noopener,noreferrer'),
   announce() {},

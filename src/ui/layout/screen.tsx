@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewInstance } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from '@/i18n'
 import { IconButton } from '../controls/icon-button'
+import { Backdrop, type Tint } from '../covers/backdrop'
 import { host } from '../host'
 import { Text } from '../text/text'
 import { makeStyles } from '../theme/theme'
@@ -29,6 +30,13 @@ export function useWindowTitle(title: string) {
   )
 }
 
+/** Give the result to a screen's outer view, which then takes the keyboard's focus as it comes into view. */
+export function useScreenFocus() {
+  const area = useRef<ViewInstance>(null)
+  useFocusEffect(useCallback(() => host.keepFocus(area.current), []))
+  return area
+}
+
 interface Props {
   title: string
   /** Names the window only, where the content shows the title itself. */
@@ -41,6 +49,8 @@ interface Props {
   scroll?: boolean
   /** Keeps the content to a readable width. */
   narrow?: boolean
+  /** The cover that colours the top of the screen. */
+  tint?: Tint
   children?: ReactNode
 }
 
@@ -65,15 +75,24 @@ const useStyles = makeStyles(({ colors }) => ({
   content: { flexGrow: 1, paddingBottom: space.xxl },
 }))
 
-export function Screen({ title, hideTitle, header, back, actions, scroll = true, narrow, children }: Props) {
+export function Screen({
+  title,
+  hideTitle,
+  header,
+  back,
+  actions,
+  scroll = true,
+  narrow,
+  tint,
+  children,
+}: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const { gutter, wide } = useLayout()
   const { top, left, right, bottom } = useSafeAreaInsets()
   const inShell = useContext(InShellContext)
-  const area = useRef<ViewInstance>(null)
+  const area = useScreenFocus()
   useWindowTitle(title)
-  useFocusEffect(useCallback(() => host.keepFocus(area.current), []))
 
   const edges = inShell
     ? { paddingTop: top }
@@ -88,45 +107,54 @@ export function Screen({ title, hideTitle, header, back, actions, scroll = true,
   const isTabRoot = !back && !header
   const hasHeader = !hideTitle || back || actions || header
 
+  const page = (
+    <View ref={area} role={inShell ? undefined : 'main'} style={[styles.fill, edges]}>
+      {hasHeader ? (
+        <View
+          style={[
+            styles.header,
+            wide && styles.wideHeader,
+            isTabRoot && styles.wrapping,
+            measure,
+            { paddingLeft: back ? gutter - space.lg : gutter, paddingRight: gutter - space.md },
+          ]}
+        >
+          {back && (
+            <IconButton icon="back" size={26} label={t('back')} onPress={back === true ? goBack : back} />
+          )}
+          <View style={isTabRoot ? styles.whole : styles.title}>
+            {header ??
+              (!hideTitle && (
+                <Text variant={back ? 'title' : 'display'} heading={1} numberOfLines={2}>
+                  {title}
+                </Text>
+              ))}
+          </View>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      ) : null}
+      {scroll ? (
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, measure]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, measure]}>{children}</View>
+      )}
+    </View>
+  )
   return (
     <KeyboardAvoidingView enabled={!(scroll && SCROLLS_TO_FIELD)} behavior="padding" style={styles.screen}>
-      <View ref={area} role={inShell ? undefined : 'main'} style={[styles.fill, edges]}>
-        {hasHeader ? (
-          <View
-            style={[
-              styles.header,
-              wide && styles.wideHeader,
-              isTabRoot && styles.wrapping,
-              measure,
-              { paddingLeft: back ? gutter - space.lg : gutter, paddingRight: gutter - space.md },
-            ]}
-          >
-            {back && (
-              <IconButton icon="back" size={26} label={t('back')} onPress={back === true ? goBack : back} />
-            )}
-            <View style={isTabRoot ? styles.whole : styles.title}>
-              {header ??
-                (!hideTitle && (
-                  <Text variant={back ? 'title' : 'display'} heading={1} numberOfLines={2}>
-                    {title}
-                  </Text>
-                ))}
-            </View>
-            <View style={styles.actions}>{actions}</View>
-          </View>
-        ) : null}
-        {scroll ? (
-          <ScrollView
-            automaticallyAdjustKeyboardInsets
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, measure]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, measure]}>{children}</View>
-        )}
-      </View>
+      {tint ? (
+        <Backdrop fades {...tint}>
+          {page}
+        </Backdrop>
+      ) : (
+        page
+      )}
     </KeyboardAvoidingView>
   )
 }

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react'
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react'
 import { ScrollView, View, type ScrollViewInstance } from 'react-native'
 import { useTranslation } from '@/i18n'
 import { IconButton } from '../controls/icon-button'
@@ -14,6 +14,8 @@ interface Props<T> {
   /** Draws one `Tile` of the given size. */
   renderItem: (item: T, size: number) => ReactNode
   size?: number
+  /** For a shelf that stands beside something else. It then has no margin at its start. */
+  width?: number
 }
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -27,7 +29,7 @@ const useStyles = makeStyles(({ colors }) => ({
 }))
 
 /** A row of covers that scrolls sideways. Covers are drawn as they come near. */
-export function Shelf<T>({ data, keyOf, renderItem, size: givenSize }: Props<T>) {
+export function Shelf<T>({ data, keyOf, renderItem, size: givenSize, width: givenWidth }: Props<T>) {
   const { t } = useTranslation()
   const styles = useStyles()
   const { wide, contentWidth } = useLayout()
@@ -36,12 +38,15 @@ export function Shelf<T>({ data, keyOf, renderItem, size: givenSize }: Props<T>)
   const scroller = useRef<ScrollViewInstance>(null)
   const [hovered, setHovered] = useState(false)
   const [passed, setPassed] = useState({ now: 0, most: 0 })
+  // The covers beyond the edge wait until the screen has been drawn.
+  const ahead = useDeferredValue(3, 1)
 
   const size = givenSize ?? (wide ? 160 : 128)
   const gap = wide ? 24 : space.lg
   const stride = size + gap
-  const perPage = Math.max(1, Math.floor((contentWidth - 2 * gutter + gap) / stride))
-  const width = data.length * stride - gap + 2 * gutter
+  const start = givenWidth ? 0 : gutter
+  const perPage = Math.max(1, Math.floor(((givenWidth ?? contentWidth) - start - gutter + gap) / stride))
+  const width = data.length * stride - gap + start + gutter
 
   function onScroll(offset: number) {
     const now = Math.ceil((offset - 1) / stride)
@@ -57,6 +62,7 @@ export function Shelf<T>({ data, keyOf, renderItem, size: givenSize }: Props<T>)
 
   return (
     <View
+      style={{ width: givenWidth }}
       onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
       onPointerLeave={() => setHovered(false)}
     >
@@ -67,8 +73,8 @@ export function Shelf<T>({ data, keyOf, renderItem, size: givenSize }: Props<T>)
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.x)}
       >
-        <View style={[styles.shelf, { gap, width, paddingHorizontal: gutter }]}>
-          {data.slice(0, passed.most + perPage + 3).map((item) => (
+        <View style={[styles.shelf, { gap, width, paddingLeft: start }]}>
+          {data.slice(0, passed.most + perPage + ahead).map((item) => (
             <View key={keyOf(item)}>{renderItem(item, size)}</View>
           ))}
         </View>

@@ -5,6 +5,7 @@ import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
 import { DownloadControl } from '@/bindings/download-control'
 import { useFailureText } from '@/bindings/failure-text'
+import { useCoverSource } from '@/bindings/item-cover'
 import { PlayControl } from '@/bindings/play-control'
 import { ProgressLine } from '@/bindings/progress-line'
 import { ResumeOffer } from '@/bindings/resume-offer'
@@ -70,6 +71,7 @@ function KnownEpisode({ entry }: { entry: ShowEpisode }) {
   const { ref, show, episode } = entry
   const { durationSec, chapters, descriptionHtml } = episode
   const title = words.title(episode)
+  const source = useCoverSource(ref, show.coverVersion, 'small')
   const playFrom = (fromSec: number) => void player.play(ref, { fromSec })
 
   // Notes also hold times of day, and a jump to the end would mark the episode played.
@@ -102,6 +104,7 @@ function KnownEpisode({ entry }: { entry: ShowEpisode }) {
       hideTitle
       back
       scroll={false}
+      tint={{ source, title: show.title }}
       actions={<IconButton icon="more" label={t('more', { ns: 'common' })} onPress={() => open(entry)} />}
     >
       <ConnectionBanner />

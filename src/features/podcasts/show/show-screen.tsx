@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
+import { useCoverSource } from '@/bindings/item-cover'
 import { itemHref } from '@/bindings/links'
 import { PlayControl } from '@/bindings/play-control'
 import { useActiveAccount } from '@/bindings/use-account'
@@ -58,6 +59,7 @@ function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummar
   const makesWay = isFiltering && !twoPane
   const canFetch = Boolean(useActiveAccount()?.canAddPodcasts && show.show?.feedUrl)
   const title = show.title || t('untitled', { ns: 'library' })
+  const source = useCoverSource(showRef, show.coverVersion, 'small')
   const episodeCount = t('episodeCount', words.counted(show.show?.episodeCount ?? 0))
 
   const renderEpisode = useCallback(
@@ -111,6 +113,7 @@ function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummar
       hideTitle={!makesWay}
       back
       scroll={false}
+      tint={{ source, title }}
       actions={
         makesWay ? (
           <IconButton icon="close" label={t('done', { ns: 'common' })} onPress={stopFiltering} />
