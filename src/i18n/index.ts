@@ -1,3 +1,2 @@
-export { useTranslation } from 'react-i18next'
 export type { Format } from './format'
-export { LocaleProvider, useFormat } from './provider'
+export { LocaleProvider, useFormat, useTranslation } from './provider'

@@ -1,27 +1,38 @@
 import { getLocales } from 'expo-localization'
-import { createContext, useContext, useState, type ReactNode } from 'react'
-import { I18nextProvider } from 'react-i18next'
+import type { FlatNamespace, i18n as I18n, TFunction } from 'i18next'
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react'
 import { createI18n } from './create-i18n'
-import { createFormat, type Format } from './format'
-
-const FormatContext = createContext<Format | null>(null)
+import { createFormat } from './format'
 
 function forThisDevice() {
   const { i18n, locale } = createI18n(getLocales().map(({ languageTag }) => languageTag))
   return { i18n, format: createFormat(i18n.t, locale) }
 }
 
+const LocaleContext = createContext<ReturnType<typeof forThisDevice> | null>(null)
+
 export function LocaleProvider({ children }: { children: ReactNode }) {
-  const [{ i18n, format }] = useState(forThisDevice)
-  return (
-    <I18nextProvider i18n={i18n}>
-      <FormatContext value={format}>{children}</FormatContext>
-    </I18nextProvider>
-  )
+  const [locale] = useState(forThisDevice)
+  return <LocaleContext value={locale}>{children}</LocaleContext>
 }
 
-export function useFormat() {
-  const format = useContext(FormatContext)
-  if (!format) throw new Error('useFormat needs a LocaleProvider above it')
-  return format
+function useLocale() {
+  const locale = useContext(LocaleContext)
+  if (!locale) throw new Error('Text needs a LocaleProvider above it')
+  return locale
+}
+
+export const useFormat = () => useLocale().format
+
+interface Translation<Namespace extends FlatNamespace> {
+  i18n: I18n
+  t: TFunction<Namespace>
+}
+
+/** The language is fixed for a run. react-i18next's hook follows changes, which costs every row of a list. */
+export function useTranslation(): Translation<'common'>
+export function useTranslation<Namespace extends FlatNamespace>(namespace: Namespace): Translation<Namespace>
+export function useTranslation(namespace: FlatNamespace = 'common') {
+  const { i18n } = useLocale()
+  return useMemo(() => ({ i18n, t: i18n.getFixedT(null, namespace) }), [i18n, namespace])
 }

@@ -232,6 +232,21 @@ test('changes missed while the socket was down are caught up', async () => {
   expect(titlesOf(device)).toEqual(['Amber Signal'])
 })
 
+test('a link that keeps dropping is not asked for the library each time, and its changes still arrive', async () => {
+  const { world, device, seen, forget } = await copied([{ id: 'a', title: 'Amber' }], { live: true })
+  forget()
+  for (let drops = 0; drops < 10; drops++) {
+    device.setConnection('none')
+    await world.wait(2)
+    if (drops === 9) world.control.editBook('a', { title: 'Amber Signal' })
+    device.setConnection('unmetered')
+    await world.wait(8)
+  }
+  expect(seen.paths.filter((path) => path.endsWith('/api/libraries')).length).toBeLessThanOrEqual(3)
+  await world.wait(180)
+  expect(titlesOf(device)).toEqual(['Amber Signal'])
+})
+
 test('each server keeps its own libraries and choice, and a deleted one leaves no copy', async () => {
   const { world, device } = await copied([{ title: 'First' }])
   const { accounts, libraries, search } = device.core

@@ -6,10 +6,13 @@ import type { Demand } from './copy-policy'
 import type { DetailKeeper } from './details'
 import { followLiveChanges } from './live-changes'
 import { oneAtATime } from './one-at-a-time'
+import { rationed } from './rationed'
 import type { RunInSlices } from './slices'
 
 /** The saved Home is drawn first, so that starting takes the same time at any size. */
-const AFTER_START_MS = 300
+const AFTER_START_MS = 700
+/** A flaky link comes back many times a minute, and a library seldom changes in between. */
+const AFTER_RECONNECTING = { count: 3, withinMs: 3 * 60_000 }
 
 interface Parts {
   libraries: AccountLibraries
@@ -46,6 +49,13 @@ export function keepFresh(base: Foundation, { libraries, details, inSlices, sele
     }
   })
   const catchUp = () => void refreshAll()
+  const rationedCatchUp = rationed(base, AFTER_RECONNECTING, catchUp)
+
+  function onReconnected() {
+    const statuses = [libraries.status, ...libraries.all().map(({ status }) => status)]
+    if (statuses.some((status) => status.get().failure)) catchUp()
+    else rationedCatchUp.ask()
+  }
 
   async function start() {
     await libraries.loaded
@@ -58,8 +68,9 @@ export function keepFresh(base: Foundation, { libraries, details, inSlices, sele
 
   void start()
   const stops = [
-    followLiveChanges(base, { libraries, details, inSlices, catchUp }),
-    libraries.connection.status.listen((status) => status === 'online' && catchUp()),
+    followLiveChanges(base, { libraries, details, inSlices, catchUp, onReconnected }),
+    rationedCatchUp.cancel,
+    libraries.connection.status.listen((status) => status === 'online' && onReconnected()),
     device.inForeground.listen((inFront) => inFront && catchUp()),
     device.connection.listen((type, before) => type === 'unmetered' && before === 'cellular' && catchUp()),
   ]

@@ -26,23 +26,27 @@ interface Parts {
   details: DetailKeeper
   inSlices: RunInSlices
   catchUp(): void
+  onReconnected(): void
 }
 
 /** Applies the socket's news to the copies. */
 export function followLiveChanges(
   { scheduler }: Foundation,
-  { libraries, details, inSlices, catchUp }: Parts,
+  { libraries, details, inSlices, catchUp, onReconnected }: Parts,
 ): Unsubscribe {
   const { connection } = libraries
   let queue = Promise.resolve()
-  let cancelCatchUp: (() => void) | null = null
+  const gathering = new Map<() => void, () => void>()
 
-  function catchUpSoon() {
-    cancelCatchUp ??= scheduler.after(GATHER_MS, () => {
-      cancelCatchUp = null
-      catchUp()
+  const soon = (work: () => void) => () => {
+    if (gathering.has(work)) return
+    const cancel = scheduler.after(GATHER_MS, () => {
+      gathering.delete(work)
+      work()
     })
+    gathering.set(work, cancel)
   }
+  const catchUpSoon = soon(catchUp)
 
   /** In order of arrival, so that an item edited and then deleted stays deleted. */
   const on = (events: string[], handle: (payload: unknown) => Promise<void> | void) =>
@@ -77,11 +81,12 @@ export function followLiveChanges(
       const seen = subjectOf(payload).catalogues.filter(({ collections }) => collections.get().list)
       seen.forEach((catalogue) => void catalogue.refreshCollections())
     }),
-    ...on(['connected', 'library_added', 'library_updated', 'library_removed'], catchUpSoon),
+    ...on(['connected'], soon(onReconnected)),
+    ...on(['library_added', 'library_updated', 'library_removed'], catchUpSoon),
   ]
 
   return () => {
-    cancelCatchUp?.()
+    gathering.forEach((cancel) => cancel())
     stops.forEach((stop) => stop())
   }
 }

@@ -2,7 +2,7 @@ import { inProgressRequest, newestRequest } from '../api/library-requests'
 import type { Foundation } from '../foundation'
 import type { ItemSummary } from '../model/item'
 import type { Glimpse } from './contract'
-import { MAX_ITEMS, wantsFullPass, type Demand } from './copy-policy'
+import { MAX_ITEMS, PAGE_SIZE, wantsFullPass, type Demand } from './copy-policy'
 import { runFullPass, unreadableCountOf } from './full-pass'
 import type { ItemCopy } from './item-copy'
 import { createRowReader, readRows } from './row-reader'
@@ -10,6 +10,8 @@ import type { Source } from './source'
 import { withUnsplitByline } from './split-names'
 
 export const GLIMPSE_COUNT = 20
+/** A first Home's covers would otherwise queue behind the pages, on the link and in the server. */
+const COVERS_HEAD_START_MS = 500
 
 export type UpdateOutcome =
   { kind: 'settled' | 'moved' | 'spared' } | { kind: 'too-many-items'; total: number }
@@ -23,7 +25,10 @@ interface Update {
 }
 
 /** Asks for the newest items, which tells whether any came or went, and goes through all pages if that is due. */
-export async function updateCopy({ ports, log }: Foundation, update: Update): Promise<UpdateOutcome> {
+export async function updateCopy(
+  { ports, log, scheduler }: Foundation,
+  update: Update,
+): Promise<UpdateOutcome> {
   const { source, copy, demand } = update
   const { libraryId, connection, inSlices, signal } = source
   const { manifest } = copy
@@ -70,6 +75,7 @@ export async function updateCopy({ ports, log }: Foundation, update: Update): Pr
   })
   if (!wanted) return { kind: 'spared' }
 
+  if (wantsGlimpse && total > PAGE_SIZE) await scheduler.sleep(COVERS_HEAD_START_MS)
   manifest.checkedAtMs = 0
   const kind = await runFullPass({ source, copy, withNames, total, onPage: () => update.onPage(total) })
   manifest.complete = true
