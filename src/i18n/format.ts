@@ -57,7 +57,6 @@ export function createFormat(t: TFunction, locale: string) {
     bytes,
     date,
     dateTime: dates({ year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }),
-    time: dates({ hour: 'numeric', minute: '2-digit' }),
     timeOfDay: (minuteOfDay: number) => timeInUtc(minuteOfDay * 60_000),
     day: days({ month: 'short', day: 'numeric' }),
     weekday: days({ weekday: 'short' }),

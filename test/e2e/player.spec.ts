@@ -154,7 +154,7 @@ test('Up Next is reordered by keyboard, plays at the true end, and the series fo
   await expect(page.getByRole('dialog').getByRole('button', { name: /^Play, / })).toHaveText([/Coda/, /Long/])
   await expect(button(page, 'Move down, Long')).toBeFocused()
   await button(page, 'Remove, Long').click()
-  await page.getByRole('switch', { name: 'Then continue the series or show' }).click()
+  await page.getByRole('switch', { name: 'Then continue the series or podcast' }).click()
   await button(page, 'Close').click()
 
   await button(page, /^Chapter 4/).click()

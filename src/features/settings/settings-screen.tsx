@@ -86,6 +86,7 @@ export function SettingsScreen() {
         {host.isDesktop && (
           <Row divider title={t('shortcuts.title', { ns: 'shell' })} value={t('shortcutsHint')} />
         )}
+        <Row divider title={t('language')} subtitle={t('languageDetail')} />
         <Row title={t('version')} value={device.appVersion} />
       </Section>
     </Screen>

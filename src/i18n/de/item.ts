@@ -9,7 +9,7 @@ export default {
   markUnfinished: 'Als nicht beendet markieren',
   bookmarks: 'Lesezeichen',
   history: 'Verlauf',
-  notLoaded: 'Dieses Buch konnte nicht geladen werden',
+  notLoaded: 'Dieses Buch ließ sich nicht laden',
   unplayable: {
     'ebook-only':
       'Dieser Eintrag hat kein Audio und lässt sich nicht abspielen. Vielleicht ist er ein E-Book.',

@@ -21,7 +21,7 @@ export default {
   noMatch: {
     title: 'Keine Folge passt',
     hint: 'Versuche weniger Wörter oder einen anderen Filter.',
-    clear: 'Alle zeigen',
+    clear: 'Alle anzeigen',
   },
   noEpisodes: {
     title: 'Noch keine Folgen',
@@ -78,7 +78,7 @@ export default {
   problem: {
     'not-allowed': {
       title: 'Dein Konto darf keine Podcasts hinzufügen',
-      detail: 'Wende dich an einen Admin dieses Servers.',
+      detail: 'Bitte den Admin des Servers um die Berechtigung.',
     },
     'directory-timed-out': {
       title: 'Das Podcast-Verzeichnis hat nicht geantwortet',

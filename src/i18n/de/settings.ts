@@ -7,6 +7,8 @@ export default {
   wifiOnly: 'Nur über WLAN herunterladen',
   about: 'Über die App',
   version: 'Version',
+  language: 'Sprache',
+  languageDetail: 'Deutsch, wie auf diesem Gerät. Die Übersetzung stammt von einem Sprachmodell.',
   shortcutsHint: '? drücken',
   listening: {
     title: 'Hören',

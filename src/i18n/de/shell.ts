@@ -31,7 +31,7 @@ export default {
     louder: 'Lauter',
     quieter: 'Leiser',
     search: 'Suchen',
-    closePlayer: 'Player schließen',
+    closePlayer: 'Player ausblenden',
     list: 'Diese Liste anzeigen',
   },
 }

@@ -25,7 +25,7 @@ export default {
   bookmarks: {
     title: 'Lesezeichen',
     empty: 'Noch keine Lesezeichen',
-    emptyHint: 'Tippe im Player auf „Lesezeichen setzen“, um eine Stelle zu behalten.',
+    emptyHint: 'Wähle im Player „Lesezeichen setzen“, um eine Stelle zu behalten.',
     onDeviceOnly: 'Lesezeichen in Folgen bleiben auf diesem Gerät.',
     name: 'Name',
     nameMissing: 'Gib einen Namen ein.',

@@ -40,6 +40,7 @@ export default {
     gone: 'No longer on the server',
     'bad-file': 'The server sent a wrong file',
     'files-lost': 'Its files are missing',
+    format: 'This format only streams',
     server: 'The server kept failing',
   },
   advice: {
@@ -48,6 +49,8 @@ export default {
     gone: 'It was moved or deleted there.',
     'bad-file': 'Its size or type did not match. A proxy may be in the way, or the library needs a scan.',
     'files-lost': 'They were deleted from this device, or left out of a backup.',
+    format:
+      'This device can’t play it without the server. To listen offline, convert it there to MP3 or AAC.',
     server: 'What has arrived is kept, so a retry carries on from there.',
   },
   onServer: { gone: 'No longer on the server', changed: 'The server now has different audio' },

@@ -39,6 +39,7 @@ export default {
   kind: { series: 'Series', collection: 'Collection', author: 'Author', narrator: 'Narrator' },
   playlists: 'Playlists',
   addPodcast: 'Add podcast',
+  jump: { title: 'Jump to', start: 'Start', end: 'End' },
   sortBy: 'Sort by',
   sortedBy: 'Sort by: {{sort}}',
   sort: { title: 'Title', author: 'Author', added: 'Date added' },

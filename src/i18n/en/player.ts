@@ -30,7 +30,7 @@ export default {
     slower: 'Slower',
     faster: 'Faster',
     keptForBook: 'Remembered for this book.',
-    keptForShow: 'Remembered for this show.',
+    keptForShow: 'Remembered for this podcast.',
   },
   bookmark: {
     add: 'Add bookmark',
@@ -67,7 +67,7 @@ export default {
     clearConfirm: 'Clear Up Next?',
     empty: 'Nothing is queued',
     emptyHint: 'Choose “Play next” or “Add to Up Next” on a book or an episode.',
-    autoplay: 'Then continue the series or show',
+    autoplay: 'Then continue the series or podcast',
     unknown: 'Unavailable item',
   },
   failure: {

@@ -15,7 +15,7 @@ export default {
   noneHint: 'Gather books or episodes to hear one after another.',
   unread: 'Playlists have not been loaded yet',
   empty: 'Nothing in this playlist',
-  emptyHint: 'Open the More menu of a book or episode and choose Add to playlist.',
+  emptyHint: 'Choose “Add to playlist” on a book or an episode.',
   browse: 'Browse the library',
   gone: 'This playlist no longer exists',
   entries_one: '{{count}} item',

@@ -71,7 +71,10 @@ export default {
     added: 'Added “{{title}}”',
   },
   problem: {
-    'not-allowed': { title: "Your account can't add podcasts", detail: 'Ask an admin of this server.' },
+    'not-allowed': {
+      title: "Your account can't add podcasts",
+      detail: 'Ask the server’s admin for permission.',
+    },
     'directory-timed-out': {
       title: 'The podcast directory did not answer',
       detail: 'Try again, or paste the feed address.',

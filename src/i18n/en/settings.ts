@@ -7,6 +7,8 @@ export default {
   wifiOnly: 'Download on Wi-Fi only',
   about: 'About',
   version: 'Version',
+  language: 'Language',
+  languageDetail: 'Follows this device: English, or a model-made German translation.',
   shortcutsHint: 'Press ?',
   listening: {
     title: 'Listening',
@@ -32,7 +34,7 @@ export default {
     next: 'Next in series',
     nextDetail: 'Has the following book ready.',
     limit: 'Storage limit',
-    limitDetail: 'Also counts for new episodes, which you switch on in each show.',
+    limitDetail: 'Also counts for new episodes, which you switch on in each podcast.',
     cleanUp: 'Clean-up',
     removeFinished: 'Remove finished downloads',
     removeFinishedDetail: 'A day after the end, and only once your progress has synced.',

@@ -28,7 +28,7 @@ export default {
     louder: 'Volume up',
     quieter: 'Volume down',
     search: 'Search',
-    closePlayer: 'Close the player',
+    closePlayer: 'Hide player',
     list: 'Show this list',
   },
 }

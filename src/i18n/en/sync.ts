@@ -25,7 +25,7 @@ export default {
   bookmarks: {
     title: 'Bookmarks',
     empty: 'No bookmarks yet',
-    emptyHint: 'Tap Add bookmark in the player to keep a moment.',
+    emptyHint: 'Choose “Add bookmark” in the player to keep a moment.',
     onDeviceOnly: 'Bookmarks in episodes stay on this device.',
     name: 'Name',
     nameMissing: 'Enter a name.',

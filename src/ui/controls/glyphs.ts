@@ -6,13 +6,12 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus'
-import Calendar from 'lucide-react-native/icons/calendar'
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
+import CaseUpper from 'lucide-react-native/icons/case-upper'
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
@@ -21,9 +20,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check'
 import CloudDownload from 'lucide-react-native/icons/cloud-download'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
-import Copy from 'lucide-react-native/icons/copy'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
-import ExternalLink from 'lucide-react-native/icons/external-link'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Flame from 'lucide-react-native/icons/flame'
@@ -35,7 +32,6 @@ import History from 'lucide-react-native/icons/history'
 import House from 'lucide-react-native/icons/house'
 import Info from 'lucide-react-native/icons/info'
 import KeyRound from 'lucide-react-native/icons/key-round'
-import Keyboard from 'lucide-react-native/icons/keyboard'
 import Layers from 'lucide-react-native/icons/layers'
 import LibraryBig from 'lucide-react-native/icons/library-big'
 import List from 'lucide-react-native/icons/list'
@@ -66,8 +62,6 @@ import Settings2 from 'lucide-react-native/icons/settings-2'
 import SkipBack from 'lucide-react-native/icons/skip-back'
 import SkipForward from 'lucide-react-native/icons/skip-forward'
 import Smartphone from 'lucide-react-native/icons/smartphone'
-import SunMoon from 'lucide-react-native/icons/sun-moon'
-import Tag from 'lucide-react-native/icons/tag'
 import Trash from 'lucide-react-native/icons/trash'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Undo2 from 'lucide-react-native/icons/undo-2'
@@ -90,7 +84,6 @@ export const glyphs = {
   back: ChevronLeft,
   forward: ChevronRight,
   down: ChevronDown,
-  up: ChevronUp,
   more: Ellipsis,
   add: Plus,
   minus: Minus,
@@ -111,6 +104,7 @@ export const glyphs = {
   playlist: ListMusic,
   filter: ListFilter,
   sort: ArrowUpDown,
+  jump: CaseUpper,
   moveUp: ArrowUp,
   moveDown: ArrowDown,
   delete: Trash,
@@ -132,8 +126,6 @@ export const glyphs = {
   lock: Lock,
   show: Eye,
   hide: EyeOff,
-  copy: Copy,
-  external: ExternalLink,
   book: BookOpen,
   podcast: Podcast,
   narrator: Mic,
@@ -145,16 +137,12 @@ export const glyphs = {
   history: History,
   undo: Undo2,
   clock: Clock,
-  calendar: Calendar,
   streak: Flame,
-  keyboard: Keyboard,
   feed: Rss,
   folder: Folder,
   storage: HardDrive,
   headphones: Headphones,
   device: Smartphone,
-  genre: Tag,
-  appearance: SunMoon,
 }
 
 export type IconName = keyof typeof glyphs
