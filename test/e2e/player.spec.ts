@@ -79,6 +79,7 @@ test('speed, time left, the scrubber span, Undo and smart rewind work, and outla
   await button(page, 'Next chapter').click()
   await expect(page.getByText('−0:50')).toBeVisible()
   await button(page, 'Undo').click()
+  await expect(page.getByText(/^Jumped from/)).toHaveCount(0, { timeout: 3000 })
   await expect(currentChapter(page)).toHaveText([/^Chapter 1/])
 
   await button(page, 'Next chapter').click()
@@ -163,4 +164,23 @@ test('Up Next is reordered by keyboard, plays at the true end, and the series fo
     await expect(page.getByRole('heading', { name: title })).toBeVisible()
     await expectSound(page)
   }
+})
+
+test('without the server, the player’s Play works while a paused stream is open, and is disabled after that', async ({
+  app,
+  page,
+}) => {
+  await app.signIn()
+  await playInPlayer(app, page, 'tide')
+  await button(page, 'Pause').click()
+  await app.goOffline()
+  await button(page, 'Play').click()
+  await expectSound(page)
+
+  await app.restart('/player')
+  await expect(page.getByText('Not downloaded')).toBeVisible()
+  await expect(button(page, 'Play')).toBeDisabled()
+  await app.goOnline()
+  await button(page, 'Play').click()
+  await expectSound(page)
 })

@@ -154,3 +154,17 @@ test('an item with no audio says so, and what was playing plays on', async () =>
     'playing',
   ])
 })
+
+test('a jump back to where a run began leaves nothing to undo, and Undo is never offered for itself', async () => {
+  const { player, play } = await createListener()
+  await play('weir', 5)
+  player.seek(200)
+  player.seek(10)
+  expect(player.undoable.get()).toBeNull()
+
+  const offers = []
+  player.undoable.listen((offer) => offers.push(offer))
+  player.seek(200)
+  player.undoJump()
+  expect(offers).toEqual([{ fromSec: 10, toSec: 200 }, null])
+})

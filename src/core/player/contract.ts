@@ -35,6 +35,8 @@ export interface Player {
   play(ref: PlayableRef, options?: { fromSec?: number }): Promise<void>
   /** Says that the listener is looking at an item and may well play it. */
   prepare(ref: PlayableRef): void
+  /** Whether the loaded item's stream is open, so that what it has buffered can play without the server. */
+  holdsSound(): boolean
   resume(): void
   pause(): void
   toggle(): void

@@ -50,6 +50,7 @@ export function createPlayer(
         base.log.note('player', 'could not prepare', error),
       )
     },
+    holdsSound: () => state.get().phase !== 'failed' && (slot.current()?.deck.isLoaded() ?? false),
     resume,
     pause,
     toggle: () => (wantsSound(state.get()) ? pause() : resume()),
@@ -60,10 +61,7 @@ export function createPlayer(
     nextChapter: () => jump((fromSec, { chapters }) => nextChapterSec(chapters, fromSec)),
     setSpeed: slot.setSpeed,
     speedOf: slot.speedOf,
-    undoJump() {
-      jump(() => undo.offer.get()?.fromSec ?? null)
-      undo.withdraw()
-    },
+    undoJump: () => jump(() => undo.offer.get()?.fromSec ?? null),
     dismissQuestion: () => question.set(null),
     close() {
       const accountId = state.get().playable?.ref.accountId

@@ -148,6 +148,7 @@ export function createDeck(base: Foundation, supply: Supply, host: DeckHost, sta
 
   return {
     positionSec: () => positionSec,
+    isLoaded: () => loaded !== null,
     positionOf: (place: AudioPlace) => loaded?.positionAt(place) ?? null,
     pause() {
       halt()

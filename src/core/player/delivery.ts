@@ -1,4 +1,5 @@
 import type { Playable } from '../model/item'
+import { isDecodable } from '../model/playable'
 import type { Ports } from '../ports'
 
 export type Delivery = 'local' | 'direct' | 'transcode'
@@ -14,8 +15,7 @@ export function largestIndexBytes({ tracks }: Playable): number {
 
 /** The ways to play an item, best first. */
 export function deliveriesFor(playable: Playable, downloaded: boolean, ports: Ports): Delivery[] {
-  const decodable = playable.tracks.every(({ mimeType, codec }) => ports.audio.canDecode(mimeType, codec))
-  if (!decodable) return ['transcode']
+  if (!isDecodable(playable, ports.audio)) return ['transcode']
   // The server's segments need no index. A phone reads it anyway: a file is the sturdier source on the move.
   const slowToOpen = ports.device.platform === 'desktop' && largestIndexBytes(playable) > SLOW_INDEX_BYTES
   const streams: Delivery[] =

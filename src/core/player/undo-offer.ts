@@ -5,6 +5,8 @@ import type { Scheduler } from '../time/scheduler'
 const LARGE_JUMP_SEC = 61
 const OFFERED_FOR_MS = 10_000
 
+const isLarge = (fromSec: number, toSec: number) => Math.abs(toSec - fromSec) >= LARGE_JUMP_SEC
+
 /** Remembers where a large jump began. A run of jumps counts as one, so Undo goes back to the first place. */
 export function createUndoOffer(scheduler: Scheduler) {
   const offer = atom<{ fromSec: number; toSec: number } | null>(null)
@@ -19,9 +21,11 @@ export function createUndoOffer(scheduler: Scheduler) {
     offer,
     withdraw,
     jumped(fromSec: number, toSec: number) {
-      if (Math.abs(toSec - fromSec) < LARGE_JUMP_SEC) return
+      const startSec = offer.get()?.fromSec ?? fromSec
+      if (!isLarge(startSec, toSec)) return withdraw()
+      if (!isLarge(fromSec, toSec)) return
       cancelExpiry()
-      offer.set({ fromSec: offer.get()?.fromSec ?? fromSec, toSec })
+      offer.set({ fromSec: startSec, toSec })
       cancelExpiry = scheduler.after(OFFERED_FOR_MS, withdraw)
     },
   }

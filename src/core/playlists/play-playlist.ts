@@ -1,8 +1,8 @@
 import { entryRef, type Playlist } from '../model/playlist'
 import { keyOf, type PlayableRef } from '../model/refs'
+import { canPlayNow } from '../player/can-play'
 import type { Player, UpNext } from '../player/contract'
 import type { PlaybackServices } from '../player/services'
-import { canPlayNow } from '../up-next/what-follows'
 
 type Services = Pick<PlaybackServices, 'accounts' | 'downloads' | 'progress'> & {
   player: Player

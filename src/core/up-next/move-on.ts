@@ -1,10 +1,11 @@
 import type { Foundation } from '../foundation'
 import type { PlayableRef } from '../model/refs'
+import { canPlayNow } from '../player/can-play'
 import type { UpNext } from '../player/contract'
 import type { Opener } from '../player/opener'
 import type { PlaybackServices } from '../player/services'
 import type { Slot } from '../player/slot'
-import { canPlayNow, sequelOf } from './what-follows'
+import { sequelOf } from './what-follows'
 
 /** At the true end: the queue, then the sequel if that is switched on. What cannot play now stays queued. */
 export async function moveOn(

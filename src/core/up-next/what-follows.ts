@@ -3,14 +3,6 @@ import { statusOf } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { PlaybackServices } from '../player/services'
 
-/** Without its server, only a download can play. */
-export function canPlayNow(
-  { accounts, downloads }: Pick<PlaybackServices, 'accounts' | 'downloads'>,
-  ref: PlayableRef,
-): boolean {
-  return downloads.local(ref) !== null || accounts.connection(ref.accountId).status.get() === 'online'
-}
-
 /** The next book of a series, or the next unplayed episode in the show's order. */
 export async function sequelOf(
   services: PlaybackServices,

@@ -75,7 +75,7 @@ function Bar({ playable }: { playable: Playable }) {
         ) : (
           <>
             <Skip direction="skipBack" size={28} />
-            <PlayPause size={44} />
+            <PlayPause playable={playable} size={44} />
           </>
         )}
       </View>

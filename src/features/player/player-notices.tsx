@@ -1,11 +1,11 @@
-import { useEffect } from 'react'
+import { useEffect, useMemo } from 'react'
 import { useCore } from '@/bindings/core-context'
 import { useFailureText } from '@/bindings/failure-text'
 import { ResumeOffer } from '@/bindings/resume-offer'
 import { useRowPart, useValue } from '@/bindings/use-value'
 import { keyOf } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
-import { Inset, Sheet, useToast } from '@/ui'
+import { Inset, Sheet, useHeldToast, useToast } from '@/ui'
 
 /** What playback has to say, on whichever screen is open. */
 export function PlayerNotices() {
@@ -18,18 +18,16 @@ function useUndoToast() {
   const { player } = useCore()
   const { t } = useTranslation('player')
   const format = useFormat()
-  const toast = useToast()
-  useEffect(
+  const jump = useValue(player.undoable)
+  const toast = useMemo(
     () =>
-      player.undoable.listen((jump) => {
-        if (!jump) return
-        toast({
-          message: t('jumped', { from: format.clock(jump.fromSec), to: format.clock(jump.toSec) }),
-          action: { title: t('undo', { ns: 'common' }), onPress: player.undoJump },
-        })
-      }),
-    [player, t, format, toast],
+      jump && {
+        message: t('jumped', { from: format.clock(jump.fromSec), to: format.clock(jump.toSec) }),
+        action: { title: t('undo', { ns: 'common' }), onPress: player.undoJump },
+      },
+    [jump, player, t, format],
   )
+  useHeldToast(toast)
 }
 
 function useFailureToast() {

@@ -5,19 +5,21 @@ import type { Playable } from '@/core/model/item'
 import { wantsSound } from '@/core/player/contract'
 import { useTranslation } from '@/i18n'
 import { IconButton, PlayButton } from '@/ui'
-import { useChapterIndex } from './use-playback'
+import { useChapterIndex, useIsStranded } from './use-playback'
 
-export function PlayPause({ size }: { size: number }) {
+export function PlayPause({ playable, size }: { playable: Playable; size: number }) {
   const { player } = useCore()
   const { t } = useTranslation()
   const state = useValue(player.state)
   const playing = wantsSound(state)
+  const stranded = useIsStranded(playable)
   return (
     <PlayButton
       size={size}
       playing={playing}
       busy={state.phase === 'waiting'}
       label={t(playing ? 'pause' : 'play')}
+      disabled={stranded}
       onPress={player.toggle}
     />
   )
@@ -57,7 +59,7 @@ export function Transport({ playable, size }: { playable: Playable; size: keyof 
         />
       )}
       <Skip direction="skipBack" size={skip} />
-      <PlayPause size={play} />
+      <PlayPause playable={playable} size={play} />
       <Skip direction="skipForward" size={skip} />
       {hasChapters && (
         <IconButton

@@ -3,6 +3,7 @@ import { useCanPlay } from '@/bindings/use-can-play'
 import { useSelected } from '@/bindings/use-value'
 import { chapterIndexAt } from '@/core/model/chapters'
 import type { Playable } from '@/core/model/item'
+import { wantsSound } from '@/core/player/contract'
 import { useTranslation } from '@/i18n'
 
 export function useLoadedItem(): Playable | null {
@@ -12,6 +13,13 @@ export function useLoadedItem(): Playable | null {
 /** Renders again at a change of chapter, not at each tick. -1 where there is none. */
 export function useChapterIndex({ chapters }: Playable): number {
   return useSelected(useCore().player.positionSec, (positionSec) => chapterIndexAt(chapters, positionSec))
+}
+
+/** Whether Play could bring no sound at all: no server, no download and nothing buffered. */
+export function useIsStranded(playable: Playable): boolean {
+  const { player } = useCore()
+  const mayGoOn = useSelected(player.state, (state) => wantsSound(state) || player.holdsSound())
+  return !useCanPlay(playable.ref) && !mayGoOn
 }
 
 /** The chapter's title, or why there is no sound. */

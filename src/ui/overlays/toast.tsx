@@ -1,4 +1,12 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react'
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react'
 import { Animated, View } from 'react-native'
 import { useTranslation } from '@/i18n'
 import { Button } from '../controls/button'
@@ -13,21 +21,35 @@ import { RAISED, radius, space } from '../theme/tokens'
 export interface Toast {
   message: string
   action?: { title: string; onPress: () => void }
+  /** Without a time limit; see `useHeldToast`. */
+  held?: boolean
 }
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 }
 
-const ShowContext = createContext<(toast: Toast | null) => void>(() => {})
+const ShowContext = createContext<Dispatch<SetStateAction<Toast | null>>>(() => {})
 const CurrentContext = createContext<Toast | null>(null)
 
 /** Returns a function that shows a toast in place of the current one. */
-export const useToast = () => useContext(ShowContext)
+export const useToast = (): ((toast: Toast | null) => void) => useContext(ShowContext)
+
+/** Shows a toast for as long as it is given, unless another takes its place. Memoise it. */
+export function useHeldToast(toast: Toast | null) {
+  const show = useContext(ShowContext)
+  useEffect(() => {
+    if (!toast) return
+    const held = { ...toast, held: true }
+    show(held)
+    return () => show((current) => (current === held ? null : current))
+  }, [show, toast])
+}
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null)
   useEffect(() => {
     if (!toast) return
     host.announce(toast.message)
+    if (toast.held) return
     const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain)
     return () => clearTimeout(timer)
   }, [toast])
