@@ -223,3 +223,15 @@ test('deleting a server removes its downloads and no others; clearing removes al
   await world.until(downloads.removeAll())
   expect([downloads.rows.all(), device.files.paths(), downloads.usedBytes.get()]).toEqual([[], [], 0])
 })
+
+test('a format that the device cannot decode is refused before any byte, and never passes for ready', async () => {
+  const books = [{ id: 'lossless', title: 'Lossless', durationSec: 60, codec: 'alac' }]
+  const { device, download, row, fileRequests } = await setUp({ library: { books } })
+  await download('lossless')
+  expect(row('lossless')).toMatchObject({ title: 'Lossless', state: 'failed', failure: 'format' })
+  expect(fileRequests()).toEqual([])
+
+  device.audio.traits.undecodable = []
+  await download('lossless')
+  expect(row('lossless').state).toBe('complete')
+})

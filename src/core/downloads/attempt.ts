@@ -1,4 +1,4 @@
-import { playableOf } from '../model/playable'
+import { isDecodable, playableOf } from '../model/playable'
 import { keyOf } from '../model/refs'
 import { examine } from './content'
 import type { Download } from './contract'
@@ -48,6 +48,8 @@ export function createAttempt(parts: Parts, covers: Covers): Attempt {
     const item = await stopper.unlessStopped(currentItem(row, lastSetback))
     const playable = playableOf(item, ref)
     if (!playable) return 'gone'
+    // It would pass for ready, and be silent on the day that the server's transcode is out of reach.
+    if (!isDecodable(playable, ports.audio)) return 'format'
 
     const earlier = records.manifests.get(keyOf(ref))
     const manifest = planManifest(item, ref, earlier, () => ports.device.newId())

@@ -13,6 +13,7 @@ export const DOWNLOAD_FAILURES = [
   'gone',
   'bad-file',
   'files-lost',
+  'format',
   'server',
 ] as const
 export type DownloadFailure = (typeof DOWNLOAD_FAILURES)[number]

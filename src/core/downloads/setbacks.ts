@@ -41,7 +41,8 @@ export function judge(
   before: Streak,
   receivedBytes: number,
 ): { failure: DownloadFailure } | { streak: Streak; delayMs: number } {
-  if (setback === 'no-space' || setback === 'not-allowed' || setback === 'gone') return { failure: setback }
+  if (setback === 'no-space' || setback === 'not-allowed' || setback === 'gone' || setback === 'format')
+    return { failure: setback }
   if (setback === 'bad-file' && before.badFiles > 0) return { failure: setback }
   const tries = receivedBytes > before.mostBytes ? 0 : before.tries
   const delayMs = RETRY_DELAYS_MS[tries]

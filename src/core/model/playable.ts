@@ -1,3 +1,4 @@
+import type { Audio } from '../ports/audio'
 import type { Episode, ItemDetail, ItemSummary, Playable } from './item'
 import type { PlayableRef } from './refs'
 
@@ -43,4 +44,8 @@ export function playableOfEpisode({ ref, show, episode }: ShowEpisode): Playable
       tracks: [track],
     }
   )
+}
+
+export function isDecodable({ tracks }: Playable, audio: Pick<Audio, 'canDecode'>): boolean {
+  return tracks.every(({ mimeType, codec }) => audio.canDecode(mimeType, codec))
 }
