@@ -123,3 +123,36 @@ test('a series downloads in one action, and search finds books and shows offline
   await button(page, 'Ida Moss, 2 books').click()
   await expectBooks(page, ['two', 'one'])
 })
+
+test.describe('a long list', () => {
+  const many = Array.from({ length: 600 }, (_, index) => ({
+    title: `${'AMZ'[index % 3]} Volume ${index}`,
+    authors: [`${'AMZ'[index % 3]} Writer ${index}`],
+    durationSec: 60,
+  }))
+  test.use({ serverOptions: { library: { books: many } }, viewport: { width: 360, height: 740 } })
+
+  test('Scenario 21: Jump to reaches the end of Titles, an initial, and the start again', async ({
+    app,
+    page,
+  }) => {
+    async function jumpTo(place: string) {
+      await button(page, 'Jump to').click()
+      await page.getByRole('dialog').getByRole('button', { name: place, exact: true }).click()
+    }
+    await app.signIn()
+    await tab(page, 'Browse').click()
+    await expect(button(page, /^A Volume 0,/)).toBeVisible()
+    await expect(page.getByText(/^Getting your library/)).toBeHidden()
+    await jumpTo('End')
+    await expect(button(page, /^Z Volume 599,/)).toBeInViewport()
+    await jumpTo('M')
+    await expect(button(page, /^M Volume 1,/)).toBeInViewport()
+    await jumpTo('Start')
+    await expect(button(page, /^A Volume 0,/)).toBeInViewport()
+
+    await tab(page, 'Authors').click()
+    await jumpTo('Z')
+    await expect(button(page, /^Z Writer 2,/)).toBeInViewport()
+  })
+})

@@ -24,6 +24,8 @@ export interface Listing {
   genres: readonly string[]
 }
 
+export const authorKeyOf = ({ authors }: ItemSummary) => sortKeyOf(fold(authors.join(' ')))
+
 function* sortedByKey<Entry>(entries: Iterable<Entry>, keyFor: (entry: Entry) => string): Work<Entry[]> {
   const keyed = yield* collect(entries, (entry) => ({ entry, key: keyFor(entry) }))
   const inOrder = yield* sorted(keyed, (a, b) => compareKeys(a.key, b.key))
@@ -45,7 +47,7 @@ export function* buildListing(
 ): Work<Listing> {
   const unsorted = yield* collect(source, ({ item }): Title => ({ item, foldedName: fold(item.title) }))
   const title = yield* sortedByKey(unsorted, ({ foldedName }) => sortKeyOf(foldedName))
-  const author = yield* sortedByKey(title, ({ item }) => sortKeyOf(fold(item.authors.join(' '))))
+  const author = yield* sortedByKey(title, ({ item }) => authorKeyOf(item))
   const added = yield* sorted(title, (a, b) => b.item.addedAtMs - a.item.addedAtMs)
   const items = yield* collect(title, ({ item }) => item)
 

@@ -1,15 +1,17 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useRef, useState } from 'react'
 import { useCore } from '@/bindings/core-context'
 import { ItemTile } from '@/bindings/item-tile'
 import { AwaitingCopy } from '@/bindings/library-notices'
 import { useListing } from '@/bindings/use-catalogue'
 import { isFiltering, NO_FILTER } from '@/core/library/browse'
 import type { Catalogue } from '@/core/library/contract'
+import { titleLandmarks } from '@/core/library/landmarks'
 import { TITLE_SORTS, type Title, type TitleSort } from '@/core/library/listing'
 import type { MediaType } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
-import { ChoiceSheet, EmptyState, Grid, IconButton } from '@/ui'
+import { ChoiceSheet, EmptyState, Grid, IconButton, type ListHandle } from '@/ui'
 import { FilterBar } from './filter-bar'
+import { JumpButton, SHORTEST_JUMPED_LIST } from './jump-button'
 import { TitleFilters } from './title-filters'
 import { useTitles } from './use-titles'
 
@@ -28,6 +30,7 @@ export function TitlesTab({ accountId, catalogue, mediaType, sort, onSort }: Pro
   const [text, setText] = useState('')
   const [filter, setFilter] = useState(NO_FILTER)
   const [sorting, setSorting] = useState(false)
+  const grid = useRef<ListHandle>(null)
   const titles = useTitles(accountId, listing, { sort, text, filter })
   const renderTile = useCallback(
     ({ item }: Title, size: number) => <ItemTile accountId={accountId} item={item} size={size} />,
@@ -52,6 +55,13 @@ export function TitlesTab({ accountId, catalogue, mediaType, sort, onSort }: Pro
   return (
     <>
       <FilterBar text={text} onText={setText}>
+        {titles.length >= SHORTEST_JUMPED_LIST && (
+          <JumpButton
+            count={titles.length}
+            landmarks={() => titleLandmarks(titles, sort)}
+            onJump={(index) => grid.current?.jumpTo(index)}
+          />
+        )}
         <IconButton
           icon="sort"
           label={t('sortedBy', { sort: t(`sort.${sort}`) })}
@@ -59,6 +69,7 @@ export function TitlesTab({ accountId, catalogue, mediaType, sort, onSort }: Pro
         />
       </FilterBar>
       <Grid
+        ref={grid}
         data={titles}
         renderItem={renderTile}
         header={

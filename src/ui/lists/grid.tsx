@@ -1,13 +1,13 @@
-import { useCallback, useMemo, type ReactNode } from 'react'
+import { useCallback, useImperativeHandle, useMemo, useRef, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { tileHeight } from '../covers/tile'
 import { useLayout } from '../layout/layout'
 import { space } from '../theme/tokens'
-import { List, type ListProps } from './list'
+import { List, type ListHandle, type ListProps } from './list'
 
 interface Props<T> extends Pick<
   ListProps<T>,
-  'data' | 'header' | 'footer' | 'empty' | 'resetKey' | 'onRefresh'
+  'ref' | 'data' | 'header' | 'footer' | 'empty' | 'resetKey' | 'onRefresh'
 > {
   /** Draws one `Tile` of the given size. */
   renderItem: (item: T, size: number, index: number) => ReactNode
@@ -16,7 +16,7 @@ interface Props<T> extends Pick<
 }
 
 /** The grid is a list of rows, which leaves the list several times fewer entries to place. */
-export function Grid<T>({ data, renderItem, width, ...list }: Props<T>) {
+export function Grid<T>({ ref, data, renderItem, width, ...list }: Props<T>) {
   const { contentWidth, gutter, wide, fontScale } = useLayout()
   const gap = wide ? 24 : space.lg
   const room = (width ?? contentWidth) - 2 * gutter
@@ -25,6 +25,10 @@ export function Grid<T>({ data, renderItem, width, ...list }: Props<T>) {
   const size = Math.floor((room - gap * (columns - 1)) / columns)
   const rowCount = Math.ceil(data.length / columns)
   const rows = useMemo(() => Array.from({ length: rowCount }, (_, row) => row), [rowCount])
+  const rowList = useRef<ListHandle>(null)
+  useImperativeHandle(ref, () => ({
+    jumpTo: (index) => rowList.current?.jumpTo(Math.floor(index / columns)),
+  }))
 
   const renderRow = useCallback(
     (row: number) => (
@@ -40,6 +44,7 @@ export function Grid<T>({ data, renderItem, width, ...list }: Props<T>) {
   return (
     <List
       {...list}
+      ref={rowList}
       data={rows}
       keyOf={String}
       renderItem={renderRow}

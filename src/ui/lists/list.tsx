@@ -1,10 +1,23 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react'
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react'
 import { View } from 'react-native'
 import { host } from '../host'
 import { space } from '../theme/tokens'
 
+export interface ListHandle {
+  jumpTo(index: number): void
+}
+
 export interface ListProps<T> {
+  ref?: Ref<ListHandle>
   data: readonly T[]
   keyOf: (item: T, index: number) => string
   /** Rows are reused for other items, so they must keep no state of their own. */
@@ -28,6 +41,7 @@ const FILL = { flex: 1, minHeight: 0 }
 const END = { paddingBottom: space.xxl }
 
 export function List<T>({
+  ref,
   data,
   keyOf,
   renderItem,
@@ -46,6 +60,14 @@ export function List<T>({
     if (shownKey.current !== resetKey) void list.current?.scrollToOffset({ offset: 0, animated: false })
     shownKey.current = resetKey
   }, [resetKey])
+
+  useImperativeHandle(ref, () => ({
+    jumpTo(index) {
+      // The first row comes with the header above it.
+      if (index === 0) void list.current?.scrollToOffset({ offset: 0, animated: false })
+      else void list.current?.scrollToIndex({ index, animated: false })
+    },
+  }))
 
   const heightOf = useCallback(
     (item: T) => (typeof itemHeight === 'function' ? itemHeight(item) : itemHeight),
