@@ -87,7 +87,7 @@ test('Home shows the newest books and those in progress before the first page ha
   ])
 })
 
-test('a large library is checked page by page once an hour, and new books arrive without that', async () => {
+test('a large library is checked page by page every ten minutes at most, and new books arrive without that', async () => {
   const { world, device, bookPages, reopen } = await copied(1100)
   await reopen()
   expect(bookPages()).toEqual([])
@@ -105,6 +105,15 @@ test('a large library is checked page by page once an hour, and new books arrive
   world.control.addBook({ title: 'Just In', addedAtMs: world.time.nowMs() })
   await reopen()
   expect([bookPages(), device.core.home.shelves.get().recentlyAdded[0].title]).toEqual([[], 'Just In'])
+})
+
+test('an edit that a large library missed while the app was closed shows within ten minutes, by itself', async () => {
+  const { world, device, reopen } = await copied(1100)
+  world.control.editBook(catalogueOf(device).listing.get().titles.added.at(-1).item.id, { title: 'Renamed' })
+  await reopen()
+  await world.wait(610)
+  await world.until(device.core.libraries.completeAll())
+  expect(titlesOf(device)).toContain('Renamed')
 })
 
 test('a deleted book leaves only after a pass that reached the end', async () => {

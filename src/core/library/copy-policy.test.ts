@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { wantsFullPass } from './copy-policy'
 
-const HOUR_MS = 3_600_000
+const DUE_MS = 600_000
 const quiet = {
   demand: 'in-use',
   onCellular: false,
@@ -14,14 +14,14 @@ const quiet = {
 
 test.each([
   ['a large library checked a moment ago', {}, false],
-  ['one checked an hour ago', { sinceCheckMs: HOUR_MS }, true],
+  ['one checked ten minutes ago', { sinceCheckMs: DUE_MS }, true],
   ['one checked in what is now the future', { sinceCheckMs: -1 }, true],
   ['a small library', { total: 900, pagedTotal: 900, heldCount: 900 }, true],
   ['new items that are already held', { total: 10_002, heldCount: 10_002 }, false],
   ['a count that does not add up', { total: 9999 }, true],
-  ['changed pages on cellular', { onCellular: true, total: 9999, sinceCheckMs: HOUR_MS }, false],
+  ['changed pages on cellular', { onCellular: true, total: 9999, sinceCheckMs: DUE_MS }, false],
   ['changed pages on cellular, when asked', { onCellular: true, total: 9999, demand: 'asked' }, true],
-  ['unchanged pages on cellular', { onCellular: true, sinceCheckMs: HOUR_MS }, true],
+  ['unchanged pages on cellular', { onCellular: true, sinceCheckMs: DUE_MS }, true],
   ['a first copy on cellular of the library in use', { onCellular: true, complete: false }, true],
   [
     'a first copy on cellular of another library',

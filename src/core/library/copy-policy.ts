@@ -3,7 +3,7 @@ export const PAGE_SIZE = 250
 export const MAX_ITEMS = 250_000
 
 const CHECKED_EVERY_TIME_UP_TO = 4 * PAGE_SIZE
-const CHECK_INTERVAL_MS = 60 * 60_000
+export const CHECK_INTERVAL_MS = 10 * 60_000
 
 /** Whether the listener asked for a refresh, is using the library, or only might. */
 export type Demand = 'asked' | 'in-use' | 'speculative'

@@ -2,7 +2,7 @@ import type { Foundation } from '../foundation'
 import type { Library } from '../model/item'
 import type { Unsubscribe } from '../model/signal'
 import type { AccountLibraries } from './account-libraries'
-import type { Demand } from './copy-policy'
+import { CHECK_INTERVAL_MS, type Demand } from './copy-policy'
 import type { DetailKeeper } from './details'
 import { followLiveChanges } from './live-changes'
 import { oneAtATime } from './one-at-a-time'
@@ -48,7 +48,16 @@ export function keepFresh(base: Foundation, { libraries, details, inSlices, sele
       if (library.id !== first?.id) await refreshLibrary(base, libraries, library, 'speculative')
     }
   })
-  const catchUp = () => void refreshAll()
+  let cancelFollowUp = () => {}
+
+  /** A large library that was checked lately is spared now, so what it missed is looked for once that is due. */
+  function catchUp() {
+    void refreshAll()
+    cancelFollowUp()
+    cancelFollowUp = base.scheduler.after(CHECK_INTERVAL_MS, () => {
+      if (device.inForeground.get()) void refreshAll()
+    })
+  }
   const rationedCatchUp = rationed(base, AFTER_RECONNECTING, catchUp)
 
   function onReconnected() {
@@ -68,6 +77,7 @@ export function keepFresh(base: Foundation, { libraries, details, inSlices, sele
 
   void start()
   const stops = [
+    () => cancelFollowUp(),
     followLiveChanges(base, { libraries, details, inSlices, catchUp, onReconnected }),
     rationedCatchUp.cancel,
     libraries.connection.status.listen((status) => status === 'online' && onReconnected()),
