@@ -17,6 +17,8 @@ export type Upstream = ReturnType<typeof createUpstream>
 
 // Node gives each address 250 ms by default, which a distant server misses.
 const AGENT = { keepAlive: true, timeout: 60_000, autoSelectFamilyAttemptTimeout: 1_000 }
+/** Idle connections die without a word when the computer changes network, and each would cost a timeout. */
+const SUSPECT_SILENCE_MS = 5_000
 const UNTRUSTED = /SELF_SIGNED|UNABLE_TO_(GET_ISSUER|VERIFY)/
 
 function addressOf(baseUrl: string, path: string): URL {
@@ -53,14 +55,21 @@ export function createUpstream(locate: (baseUrl: string) => Promise<string>) {
     })
   }
 
+  async function dropIdle() {
+    for (const agent of [plainAgent, await secureAgent])
+      for (const socket of Object.values(agent?.freeSockets ?? {}).flat()) socket?.destroy()
+  }
+
   async function send(request: UpstreamRequest): Promise<IncomingMessage> {
     const outgoing = await open(request)
+    const sentAtMs = Date.now()
     try {
       return await replyTo(outgoing, request.body)
     } catch (error) {
       const code = codeOf(error) ?? ''
       // The listener may install the authority and try again.
       if (UNTRUSTED.test(code)) secureAgent = undefined
+      if (outgoing.reusedSocket && Date.now() - sentAtMs >= SUSPECT_SILENCE_MS) await dropIdle()
       const wasStale = outgoing.reusedSocket && code === 'ECONNRESET'
       if (wasStale && outgoing.method === 'GET') return send(request)
       throw error
