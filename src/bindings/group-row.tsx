@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { memo } from 'react'
 import type { Group, GroupKind } from '@/core/library/groups'
 import { useTranslation } from '@/i18n'
-import { Cover, Row, rowHeight } from '@/ui'
+import { Cover, Row, rowHeight, useLayout } from '@/ui'
 import { ItemCover } from './item-cover'
 import { ROW_COVER } from './item-row'
 import { groupHref } from './links'
@@ -21,6 +21,7 @@ interface Props {
 
 export const GroupRow = memo(function GroupRow({ accountId, group, note }: Props) {
   const { t } = useTranslation('library')
+  const { cramped } = useLayout()
   const { name, items } = group
   const size = [note, t('bookCount', { count: items.length })].filter(Boolean).join(' · ')
   const shared = {
@@ -29,7 +30,7 @@ export const GroupRow = memo(function GroupRow({ accountId, group, note }: Props
     lines: 1,
     onPress: () => router.push(groupHref(group)),
   }
-  if (isPerson(group.kind)) return <Row {...shared} value={size} chevron divider />
+  if (isPerson(group.kind)) return <Row {...shared} value={cramped ? undefined : size} chevron divider />
 
   const [first] = items
   const cover = first ? (

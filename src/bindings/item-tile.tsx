@@ -16,12 +16,15 @@ interface PlayableTileProps {
   coverVersion: number | null
   href: Href
   size: number
+  /** Comes before the byline, as a book's number in its series does. */
+  note?: string
   onLongPress?: () => void
 }
 
 export function PlayableTile({
   playableRef,
   mediaType,
+  note,
   byline,
   coverVersion,
   href,
@@ -33,16 +36,16 @@ export function PlayableTile({
       {...tile}
       source={useCoverSource(playableRef, coverVersion, 'small')}
       kind={mediaType}
-      subtitle={byline}
+      subtitle={note ? `${note} · ${byline}` : byline}
       progress={share}
       badge={badge}
-      label={[tile.title, byline, ...spoken].filter(Boolean).join(', ')}
+      label={[tile.title, note, byline, ...spoken].filter(Boolean).join(', ')}
       onPress={() => router.push(href)}
     />
   )
 }
 
-interface ItemTileProps extends Pick<PlayableTileProps, 'size' | 'onLongPress'> {
+interface ItemTileProps extends Pick<PlayableTileProps, 'size' | 'note' | 'onLongPress'> {
   accountId: string
   item: ItemSummary
 }

@@ -13,10 +13,12 @@ interface Props {
   title: string
   /** An icon with a ring, for a row of a list. */
   compact?: boolean
+  /** Stands under a `ResumeOffer`, which is the main action while it shows. */
+  underOffer?: boolean
 }
 
 /** Play, Resume or Pause for one item. It selects coarse values, so a position tick rarely renders it. */
-export function PlayControl({ playableRef, durationSec, title, compact }: Props) {
+export function PlayControl({ playableRef, durationSec, title, compact, underOffer }: Props) {
   const { player, progress } = useCore()
   const { t } = useTranslation('player')
   const common = useTranslation().t
@@ -36,6 +38,7 @@ export function PlayControl({ playableRef, durationSec, title, compact }: Props)
   const timeLeft = useRowPart(progress.rows, compact ? null : key, (row) =>
     resumePositionSec(row) > 0 ? format.duration((durationSec - resumePositionSec(row)) / speed) : null,
   )
+  const offered = useRowPart(progress.rows, underOffer ? key : null, (row) => Boolean(row?.conflict))
 
   const active = sounding || opening
   const disabled = !active && !canPlay
@@ -57,6 +60,7 @@ export function PlayControl({ playableRef, durationSec, title, compact }: Props)
   }
   return (
     <Button
+      variant={offered ? 'secondary' : 'primary'}
       icon={icon}
       title={action}
       label={action}

@@ -9,7 +9,7 @@ import { useValue } from '@/bindings/use-value'
 import type { GroupKind } from '@/core/library/groups'
 import { TITLE_SORTS } from '@/core/library/listing'
 import { useTranslation } from '@/i18n'
-import { IconButton, Screen, space, Tabs, useGutter } from '@/ui'
+import { IconButton, Screen, space, Tabs, TARGET, useLayout } from '@/ui'
 import { CollectionsTab, NamedGroupsTab } from './group-tabs'
 import { LibraryMenu } from './library-menu'
 import { TitlesTab } from './titles-tab'
@@ -36,7 +36,7 @@ export function BrowseScreen({ episodeList }: Props) {
   const catalogue = useCatalogue(library?.id)
   const [chosenTab, setTab] = useFollowedParam('tab', TABS)
   const [sort, setSort] = useFollowedParam('sort', TITLE_SORTS)
-  const gutter = useGutter()
+  const { gutter, cramped } = useLayout()
   const title = t('tabs.browse', { ns: 'common' })
 
   if (accountId === null || !library || !catalogue) {
@@ -69,6 +69,7 @@ export function BrowseScreen({ episodeList }: Props) {
           options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
           value={tab}
           onChange={setTab}
+          style={cramped && library.mediaType === 'podcast' && { marginRight: TARGET + space.sm }}
         />
         {library.mediaType === 'podcast' && (
           <IconButton

@@ -14,30 +14,25 @@ interface Props {
   group: Group
 }
 
-/** A person's books are covers. A series or collection has an order, so it is a list. */
+/** A person's books are covers. A series or collection has an order, so on a phone it is a list. */
 export function GroupItems({ accountId, group }: Props) {
   const { t } = useTranslation('library')
-  const { fontScale } = useLayout()
+  const { fontScale, wide } = useLayout()
   const header = <GroupHeader accountId={accountId} group={group} />
-  const renderTile = useCallback(
-    (item: ItemSummary, size: number) => <ItemTile accountId={accountId} item={item} size={size} />,
-    [accountId],
-  )
-  const renderRow = useCallback(
+  const propsOf = useCallback(
     (item: ItemSummary) => {
       const sequence = group.kind === 'series' ? sequenceIn(group, item) : null
-      return (
-        <ItemRow
-          accountId={accountId}
-          item={item}
-          note={sequence ? t('bookNumber', { sequence }) : undefined}
-        />
-      )
+      return { accountId, item, note: sequence ? t('bookNumber', { sequence }) : undefined }
     },
     [accountId, group, t],
   )
+  const renderTile = useCallback(
+    (item: ItemSummary, size: number) => <ItemTile {...propsOf(item)} size={size} />,
+    [propsOf],
+  )
+  const renderRow = useCallback((item: ItemSummary) => <ItemRow {...propsOf(item)} />, [propsOf])
 
-  if (isPerson(group.kind)) return <Grid data={group.items} renderItem={renderTile} header={header} />
+  if (wide || isPerson(group.kind)) return <Grid data={group.items} renderItem={renderTile} header={header} />
   return (
     <List
       data={group.items}
@@ -77,4 +72,4 @@ function GroupHeader({ accountId, group: { kind, items } }: Props) {
   )
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: space.md }, action: { maxWidth: 360 } })
+const styles = StyleSheet.create({ header: { paddingBottom: space.md }, action: { maxWidth: 320 } })

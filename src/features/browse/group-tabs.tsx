@@ -1,16 +1,19 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react'
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useCore } from '@/bindings/core-context'
-import { GroupRow, groupRowHeight } from '@/bindings/group-row'
+import { GroupRow, groupRowHeight, isPerson } from '@/bindings/group-row'
 import { AwaitingCopy } from '@/bindings/library-notices'
 import { useListing } from '@/bindings/use-catalogue'
 import { named } from '@/core/library/browse'
 import type { Catalogue } from '@/core/library/contract'
 import type { Group, GroupKind, NamedKind } from '@/core/library/groups'
+import { nameLandmarks } from '@/core/library/landmarks'
 import { useTranslation } from '@/i18n'
-import { EmptyState, List, READING_WIDTH, useLayout } from '@/ui'
+import { EmptyState, Grid, List, READING_WIDTH, useLayout, type ListHandle } from '@/ui'
 import { AwaitingCollections } from './awaiting-collections'
 import { FilterBar } from './filter-bar'
+import { GroupTile } from './group-tile'
+import { JumpButton, SHORTEST_JUMPED_LIST } from './jump-button'
 import { useCollections } from './use-collections'
 
 interface TabProps {
@@ -44,11 +47,16 @@ const keyOf = (group: Group) => group.id ?? group.foldedName
 function GroupList({ accountId, kind, groups, awaiting }: ListProps) {
   const { libraries } = useCore()
   const { t } = useTranslation('library')
-  const { fontScale, gutter } = useLayout()
+  const { fontScale, gutter, wide } = useLayout()
   const [text, setText] = useState('')
+  const list = useRef<ListHandle>(null)
   const shown = useMemo(() => named(groups, text), [groups, text])
   const renderGroup = useCallback(
     (group: Group) => <GroupRow accountId={accountId} group={group} />,
+    [accountId],
+  )
+  const renderTile = useCallback(
+    (group: Group, size: number) => <GroupTile accountId={accountId} group={group} size={size} />,
     [accountId],
   )
   const empty =
@@ -65,18 +73,35 @@ function GroupList({ accountId, kind, groups, awaiting }: ListProps) {
         message={t(`emptyHint.${kind}`)}
       />
     )
+  const asCovers = wide && !isPerson(kind)
+  const shared = {
+    data: shown,
+    empty: awaiting ?? empty,
+    resetKey: text,
+    onRefresh: () => void libraries.refresh(),
+  }
   return (
-    <View style={{ flex: 1, maxWidth: READING_WIDTH + 2 * gutter }}>
-      <FilterBar text={text} onText={setText} />
-      <List
-        data={shown}
-        keyOf={keyOf}
-        renderItem={renderGroup}
-        itemHeight={groupRowHeight(kind, fontScale)}
-        empty={awaiting ?? empty}
-        resetKey={text}
-        onRefresh={() => void libraries.refresh()}
-      />
+    <View style={{ flex: 1, maxWidth: asCovers ? undefined : READING_WIDTH + 2 * gutter }}>
+      <FilterBar text={text} onText={setText}>
+        {shown.length >= SHORTEST_JUMPED_LIST && (
+          <JumpButton
+            count={shown.length}
+            landmarks={() => nameLandmarks(shown)}
+            onJump={(index) => list.current?.jumpTo(index)}
+          />
+        )}
+      </FilterBar>
+      {asCovers ? (
+        <Grid ref={list} {...shared} renderItem={renderTile} />
+      ) : (
+        <List
+          ref={list}
+          {...shared}
+          keyOf={keyOf}
+          renderItem={renderGroup}
+          itemHeight={groupRowHeight(kind, fontScale)}
+        />
+      )}
     </View>
   )
 }

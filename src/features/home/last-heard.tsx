@@ -18,7 +18,7 @@ interface Props {
 /** The book that was played last, one tap from sounding again. */
 export function LastHeard({ accountId, item, onMore }: Props) {
   const { t } = useTranslation('library')
-  const { wide, gutter } = useLayout()
+  const { wide, cramped, gutter, fontScale } = useLayout()
   const { title, byline } = useItemWords(item)
   const ref = { accountId, itemId: item.id, episodeId: null }
   const source = useCoverSource(ref, item.coverVersion, 'small')
@@ -31,7 +31,7 @@ export function LastHeard({ accountId, item, onMore }: Props) {
       coverVersion={item.coverVersion}
       mediaType="book"
       title={title}
-      size={wide ? 180 : 112}
+      size={wide ? 180 : cramped ? 72 : 112}
     />
   )
   const words = (
@@ -62,7 +62,7 @@ export function LastHeard({ accountId, item, onMore }: Props) {
         <Tap aria-label={label} style={styles.cover} {...opens}>
           {cover}
         </Tap>
-        <View style={[styles.words, styles.measure]}>
+        <View style={[styles.words, { maxWidth: 480 * fontScale }]}>
           <Tap aria-hidden tabIndex={-1} style={styles.lines} {...opens}>
             {words}
           </Tap>
@@ -98,7 +98,6 @@ const styles = StyleSheet.create({
   book: { flexDirection: 'row', gap: space.lg },
   cover: { outlineOffset: 3 },
   words: { flex: 1, justifyContent: 'center', gap: space.md },
-  measure: { maxWidth: 480 },
   lines: { gap: space.md },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   play: { flex: 1 },

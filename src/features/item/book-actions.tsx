@@ -37,7 +37,7 @@ export function BookActions({ bookRef, book, title, chapters, refused }: Props) 
         chapters={chapters}
         onChosen={(fromSec) => void player.play(bookRef, { fromSec })}
       />
-      <PlayControl playableRef={bookRef} durationSec={book.durationSec} title={title} />
+      <PlayControl underOffer playableRef={bookRef} durationSec={book.durationSec} title={title} />
       <DownloadControl playableRef={bookRef} title={title} />
       <Button
         variant="quiet"

@@ -7,6 +7,9 @@ import type { ItemSummary } from '@/core/model/item'
 import { useFormat, useTranslation } from '@/i18n'
 import { LinkText, space, Text } from '@/ui'
 
+const TITLE_SIZES = ['display', 'title', 'section'] as const
+const LONG_TITLE = 48
+
 interface Props {
   book: ItemSummary
   title: string
@@ -40,7 +43,11 @@ export function BookHeading({ book, title, publishedYear, centred }: Props) {
 
   return (
     <View style={{ gap: space.sm }}>
-      <Text variant={centred ? 'title' : 'display'} heading={1} center={centred}>
+      <Text
+        variant={TITLE_SIZES[Number(centred) + Number(title.length > LONG_TITLE)]}
+        heading={1}
+        center={centred}
+      >
         {title}
       </Text>
       {subtitle ? <Text center={centred}>{subtitle}</Text> : null}

@@ -62,8 +62,8 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
   const drag = useDragToDismiss(translateY, goBack)
   const cover = useCoverSource(playable.ref, playable.coverVersion, 'small')
   const hasTwoPlaces = useHasTwoPlaces(playable)
-  const area = useScreenFocus()
   useWindowTitle(playable.title)
+  const area = useScreenFocus()
 
   const hasChapters = playable.chapters.length > 0
   const coverBeside = height < COVER_BESIDE_BELOW_HEIGHT && width > height

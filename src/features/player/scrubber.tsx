@@ -5,7 +5,7 @@ import { useSelected, useValue } from '@/bindings/use-value'
 import { chapterSpan, type Span } from '@/core/model/chapters'
 import type { Playable } from '@/core/model/item'
 import { useFormat, useTranslation } from '@/i18n'
-import { Slider, Text, space } from '@/ui'
+import { Slider, Text, space, useLayout } from '@/ui'
 import { useChapterIndex } from './use-playback'
 
 const KEY_STEP_SEC = 10
@@ -16,6 +16,7 @@ export function Scrubber({ playable }: { playable: Playable }) {
   const { player, settings } = useCore()
   const { t } = useTranslation('player')
   const format = useFormat()
+  const { cramped } = useLayout()
   const { chapters, durationSec } = playable
   const byChapter = useSelected(settings.values, ({ scrubberSpan }) => scrubberSpan === 'chapter')
   const chapterIndex = useChapterIndex(playable)
@@ -47,7 +48,7 @@ export function Scrubber({ playable }: { playable: Playable }) {
         <Text variant="small" tone="soft" tabular style={styles.side}>
           {format.clock(elapsedSec)}
         </Text>
-        {lengthSec < durationSec && (
+        {lengthSec < durationSec && !cramped && (
           <Text variant="small" tone="soft" tabular center style={styles.middle}>
             {t('left', { time: format.duration(totalLeftSec) })}
           </Text>
@@ -62,7 +63,7 @@ export function Scrubber({ playable }: { playable: Playable }) {
 
 const styles = StyleSheet.create({
   times: { flexDirection: 'row', gap: space.sm, marginBottom: -space.xs },
-  side: { flexGrow: 1, minWidth: 64 },
+  side: { flexGrow: 1, flexShrink: 0, minWidth: 64 },
   middle: { flexShrink: 1 },
   end: { textAlign: 'right' },
 })

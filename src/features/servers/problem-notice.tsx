@@ -1,6 +1,6 @@
 import type { Problem } from '@/core/accounts/problem'
 import { useTranslation } from '@/i18n'
-import { Banner } from '@/ui'
+import { Banner, Reveal } from '@/ui'
 import { useProblemWords } from './use-problem-words'
 
 interface Props {
@@ -15,17 +15,19 @@ export function ProblemNotice({ problem, detail, onUseAddress }: Props) {
   const words = useProblemWords(problem)
   if (words?.place !== 'notice') return null
   return (
-    <Banner
-      tone="error"
-      icon={problem?.kind === 'plain-http' ? 'warning' : 'error'}
-      message={words.title}
-      detail={detail ?? words.detail}
-      action={
-        problem?.kind === 'moved'
-          ? { title: t('problem.moved.use'), onPress: () => onUseAddress(problem.address) }
-          : undefined
-      }
-      style={{ marginVertical: 0 }}
-    />
+    <Reveal key={problem?.kind}>
+      <Banner
+        tone="error"
+        icon={problem?.kind === 'plain-http' ? 'warning' : 'error'}
+        message={words.title}
+        detail={detail ?? words.detail}
+        action={
+          problem?.kind === 'moved'
+            ? { title: t('problem.moved.use'), onPress: () => onUseAddress(problem.address) }
+            : undefined
+        }
+        style={{ marginVertical: 0 }}
+      />
+    </Reveal>
   )
 }

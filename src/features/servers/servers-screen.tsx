@@ -18,6 +18,7 @@ export function ServersScreen() {
     <Button
       variant="quiet"
       icon="add"
+      shortIcon="add"
       title={t('add', { ns: 'common' })}
       onPress={() => router.push('/add-server')}
     />

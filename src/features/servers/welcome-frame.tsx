@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from '@/i18n'
-import { CLOTHS, FOIL, Inset, Text, makeStyles, space, useLayout, useWindowTitle } from '@/ui'
+import { CLOTHS, FOIL, Inset, Page, Text, makeStyles, space, useLayout, useWindowTitle } from '@/ui'
 import { Bookshelf } from './bookshelf'
 
 const SIDE_BY_SIDE_FROM = 900
@@ -64,7 +64,7 @@ export function WelcomeFrame({ children }: { children: ReactNode }) {
       {isBeside && cloth}
       <View style={styles.fill}>
         <View style={[!isBeside && styles.cloth, { height: top }]} />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+        <Page contentContainerStyle={styles.page}>
           {!isBeside && cloth}
           <View
             role="main"
@@ -86,7 +86,7 @@ export function WelcomeFrame({ children }: { children: ReactNode }) {
               {children}
             </Inset>
           </View>
-        </ScrollView>
+        </Page>
       </View>
     </KeyboardAvoidingView>
   )

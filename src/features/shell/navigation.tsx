@@ -81,7 +81,7 @@ export function Navigation() {
         <View aria-hidden style={[styles.brand, mode === 'rail' && styles.railBrand]}>
           <Logo size={36} />
           {mode === 'sidebar' && (
-            <Text variant="book" style={styles.name}>
+            <Text variant="book" maxFontSizeMultiplier={1.4} style={styles.name}>
               {t('appName')}
             </Text>
           )}

@@ -1,9 +1,11 @@
 import { ActivityIndicator, View } from 'react-native'
+import { useLayout } from '../layout/layout'
 import { Text } from '../text/text'
 import { makeStyles, useTheme } from '../theme/theme'
 import { TARGET, radius, space } from '../theme/tokens'
 import type { IconName } from './glyphs'
 import { Icon } from './icon'
+import { IconButton } from './icon-button'
 import { percentOf } from './progress'
 import { Tap, type TapProps } from './tap'
 
@@ -21,6 +23,8 @@ export interface ButtonProps extends Omit<TapProps, 'children' | 'feedback'> {
   busy?: boolean
   /** Fills the button from the left, from 0 to 1. */
   progress?: number
+  /** Where room is short, shows this icon in place of the title. */
+  shortIcon?: IconName
 }
 
 const useStyles = makeStyles(({ colors, dark }) => ({
@@ -41,6 +45,7 @@ const useStyles = makeStyles(({ colors, dark }) => ({
   secondary: { borderWidth: 1, borderColor: colors.track, paddingHorizontal: space.lg },
   quiet: { paddingHorizontal: space.md },
   danger: { borderWidth: 1, borderColor: colors.danger, paddingHorizontal: space.lg },
+  idle: { backgroundColor: colors.sunken, opacity: 1 },
   fill: { position: 'absolute', left: 0, top: 0, bottom: 0, backgroundColor: colors.accentWash },
   primaryFill: { backgroundColor: dark ? 'rgba(255,255,255,0.35)' : 'rgba(0,0,0,0.3)' },
   title: { flexShrink: 1 },
@@ -55,35 +60,46 @@ export function Button({
   label,
   busy,
   progress,
+  shortIcon,
   style,
   onPress,
   ...rest
 }: ButtonProps) {
   const styles = useStyles()
   const { colors } = useTheme()
-  const tone = TONES[variant]
+  const { cramped } = useLayout()
+  if (cramped && shortIcon)
+    return <IconButton icon={shortIcon} tone="accent" label={label ?? title} onPress={onPress} {...rest} />
+
+  // A disabled main action often says why, so it loses its colour and stays readable.
+  const isIdle = variant === 'primary' && rest.disabled
+  const tone = isIdle ? 'soft' : TONES[variant]
   return (
     <Tap
       aria-label={label}
       aria-busy={busy}
       feedback={variant === 'primary' ? 'dim' : 'wash'}
       onPress={busy ? undefined : onPress}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isIdle && styles.idle, style]}
       {...rest}
     >
-      {progress !== undefined && (
+      {progress !== undefined && !isIdle && (
         <View
           style={[styles.fill, variant === 'primary' && styles.primaryFill, { width: percentOf(progress) }]}
         />
       )}
       {busy ? (
-        <ActivityIndicator aria-hidden color={colors[tone]} />
+        <ActivityIndicator aria-hidden color={colors[TONES[variant]]} />
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}
       <Text variant="label" tone={tone} center tabular style={styles.title}>
         {title}
-        {detail ? <Text variant="label" tone={tone} style={styles.detail}>{` · ${detail}`}</Text> : null}
+        {detail ? (
+          <Text variant="label" tone={tone} style={styles.detail}>
+            {(cramped ? '\n' : ' · ') + detail}
+          </Text>
+        ) : null}
       </Text>
     </Tap>
   )

@@ -66,10 +66,10 @@ export function Tap({
       role={role}
       onPress={onPress && (() => onPress())}
       style={(state) => [
+        rest.disabled && styles.disabled,
         style,
         'hovered' in state && state.hovered === true && styles[`${feedback}Hovered`],
         state.pressed && styles[`${feedback}Pressed`],
-        rest.disabled && styles.disabled,
       ]}
       {...platformProps}
       {...rest}

@@ -16,7 +16,7 @@ export interface Host {
   applyTheme(theme: Theme): void
   setLanguage(language: string): void
   setTitle(title: string): void
-  /** For a screen that has come into view: moves the focus to where it last was in `area`, or to its heading. Call the result on leaving. */
+  /** For a screen that has come into view: moves the focus to where it last was in `area`, or to its top. Call the result on leaving. */
   keepFocus(area: unknown): () => void
   openLink(url: string): Promise<unknown>
   /** Speaks a message where live regions do not. */

@@ -9,12 +9,15 @@ const MINI_PLAYER = '[role="region"]'
 const page = document.documentElement
 const lastFocused = new WeakMap<HTMLElement, HTMLElement>()
 
-/** A screen reader says the heading of a screen that opens. */
+/** Makes a screen itself take the focus: a screen reader says its title, and Tab goes on from its top. */
 function startOf(area: HTMLElement) {
-  const start = area.querySelector('h1') ?? area
-  start.tabIndex = -1
-  start.style.outline = 'none'
-  return start
+  area.tabIndex = -1
+  area.role ??= 'group'
+  area.ariaLabel = document.title
+  area.style.outline = 'none'
+  const restore = () => ['tabindex', 'aria-label'].forEach((name) => area.removeAttribute(name))
+  area.addEventListener('blur', restore, { once: true })
+  return area
 }
 
 export const host: Host = {
@@ -43,7 +46,7 @@ export const host: Host = {
     const focused = document.activeElement
     if (focused === document.body || !focused?.checkVisibility()) {
       const last = lastFocused.get(area)
-      const next = last?.checkVisibility() ? last : startOf(area)
+      const next = last !== area && last?.checkVisibility() ? last : startOf(area)
       next.focus({ preventScroll: true })
     }
     function remember({ target }: FocusEvent) {

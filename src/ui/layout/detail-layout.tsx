@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   aside: { flexGrow: 0, flexShrink: 0 },
   asideContent: { gap: space.lg, paddingTop: space.sm, paddingRight: space.sm, paddingBottom: space.xxl },
-  header: { paddingTop: space.xs, paddingBottom: space.lg },
+  header: { paddingTop: space.sm, paddingBottom: space.lg },
   content: { flex: 1 },
   end: { paddingBottom: space.xxl },
 })

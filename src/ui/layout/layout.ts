@@ -5,6 +5,7 @@ import { host } from '../host'
 
 const NAVIGATION_WIDTH = { phone: 0, rail: 88, sidebar: 240 }
 const GUTTER = { phone: 20, rail: 32, sidebar: 40 }
+const CRAMPED_BELOW_WIDTH = 260
 
 function layoutFor(width: number, height: number, fontScale: number, sideInsets: number) {
   const mode: keyof typeof GUTTER = width < 700 ? 'phone' : width < 1100 ? 'rail' : 'sidebar'
@@ -13,6 +14,8 @@ function layoutFor(width: number, height: number, fontScale: number, sideInsets:
   return {
     mode,
     wide: mode !== 'phone',
+    /** Large text on a narrow screen: words need the room that other things have beside them. */
+    cramped: contentWidth / fontScale < CRAMPED_BELOW_WIDTH,
     width,
     height,
     fontScale,

@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router'
 import { createContext, useCallback, useContext, useRef, type ReactNode } from 'react'
-import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewInstance } from 'react-native'
+import { KeyboardAvoidingView, Platform, View, type ViewInstance } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from '@/i18n'
 import { IconButton } from '../controls/icon-button'
@@ -10,6 +10,7 @@ import { Text } from '../text/text'
 import { makeStyles } from '../theme/theme'
 import { READING_WIDTH, TARGET, space } from '../theme/tokens'
 import { useLayout } from './layout'
+import { Page } from './reveal'
 
 /** True inside the tabs, whose bars already keep clear of the sides and the bottom of the display. */
 export const InShellContext = createContext(false)
@@ -91,8 +92,8 @@ export function Screen({
   const { gutter, wide } = useLayout()
   const { top, left, right, bottom } = useSafeAreaInsets()
   const inShell = useContext(InShellContext)
-  const area = useScreenFocus()
   useWindowTitle(title)
+  const area = useScreenFocus()
 
   const edges = inShell
     ? { paddingTop: top }
@@ -134,13 +135,13 @@ export function Screen({
         </View>
       ) : null}
       {scroll ? (
-        <ScrollView
+        <Page
           automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
+
           contentContainerStyle={[styles.content, measure]}
         >
           {children}
-        </ScrollView>
+        </Page>
       ) : (
         <View style={[styles.fill, measure]}>{children}</View>
       )}

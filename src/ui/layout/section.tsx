@@ -8,9 +8,16 @@ import { GutterContext, useGutter } from './layout'
 
 const useStyles = makeStyles(({ colors }) => ({
   section: { marginTop: space.lg },
-  heading: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
-  action: { marginRight: -space.md },
+  heading: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.xl,
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  action: { marginHorizontal: -space.md },
   divider: { height: 1, backgroundColor: colors.rule },
 }))
 

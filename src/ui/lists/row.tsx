@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import type { IconName } from '../controls/glyphs'
 import { Icon } from '../controls/icon'
 import { Tap, type TapProps } from '../controls/tap'
-import { useGutter } from '../layout/layout'
+import { useGutter, useLayout } from '../layout/layout'
 import { Text } from '../text/text'
 import { useTheme } from '../theme/theme'
 import { space, typeScale } from '../theme/tokens'
@@ -58,6 +58,8 @@ export function Row(props: RowProps) {
   } = props
   const gutter = useGutter()
   const { colors } = useTheme()
+  const { cramped } = useLayout()
+  const stacksValue = cramped && !lines
   const tone = danger ? 'danger' : tap.current ? 'accent' : 'ink'
   // With no margin to sit in, the pressed shade reaches a little past the text.
   const side = gutter || space.md
@@ -69,7 +71,9 @@ export function Row(props: RowProps) {
 
   const content = (
     <>
-      {leading ?? (icon && <Icon name={icon} tone={tone === 'ink' ? 'soft' : tone} />)}
+      {cramped && trailing
+        ? null
+        : (leading ?? (icon && <Icon name={icon} tone={tone === 'ink' ? 'soft' : tone} />))}
       <View style={styles.words}>
         <Text
           variant={serif ? 'book' : 'body'}
@@ -84,9 +88,14 @@ export function Row(props: RowProps) {
             {subtitle}
           </Text>
         ) : null}
+        {value && stacksValue ? (
+          <Text variant="small" tone="accent" tabular>
+            {value}
+          </Text>
+        ) : null}
         {children}
       </View>
-      {value ? (
+      {value && !stacksValue ? (
         <Text variant="small" tone="soft" tabular numberOfLines={lines ?? 2} style={styles.value}>
           {value}
         </Text>
@@ -115,6 +124,9 @@ export function Row(props: RowProps) {
         </View>
       )}
       {trailing ? <View style={[styles.trailing, { paddingRight: side - space.md }]}>{trailing}</View> : null}
+      {tap.current && (
+        <View style={[styles.ribbon, { left: side - space.md, backgroundColor: colors.accent }]} />
+      )}
       {divider && (
         <View style={[styles.divider, { left: side, right: side, backgroundColor: colors.rule }]} />
       )}
@@ -134,5 +146,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, minWidth: 0 },
   value: { maxWidth: '45%', textAlign: 'right' },
   trailing: { flexDirection: 'row', alignItems: 'center' },
+  ribbon: { position: 'absolute', top: space.md, bottom: space.md, width: 3 },
   divider: { position: 'absolute', bottom: 0, height: StyleSheet.hairlineWidth },
 })

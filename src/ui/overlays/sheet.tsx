@@ -10,6 +10,7 @@ import { themes } from '../theme/palette'
 import { ThemeContext, makeStyles, useTheme } from '../theme/theme'
 import { RAISED, radius, space } from '../theme/tokens'
 import { useDragToDismiss } from '../controls/drag'
+import { InTurn, SheetTurns } from './turns'
 
 export interface SheetProps {
   open: boolean
@@ -33,7 +34,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopRightRadius: radius.md,
     boxShadow: RAISED,
   },
-  dialog: { width: 480, maxHeight: 720, borderRadius: radius.md },
+  dialog: { width: 480, maxHeight: 720, borderRadius: radius.md, borderWidth: 1, borderColor: colors.rule },
   tall: { height: 640 },
   header: {
     flexDirection: 'row',
@@ -42,7 +43,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingRight: space.sm,
     paddingVertical: space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   scroller: { flexGrow: 0 },
   content: { paddingBottom: space.md },
   fill: { flex: 1 },
@@ -61,20 +62,24 @@ export function Sheet(props: SheetProps) {
   const { dark } = useTheme()
   if (!props.open) return null
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
-      <ThemeContext value={themes[dark ? 'dark' : 'light']}>
-        <GutterContext value={space.xl}>
-          <Panel {...props} />
-        </GutterContext>
-      </ThemeContext>
-    </Modal>
+    <InTurn>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        supportedOrientations={['portrait', 'landscape']}
+        aria-label={props.title}
+        onRequestClose={props.onClose}
+      >
+        <ThemeContext value={themes[dark ? 'dark' : 'light']}>
+          <GutterContext value={space.xl}>
+            <SheetTurns>
+              <Panel {...props} />
+            </SheetTurns>
+          </GutterContext>
+        </ThemeContext>
+      </Modal>
+    </InTurn>
   )
 }
 

@@ -23,6 +23,7 @@ export function ResultRow({
     <Button
       variant={variant}
       title={action}
+      shortIcon={presentId ? 'forward' : 'add'}
       label={t('named', { action, title })}
       style={{ marginRight: space.md }}
       onPress={onPress}

@@ -91,7 +91,7 @@ function KnownEpisode({ entry }: { entry: ShowEpisode }) {
       <View style={{ gap: space.sm }}>
         <ProgressLine playableRef={ref} />
         <ResumeOffer playableRef={ref} chapters={chapters} onChosen={playFrom} />
-        <PlayControl playableRef={ref} durationSec={durationSec} title={title} />
+        <PlayControl underOffer playableRef={ref} durationSec={durationSec} title={title} />
         <DownloadControl playableRef={ref} title={title} />
         <Button variant="quiet" {...useMarkAction(entry)} />
       </View>

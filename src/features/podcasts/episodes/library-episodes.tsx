@@ -7,13 +7,14 @@ import { useValue } from '@/bindings/use-value'
 import { keyOf } from '@/core/model/refs'
 import type { ShowEpisode } from '@/core/model/playable'
 import { useTranslation } from '@/i18n'
-import { Banner, EmptyState, ErrorState, List, LoadingState, READING_WIDTH, Section } from '@/ui'
+import { Banner, EmptyState, ErrorState, List, LoadingState, READING_WIDTH, Section, useLayout } from '@/ui'
 import { useEpisodeMenu } from './episode-menu'
 import { EpisodeRow, useEpisodeRowShape } from './episode-row'
 
 type ListName = 'latest' | 'in-progress'
 
 const ON_HOME = { 'in-progress': 3, latest: 5 }
+const COLUMNS_FROM_WIDTH = 1150
 const keyOfEntry = ({ ref }: ShowEpisode) => keyOf(ref)
 
 function useShelves(libraryId: string) {
@@ -32,7 +33,9 @@ function useShelves(libraryId: string) {
 export function EpisodeShelves({ libraryId }: { libraryId: string }) {
   const { t } = useTranslation('podcasts')
   const { inProgress, latest, failure, refresh, renderEntry, menu } = useShelves(libraryId)
+  const { contentWidth, fontScale } = useLayout()
   const started = new Set(inProgress.map(keyOfEntry))
+  const hasColumns = contentWidth / fontScale >= COLUMNS_FROM_WIDTH
 
   const section = (list: ListName, title: string, entries: readonly ShowEpisode[]) =>
     entries.length > 0 && (
@@ -43,14 +46,18 @@ export function EpisodeShelves({ libraryId }: { libraryId: string }) {
           onPress: () => router.navigate(`/browse?tab=${list}`),
         }}
       >
-        {entries.slice(0, ON_HOME[list]).map((entry) => (
-          <View key={keyOfEntry(entry)}>{renderEntry(entry)}</View>
-        ))}
+        <View style={hasColumns && styles.columns}>
+          {entries.slice(0, ON_HOME[list] + Number(hasColumns)).map((entry) => (
+            <View key={keyOfEntry(entry)} style={hasColumns && styles.half}>
+              {renderEntry(entry)}
+            </View>
+          ))}
+        </View>
       </Section>
     )
 
   return (
-    <View style={styles.measure}>
+    <View style={!hasColumns && styles.measure}>
       {section('in-progress', t('continueListening', { ns: 'library' }), inProgress)}
       {section(
         'latest',
@@ -97,4 +104,9 @@ export function LibraryEpisodes({ libraryId, list }: { libraryId: string; list: 
   )
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, measure: { maxWidth: READING_WIDTH + 160 } })
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap' },
+  half: { width: '50%' },
+  measure: { maxWidth: READING_WIDTH + 160 },
+})
