@@ -5,6 +5,7 @@ import { host } from './host'
 import { GutterContext, LayoutContext, useWindowLayout } from './layout/layout'
 import { ConfirmProvider } from './overlays/confirm-provider'
 import { ToastProvider } from './overlays/toast'
+import { SheetTurns } from './overlays/turns'
 import { ReducedMotionContext, useSystemReducedMotion } from './theme/motion'
 import { themes } from './theme/palette'
 import { ThemeContext } from './theme/theme'
@@ -25,7 +26,9 @@ export function UiProvider({ children }: { children: ReactNode }) {
         <GutterContext value={layout.gutter}>
           <ReducedMotionContext value={reducedMotion}>
             <ToastProvider>
-              <ConfirmProvider>{children}</ConfirmProvider>
+              <ConfirmProvider>
+                <SheetTurns>{children}</SheetTurns>
+              </ConfirmProvider>
             </ToastProvider>
           </ReducedMotionContext>
         </GutterContext>

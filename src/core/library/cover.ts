@@ -8,7 +8,13 @@ const WIDTH_PX = { small: 400, large: 800 }
 export function createCovers(accounts: Pick<Accounts, 'rows' | 'connection'>): Libraries['cover'] {
   return ({ accountId, itemId }, version, size) => {
     if (version === null || !accounts.rows.get(accountId)) return null
-    const source = accounts.connection(accountId).media(coverPath(itemId, version, WIDTH_PX[size]))
-    return { ...source, cacheKey: `${accountId}/${itemId}/${version}/${size}` }
+    const { uri, headers } = accounts.connection(accountId).media(coverPath(itemId, version, WIDTH_PX[size]))
+    // The server shows covers to anyone, so only a proxy's headers go along.
+    const forProxy = Object.entries(headers ?? {}).filter(([name]) => name !== 'authorization')
+    return {
+      uri,
+      ...(forProxy.length > 0 && { headers: Object.fromEntries(forProxy) }),
+      cacheKey: `${accountId}/${itemId}/${version}/${size}`,
+    }
   }
 }

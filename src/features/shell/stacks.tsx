@@ -29,7 +29,8 @@ export function RootStack() {
           options={{
             animation: still ? 'none' : 'slide_from_bottom',
             animationDuration: 200,
-            gestureDirection: 'vertical',
+            // iOS would take a drag of the scrubber for this gesture. The player's top bar has its own.
+            gestureEnabled: false,
           }}
         />
       </Stack>

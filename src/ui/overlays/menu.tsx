@@ -4,6 +4,7 @@ import { Icon } from '../controls/icon'
 import { List } from '../lists/list'
 import { Row } from '../lists/row'
 import { Sheet, type SheetProps } from './sheet'
+import { LEAVING_MS } from './turns'
 
 type Shared = Pick<SheetProps, 'open' | 'onClose' | 'title'>
 
@@ -16,7 +17,6 @@ export interface MenuAction {
   onPress: () => void
 }
 
-const IOS_DISMISS_MS = 60
 const LONG_LIST = 40
 
 export function Menu({
@@ -25,8 +25,8 @@ export function Menu({
 }: Shared & { actions: readonly (MenuAction | false | null | undefined)[] }) {
   function run(action: () => void) {
     sheet.onClose()
-    // iOS refuses to present a sheet or an alert while this one is still leaving.
-    if (Platform.OS === 'ios') setTimeout(action, IOS_DISMISS_MS)
+    // On iOS the sheet belongs to the screen under it, which the action may take away.
+    if (Platform.OS === 'ios') setTimeout(action, LEAVING_MS)
     else action()
   }
   return (
