@@ -235,3 +235,31 @@ test('two accounts on one server share nothing, and deleting one leaves no trace
   ).not.toContain(listener)
   expect([id(), await ask(), device.files.paths()]).toEqual([admin, 'ok', []])
 })
+
+test('a saved server added by another address while the first answers becomes its second address', async () => {
+  const { world, signIn, edit, run, accounts, account, id, closed, ...user } = await signedIn()
+  await edit({ label: 'Attic', headers: [GATE] })
+  await user.download()
+  world.addAddress(HOME)
+  const question = await signIn({ address: HOME, allowHttp: true })
+  expect(question).toMatchObject({ outcome: 'already-saved', label: 'Attic', plainAddress: HOME })
+  expect(account().secondUrl).toBeNull()
+
+  expect(await run(question.join())).toEqual({ outcome: 'signed-in', accountId: id() })
+  expect(accounts().rows.all()).toMatchObject([{ label: 'Attic', baseUrl: ADDRESS, secondUrl: HOME }])
+  expect(await accounts().headersOf(id())).toEqual([GATE])
+  closed.add(ADDRESS)
+  await user.listen(30)
+  expect([user.isDownloaded(), Math.round(user.serverSec())]).toEqual([true, 30])
+})
+
+test('a copy of a saved server can be kept apart from it', async () => {
+  const { world, signIn, run, accounts } = await signedIn()
+  world.addServer(OTHER)
+  const question = await signIn({ address: OTHER })
+  await run(question.keepApart())
+  expect(accounts().rows.all()).toMatchObject([
+    { baseUrl: ADDRESS, secondUrl: null },
+    { baseUrl: OTHER, secondUrl: null },
+  ])
+})

@@ -209,7 +209,7 @@ test('deleting a server removes its downloads and no others; clearing removes al
   pace(10)
   await download('moor')
   const first = accounts.activeId.get()
-  world.addServer('https://other.test', { library })
+  world.addServer('https://other.test', { seed: 2, library })
   const second = await world.signIn(device, ACCOUNTS.listener, 'https://other.test')
   pace(0.1)
   await download('tide')

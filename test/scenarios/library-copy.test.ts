@@ -261,7 +261,7 @@ test('each server keeps its own libraries and choice, and a deleted one leaves n
   const { accounts, libraries, search } = device.core
   const firstId = accounts.activeId.get()
   libraries.select(world.control.libraryIds.podcast)
-  world.addServer('https://other.test', { library: { books: [{ title: 'Second' }] } })
+  world.addServer('https://other.test', { seed: 2, library: { books: [{ title: 'Second' }] } })
   const secondId = await world.signIn(device, undefined, 'https://other.test')
   await world.wait(1)
   expect([titlesOf(device), search.finder.get().find('first')]).toEqual([['Second'], []])

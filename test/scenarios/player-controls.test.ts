@@ -125,7 +125,7 @@ test('the last item comes back paused at launch, with no network, until the play
 test('switching servers stops playback after a final sync, and switching back restores it', async () => {
   const { device, play, wait, until, signIn, addServer, heard, phase, control } = await createListener()
   const first = device.ref('weir').accountId
-  addServer('https://other.test')
+  addServer('https://other.test', { seed: 2 })
   await play('weir', 7)
   await signIn(device, undefined, 'https://other.test')
   await wait(1)

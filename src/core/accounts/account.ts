@@ -43,3 +43,6 @@ export function addressesOf({ baseUrl, secondUrl }: Pick<Account, 'baseUrl' | 's
 export function addressForSecrets(account: Account, wanted: string): string {
   return isSecure(wanted) ? wanted : (addressesOf(account).find(isSecure) ?? wanted)
 }
+
+export const addressesForSecrets = (account: Account) =>
+  addressesOf(account).filter((address) => addressForSecrets(account, address) === address)

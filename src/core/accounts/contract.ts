@@ -25,7 +25,20 @@ export type Credentials =
 /** `accountId` names the account that is signing in again. */
 export type SignInRequest = ServerAddress & Credentials & { label?: string; accountId?: string }
 
-export type SignInResult = { outcome: 'signed-in'; accountId: string } | Failed
+/** The user is saved under another address that still answers: the same server, or one restored from its backup. */
+export interface AlreadySaved {
+  outcome: 'already-saved'
+  label: string
+  /** The saved second address, which joining replaces. */
+  secondUrl: string | null
+  /** Joining makes this plain-http address a fallback, so the listener must be warned first. */
+  plainAddress: string | null
+  /** Makes the new address the saved entry's second one. */
+  join(): Promise<SignInResult>
+  keepApart(): Promise<SignInResult>
+}
+
+export type SignInResult = { outcome: 'signed-in'; accountId: string } | AlreadySaved | Failed
 
 export interface AccountEdit extends ServerAddress {
   label: string
@@ -58,7 +71,7 @@ export interface Accounts {
   headersOf(accountId: string): Promise<CustomHeader[]>
   edit(accountId: string, edit: AccountEdit): Promise<EditResult>
   switchTo(accountId: string): Promise<void>
-  /** Keeps downloads and unsent work. `revoked` is false when the server could not be told. */
+  /** Keeps downloads and unsent work. `revoked` is false when the server can only be told later. */
   signOut(accountId: string): Promise<{ revoked: boolean }>
   remove(accountId: string): Promise<void>
   /**

@@ -2,13 +2,14 @@ import { atom } from 'nanostores'
 import * as v from 'valibot'
 import { createHttp } from '../api/http'
 import type { Foundation } from '../foundation'
-import { accountSchema } from './account'
+import { accountSchema, type Account } from './account'
+import { isSecure } from './address'
 import type { Accounts, SignInResult } from './contract'
 import { signInToDemo } from './demo'
 import { writeDiagnostics } from './diagnostics'
 import { discover } from './discover'
 import { editAccount } from './edit'
-import { accountFrom, findSameAccount } from './enrol'
+import { accountFrom, findSameAccount, joinedTo } from './enrol'
 import { problemOf, type Failed } from './problem'
 import { createServerClocks } from './server-clock'
 import { createSession, type Session } from './session'
@@ -61,11 +62,27 @@ export async function createAccounts(base: Foundation): Promise<Accounts> {
   }
 
   async function enrol(admission: Admission, label?: string, intendedId?: string): Promise<SignInResult> {
-    const before = await findSameAccount(admission, {
+    const { renews, resembles } = await findSameAccount(admission, {
       accounts: table.all(),
       intendedId,
       stillAnswers: ({ id }) => sessionOf(id).answers(),
     })
+    if (!resembles) return save(admission, label, renews)
+    async function join(saved: Account) {
+      const joined = joinedTo(saved, (await sessionOf(saved.id).keyring.load()).headers, admission)
+      return save(joined.admission, undefined, joined.before)
+    }
+    return {
+      outcome: 'already-saved',
+      label: resembles.label,
+      secondUrl: resembles.secondUrl,
+      plainAddress: [admission.baseUrl, resembles.baseUrl].find((url) => !isSecure(url)) ?? null,
+      join: () => join(resembles).catch(failed),
+      keepApart: () => save(admission, label).catch(failed),
+    }
+  }
+
+  async function save(admission: Admission, label?: string, before?: Account): Promise<SignInResult> {
     const id = before?.id ?? ports.device.newId()
     const row = accountFrom(admission, { id, label, nowMs: ports.clock.nowMs(), before })
     const session = sessions.get(id) ?? createSession(base, context, row)
@@ -131,8 +148,8 @@ export async function createAccounts(base: Foundation): Promise<Accounts> {
     switchTo,
     async signOut(accountId) {
       await leaving.run(accountId)
-      const { revocation } = await sessionOf(accountId).signOut()
-      return { revoked: await revocation }
+      const { told } = await sessionOf(accountId).signOut()
+      return { revoked: await told }
     },
     remove,
     beforeLeaving: leaving.add,

@@ -1,12 +1,13 @@
 import { readStatus, STATUS_PATH, type ServerStatus } from '../api/auth'
 import { failureOf, ServerError } from '../api/errors'
 import type { Http, HttpReply } from '../api/http'
-import { failureIn, isRedirect } from '../api/http-reply'
+import { asksForBasic, failureIn, isRedirect } from '../api/http-reply'
 import type { Foundation } from '../foundation'
 import { isSecure, parseAddress, urlOf } from './address'
 import type { ServerAddress } from './contract'
 import { checkHeaders, headerRecord } from './custom-headers'
 import { ProblemError, type ServerInfo } from './problem'
+import { isOlder } from './version'
 
 export const OLDEST_SERVER = { major: 2, minor: 26 }
 const MAX_REDIRECTS = 4
@@ -113,7 +114,8 @@ function redirectTarget(reply: HttpReply, from: URL): URL | null {
 
 function statusIn(reply: HttpReply): ServerStatus {
   const failure = failureIn(reply)
-  if (failure && (reply.status >= 500 || reply.status === 429)) throw new ServerError(failure)
+  if (failure && (reply.status >= 500 || reply.status === 429 || asksForBasic(reply)))
+    throw new ServerError(failure)
   const isGuarded = [401, 403, 407].includes(reply.status)
   const asksToSignIn = reply.status === 200 && failure && /password|(sign|log)[ -]?in/i.test(reply.text)
   if (isGuarded || asksToSignIn) throw notAServer('sign-in-page')
@@ -126,10 +128,7 @@ function statusIn(reply: HttpReply): ServerStatus {
 
 function describe({ baseUrl, status }: Found): ServerInfo {
   const version = status.serverVersion
-  const [major = 0, minor = 0] = version?.match(/\d+/g)?.map(Number) ?? []
-  if (!version || (major - OLDEST_SERVER.major || minor - OLDEST_SERVER.minor) < 0) {
-    throw new ProblemError({ kind: 'too-old', version })
-  }
+  if (!version || isOlder(version, OLDEST_SERVER)) throw new ProblemError({ kind: 'too-old', version })
   if (!status.isInit) throw new ProblemError({ kind: 'not-set-up' })
   const buttonText = status.authFormData.authOpenIDButtonText
   return {

@@ -1,5 +1,6 @@
 import { addressesOf, SIGNED_IN, type Account } from './account'
 import { hostOf, isSecure } from './address'
+import { checkHeaders, headerRecord, type CustomHeader } from './custom-headers'
 import type { Admission } from './sign-in'
 
 interface Saved {
@@ -14,18 +15,24 @@ const isSameOrigin = (a: string, b: string) => new URL(a).origin === new URL(b).
 const hasOrigin = (account: Account, url: string) =>
   addressesOf(account).some((saved) => isSameOrigin(saved, url))
 
-/** The saved account that a sign-in renews, if any. User ids are UUIDs, so they also identify the server. */
-export async function findSameAccount({ baseUrl, method, grant }: Admission, saved: Saved) {
+/**
+ * `renews` is the saved account that a sign-in is for, and `resembles` one that it may be for.
+ * User ids are UUIDs, so they also identify the server.
+ */
+export async function findSameAccount(
+  { baseUrl, method, grant }: Admission,
+  saved: Saved,
+): Promise<{ renews?: Account; resembles?: Account }> {
   const ofKind = saved.accounts.filter((account) => (account.method === 'demo') === (method === 'demo'))
-  if (method === 'demo') return ofKind[0]
+  if (method === 'demo') return { renews: ofKind[0] }
   const sameUser = ofKind.filter((account) => account.userId === grant.profile.userId)
   const certain =
     sameUser.find((account) => hasOrigin(account, baseUrl)) ??
     sameUser.find((account) => account.id === saved.intendedId)
-  if (certain) return certain
+  if (certain) return { renews: certain }
   // A server restored from another's backup has the same ids, so only one that is gone has moved.
-  for (const account of sameUser) if (!(await saved.stillAnswers(account))) return account
-  return undefined
+  for (const account of sameUser) if (!(await saved.stillAnswers(account))) return { renews: account }
+  return { resembles: sameUser[0] }
 }
 
 export function accountFrom(
@@ -55,4 +62,14 @@ function addressesAfter(baseUrl: string, before?: Account) {
   // Nobody has been warned about a new pair, so it may not include plain http.
   const kept = isSecure(baseUrl) ? addressesOf(before).reverse().find(isSecure) : undefined
   return { baseUrl, secondUrl: before.secondUrl === null ? null : (kept ?? null) }
+}
+
+/** The sign-in as one for `saved`, which gains its address and its headers. */
+export function joinedTo(saved: Account, savedHeaders: CustomHeader[], admission: Admission) {
+  const named = headerRecord(admission.headers)
+  const kept = savedHeaders.filter(({ name }) => !(name.toLowerCase() in named))
+  return {
+    admission: { ...admission, headers: checkHeaders([...kept, ...admission.headers]) },
+    before: { ...saved, secondUrl: admission.baseUrl },
+  }
 }

@@ -3,7 +3,7 @@ import { failureOf, ServerError } from '../api/errors'
 import type { Http, Send } from '../api/http'
 import type { Foundation } from '../foundation'
 import { singleFlight } from '../model/turns'
-import { addressesOf, addressForSecrets, type AccountRecord } from './account'
+import { addressesForSecrets, addressesOf, addressForSecrets, type AccountRecord } from './account'
 import { isSecure } from './address'
 import { headerRecord } from './custom-headers'
 import { findAt, type Found } from './discover'
@@ -23,6 +23,8 @@ export interface Line {
   shun(): void
   /** For the refresh token, which may have to go to the other address. Adds no bearer. */
   sendSecret: Send
+  /** The same for the address that `sendSecret` does not use now, if that may have secrets too. */
+  otherSecretSend(): Send | null
 }
 
 /** How long the preferred address may take before the other is tried too. */
@@ -120,5 +122,10 @@ export function createLine(base: Foundation, http: Http, account: AccountRecord,
     shun: () => void (shunned ??= address()),
     sendSecret: (request) =>
       http.to({ baseUrl: addressForSecrets(account.get(), address()), headers: customHeaders() })(request),
+    otherSecretSend() {
+      const used = addressForSecrets(account.get(), address())
+      const baseUrl = addressesForSecrets(account.get()).find((each) => each !== used)
+      return baseUrl ? http.to({ baseUrl, headers: customHeaders() }) : null
+    },
   }
 }

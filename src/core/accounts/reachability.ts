@@ -27,11 +27,13 @@ const FIRST_GAPS_MS = [1_000, 2_000]
 const STEADY_GAP_MS = 3_000
 const LONG_OUTAGE = { afterProbes: 100, gapMs: 5_000 }
 const RESTING_GAP_MS = 60_000
+const FLAPPING_WITHIN_MS = 1_000
 
 /** Probes with a request of a few hundred bytes, and only while the server is away. */
 export function createReachability({ ports, scheduler, log }: Foundation, watch: Watch): Reachability {
   const state = atom<'online' | 'offline' | 'unreachable'>('online')
   let probes = 0
+  let returnedAtMs = -Infinity
   let cancelProbe: (() => void) | null = null
 
   function stop() {
@@ -72,6 +74,7 @@ export function createReachability({ ports, scheduler, log }: Foundation, watch:
 
   function found() {
     stop()
+    if (state.get() !== 'online') returnedAtMs = ports.clock.monotonicMs()
     become('online')
   }
 
@@ -84,6 +87,8 @@ export function createReachability({ ports, scheduler, log }: Foundation, watch:
     answered() {
       // Only here, so that a server which answers probes and nothing else is not hammered.
       probes = 0
+      // Each return wakes every waiting caller. When only some routes fail, that must wait for the next probe.
+      if (cancelProbe && ports.clock.monotonicMs() - returnedAtMs < FLAPPING_WITHIN_MS) return
       found()
     },
   }

@@ -4,6 +4,7 @@ import type { Http, HttpReply, HttpRequest } from '../api/http'
 import { expectSuccess, failureIn, readReply } from '../api/http-reply'
 import type { Foundation } from '../foundation'
 import type { AccountRecord } from './account'
+import { sendAttributed } from './attribute'
 import type { Line } from './line'
 import type { Reachability } from './reachability'
 import type { Renewal } from './renewal'
@@ -31,7 +32,7 @@ export function createRequests(
 
   async function sendOnce(request: HttpRequest): Promise<HttpReply> {
     await line.apply()
-    const reply = await http.send(account.get().id, request)
+    const reply = await sendAttributed((each) => http.send(account.get().id, each), request)
     const failure = failureIn(reply)
     if (failure) log.note('http', `${request.method ?? 'GET'} ${request.path} answered ${reply.status}`)
     if (failure && isOutage(new ServerError(failure))) throw new ServerError(failure)

@@ -1,5 +1,5 @@
 import { atom, type ReadableAtom } from 'nanostores'
-import { logOut, readUserProfile } from '../api/auth'
+import { readUserProfile } from '../api/auth'
 import type { Connection, ConnectionStatus } from '../api/connection'
 import { isOutage } from '../api/errors'
 import type { Http } from '../api/http'
@@ -13,6 +13,7 @@ import { createLine } from './line'
 import { createReachability } from './reachability'
 import { createRenewal } from './renewal'
 import { createRequests } from './requests'
+import { createRevocation } from './revocation'
 import type { ServerClock } from './server-clock'
 import { atMost } from './steps'
 import { createVault } from './vault'
@@ -37,8 +38,8 @@ export interface Session {
   unlock(): Promise<void>
   /** Saves the row that a sign-in or an edit has made, and starts over with it. */
   restart(row: Account): Promise<void>
-  /** Resolves at once with the revocation, which resolves with whether the server was told. */
-  signOut(): Promise<{ revocation: Promise<boolean> }>
+  /** Resolves without waiting for the server. `told` is false when that must be left for later. */
+  signOut(): Promise<{ told: Promise<boolean> }>
   close(): Promise<void>
 }
 
@@ -62,6 +63,8 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
   const keyring = createKeyring(base, account, vault)
   const line = createLine(base, http, account, keyring)
   const renewal = createRenewal(base, { account, keyring, line, clock })
+  const revocation = createRevocation(base, { account, http, keyring, vault, isResting })
+  void revocation.settle()
   const reachability = createReachability(base, {
     name: `server ${id.slice(0, 8)}`,
     isWanted: isSignedIn,
@@ -107,6 +110,7 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
   }
 
   function onSurroundingsChanged() {
+    void revocation.settle()
     line.reconsider()
     search = null
     if (activeId.get() === id || status.get() !== 'online') search = lookAgain()
@@ -166,20 +170,21 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
       reflect()
       await unlock()
       reachability.answered()
+      void revocation.settle()
     },
     async signOut() {
       // Only the newest refresh token revokes anything.
       await atMost(base, REFRESH_WAIT_MS, renewal.settled())
-      const refreshToken = (await keyring.load().catch(() => null))?.tokens?.refreshToken
+      const keys = await keyring.load().catch(() => null)
+      if (keys?.tokens?.refreshToken) await revocation.owe(keys.tokens.refreshToken)
       await keyring.signOut()
       await line.apply().catch(ignore)
-      const told = refreshToken ? logOut(line.sendSecret, refreshToken) : Promise.resolve()
-      return { revocation: told.then(() => true).catch(() => false) }
+      return { told: revocation.settle().then((isSettled) => isSettled && keys !== null) }
     },
     async close() {
       reflect()
       stoppers.forEach((stop) => stop())
-      await Promise.all([vault.writeHeaders([]), network.setRoute(id, null)])
+      await Promise.all([revocation.abandon(), vault.writeHeaders([]), network.setRoute(id, null)])
     },
   }
 }

@@ -4,15 +4,21 @@ import type { Foundation } from '../foundation'
 import { createTurns } from '../model/turns'
 import type { CustomHeader } from './custom-headers'
 
+/** A refresh token that the server has yet to revoke, and the addresses that could have it at the sign-out. */
+export type Unrevoked = v.InferOutput<typeof unrevokedSchema>
+
 /** One account's secrets. Every call rejects while the keychain is locked or broken. */
 export interface Vault {
   readTokens(): Promise<Tokens | null>
   writeTokens(tokens: Tokens | null): Promise<void>
   readHeaders(): Promise<CustomHeader[]>
   writeHeaders(headers: CustomHeader[]): Promise<void>
+  readUnrevoked(): Promise<Unrevoked | null>
+  writeUnrevoked(unrevoked: Unrevoked | null): Promise<void>
 }
 
 const tokensSchema = v.object({ accessToken: v.string(), refreshToken: v.nullable(v.string()) })
+const unrevokedSchema = v.object({ refreshToken: v.string(), addresses: v.array(v.string()) })
 const headersSchema = v.array(v.object({ name: v.string(), value: v.string() }))
 
 export function createVault({ ports: { secrets } }: Foundation, accountId: string): Vault {
@@ -35,5 +41,7 @@ export function createVault({ ports: { secrets } }: Foundation, accountId: strin
     writeTokens: (tokens) => write('tokens', tokens),
     readHeaders: async () => (await read('headers', headersSchema)) ?? [],
     writeHeaders: (headers) => write('headers', headers.length > 0 ? headers : null),
+    readUnrevoked: () => read('unrevoked', unrevokedSchema),
+    writeUnrevoked: (unrevoked) => write('unrevoked', unrevoked),
   }
 }

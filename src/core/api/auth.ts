@@ -1,7 +1,7 @@
 import * as v from 'valibot'
 import { ServerError } from './errors'
 import type { HttpReply, Send } from './http'
-import { expectSuccess, jsonReasonOf, readReply } from './http-reply'
+import { asksForBasic, expectSuccess, jsonReasonOf, readReply } from './http-reply'
 
 export interface Tokens {
   accessToken: string
@@ -87,10 +87,10 @@ export async function authorize(send: Send, token: string): Promise<Grant> {
 }
 
 /** Null when the token is refused. The server says so in JSON; any other 401 is a proxy's. */
-export async function refresh(send: Send, refreshToken: string): Promise<Grant | null> {
+export async function refresh(send: Send, refreshToken: string, timeoutMs?: number): Promise<Grant | null> {
   const headers = { 'x-refresh-token': refreshToken }
-  const reply = await send({ method: 'POST', path: '/auth/refresh', headers })
-  if (reply.status !== 401) return readGrant(reply)
+  const reply = await send({ method: 'POST', path: '/auth/refresh', headers, timeoutMs })
+  if (reply.status !== 401 || asksForBasic(reply)) return readGrant(reply)
   if (jsonReasonOf(reply) === null) throw new ServerError({ kind: 'bad-reply', cause: 'web-page' })
   return null
 }

@@ -9,7 +9,7 @@ export type ServerFailure =
   /** The server answered with an error status. `text` is its short reason, if it gave one. */
   | { kind: 'status'; status: number; text: string; retryAfterSec?: number }
   /** Something answered, but not as the server would: a proxy's page, a redirect or a wrong shape. */
-  | { kind: 'bad-reply'; cause: 'web-page' | 'redirect' | 'shape' }
+  | { kind: 'bad-reply'; cause: 'web-page' | 'basic-auth' | 'redirect' | 'shape' }
   | { kind: 'too-large' }
   | { kind: 'cancelled' }
 

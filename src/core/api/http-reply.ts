@@ -16,6 +16,12 @@ export function jsonReasonOf(reply: HttpReply): string | null {
 // The server labels its plain "OK" and short reasons as HTML too, so only the text can tell.
 const isWebPage = (reply: HttpReply) => /^\s*</.test(reply.text)
 
+// The server's successes and refusals always have a body. Some proxies send none for a site that they do not know.
+const isBlank = ({ status, text }: HttpReply) => [200, 403, 404].includes(status) && text.trim() === ''
+
+export const asksForBasic = (reply: HttpReply) =>
+  reply.status === 401 && /(^|,)\s*basic\b/i.test(reply.header('www-authenticate') ?? '')
+
 /** A proxy's 401, 403 or 404 must not pass for a sign-out, a missing permission or a deleted item. */
 function isProxyRefusal(reply: HttpReply): boolean {
   if (reply.status === 404 && /<pre>Cannot [A-Z]+ /.test(reply.text)) return false
@@ -25,7 +31,8 @@ function isProxyRefusal(reply: HttpReply): boolean {
 
 export function failureIn(reply: HttpReply): ServerFailure | null {
   if (isRedirect(reply)) return { kind: 'bad-reply', cause: 'redirect' }
-  if (isProxyRefusal(reply) || (reply.status < 400 && isWebPage(reply))) {
+  if (asksForBasic(reply)) return { kind: 'bad-reply', cause: 'basic-auth' }
+  if (isProxyRefusal(reply) || isBlank(reply) || (reply.status < 400 && isWebPage(reply))) {
     return { kind: 'bad-reply', cause: 'web-page' }
   }
   if (reply.status < 400) return null

@@ -30,5 +30,8 @@ const schema = v.pipe(
   })),
 )
 
+/** The server adds up every session of the account, which takes a small machine long after some years. */
+const TIMEOUT_MS = 60_000
+
 export const fetchStats = (connection: Connection) =>
-  connection.request({ path: '/api/me/listening-stats', schema })
+  connection.request({ path: '/api/me/listening-stats', schema, timeoutMs: TIMEOUT_MS })

@@ -5,6 +5,7 @@ import { useCore } from '@/bindings/core-context'
 import type { Account, CustomHeader } from '@/core/accounts/contract'
 import { useTranslation } from '@/i18n'
 import { Button, SwitchRow, Text, space } from '@/ui'
+import { AlreadySavedOffer } from './already-saved-offer'
 import { HeaderFields } from './header-fields'
 import { KeychainNotice } from './keychain-notice'
 import { ProblemNotice } from './problem-notice'
@@ -70,6 +71,7 @@ export function SignInForm({ account, headers }: { account: Account | undefined;
 
 function SignInButtons({ form }: { form: SignIn }) {
   const { t } = useTranslation('servers')
+  if (form.alreadySaved) return <AlreadySavedOffer saved={form.alreadySaved} onAnswer={form.answer} />
   if (form.problem?.kind === 'plain-http')
     return <Button title={t('connectAnyway')} onPress={form.acceptHttp} />
 

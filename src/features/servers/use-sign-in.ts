@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useCore } from '@/bindings/core-context'
-import type { Account, Credentials, CustomHeader, SignInResult } from '@/core/accounts/contract'
+import type { Account, AlreadySaved, Credentials, CustomHeader, SignInResult } from '@/core/accounts/contract'
 import type { Problem, ServerInfo } from '@/core/accounts/problem'
 import { host } from '@/ui'
 
@@ -28,6 +28,7 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
   )
   const [found, setFound] = useState<{ address: string; server: ServerInfo } | null>(null)
   const [problem, setProblem] = useState<Problem | null>(null)
+  const [alreadySaved, setAlreadySaved] = useState<AlreadySaved | null>(null)
   const [lacksUsername, setLacksUsername] = useState(false)
   const [way, setWay] = useState<Way>('form')
   const [state, setState] = useState<'editing' | 'busy' | 'signed-in'>('editing')
@@ -68,18 +69,25 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
     return null
   }
 
+  async function follow(work: Promise<SignInResult | null>) {
+    setState('busy')
+    setProblem(null)
+    setAlreadySaved(null)
+    const result = await work
+    setState(result?.outcome === 'signed-in' ? 'signed-in' : 'editing')
+    if (result?.outcome === 'already-saved') setAlreadySaved(result)
+    if (result?.outcome === 'failed') setProblem(result.problem)
+    return result
+  }
+
   async function submit(next: Way, allowHttp = httpAllowedFor === address) {
     if (state !== 'editing') return
     // The outcome appears at the foot of the form, which the keyboard would cover.
     if (!host.isDesktop) Keyboard.dismiss()
     attempt.current = new AbortController()
     setWay(next)
-    setState('busy')
-    setProblem(null)
-    const result = await run(next, allowHttp, attempt.current.signal)
-    setState(result?.outcome === 'signed-in' ? 'signed-in' : 'editing')
+    const result = await follow(run(next, allowHttp, attempt.current.signal))
     if (result?.outcome !== 'failed') return
-    setProblem(result.problem)
     if (result.problem.kind === 'method-not-offered') setFound({ address, server: result.problem.server })
     else if (allowHttp && !server) void inspect(true)
   }
@@ -93,6 +101,7 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
   return {
     values,
     problem,
+    alreadySaved,
     lacksUsername,
     offersOpenId,
     offersPassword,
@@ -105,11 +114,13 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
       if (change.address !== undefined) attempt.current?.abort()
       setValues((before) => ({ ...before, ...change }))
       setProblem(null)
+      setAlreadySaved(null)
       setLacksUsername(false)
     },
     /** Quietly learns the server's ways to sign in. */
     lookAhead: () => void (address.trim() !== '' && !server && inspect()),
     submit: (next: Way) => void submit(next),
+    answer: (choice: 'join' | 'keepApart') => void (alreadySaved && follow(alreadySaved[choice]())),
     acceptHttp() {
       setHttpAllowedFor(address)
       void submit(way, true)

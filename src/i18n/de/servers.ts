@@ -54,6 +54,14 @@ export default {
     fallback:
       '{{address}} nutzt einfaches http, und die App probiert die Adresse in jedem Netz von selbst. Anderswo kann dort ein fremder Rechner stehen, der dann dein Zugriffstoken oder deinen API-Schlüssel und deine Header erhielte. Ist die andere Adresse https, gehen Passwort und dauerhafte Anmeldung nur dorthin.',
   },
+  alreadySaved: {
+    title: 'Das sieht aus wie {{label}}, und der ist schon gespeichert',
+    detail:
+      'Mit einer zweiten Adresse bleiben Downloads und Fortschritt an einem Ort. Füge ihn nur dann getrennt hinzu, wenn es ein anderer Server aus einer Sicherung ist.',
+    replaces: 'Sie ersetzt {{address}}.',
+    join: 'Als zweite Adresse nutzen',
+    keepApart: 'Getrennt hinzufügen',
+  },
   discard: { title: 'Eingaben verwerfen?', confirm: 'Verwerfen', cancel: 'Weiter bearbeiten' },
   list: {
     title: 'Server',
@@ -82,7 +90,7 @@ export default {
     signOutDetail: 'Downloads und ungesendeter Fortschritt bleiben',
     signOutQuestion: 'Von {{label}} abmelden?',
     signedOut: 'Abgemeldet',
-    signedOutHere: 'Auf diesem Gerät abgemeldet. Der Server konnte nicht benachrichtigt werden.',
+    signedOutHere: 'Auf diesem Gerät abgemeldet. Der Server erfährt es, sobald er wieder antwortet.',
   },
   status: {
     online: 'Verbunden',
@@ -123,6 +131,8 @@ export default {
     other: 'Die Verbindung ist fehlgeschlagen.',
     gateway: 'Ein Proxy hat mit Fehler {{status}} geantwortet. Der Server dahinter läuft vielleicht nicht.',
     'web-page': 'Stattdessen hat eine Webseite geantwortet, etwa die Anmeldeseite eines Proxys.',
+    'basic-auth':
+      'Ein Proxy verlangt ein eigenes Passwort (HTTP Basic), das die App nicht senden kann. Lass ihn die App stattdessen per Header durchlassen.',
     redirect: 'Die Adresse leitet jetzt weiter, vielleicht zur Anmeldeseite eines Proxys.',
   },
   problem: {

@@ -53,6 +53,14 @@ export default {
     fallback:
       '{{address}} uses plain http, and the app will try it by itself on any network. Elsewhere that address can be a stranger’s machine, which would receive your access token or API key and your custom headers. If the other address is https, your password and lasting sign-in go only there.',
   },
+  alreadySaved: {
+    title: 'This looks like {{label}}, which is already saved',
+    detail:
+      'As its second address, it keeps your downloads and progress in one place. Add it separately only if it is a different server, restored from a backup.',
+    replaces: 'It takes the place of {{address}}.',
+    join: 'Use as second address',
+    keepApart: 'Add separately',
+  },
   discard: { title: 'Discard what you typed?', confirm: 'Discard', cancel: 'Keep editing' },
   list: {
     title: 'Servers',
@@ -81,7 +89,7 @@ export default {
     signOutDetail: 'Keeps downloads and unsent progress',
     signOutQuestion: 'Sign out of {{label}}?',
     signedOut: 'Signed out',
-    signedOutHere: 'Signed out on this device. The server could not be told.',
+    signedOutHere: 'Signed out on this device. The server will be told when it answers again.',
   },
   status: {
     online: 'Connected',
@@ -119,6 +127,8 @@ export default {
     other: 'The connection failed.',
     gateway: 'A proxy answered with error {{status}}. The server behind it may be down.',
     'web-page': 'A web page answered in its place, such as a proxy’s sign-in page.',
+    'basic-auth':
+      'A proxy asks for its own password (HTTP Basic), which this app cannot give. Have it let the app through by a custom header instead.',
     redirect: 'The address now redirects elsewhere, perhaps to a proxy’s sign-in page.',
   },
   problem: {

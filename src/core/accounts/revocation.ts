@@ -1,0 +1,78 @@
+import { logOut, readStatus, STATUS_PATH } from '../api/auth'
+import type { Http } from '../api/http'
+import type { Foundation } from '../foundation'
+import { singleFlight } from '../model/turns'
+import { addressesForSecrets, type AccountRecord } from './account'
+import { headerRecord } from './custom-headers'
+import type { Keyring } from './keyring'
+import type { Unrevoked, Vault } from './vault'
+
+export interface Revocation {
+  /** Keeps the token, apart from those that sign in, until the server has revoked it. */
+  owe(refreshToken: string): Promise<void>
+  /** Tells the server, and goes on trying until that works. Resolves with whether nothing is owed any more. */
+  settle(): Promise<boolean>
+  abandon(): Promise<void>
+}
+
+interface Parts {
+  account: AccountRecord
+  http: Http
+  keyring: Keyring
+  vault: Vault
+  isResting(): boolean
+}
+
+const FIRST_RETRY_MS = 15_000
+const LONGEST_RETRY_MS = 10 * 60_000
+
+export function createRevocation({ scheduler, log }: Foundation, parts: Parts): Revocation {
+  const { account, http, keyring, vault, isResting } = parts
+  let owed: Unrevoked | null | 'unread' = account.get().signedOutBy === 'listener' ? 'unread' : null
+  let retryMs = FIRST_RETRY_MS
+  let cancelRetry = () => {}
+
+  function hold(next: Unrevoked | null) {
+    cancelRetry()
+    owed = next
+    retryMs = FIRST_RETRY_MS
+    return vault
+      .writeUnrevoked(next)
+      .catch((error) => log.note('accounts', 'could not write to the keychain', error))
+  }
+
+  async function revokeAt(baseUrl: string, refreshToken: string) {
+    const send = http.to({ baseUrl, headers: headerRecord((await keyring.load()).headers) })
+    readStatus(await send({ path: STATUS_PATH }))
+    await logOut(send, refreshToken)
+  }
+
+  async function attempt() {
+    const kept = owed === 'unread' ? await vault.readUnrevoked() : null
+    if (owed === 'unread') owed = kept
+    const debt = owed
+    if (!debt) return
+    // An address that was edited since has not been checked to be the same server.
+    const addresses = addressesForSecrets(account.get()).filter((each) => debt.addresses.includes(each))
+    const [first, second] = addresses
+    const revoke = (address: string) => revokeAt(address, debt.refreshToken)
+    if (first) await revoke(first).catch((error) => (second ? revoke(second) : Promise.reject(error)))
+    if (owed === debt) await hold(null)
+  }
+
+  const settle = singleFlight(async () => {
+    cancelRetry()
+    await attempt().catch(() => log.note('accounts', 'could not revoke a sign-in'))
+    if (owed !== null && !isResting()) {
+      cancelRetry = scheduler.after(retryMs, () => void settle())
+      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS)
+    }
+    return owed === null
+  })
+
+  return {
+    owe: (refreshToken) => hold({ refreshToken, addresses: addressesForSecrets(account.get()) }),
+    settle,
+    abandon: () => hold(null),
+  }
+}
