@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { memo } from 'react'
 import type { Group, GroupKind } from '@/core/library/groups'
 import { useTranslation } from '@/i18n'
-import { Cover, Row, rowHeight, useLayout } from '@/ui'
+import { Cover, dotted, Row, rowHeight, useLayout } from '@/ui'
 import { ItemCover } from './item-cover'
 import { ROW_COVER } from './item-row'
 import { groupHref } from './links'
@@ -23,7 +23,7 @@ export const GroupRow = memo(function GroupRow({ accountId, group, note }: Props
   const { t } = useTranslation('library')
   const { cramped } = useLayout()
   const { name, items } = group
-  const size = [note, t('bookCount', { count: items.length })].filter(Boolean).join(' · ')
+  const size = dotted(note, t('bookCount', { count: items.length }))
   const shared = {
     title: name,
     label: `${name}, ${size}`,

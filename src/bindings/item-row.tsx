@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { ItemSummary } from '@/core/model/item'
 import { useFormat } from '@/i18n'
-import { Icon, ProgressBar, Row } from '@/ui'
+import { dotted, Icon, ProgressBar, Row } from '@/ui'
 import { ItemCover } from './item-cover'
 import { itemHref } from './links'
 import { useItemMarks } from './use-item-marks'
@@ -29,7 +29,7 @@ export const ItemRow = memo(function ItemRow({ accountId, item, note }: Props) {
       serif
       lines={1}
       title={title}
-      subtitle={[note, byline, duration].filter(Boolean).join(' · ')}
+      subtitle={dotted(note, byline, duration)}
       label={[title, note, byline, ...spoken].filter(Boolean).join(', ')}
       leading={
         <View>

@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router'
 import { memo } from 'react'
 import type { ItemSummary, MediaType } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
-import { Tile } from '@/ui'
+import { dotted, Tile } from '@/ui'
 import { useCoverSource } from './item-cover'
 import { itemHref } from './links'
 import { useItemMarks } from './use-item-marks'
@@ -36,7 +36,7 @@ export function PlayableTile({
       {...tile}
       source={useCoverSource(playableRef, coverVersion, 'small')}
       kind={mediaType}
-      subtitle={note ? `${note} · ${byline}` : byline}
+      subtitle={dotted(note, byline)}
       progress={share}
       badge={badge}
       label={[tile.title, note, byline, ...spoken].filter(Boolean).join(', ')}

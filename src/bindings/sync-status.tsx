@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 import { useTranslation } from '@/i18n'
-import { Icon, makeStyles, space, Text } from '@/ui'
+import { dotted, Icon, makeStyles, space, Text } from '@/ui'
 import { useCore } from './core-context'
 import { useConnectionStatus } from './use-account'
 import { useValue } from './use-value'
@@ -24,7 +24,7 @@ export function SyncStatus({ accountId }: { accountId: string }) {
     <View style={styles.line}>
       <Icon name={waiting > 0 ? 'cloudUpload' : 'synced'} size={16} tone="soft" />
       <Text variant="caption" tone="soft" style={styles.words}>
-        {words.filter(Boolean).join(' · ')}
+        {dotted(...words)}
       </Text>
     </View>
   )

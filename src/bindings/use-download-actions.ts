@@ -1,4 +1,5 @@
 import type { Download } from '@/core/downloads/contract'
+import { removalRisk } from '@/core/downloads/removal-risk'
 import type { PlayableRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
 import { useConfirm, useToast } from '@/ui'
@@ -17,10 +18,9 @@ export function useDownloadActions() {
     return isQueued
   }
 
-  /** Asks first only when downloading again could not undo it. */
-  async function remove({ ref, title, state, onServer }: Download) {
-    const isAway = accounts.connection(ref.accountId).status.get() !== 'online'
-    const risk = state !== 'complete' ? null : onServer !== 'same' ? 'onlyCopy' : isAway ? 'away' : null
+  async function remove(download: Download) {
+    const { ref, title, state } = download
+    const risk = removalRisk(download, accounts.connection(ref.accountId).status.get())
     if (risk) {
       const question = { title: t('confirmRemove.title', { title }), message: t(`confirmRemove.${risk}`) }
       if (!(await confirm({ ...question, confirm: t('remove', { ns: 'common' }), danger: true }))) return

@@ -3,20 +3,21 @@ import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
 import type { IconName } from '@/ui'
 import { useCore } from './core-context'
+import { useIsDownloaded } from './use-standing'
 import { useRowPart } from './use-value'
 
 const FINISHED = -1
 
 /** What a list shows of the listener's dealings with an item. It changes by whole percents, not with each tick. */
 export function useItemMarks(ref: PlayableRef): { share: number; badge?: IconName; spoken: string[] } {
-  const { progress, downloads } = useCore()
+  const { progress } = useCore()
   const { t } = useTranslation('library')
   const format = useFormat()
-  const key = keyOf(ref)
-  const percent = useRowPart(progress.rows, key, (row) =>
+
+  const percent = useRowPart(progress.rows, keyOf(ref), (row) =>
     statusOf(row) === 'finished' ? FINISHED : Math.ceil(shareHeard(row) * 100),
   )
-  const downloaded = useRowPart(downloads.rows, key, (row) => row?.state === 'complete')
+  const downloaded = useIsDownloaded(ref)
 
   const finished = percent === FINISHED
   const share = finished ? 0 : percent / 100

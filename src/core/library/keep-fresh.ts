@@ -1,11 +1,11 @@
 import type { Foundation } from '../foundation'
 import type { Library } from '../model/item'
 import type { Unsubscribe } from '../model/signal'
+import { oneAtATime } from '../model/turns'
 import type { AccountLibraries } from './account-libraries'
 import { CHECK_INTERVAL_MS, type Demand } from './copy-policy'
 import type { DetailKeeper } from './details'
 import { followLiveChanges } from './live-changes'
-import { oneAtATime } from './one-at-a-time'
 import { rationed } from './rationed'
 import type { RunInSlices } from './slices'
 

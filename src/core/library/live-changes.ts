@@ -4,6 +4,7 @@ import { libraryEvent } from '../api/library-requests'
 import type { Foundation } from '../foundation'
 import type { ItemDetail } from '../model/item'
 import type { Unsubscribe } from '../model/signal'
+import { createTurns } from '../model/turns'
 import type { AccountLibraries } from './account-libraries'
 import type { DetailKeeper } from './details'
 import type { RunInSlices, Work } from './slices'
@@ -35,7 +36,7 @@ export function followLiveChanges(
   { libraries, details, inSlices, catchUp, onReconnected }: Parts,
 ): Unsubscribe {
   const { connection } = libraries
-  let queue = Promise.resolve()
+  const inTurn = createTurns()
   const gathering = new Map<() => void, () => void>()
 
   const soon = (work: () => void) => () => {
@@ -50,9 +51,7 @@ export function followLiveChanges(
 
   /** In order of arrival, so that an item edited and then deleted stays deleted. */
   const on = (events: string[], handle: (payload: unknown) => Promise<void> | void) =>
-    events.map((event) =>
-      connection.onLive(event, (payload) => void (queue = queue.then(() => handle(payload)))),
-    )
+    events.map((event) => connection.onLive(event, (payload) => void inTurn(async () => handle(payload))))
 
   function subjectOf(payload: unknown) {
     const { success, output } = v.safeParse(libraryEvent, payload)

@@ -10,6 +10,12 @@ export function clampPosition(positionSec: number, durationSec: number): number 
   return Number.isNaN(positionSec) ? 0 : Math.min(Math.max(positionSec, 0), durationSec)
 }
 
+// Just over the longest skip.
+const LARGE_JUMP_SEC = 61
+
+/** Only such a jump can be undone and enters the history, where skips would crowd it out. */
+export const isLargeJump = (fromSec: number, toSec: number) => Math.abs(toSec - fromSec) >= LARGE_JUMP_SEC
+
 // Chapter marks and file lengths are rounded differently, and a file's last instant is not worth loading.
 const BORDER_SEC = 0.05
 

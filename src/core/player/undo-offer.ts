@@ -1,11 +1,8 @@
 import { atom } from 'nanostores'
+import { isLargeJump } from '../model/timeline'
 import type { Scheduler } from '../time/scheduler'
 
-// Just over the longest skip.
-const LARGE_JUMP_SEC = 61
 const OFFERED_FOR_MS = 10_000
-
-const isLarge = (fromSec: number, toSec: number) => Math.abs(toSec - fromSec) >= LARGE_JUMP_SEC
 
 /** Remembers where a large jump began. A run of jumps counts as one, so Undo goes back to the first place. */
 export function createUndoOffer(scheduler: Scheduler) {
@@ -22,8 +19,8 @@ export function createUndoOffer(scheduler: Scheduler) {
     withdraw,
     jumped(fromSec: number, toSec: number) {
       const startSec = offer.get()?.fromSec ?? fromSec
-      if (!isLarge(startSec, toSec)) return withdraw()
-      if (!isLarge(fromSec, toSec)) return
+      if (!isLargeJump(startSec, toSec)) return withdraw()
+      if (!isLargeJump(fromSec, toSec)) return
       cancelExpiry()
       offer.set({ fromSec: startSec, toSec })
       cancelExpiry = scheduler.after(OFFERED_FOR_MS, withdraw)

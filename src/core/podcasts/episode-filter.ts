@@ -25,9 +25,15 @@ export function titled<Entry extends { title: string }>(entries: readonly Entry[
   return entries.filter(({ title }) => matches(fold(title)))
 }
 
-/** What a show's Play button plays: the episode heard last if it is unfinished, else the first unplayed one. */
-export function episodeToPlay(inOrder: readonly Episode[], facts: EpisodeFacts): Episode | undefined {
+/** The episode heard last if it is unfinished, else the first unplayed one. */
+function nextAmong(inOrder: readonly Episode[], facts: EpisodeFacts): Episode | undefined {
   const heardAtMs = (episode: Episode) => facts.progressOf(episode)?.updatedAtMs ?? 0
   const [heardLast] = [...passing(inOrder, 'in-progress', facts)].sort((a, b) => heardAtMs(b) - heardAtMs(a))
   return heardLast ?? inOrder.find((episode) => statusOf(facts.progressOf(episode)) !== 'finished')
+}
+
+/** What a show's Play button plays. Without the server, a download comes first. */
+export function episodeToPlay(inOrder: readonly Episode[], facts: EpisodeFacts, isOnline: boolean) {
+  const downloaded = isOnline ? [] : passing(inOrder, 'downloaded', facts)
+  return nextAmong(downloaded, facts) ?? nextAmong(inOrder, facts)
 }

@@ -1,12 +1,11 @@
 import { keyOf, type PlayableRef } from '../model/refs'
+import { isLargeJump } from '../model/timeline'
 import type { HistoryKind, Recorder } from './contract'
 import type { Ledger } from './ledger'
 import { changedHere } from './progress-row'
 
 const SAVE_EVERY_SEC = 1
 const SEND_EVERY_SEC = 15
-/** Longer than any skip, which would otherwise crowd out the jumps that matter. */
-const JUMP_WORTH_KEEPING_SEC = 61
 
 interface Outbox {
   send(): void
@@ -66,7 +65,7 @@ export function createRecorder(
       outbox.verify()
       ledger.change(() => {
         const row = ledger.rowOf(ref)
-        if (Math.abs(toSec - fromSec) >= JUMP_WORTH_KEEPING_SEC) remember('jumped', fromSec, toSec)
+        if (isLargeJump(fromSec, toSec)) remember('jumped', fromSec, toSec)
         if (row.conflict?.newer === 'there') {
           const { here, there } = row.conflict
           const entry = { kind: 'elsewhere', ...there, toSec: null } as const

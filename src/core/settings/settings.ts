@@ -5,13 +5,26 @@ import type { UserStore } from '../store/user-store'
 export const SKIP_CHOICES_SEC = [10, 15, 30, 45, 60] as const
 export const SPEED = { min: 0.5, max: 3, step: 0.1 } as const
 
+/** The nearest speed on offer. Dividing, unlike multiplying by 0.1, gives numbers such as 1.2 exactly. */
+export function nearestSpeed(speed: number): number {
+  const stepped = Math.round(speed / SPEED.step) / Math.round(1 / SPEED.step)
+  return Math.min(Math.max(stepped, SPEED.min), SPEED.max)
+}
+
+export const SPEED_CHOICES = Array.from(
+  { length: Math.round((SPEED.max - SPEED.min) / SPEED.step) + 1 },
+  (_, steps) => nearestSpeed(SPEED.min + steps * SPEED.step),
+)
+
+export const speedSchema = v.pipe(v.number(), v.minValue(SPEED.min), v.maxValue(SPEED.max))
+
 const minuteOfDay = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(24 * 60 - 1))
 const flag = (byDefault: boolean) => v.optional(v.boolean(), byDefault)
 
 const settingsSchema = v.object({
   skipBackSec: v.optional(v.picklist(SKIP_CHOICES_SEC), 15),
   skipForwardSec: v.optional(v.picklist(SKIP_CHOICES_SEC), 30),
-  defaultSpeed: v.optional(v.pipe(v.number(), v.minValue(SPEED.min), v.maxValue(SPEED.max)), 1),
+  defaultSpeed: v.optional(speedSchema, 1),
   wifiOnly: flag(true),
   smartRewind: flag(true),
   scrubberSpan: v.optional(v.picklist(['chapter', 'book']), 'chapter'),

@@ -7,7 +7,7 @@ import { ItemTile } from '@/bindings/item-tile'
 import { sequenceIn, type Group } from '@/core/library/groups'
 import type { ItemSummary } from '@/core/model/item'
 import { useFormat, useTranslation } from '@/i18n'
-import { Grid, Inset, List, rowHeight, space, Text, useLayout } from '@/ui'
+import { dotted, Grid, Inset, List, rowHeight, space, Text, useLayout } from '@/ui'
 
 interface Props {
   accountId: string
@@ -61,7 +61,7 @@ function GroupHeader({ accountId, group: { kind, items } }: Props) {
   return (
     <Inset gap={space.md} style={styles.header}>
       <Text variant="small" tone="soft">
-        {facts.filter(Boolean).join(' · ')}
+        {dotted(...facts)}
       </Text>
       {!isPerson(kind) && refs.length > 0 && (
         <View style={styles.action}>

@@ -1,18 +1,16 @@
 import { router } from 'expo-router'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { ItemCover } from '@/bindings/item-cover'
 import { playableHref } from '@/bindings/links'
 import { PlayControl } from '@/bindings/play-control'
+import { PlayableCover } from '@/bindings/playable-cover'
 import { useDownloadActions } from '@/bindings/use-download-actions'
 import { useDownloadStatus } from '@/bindings/use-download-status'
 import type { Download } from '@/core/downloads/contract'
 import { useFormat, useTranslation } from '@/i18n'
-import { IconButton, ProgressBar, Row, space, Text } from '@/ui'
+import { dotted, IconButton, ProgressBar, Row, space, Text } from '@/ui'
 
 const COVER_SIZE = 56
-
-const joined = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ')
 
 export const DownloadRow = memo(function DownloadRow({ download }: { download: Download }) {
   const { t } = useTranslation('downloads')
@@ -27,7 +25,7 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
   const details = isComplete ? (
     <>
       <Text variant="caption" tone="soft" tabular>
-        {joined(words, total, automatic && t('automatic'))}
+        {dotted(words, total, automatic && t('automatic'))}
       </Text>
       {onServer !== 'same' && (
         <Text variant="caption" tone="soft">
@@ -38,7 +36,7 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
   ) : problem ? (
     <>
       <Text variant="caption" tone="soft" tabular>
-        {joined(words, totalBytes > 0 && total)}
+        {dotted(words, totalBytes > 0 && total)}
       </Text>
       <Text variant="small" tone="danger">
         {problem.cause}
@@ -50,7 +48,7 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
   ) : (
     <View style={styles.progress}>
       <Text variant="caption" tone="soft" tabular>
-        {joined(words, bytesPerSec > 0 && format.bytesPerSec(bytesPerSec))}
+        {dotted(words, bytesPerSec > 0 && format.bytesPerSec(bytesPerSec))}
       </Text>
       <ProgressBar value={share} />
       {totalBytes > 0 && (
@@ -69,15 +67,7 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
       title={title}
       subtitle={download.byline}
       onPress={() => router.push(playableHref(ref))}
-      leading={
-        <ItemCover
-          itemRef={ref}
-          coverVersion={download.coverVersion}
-          title={ref.episodeId ? download.byline : title}
-          size={COVER_SIZE}
-          mediaType={ref.episodeId ? 'podcast' : 'book'}
-        />
-      }
+      leading={<PlayableCover playable={{ ...download, title }} size={COVER_SIZE} />}
       trailing={
         <>
           {step ? (

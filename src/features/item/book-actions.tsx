@@ -4,10 +4,9 @@ import { DownloadControl } from '@/bindings/download-control'
 import { PlayControl } from '@/bindings/play-control'
 import { ProgressLine } from '@/bindings/progress-line'
 import { ResumeOffer } from '@/bindings/resume-offer'
-import { useRowPart } from '@/bindings/use-value'
+import { useIsDownloaded, useIsFinished } from '@/bindings/use-standing'
 import type { Chapter, ItemSummary } from '@/core/model/item'
-import { statusOf } from '@/core/model/progress'
-import { keyOf, type PlayableRef } from '@/core/model/refs'
+import type { PlayableRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
 import { Banner, Button, space } from '@/ui'
 
@@ -21,10 +20,10 @@ interface Props {
 }
 
 export function BookActions({ bookRef, book, title, chapters, refused }: Props) {
-  const { progress, downloads, player } = useCore()
+  const { progress, player } = useCore()
   const { t } = useTranslation('item')
-  const finished = useRowPart(progress.rows, keyOf(bookRef), (row) => statusOf(row) === 'finished')
-  const downloaded = useRowPart(downloads.rows, keyOf(bookRef), (row) => row?.state === 'complete')
+  const finished = useIsFinished(bookRef)
+  const downloaded = useIsDownloaded(bookRef)
   if (book.unplayable && !downloaded)
     return <Banner icon="warning" message={t(`unplayable.${book.unplayable}`)} />
   if (refused && !downloaded) return null

@@ -1,23 +1,9 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { ItemCover } from '@/bindings/item-cover'
+import { PlayableCover } from '@/bindings/playable-cover'
 import type { Playable } from '@/core/model/item'
 import { Text, space } from '@/ui'
 import { useStatusLine } from './use-playback'
-
-export function PlayableCover({ playable, ...look }: { playable: Playable; size: number; raised?: boolean }) {
-  const { ref, coverVersion, title, byline } = playable
-  const isEpisode = ref.episodeId !== null
-  return (
-    <ItemCover
-      itemRef={ref}
-      coverVersion={coverVersion}
-      title={isEpisode ? byline : title}
-      mediaType={isEpisode ? 'podcast' : 'book'}
-      {...look}
-    />
-  )
-}
 
 /** The cover, as large as the room that the controls leave. */
 export function FittedCover({ playable }: { playable: Playable }) {

@@ -3,10 +3,8 @@ import { useCore } from '@/bindings/core-context'
 import { useSelected, useValue } from '@/bindings/use-value'
 import { keyOf } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
-import { EmptyState, List, SwitchRow, rowHeight, useLayout } from '@/ui'
+import { EmptyState, List, LONGEST_PLAIN_LIST, rowHeight, SwitchRow, useLayout } from '@/ui'
 import { COVER_SIZE, UpNextRow } from './up-next-row'
-
-const LONGEST_PLAIN_LIST = 40
 
 export function UpNextList({ onPlay }: { onPlay?: () => void }) {
   const { settings, upNext } = useCore()
@@ -47,7 +45,6 @@ export function UpNextList({ onPlay }: { onPlay?: () => void }) {
       />
     )
   }
-  // Rows that are not recycled keep the keyboard's focus, and its order, as they move.
   return (
     <ScrollView>
       {entries.map(row)}

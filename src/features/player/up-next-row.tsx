@@ -5,7 +5,7 @@ import { useEpisode } from '@/bindings/use-episode'
 import { useValue } from '@/bindings/use-value'
 import type { PlayableRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
-import { IconButton, Row, type IconName } from '@/ui'
+import { IconButton, MoveButtons, Row } from '@/ui'
 
 export const COVER_SIZE = 44
 
@@ -33,18 +33,7 @@ export function UpNextRow({ playableRef: ref, index, count, lines, onPlay }: Pro
   const { t } = useTranslation('player')
   const { item, title, byline } = useLabel(ref)
   const canPlay = useCanPlay(ref)
-
-  // At an end of the list the button only fades, since a disabled one would lose the keyboard's focus.
-  const button = (icon: IconName, action: string, onPress: () => void, idle = false) => (
-    <IconButton
-      icon={icon}
-      size={18}
-      tone="soft"
-      label={t('named', { action, title })}
-      style={idle && { opacity: 0.4 }}
-      onPress={onPress}
-    />
-  )
+  const named = (action: string) => t('named', { action, title })
 
   return (
     <Row
@@ -52,7 +41,7 @@ export function UpNextRow({ playableRef: ref, index, count, lines, onPlay }: Pro
       lines={lines}
       title={title}
       subtitle={canPlay ? byline : t('notDownloaded')}
-      label={t('named', { action: t('play', { ns: 'common' }), title })}
+      label={named(t('play', { ns: 'common' }))}
       leading={
         <ItemCover
           itemRef={ref}
@@ -64,9 +53,20 @@ export function UpNextRow({ playableRef: ref, index, count, lines, onPlay }: Pro
       }
       trailing={
         <>
-          {button('moveUp', t('queue.moveUp'), () => upNext.move(ref, index - 1), index === 0)}
-          {button('moveDown', t('queue.moveDown'), () => upNext.move(ref, index + 1), index === count - 1)}
-          {button('close', t('remove', { ns: 'common' }), () => upNext.remove(ref))}
+          <MoveButtons
+            index={index}
+            count={count}
+            tone="soft"
+            labelOf={(direction) => named(t(`queue.${direction}`))}
+            onMove={(toIndex) => upNext.move(ref, toIndex)}
+          />
+          <IconButton
+            icon="close"
+            size={18}
+            tone="soft"
+            label={named(t('remove', { ns: 'common' }))}
+            onPress={() => upNext.remove(ref)}
+          />
         </>
       }
       onPress={() => {

@@ -4,14 +4,13 @@ import { useSelected } from '@/bindings/use-value'
 import { useFormat, useTranslation } from '@/i18n'
 import { Icon, Slider, host, space } from '@/ui'
 
-/** A phone has buttons for this. */
 export function Volume() {
   const { settings } = useCore()
   const { t } = useTranslation('player')
   const format = useFormat()
   const volume = useSelected(settings.values, (values) => values.volume)
   const change = (value: number | null) => value !== null && settings.change({ volume: value })
-  if (!host.isDesktop) return null
+  if (host.hasVolumeButtons) return null
   return (
     <View style={styles.row}>
       <Icon name={volume === 0 ? 'mute' : 'volume'} size={18} tone="soft" />

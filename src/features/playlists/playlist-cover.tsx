@@ -1,6 +1,6 @@
 import { View } from 'react-native'
-import { ItemCover } from '@/bindings/item-cover'
-import type { Playlist, PlaylistEntry } from '@/core/model/playlist'
+import { PlayableCover } from '@/bindings/playable-cover'
+import { entryRef, type Playlist, type PlaylistEntry } from '@/core/model/playlist'
 import { Cover } from '@/ui'
 
 export function EntryCover({
@@ -12,16 +12,7 @@ export function EntryCover({
   entry: PlaylistEntry
   size: number
 }) {
-  const isBook = entry.episodeId === null
-  return (
-    <ItemCover
-      itemRef={{ accountId, itemId: entry.itemId }}
-      coverVersion={entry.coverVersion}
-      title={isBook ? entry.title : entry.byline}
-      mediaType={isBook ? 'book' : 'podcast'}
-      size={size}
-    />
-  )
+  return <PlayableCover playable={{ ...entry, ref: entryRef(accountId, entry) }} size={size} />
 }
 
 const MOST_COVERS = 3

@@ -8,14 +8,24 @@ import { useRow, useValue } from '@/bindings/use-value'
 import { entryKey, entryRef, type Playlist, type PlaylistEntry } from '@/core/model/playlist'
 import { playPlaylist } from '@/core/playlists/play-playlist'
 import { useTranslation } from '@/i18n'
-import { Button, DetailLayout, EmptyState, List, Screen, Section, space, Text, useDetailLayout } from '@/ui'
+import {
+  Button,
+  DetailLayout,
+  EmptyState,
+  List,
+  LONGEST_PLAIN_LIST,
+  Screen,
+  Section,
+  space,
+  Text,
+  useDetailLayout,
+} from '@/ui'
 import { EntryRow } from './entry-row'
 import { playlistIdAt } from './links'
 import { PlaylistCover } from './playlist-cover'
 import { EntryMenu, PlaylistMenu } from './playlist-menus'
 import { useExtent } from './use-extent'
 
-const LONGEST_PLAIN_LIST = 40
 const PHONE_COVER_SIZE = 150
 
 export function PlaylistScreen() {
@@ -85,7 +95,6 @@ function Contents({ playlist }: { playlist: Playlist }) {
     )
     if (entries.length > LONGEST_PLAIN_LIST)
       return <List data={entries} keyOf={entryKey} renderItem={row} header={header} />
-    // Rows that are not recycled keep the keyboard's focus as they move.
     return (
       <ScrollView contentContainerStyle={{ paddingBottom: space.xxl }}>
         {header}

@@ -18,5 +18,3 @@ export function useEpisodeWords() {
     [t, format],
   )
 }
-
-export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ')

@@ -7,7 +7,7 @@ import { useConnectionStatus } from '@/bindings/use-account'
 import { useRows, useValue } from '@/bindings/use-value'
 import type { Account } from '@/core/accounts/contract'
 import { useTranslation } from '@/i18n'
-import { Button, Icon, IconButton, Screen, SwipeRow, Text, useTheme } from '@/ui'
+import { Button, dotted, Icon, IconButton, Screen, SwipeRow, Text, useTheme } from '@/ui'
 import { KeychainNotice } from './keychain-notice'
 import { useRemoveServer } from './use-remove-server'
 
@@ -84,7 +84,7 @@ function ServerRow({ account }: { account: Account }) {
       }
     >
       <Text variant="small" tone="soft">
-        {facts.filter(Boolean).join(' · ')}
+        {dotted(...facts)}
       </Text>
       <SyncStatus accountId={id} />
     </SwipeRow>

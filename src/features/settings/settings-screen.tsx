@@ -1,21 +1,17 @@
 import { setStringAsync } from 'expo-clipboard'
 import { router } from 'expo-router'
 import { useCore } from '@/bindings/core-context'
-import { useRow, useValue } from '@/bindings/use-value'
-import { SKIP_CHOICES_SEC, SPEED } from '@/core/settings/settings'
+import { useActiveAccount } from '@/bindings/use-account'
+import { SKIP_CHOICES_SEC, SPEED_CHOICES } from '@/core/settings/settings'
 import { useFormat, useTranslation } from '@/i18n'
-import { ChoiceRow, Row, Screen, Section, SwitchRow, host, useConfirm, useToast } from '@/ui'
+import { ChoiceRow, dotted, host, Row, Screen, Section, SwitchRow, useConfirm, useToast } from '@/ui'
 import { useSettings } from './use-settings'
-
-const SPEEDS = Array.from({ length: Math.round((SPEED.max - SPEED.min) / SPEED.step) + 1 }, (_, steps) =>
-  Number((SPEED.min + steps * SPEED.step).toFixed(1)),
-)
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings')
   const format = useFormat()
   const { accounts, downloads, device } = useCore()
-  const account = useRow(accounts.rows, useValue(accounts.activeId))
+  const account = useActiveAccount()
   const setting = useSettings()
   const confirm = useConfirm()
   const toast = useToast()
@@ -23,7 +19,7 @@ export function SettingsScreen() {
     value,
     label: t('short.seconds', { ns: 'common', count: value }),
   }))
-  const speeds = SPEEDS.map((value) => ({ value, label: format.speed(value) }))
+  const speeds = SPEED_CHOICES.map((value) => ({ value, label: format.speed(value) }))
 
   async function clearDownloads() {
     const count = downloads.rows.all().length
@@ -51,7 +47,7 @@ export function SettingsScreen() {
       <Row
         icon="server"
         title={t('servers')}
-        subtitle={account && `${account.label} · ${account.username}`}
+        subtitle={account && dotted(account.label, account.username)}
         chevron
         onPress={() => router.push('/servers')}
       />
@@ -83,7 +79,7 @@ export function SettingsScreen() {
           subtitle={t('diagnostics.detail')}
           onPress={copyDiagnostics}
         />
-        {host.isDesktop && (
+        {host.hasKeyboard && (
           <Row divider title={t('shortcuts.title', { ns: 'shell' })} value={t('shortcutsHint')} />
         )}
         <Row divider title={t('language')} subtitle={t('languageDetail')} />

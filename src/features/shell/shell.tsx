@@ -12,8 +12,6 @@ import { StorageNotices } from './storage-notices'
 import { TABS } from './tabs'
 
 const triggers = [...TABS]
-// A browser's Back retraces every step. Android's leads to Home and then out of the app.
-const backBehavior = host.isDesktop ? 'fullHistory' : 'firstRoute'
 
 const useStyles = makeStyles(({ colors }) => ({
   shell: { flex: 1, backgroundColor: colors.surface },
@@ -34,7 +32,7 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
   const { left, right, bottom } = useSafeAreaInsets()
   const { NavigationContent, state, navigation } = useTabsWithTriggers({
     triggers,
-    backBehavior,
+    backBehavior: host.backBehavior,
     activityEnabled: true,
   })
 

@@ -64,7 +64,7 @@ export function BarChart({ days, label, pickedDay, onPick }: Props) {
             accessible={false}
             tabIndex={-1}
             style={styles.column}
-            onPress={() => onPick(day === pickedDay && !host.isDesktop ? null : day)}
+            onPress={() => onPick(day === pickedDay && !host.hasPointer ? null : day)}
             onHoverIn={() => onPick(day)}
             onHoverOut={() => onPick(null)}
           >

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import type { StatsSnapshot } from '@/core/stats/create-stats'
 import { daysUpTo, sumSec, type DayTotal } from '@/core/stats/days'
 import { useFormat, useTranslation } from '@/i18n'
-import { Inset, Row, Section, Segmented, space, Text } from '@/ui'
+import { dotted, Inset, Row, Section, Segmented, space, Text } from '@/ui'
 import { BarChart } from './bar-chart'
 
 const PERIODS = [7, 30]
@@ -38,7 +38,7 @@ export function DailyMinutes({ snapshot }: { snapshot: StatsSnapshot }) {
           style={{ maxWidth: 360 }}
         />
         <Text variant="small" tone={picked ? 'accent' : 'soft'} tabular>
-          {picked ? `${nameOf(picked)} · ${format.duration(picked.sec)}` : summary}
+          {picked ? dotted(nameOf(picked), format.duration(picked.sec)) : summary}
         </Text>
         {asList ? (
           <View>

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg'
 import type { StatsSnapshot } from '@/core/stats/create-stats'
 import { sumSec, yearOfMonths, type DayTotal, type MonthTotals } from '@/core/stats/days'
 import { useFormat, useTranslation } from '@/i18n'
-import { IconButton, Inset, Section, space, Text, useTheme } from '@/ui'
+import { dotted, IconButton, Inset, Section, space, Text, useTheme } from '@/ui'
 
 const SIX_ACROSS_FROM = 560
 const SHADES = [
@@ -49,7 +49,7 @@ export function YearCalendar({
           <View style={styles.fill}>
             <Text variant="label">{`${monthName(firstDay)} – ${monthName(days.at(-1)?.day)}`}</Text>
             <Text variant="small" tone="soft">
-              {`${t('days', { count: countHeard(days) })} · ${format.duration(sumSec(days))}`}
+              {dotted(t('days', { count: countHeard(days) }), format.duration(sumSec(days)))}
             </Text>
           </View>
           {(hasEarlier || yearsBack > 0) && (

@@ -8,7 +8,13 @@ export interface KeyPress {
 
 /** What the interface needs from the window or the phone that shows it. */
 export interface Host {
+  /** For the parts in `ui`. A screen asks for what it needs, below. */
   isDesktop: boolean
+  hasKeyboard: boolean
+  hasPointer: boolean
+  hasVolumeButtons: boolean
+  /** A browser's Back retraces every step. Android's leads to Home and then out of the app. */
+  backBehavior: 'fullHistory' | 'firstRoute'
   serifFamily: string
   /** The reader's text size where the platform does not apply it by itself. */
   textScale: number

@@ -6,6 +6,10 @@ const nothing = () => {}
 
 export const host: Host = {
   isDesktop: false,
+  hasKeyboard: false,
+  hasPointer: false,
+  hasVolumeButtons: true,
+  backBehavior: 'firstRoute',
   // The font is built into the app. iOS knows it by its PostScript name, Android by its file name.
   serifFamily: Platform.OS === 'ios' ? 'Literata-SemiBold' : 'Literata_600SemiBold',
   textScale: 1,

@@ -22,6 +22,10 @@ function startOf(area: HTMLElement) {
 
 export const host: Host = {
   isDesktop: true,
+  hasKeyboard: true,
+  hasPointer: true,
+  hasVolumeButtons: false,
+  backBehavior: 'fullHistory',
   serifFamily: 'Literata, Georgia, serif',
   textScale: parseFloat(getComputedStyle(page).fontSize) / 16 || 1,
   loadFonts() {

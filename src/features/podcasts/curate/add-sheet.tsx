@@ -10,6 +10,7 @@ import {
   Button,
   ChoiceRow,
   Cover,
+  dotted,
   EmptyState,
   Inset,
   LoadingState,
@@ -20,7 +21,7 @@ import {
   useToast,
 } from '@/ui'
 import { fetchHref } from '../links'
-import { dotted, useEpisodeWords } from '../use-episode-words'
+import { useEpisodeWords } from '../use-episode-words'
 import { ProblemBanner, ProblemState, useProblemWords } from './problem'
 import { useOutcome } from './use-outcome'
 

@@ -14,6 +14,7 @@ import {
   CheckRow,
   Chip,
   ChipRow,
+  dotted,
   EmptyState,
   FilterField,
   Inset,
@@ -25,7 +26,7 @@ import {
   useToast,
 } from '@/ui'
 import { showHref } from '../links'
-import { dotted, useEpisodeWords } from '../use-episode-words'
+import { useEpisodeWords } from '../use-episode-words'
 import { FetchProgress } from './fetch-progress'
 import { ProblemBanner } from './problem'
 

@@ -1,28 +1,22 @@
 import { router } from 'expo-router'
 import { useCallback, useState } from 'react'
-import { AddToPlaylistSheet } from '@/bindings/add-to-playlist-sheet'
-import { BookmarksSheet } from '@/bindings/bookmarks-sheet'
 import { useCore } from '@/bindings/core-context'
-import { HistorySheet } from '@/bindings/history-sheet'
+import { PlayableMenu, type MenuPart } from '@/bindings/playable-menu'
 import { useDownloadActions } from '@/bindings/use-download-actions'
-import { useHideAction } from '@/bindings/use-hide-action'
-import { useQueueActions } from '@/bindings/use-queue-actions'
 import { useRow } from '@/bindings/use-value'
 import { keyOf } from '@/core/model/refs'
 import type { ShowEpisode } from '@/core/model/playable'
 import { useTranslation } from '@/i18n'
-import { Menu, type MenuAction } from '@/ui'
+import type { MenuAction } from '@/ui'
 import { showHref } from '../links'
 import { useEpisodeWords } from '../use-episode-words'
 import { useMarkAction } from './use-mark-action'
-
-type Part = 'menu' | 'bookmarks' | 'history' | 'playlist' | null
 
 /** One menu for a whole screen, since the rows of a list are reused. */
 export function useEpisodeMenu({ linksToShow }: { linksToShow: boolean }) {
   const { episodes } = useCore()
   const [entry, setEntry] = useState<ShowEpisode | null>(null)
-  const [part, setPart] = useState<Part>(null)
+  const [part, setPart] = useState<MenuPart>(null)
   const open = useCallback(
     (chosen: ShowEpisode) => {
       setEntry(chosen)
@@ -38,8 +32,8 @@ export function useEpisodeMenu({ linksToShow }: { linksToShow: boolean }) {
 
 interface Props {
   entry: ShowEpisode
-  part: Part
-  onPart: (part: Part) => void
+  part: MenuPart
+  onPart: (part: MenuPart) => void
   linksToShow: boolean
 }
 
@@ -54,47 +48,23 @@ function useDownloadAction({ ref }: ShowEpisode): MenuAction {
 }
 
 function EpisodeMenu({ entry, part, onPart, linksToShow }: Props) {
-  const { player } = useCore()
   const { t } = useTranslation('podcasts')
-  const { t: tItem } = useTranslation('item')
-  const addToPlaylist = useTranslation('playlists').t('addTo')
-  const { ref, episode } = entry
-  const onClose = () => onPart(null)
-  const places = {
-    playableRef: ref,
-    chapters: episode.chapters,
-    onClose,
-    onJump: (fromSec: number) => void player.play(ref, { fromSec }),
+  const { ref, show, episode } = entry
+  const openShow: MenuAction = {
+    title: t('openShow'),
+    icon: 'podcast',
+    onPress: () => router.push(showHref(ref.itemId)),
   }
   return (
-    <>
-      <Menu
-        open={part === 'menu'}
-        onClose={onClose}
-        title={useEpisodeWords().title(episode)}
-        actions={[
-          useMarkAction(entry),
-          useDownloadAction(entry),
-          ...useQueueActions([ref]),
-          { title: addToPlaylist, icon: 'addToList', onPress: () => onPart('playlist') },
-          { title: tItem('bookmarks'), icon: 'bookmark', onPress: () => onPart('bookmarks') },
-          { title: tItem('history'), icon: 'history', onPress: () => onPart('history') },
-          useHideAction(ref),
-          linksToShow && {
-            title: t('openShow'),
-            icon: 'podcast',
-            onPress: () => router.push(showHref(ref.itemId)),
-          },
-        ]}
-      />
-      <AddToPlaylistSheet
-        playableRef={ref}
-        libraryId={entry.show.libraryId}
-        open={part === 'playlist'}
-        onClose={onClose}
-      />
-      <BookmarksSheet {...places} open={part === 'bookmarks'} />
-      <HistorySheet {...places} open={part === 'history'} />
-    </>
+    <PlayableMenu
+      playableRef={ref}
+      libraryId={show.libraryId}
+      title={useEpisodeWords().title(episode)}
+      chapters={episode.chapters}
+      shown={part}
+      onShow={onPart}
+      first={[useMarkAction(entry), useDownloadAction(entry)]}
+      last={linksToShow ? [openShow] : []}
+    />
   )
 }

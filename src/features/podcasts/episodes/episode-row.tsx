@@ -5,13 +5,14 @@ import { DownloadControl } from '@/bindings/download-control'
 import { ItemCover } from '@/bindings/item-cover'
 import { playableHref } from '@/bindings/links'
 import { PlayControl } from '@/bindings/play-control'
+import { useIsFinished, useIsLoaded } from '@/bindings/use-standing'
 import { useRowPart, useSelected } from '@/bindings/use-value'
 import { keyOf } from '@/core/model/refs'
 import type { ShowEpisode } from '@/core/model/playable'
 import { useFormat, useTranslation } from '@/i18n'
-import { Icon, IconButton, Row, rowHeight, space, Text, useLayout } from '@/ui'
-import { dotted, useEpisodeWords } from '../use-episode-words'
-import { useIsPlayed, useMarkAction } from './use-mark-action'
+import { dotted, Icon, IconButton, Row, rowHeight, space, Text, useLayout } from '@/ui'
+import { useEpisodeWords } from '../use-episode-words'
+import { useMarkAction } from './use-mark-action'
 
 const COVER_SIZE = 56
 
@@ -39,11 +40,8 @@ export function EpisodeRow({ entry, withShow = false, onMore }: Props) {
   const key = keyOf(ref)
   const title = words.title(episode)
   const mark = useMarkAction(entry)
-  const played = useIsPlayed(ref)
-  const isLoaded = useSelected(
-    player.state,
-    ({ playable }) => playable !== null && keyOf(playable.ref) === key,
-  )
+  const played = useIsFinished(ref)
+  const isLoaded = useIsLoaded(ref)
   const speed = useSelected(player.speed, () => player.speedOf(ref))
   const standing = useRowPart(progress.rows, key, (row) => {
     if (!row || row.positionSec === 0 || episode.durationSec === 0) return words.length(episode)

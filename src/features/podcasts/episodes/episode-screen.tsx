@@ -17,6 +17,7 @@ import { useFormat, useTranslation } from '@/i18n'
 import {
   Button,
   DetailLayout,
+  dotted,
   ErrorState,
   IconButton,
   Inset,
@@ -32,7 +33,7 @@ import {
 } from '@/ui'
 import { showHref } from '../links'
 import { CoverWithHeading, Heading } from '../masthead'
-import { dotted, useEpisodeWords } from '../use-episode-words'
+import { useEpisodeWords } from '../use-episode-words'
 import { useEpisodeMenu } from './episode-menu'
 import { useMarkAction } from './use-mark-action'
 

@@ -45,12 +45,7 @@ export function useEpisodeList(showRef: ItemRef, episodes: readonly Episode[] | 
   const inOrder = useMemo(() => inShowOrder(episodes ?? [], order), [episodes, order])
   const named = useMemo(() => titled(inOrder, text), [inOrder, text])
   const shown = useMemo(() => passing(named, filter, facts), [named, filter, facts])
-  const next = useMemo(
-    () =>
-      (isOnline ? undefined : episodeToPlay(passing(inOrder, 'downloaded', facts), facts)) ??
-      episodeToPlay(inOrder, facts),
-    [inOrder, facts, isOnline],
-  )
+  const next = useMemo(() => episodeToPlay(inOrder, facts, isOnline), [inOrder, facts, isOnline])
 
   return {
     shown,

@@ -1,0 +1,20 @@
+import { statusOf } from '@/core/model/progress'
+import { keyOf, type PlayableRef } from '@/core/model/refs'
+import { useCore } from './core-context'
+import { useRowPart, useSelected } from './use-value'
+
+export function useIsFinished(ref: PlayableRef): boolean {
+  return useRowPart(useCore().progress.rows, keyOf(ref), (row) => statusOf(row) === 'finished')
+}
+
+export function useIsDownloaded(ref: PlayableRef): boolean {
+  return useRowPart(useCore().downloads.rows, keyOf(ref), (row) => row?.state === 'complete')
+}
+
+/** Whether it is the item in the player, sounding or not. */
+export function useIsLoaded(ref: PlayableRef): boolean {
+  return useSelected(
+    useCore().player.state,
+    ({ playable }) => playable !== null && keyOf(playable.ref) === keyOf(ref),
+  )
+}
