@@ -125,7 +125,7 @@ async function serve(main: Listener, launchToken: string, options: HostOptions, 
   api.serve(sites.api)
   audio.serve(sites.audio)
   covers.serve(sites.covers)
-  for (const step of [demo.close, upstream.close, secrets.settle, rows.settle, transfers.stopAll])
+  for (const step of [demo.close, upstream.close, secrets.settle, rows.close, transfers.stopAll])
     onClose(step)
 
   return {

@@ -8,8 +8,8 @@ import { writeWhole } from './write-whole'
 const SLACK_BYTES = 256 * 1024
 
 export interface RowLog extends Storage {
-  /** Resolves once every save so far has been tried. */
-  settle(): Promise<void>
+  /** Resolves once every save so far has been tried, and what was removed has left the file too. */
+  close(): Promise<void>
 }
 
 /** An append-only file: a save writes only its own rows, and the file is rewritten when it has doubled. */
@@ -20,6 +20,7 @@ export async function openRowLog(file: string): Promise<RowLog> {
   let setAside: string | null = null
   // Null while the file cannot be appended to, as after a failed save.
   let sizeBytes = state === 'whole' ? (await stat(file)).size : null
+  let holdsRemovedRows = false
   let compactAtBytes = SLACK_BYTES
   for (const [key, json] of rows) compactAtBytes += 2 * (key.length + json.length)
 
@@ -32,6 +33,7 @@ export async function openRowLog(file: string): Promise<RowLog> {
   async function compact(): Promise<number> {
     const content = formatLog(rows)
     await writeWhole(file, content)
+    holdsRemovedRows = false
     sizeBytes = Buffer.byteLength(content)
     compactAtBytes = 2 * sizeBytes + SLACK_BYTES
     return sizeBytes
@@ -57,6 +59,7 @@ export async function openRowLog(file: string): Promise<RowLog> {
   async function write(changes: Change[]) {
     await append(formatLine(changes))
     applyChanges(rows, changes)
+    holdsRemovedRows ||= changes.some(([, json]) => json === null)
     if ((sizeBytes ?? 0) < compactAtBytes) return
     // The save already stands, so a disk too full for the rewrite only puts the rewrite off.
     await compact().catch(() => (compactAtBytes += SLACK_BYTES))
@@ -64,7 +67,10 @@ export async function openRowLog(file: string): Promise<RowLog> {
 
   return {
     write: (changes) => inOrder(() => write(changes)),
-    settle: () => inOrder(async () => {}),
+    close: () =>
+      inOrder(async () => {
+        if (holdsRemovedRows) await compact().catch(() => {})
+      }),
     load: () =>
       inOrder(async () => {
         const loaded = { entries: [...rows], setAside }

@@ -142,3 +142,16 @@ test('a cache removes by prefix, and treats a file cut short as missing', async 
     await truncate(join(folder, name), (await stat(join(folder, name))).size - 1)
   expect(await cache.read('bb/1')).toBeNull()
 })
+
+test('what was deleted is gone from the file once the log is closed', async () => {
+  const file = await newFile()
+  const log = await openRowLog(file)
+  await log.write([
+    ['kept', '1'],
+    ['history', '"A Private Title"'],
+  ])
+  await log.write([['history', null]])
+  await log.close()
+  expect(await readFile(file, 'utf8')).not.toContain('Private')
+  expect(await reopen(file)).toEqual({ rows: { kept: '1' }, setAside: null })
+})
