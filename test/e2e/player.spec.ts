@@ -178,7 +178,7 @@ test('without the server, the player’s Play works while a paused stream is ope
   await expectSound(page)
 
   await app.restart('/player')
-  await expect(page.getByText('Not downloaded')).toBeVisible()
+  await expect(page.getByText('Not downloaded').filter({ visible: true })).toBeVisible()
   await expect(button(page, 'Play')).toBeDisabled()
   await app.goOnline()
   await button(page, 'Play').click()

@@ -139,3 +139,26 @@ test('only the true end finishes a book, and Play then starts it over', async ()
   await wait(3)
   expect([heard().positionSec, row('weir').finishedAtMs]).toEqual([expect.closeTo(3), null])
 })
+
+test.each([
+  ['closing it', ({ player }) => player.close()],
+  ['switching server', ({ device, until }, otherId) => until(device.core.accounts.switchTo(otherId))],
+])('an idle player leaves the newer place of an episode alone on %s', async (_, leave) => {
+  const shows = [{ id: 'notes', title: 'Notes', episodes: [{ id: 'e1', title: 'One', durationSec: 3600 }] }]
+  const listener = await createListener({ server: { library: { shows } } })
+  const { device, player, play, wait, until, control, addServer, signIn } = listener
+  const { accountId } = device.ref('notes')
+  addServer('https://other.test', { seed: 2 })
+  const otherId = await signIn(device, undefined, 'https://other.test')
+  await until(device.core.accounts.switchTo(accountId))
+  await play('notes', 10, { episodeId: 'e1', fromSec: 290 })
+  player.pause()
+  device.setLocked(true)
+  await wait(30)
+
+  control.listen('notes', { episode: 'e1', toSec: 1500, listenedSec: 1200 })
+  device.setLocked(false)
+  await leave(listener, otherId)
+  await wait(40)
+  expect(control.progress('notes', { episode: 'e1' }).currentTime).toBe(1500)
+})
