@@ -1,6 +1,8 @@
 const forbid = (name, comment, from, to) => ({ name, comment, severity: 'error', from, to })
 const layer = (name) => `^src/${name}/`
 
+const FOUNDATION = '^src/core/(foundation|log/|settings/|store/|time/)'
+
 module.exports = {
   forbidden: [
     forbid(
@@ -8,6 +10,12 @@ module.exports = {
       'Imports run one way.',
       {},
       { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+    ),
+    forbid(
+      'no-cycles-of-types',
+      'In the app and the host, types run one way too.',
+      { path: '^(src|desktop)/' },
+      { circular: true },
     ),
     forbid('no-unresolved', 'Every import must exist.', {}, { couldNotResolve: true }),
     forbid(
@@ -26,6 +34,66 @@ module.exports = {
         path: '^src/',
         pathNot: layer('core/model'),
       },
+    ),
+    forbid(
+      'ports-are-plain',
+      'A port names only the model.',
+      { path: layer('core/ports') },
+      { path: '^src/', pathNot: layer('core/(ports|model)') },
+    ),
+    forbid(
+      'api-below-services',
+      'Server shapes are mapped to the model, whichever service asked.',
+      { path: layer('core/api') },
+      { path: '^src/', pathNot: [layer('core/(api|model|ports)'), '^src/core/foundation'] },
+    ),
+    forbid(
+      'foundation-below-services',
+      'What every service is built on knows none of them.',
+      { path: FOUNDATION },
+      { path: '^src/', pathNot: [FOUNDATION, layer('core/(model|ports)')] },
+    ),
+    forbid(
+      'one-wiring',
+      'Only the runtime builds a core.',
+      { path: '^src/', pathNot: '^src/runtime' },
+      { path: '^src/core/create-core', dependencyTypesNot: ['type-only'] },
+    ),
+    forbid(
+      'runtime-at-the-top',
+      'Screens get the core from the context.',
+      { path: '^src/', pathNot: '^src/app/_layout' },
+      { path: '^src/runtime' },
+    ),
+    forbid(
+      'routes-only-mount',
+      'A route combines screens and holds no logic.',
+      { path: layer('app') },
+      { path: layer('(core|bindings|ui|i18n)') },
+    ),
+    forbid(
+      'screens-never-touch-a-port',
+      'Screens go through the services.',
+      { path: layer('(features|bindings)') },
+      { path: layer('core/ports') },
+    ),
+    forbid(
+      'ui-through-its-index',
+      'The index is the list of parts that a screen may use.',
+      { path: layer('(app|features|bindings)') },
+      { path: layer('(ui|i18n)'), pathNot: '^src/(ui|i18n)/index' },
+    ),
+    forbid(
+      'platform-files-in-their-place',
+      'Only adapters and the design system have a file per platform.',
+      { path: '^src/.*\\.(web|native|ios|android)\\.tsx?$', pathNot: layer('(platform|ui)') },
+      {},
+    ),
+    forbid(
+      'phone-and-desktop-apart',
+      'Neither bundle holds the adapters of the other.',
+      { path: '^src/platform/(phone|desktop)/' },
+      { path: layer('platform/(phone|desktop)'), pathNot: '^src/platform/$1/' },
     ),
     forbid(
       'ui-knows-no-core',

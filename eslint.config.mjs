@@ -51,10 +51,22 @@ export default tseslint.config(
     },
   },
   {
-    files: ['src/features/**/*.tsx', 'src/bindings/**/*.tsx', 'src/app/**/*.tsx'],
+    files: ['src/{app,features,bindings}/**/*.{ts,tsx}'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Platform'],
+          message: 'Platform checks belong in platform and ui.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector: 'MemberExpression[property.name=/^(isDesktop|platform)$/]',
+          message: 'Ask the host what it can do, not which it is.',
+        },
         { selector: 'JSXText[value=/\\p{L}/u]', message: 'Visible text goes through t().' },
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]',

@@ -2,7 +2,7 @@ import { type Random, seededRandom } from './random'
 import type { BookSpec, EpisodeSpec, LibrarySpec } from './specs'
 import { GENRES, LATIN, OTHER_SCRIPTS, type Vocabulary } from './words'
 
-export const MAX_GENERATED_BOOKS = 100_000
+const MAX_GENERATED_BOOKS = 100_000
 const HOUR_MS = 3_600_000
 
 function paragraph(random: Random): string {

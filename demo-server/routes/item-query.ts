@@ -5,7 +5,7 @@ import type { State } from '../state/state'
 import { sizeOf } from '../wire/files'
 import { authorId, lastFirst, seriesId } from '../wire/metadata'
 
-export interface ItemQuery {
+interface ItemQuery {
   sort?: string
   desc?: boolean
   filter?: string

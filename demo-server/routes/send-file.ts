@@ -18,7 +18,7 @@ function stream(bytes: Bytes, start: number, end: number): ReadableStream<Uint8A
   )
 }
 
-export interface FileFacts {
+interface FileFacts {
   type: string
   modifiedAtMs: number
   /** Set on the download route, which answers 500 to a range past the end. */

@@ -13,7 +13,7 @@ export interface EpisodeFetch {
   startedAtMs: number | null
 }
 
-export function fetchJson(state: State, fetch: EpisodeFetch, outcome?: 'done' | 'failed') {
+function fetchJson(state: State, fetch: EpisodeFetch, outcome?: 'done' | 'failed') {
   return {
     id: fetch.id,
     episodeDisplayTitle: fetch.episode.title,

@@ -17,7 +17,7 @@ export interface OpenSession {
   transcoder: { from: number; to: number; missesLeft: number }
 }
 
-export interface SessionReport {
+interface SessionReport {
   id: string
   libraryItemId: string
   episodeId?: string | null

@@ -11,7 +11,7 @@ import { openWindow } from '../system/window'
 import type { Arguments } from './arguments'
 
 /** Where this copy of the app is. */
-export interface Installation {
+interface Installation {
   command: Command
   pages: Pages
   demoAssetsDir?: string

@@ -8,7 +8,7 @@ import { parseContentRange } from '../http/byte-range'
 import type { Upstream } from '../relay/upstream'
 import { originOf, partialOf } from './folder'
 
-export interface FileJob {
+interface FileJob {
   file: string
   routeId: string
   sourcePath: string

@@ -8,7 +8,7 @@ import type { DownloadFolder } from './folder'
 
 export type Transfers = ReturnType<typeof createTransfers>
 
-export interface TransferTiming {
+interface TransferTiming {
   stallMs: number
   /** Waits between tries while no window is there to decide. */
   retryMs: number[]

@@ -12,7 +12,7 @@ const LIST_WINDOWS_ROOTS =
   'Get-ChildItem Cert:\\CurrentUser\\Root | ForEach-Object { [Convert]::ToBase64String($_.RawData) }'
 
 /** A command's output, or null when it fails. */
-export type Run = (command: string, args: string[], input?: string) => Promise<string | null>
+type Run = (command: string, args: string[], input?: string) => Promise<string | null>
 
 const runCommand: Run = (command, args, input) =>
   new Promise((resolve) => {

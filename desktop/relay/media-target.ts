@@ -1,6 +1,6 @@
 import type { HostContext } from '../http/context'
 
-export interface MediaTarget {
+interface MediaTarget {
   routeId: string
   path: string
 }

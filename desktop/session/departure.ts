@@ -1,5 +1,3 @@
-export type Departure = ReturnType<typeof createDeparture>
-
 /** A page that is loading, or one whose computer has just woken, gets this many times as long. */
 const DOUBT = 6
 

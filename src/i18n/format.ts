@@ -82,5 +82,3 @@ export function createFormat(t: TFunction, locale: string) {
     },
   }
 }
-
-export type Format = ReturnType<typeof createFormat>

@@ -1,2 +1,1 @@
-export type { Format } from './format'
 export { LocaleProvider, useFormat, useTranslation } from './provider'

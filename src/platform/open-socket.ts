@@ -1,7 +1,7 @@
 import { io } from 'socket.io-client'
 import type { Socket, SocketListener } from '@/core/ports'
 
-export interface SocketTarget {
+interface SocketTarget {
   /** An origin. socket.io would take a path here for a namespace. */
   url: string
   path: string

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test'
 import { ACCOUNTS } from '../../demo-server'
 import { expect, expectSound, signInThrough, soundOf, test } from './support'
 import { expectAccessible } from './support/access'
+import { tab } from './support/controls'
 
 const series = (sequence: string) => [{ name: 'Coast', sequence }]
 const library = {
@@ -21,7 +22,6 @@ const library = {
 test.use({ serverOptions: { library }, contextOptions: { reducedMotion: 'reduce' } })
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).first()
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true })
 const heading = (page: Page, name: string | RegExp) =>
   page.getByRole('heading', { name, exact: true }).first()
 
@@ -42,7 +42,7 @@ async function tabTo(page: Page, target: Locator) {
   throw new Error(`Tab never reached ${target}`)
 }
 
-test('Scenario 24: by keyboard alone, named controls open, download, play and seek a book and pick a chapter', async ({
+test('by keyboard alone, named controls open, download, play and seek a book and pick a chapter', async ({
   app,
   page,
 }) => {

@@ -1,4 +1,5 @@
 import { expect, expectSound, soundOf, test } from './support'
+import { pressPlay } from './support/controls'
 
 const books = [
   { id: 'bells', title: 'Three Bells', files: [4, 30, 30] },
@@ -6,18 +7,12 @@ const books = [
 ]
 test.use({ serverOptions: { library: { books }, hlsMisses: 3 } })
 
-const play = (page) =>
-  page
-    .getByRole('main')
-    .getByRole('button', { name: /^(Play|Resume)/ })
-    .first()
-    .click()
 const elements = (page) => page.evaluate(() => [...document.querySelectorAll('audio')].map(({ src }) => src))
 
 test('the next file is opened ahead and takes over by itself', async ({ app, page }) => {
   await app.signIn()
   await app.open('/item/bells')
-  await play(page)
+  await pressPlay(page)
   await expect.poll(() => elements(page)).toHaveLength(2)
   const [, ahead] = await elements(page)
   await expect.poll(async () => (await soundOf(page))?.src).toBe(ahead)
@@ -33,7 +28,7 @@ test('a file that the browser cannot decode plays as a transcode from the saved 
   server.control.setProgress('lossless', { currentTime: 120 })
   await app.signIn()
   await app.open('/item/lossless')
-  await play(page)
+  await pressPlay(page)
   await expectSound(page)
   expect((await soundOf(page))?.offsetSec).toBeGreaterThan(80)
   const segments = server.control.requests.filter(({ path }) => path.endsWith('.ts'))
@@ -49,7 +44,7 @@ test('a refused audio request is not taken for a format that needs a transcode',
   await app.signIn()
   server.control.fault({ kind: 'status', status: 401, route: /\/file\/|\/track\//, times: 2 })
   await app.open('/item/bells')
-  await play(page)
+  await pressPlay(page)
   await expectSound(page)
   expect(server.control.requests.filter(({ path }) => path.includes('/hls/'))).toEqual([])
 })
@@ -68,7 +63,7 @@ test.describe('with a shelf full of covers', () => {
       .getByRole('button', { name: /^Volume/ })
       .first()
       .click()
-    await play(page)
+    await pressPlay(page)
     await expect.poll(async () => (await soundOf(page))?.offsetSec).toBeGreaterThan(1)
     await page
       .getByRole('button', { name: /^Pause/ })

@@ -1,13 +1,7 @@
 import { expect, expectSound, soundOf, test } from './support'
+import { pressPlay } from './support/controls'
 
 test.use({ serverOptions: { library: { books: [{ id: 'tide', title: 'Tide', durationSec: 600 }] } } })
-
-const play = (page) =>
-  page
-    .getByRole('main')
-    .getByRole('button', { name: /^(Play|Resume)/ })
-    .first()
-    .click()
 
 test('a second window takes over at the same place, and the first falls silent', async ({
   app,
@@ -17,14 +11,14 @@ test('a second window takes over at the same place, and the first falls silent',
   server.control.setProgress('tide', { currentTime: 300 })
   await app.signIn()
   await app.open('/item/tide')
-  await play(page)
+  await pressPlay(page)
   await expectSound(page)
 
   const second = await page.context().newPage()
   await app.open('/item/tide', second)
   await expect(page.getByText('The app is open in another window.')).toBeVisible()
   expect(await soundOf(page)).toBeNull()
-  await play(second)
+  await pressPlay(second)
   await expectSound(second)
   expect((await soundOf(second))?.offsetSec).toBeGreaterThan(280)
 
@@ -65,7 +59,7 @@ test.describe('without a keychain', () => {
     await expect(page.getByRole('heading', { name: 'Continue listening' })).toBeVisible()
     await app.restart()
     await openBook()
-    await play(page)
+    await pressPlay(page)
     await expectSound(page)
   })
 })

@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import AxeBuilder from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
 import { expect, expectSound, soundOf, test } from './support'
+import { tab } from './support/controls'
 
 const book = (id: string, title: string, sequence: string, files: number[]) => ({
   id,
@@ -14,7 +15,6 @@ test.use({
   serverOptions: { library: { books: [book('tide', 'Tide', '1', [60, 60]), book('ebb', 'Ebb', '2', [60])] } },
 })
 
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true })
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('main').getByRole('button', { name, exact: true })
 

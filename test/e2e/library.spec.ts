@@ -132,10 +132,7 @@ test.describe('a long list', () => {
   }))
   test.use({ serverOptions: { library: { books: many } }, viewport: { width: 360, height: 740 } })
 
-  test('Scenario 21: Jump to reaches the end of Titles, an initial, and the start again', async ({
-    app,
-    page,
-  }) => {
+  test('Jump to reaches the end of Titles, an initial, and the start again', async ({ app, page }) => {
     async function jumpTo(place: string) {
       await button(page, 'Jump to').click()
       await page.getByRole('dialog').getByRole('button', { name: place, exact: true }).click()

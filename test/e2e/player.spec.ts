@@ -1,4 +1,5 @@
 import { expect, expectSound, soundOf, test } from './support'
+import { button } from './support/controls'
 
 const series = (sequence) => [{ name: 'Lamps', sequence }]
 const books = [
@@ -11,7 +12,6 @@ let serverAheadMs = 0
 test.use({ serverOptions: { library: { books }, now: () => Date.now() + serverAheadMs } })
 test.beforeEach(() => void (serverAheadMs = 0))
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' })
 const scrubber = (page) => page.getByRole('slider', { name: 'Position' })
 const currentChapter = (page) => page.getByRole('main').locator('[aria-current]')
 const expectSilence = (page) => expect.poll(async () => (await soundOf(page)).playing).toBe(false)

@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
 import { ACCOUNTS } from '../../demo-server/options'
 import { expect, expectSound, soundOf, test } from './support'
+import { button, tab } from './support/controls'
 
 const DAY_MS = 86_400_000
 const roads = {
@@ -20,8 +21,6 @@ const roads = {
 }
 test.use({ serverOptions: { library: { books: 1, shows: [roads] } } })
 
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true })
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true })
 const violations = async (page: Page) =>
   (await new AxeBuilder({ page }).analyze()).violations.map(({ id }) => id)

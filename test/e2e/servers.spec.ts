@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 import { ACCOUNTS, startStandIn } from '../../demo-server'
 import { expect, expectSound, signInThrough, soundOf, test } from './support'
+import { button } from './support/controls'
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
 const field = (page: Page, name: string) => page.getByLabel(name, { exact: true })
 
 test.use({ serverOptions: { library: { books: [{ id: 'b1', title: 'Tide', files: [300] }] } } })

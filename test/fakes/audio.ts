@@ -13,7 +13,7 @@ import type { ManualClock } from './clock'
 const TICK_MS = 500
 const SEGMENT_SEC = 6
 
-export interface FakeAudioOptions {
+interface FakeAudioOptions {
   /** With it, http sources are really asked for, a buffer at a time, so that tokens and outages matter. */
   fetch?: (url: string, init: { headers: Record<string, string> }) => Promise<Response>
 }
@@ -184,5 +184,3 @@ export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions 
       ),
   }
 }
-
-export type FakeAudio = ReturnType<typeof createFakeAudio>

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 
 /** Lets promises, and replies from the in-process stand-in, run to completion. */
-export async function settle(turns = 3) {
+async function settle(turns = 3) {
   for (let turn = 0; turn < turns; turn++) await nextTurn()
 }
 

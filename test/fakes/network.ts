@@ -2,7 +2,7 @@ import type { Network, Route, SignInBrowser, Socket, SocketListener } from '../.
 
 export type OpenSocket = (route: Route, listener: SocketListener) => Socket
 
-export interface FakeNetwork extends Network {
+interface FakeNetwork extends Network {
   routes: Map<string, Route>
 }
 

@@ -1,7 +1,7 @@
 import { ACCOUNTS } from '../../demo-server/options'
 import { ADDRESS, createWorld } from '../fakes/world'
 
-export const LIBRARY = { books: [{ id: 'b1', title: 'Tide', files: [600, 600] }] }
+const LIBRARY = { books: [{ id: 'b1', title: 'Tide', files: [600, 600] }] }
 export const GATE = { name: 'X-Gate', value: 'open-sesame' }
 
 /** A device, not yet signed in, whose every request is recorded. `intercept` may answer in a server's place. */
@@ -65,6 +65,12 @@ export async function setUp(serverOptions = {}, deviceOptions = {}) {
     },
     serverSec: () => world.control.progress('b1')?.currentTime ?? 0,
   }
+}
+
+export async function signedIn(serverOptions = {}, deviceOptions = {}) {
+  const context = await setUp(serverOptions, deviceOptions)
+  await context.signIn()
+  return context
 }
 
 export const redirect = (to: string) => new Response(null, { status: 301, headers: { location: to } })

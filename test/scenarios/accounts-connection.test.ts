@@ -1,15 +1,9 @@
 import * as v from 'valibot'
 import { expect, test } from 'vitest'
 import { MAX_REPLY_BYTES } from '@/core/api/errors'
-import { failWith, GATE, redirect, setUp } from './account-setup'
+import { failWith, GATE, redirect, setUp, signedIn } from './account-setup'
 
 const HOUR_MS = 3_600_000
-
-async function signedIn(serverOptions = {}, deviceOptions = {}) {
-  const context = await setUp(serverOptions, deviceOptions)
-  await context.signIn()
-  return context
-}
 
 test.each([
   { kind: 'refuse' },

@@ -1,15 +1,9 @@
 import { expect, test } from 'vitest'
 import { ADDRESS } from '../fakes/world'
-import { setUp } from './account-setup'
+import { setUp, signedIn } from './account-setup'
 
 const AWAY = 'https://away.test'
 const BASIC = { status: 401, headers: { 'www-authenticate': 'Basic realm="Private"' } }
-
-async function signedIn(serverOptions = {}) {
-  const context = await setUp(serverOptions)
-  await context.signIn()
-  return context
-}
 
 test.each(['2.26.0', '2.36.0'])(
   'a new book syncs with %s behind a proxy that replaces its errors with pages',

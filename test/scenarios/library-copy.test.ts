@@ -39,7 +39,7 @@ async function copied(books, options = {}) {
   return { world, device, ...wire, bookPages, reopen }
 }
 
-test('Scenario 21: a big library starts on its saved Home, finds its last title, and asks for no item', async () => {
+test('a big library starts on its saved Home, finds its last title, and asks for no item', async () => {
   const { world, device, seen, forget, bookPages } = await copied(10_000)
   expect(itemsOf(device)).toHaveLength(10_000)
   expect(seen.paths.length).toBeLessThan(80)

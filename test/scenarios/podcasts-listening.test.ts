@@ -123,6 +123,7 @@ test('a show’s filters and its Play button follow what was heard and downloade
   expect(ids(passing(all, 'downloaded', facts))).toEqual(['e9'])
   expect(ids(titled(all, ' society CAFE'))).toEqual(['e7'])
   expect(episodeToPlay(all, facts, true).id).toBe('e5')
+  expect(episodeToPlay(all, facts, false).id).toBe('e9')
   progress.markFinished(device.ref('show', 'e5'), 600)
   expect(episodeToPlay(all, facts, true).id).toBe('e1')
 })

@@ -37,7 +37,7 @@ export const gradient = (id: string, colours: string[], direction = 'x2="0" y2="
     .map((colour, index) => `<stop offset="${index / (colours.length - 1)}" stop-color="${colour}"/>`)
     .join('')}</linearGradient>`
 
-export interface Lettering {
+interface Lettering {
   font: string
   size: number
   fill: string

@@ -1,6 +1,6 @@
 import { ProblemError } from './problem'
 
-export interface TypedAddress {
+interface TypedAddress {
   /** Null when none was typed. */
   scheme: 'http' | 'https' | null
   /** Host, port and path, likeliest first. A path may be the server's own or one of its web pages. */

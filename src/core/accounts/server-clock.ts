@@ -16,7 +16,7 @@ const DATE_LAG_MS = 500
  * A Date header bounds the difference between the clocks. The highest lower bound is kept, since a
  * position stamped in the server's future would block later ones. It drops only when a clock is reset.
  */
-export function nextOffsetMs(offsetMs: number | undefined, reply: HttpReply): number | undefined {
+function nextOffsetMs(offsetMs: number | undefined, reply: HttpReply): number | undefined {
   const dateMs = Date.parse(reply.header('date') ?? '')
   const isFromCache = reply.header('age') !== null
   if (Number.isNaN(dateMs) || isFromCache || reply.answeredAtMs < reply.askedAtMs) return offsetMs

@@ -18,7 +18,7 @@ import type { ServerClock } from './server-clock'
 import { atMost } from './steps'
 import { createVault } from './vault'
 
-export interface SessionContext {
+interface SessionContext {
   http: Http
   table: Table<Account>
   clockOf(accountId: string): ServerClock

@@ -95,7 +95,7 @@ export const expandedItem = v.object({
   }),
 })
 
-export type ExpandedItem = v.InferOutput<typeof expandedItem>
+type ExpandedItem = v.InferOutput<typeof expandedItem>
 
 /** A list's row. The server joins its names with commas, so `item` has none until they are split. */
 export interface ListRow {

@@ -104,5 +104,3 @@ export const batchRequest = (itemIds: string[]) => ({
 
 /** What the socket's events about items, series, authors and collections have in common. */
 export const libraryEvent = v.object({ id: v.string(), libraryId: v.optional(v.string()) })
-
-export { coverPath } from './paths'

@@ -18,8 +18,6 @@ interface Retry {
   isDue: boolean
 }
 
-export type Queue = ReturnType<typeof createQueue>
-
 /** Keeps two downloads running. Runs and retries go by folder, which is new each time that an item is added. */
 export function createQueue(parts: Parts, attempt: Attempt) {
   const { ports, records, meters, obstacles, transfers, scheduler } = parts

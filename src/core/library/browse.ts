@@ -21,7 +21,7 @@ export interface TitlesView {
 }
 
 /** What the listener has done with one account's items. */
-export interface Marks {
+interface Marks {
   accountId: string
   progress: readonly Progress[]
   downloads: readonly Download[]

@@ -8,7 +8,7 @@ export const CHECK_INTERVAL_MS = 10 * 60_000
 /** Whether the listener asked for a refresh, is using the library, or only might. */
 export type Demand = 'asked' | 'in-use' | 'speculative'
 
-export interface CopyFacts {
+interface CopyFacts {
   demand: Demand
   onCellular: boolean
   complete: boolean

@@ -1,5 +1,5 @@
 import type { Accounts } from '../accounts/contract'
-import { coverPath } from '../api/library-requests'
+import { coverPath } from '../api/paths'
 import type { Libraries } from './contract'
 
 // 400 is the server's default, so it has usually resized that one already.

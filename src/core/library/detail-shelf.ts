@@ -3,7 +3,7 @@ import type { AccountCache } from './account-cache'
 
 export const SAVED_DETAILS = { maxCount: 500, maxChars: 40e6 }
 
-export interface SavedDetail {
+interface SavedDetail {
   item: ItemDetail
   etag: string | null
 }

@@ -18,7 +18,7 @@ export interface Group {
   items: ItemSummary[]
 }
 
-export function namesOf(item: ItemSummary, kind: NamedKind): readonly string[] {
+function namesOf(item: ItemSummary, kind: NamedKind): readonly string[] {
   if (kind === 'series') return item.series.map(({ name }) => name)
   return kind === 'author' ? item.authors : item.narrators
 }

@@ -7,14 +7,14 @@ const CHUNK_SIZE = 250
 const CHUNKS_READ_AT_ONCE = 4
 
 /** What was last seen of one of the server's pages. Its items carry its stamp. */
-export interface PageMark {
+interface PageMark {
   etag: string | null
   total: number
   stamp: number
   unreadableCount: number
 }
 
-export interface Manifest {
+interface Manifest {
   pages: (PageMark | null)[]
   newest: { etag: string | null; total: number } | null
   /** Whether every page has been read at some time. */

@@ -13,8 +13,7 @@ export const GLIMPSE_COUNT = 20
 /** A first Home's covers would otherwise queue behind the pages, on the link and in the server. */
 const COVERS_HEAD_START_MS = 500
 
-export type UpdateOutcome =
-  { kind: 'settled' | 'moved' | 'spared' } | { kind: 'too-many-items'; total: number }
+type UpdateOutcome = { kind: 'settled' | 'moved' | 'spared' } | { kind: 'too-many-items'; total: number }
 
 interface Update {
   source: Source

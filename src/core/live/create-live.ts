@@ -11,7 +11,7 @@ interface Line {
   onBroken(): void
 }
 
-export interface Live {
+interface Live {
   /** Keeps a socket open to this address, or none for null. */
   follow(address: string | null): void
   on(event: string, listener: (payload: unknown) => void): Unsubscribe

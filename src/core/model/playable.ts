@@ -1,4 +1,3 @@
-import type { Audio } from '../ports/audio'
 import type { Episode, ItemDetail, ItemSummary, Playable } from './item'
 import type { PlayableRef } from './refs'
 
@@ -46,6 +45,10 @@ export function playableOfEpisode({ ref, show, episode }: ShowEpisode): Playable
   )
 }
 
-export function isDecodable({ tracks }: Playable, audio: Pick<Audio, 'canDecode'>): boolean {
+interface Decoder {
+  canDecode(mimeType: string, codec: string | null): boolean
+}
+
+export function isDecodable({ tracks }: Playable, audio: Decoder): boolean {
   return tracks.every(({ mimeType, codec }) => audio.canDecode(mimeType, codec))
 }

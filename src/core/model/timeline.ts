@@ -1,7 +1,7 @@
 /** Anything that is played in order: an item's files, or the one stream that stands for them. */
 type Parts = readonly { durationSec: number }[]
 
-export interface PlaceInParts {
+interface PlaceInParts {
   index: number
   offsetSec: number
 }

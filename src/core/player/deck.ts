@@ -10,7 +10,7 @@ import { createReel, type Reel } from './reel'
 import type { Supply } from './supply'
 import { createTransport } from './transport'
 
-export interface DeckHost {
+interface DeckHost {
   playable(): Playable
   /** Cues are never reused, so that a late event from another item is known for what it is. */
   nextCue(): number

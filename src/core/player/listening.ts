@@ -10,7 +10,7 @@ import { rewoundSec } from './smart-rewind'
 import { createSupply } from './supply'
 import { watchPlayable } from './watch-playable'
 
-export interface ListeningHost {
+interface ListeningHost {
   nextCue(): number
   stateChanged(state: PlayerState): void
   /** The position changed other than by playing. */

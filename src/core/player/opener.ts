@@ -7,7 +7,7 @@ import { findPlayable } from './find-playable'
 import type { PlaybackServices } from './services'
 import type { Slot } from './slot'
 
-export interface PlayOptions {
+interface PlayOptions {
   /** Whether the listener is at the screen, and can be asked. */
   attended: boolean
   fromSec?: number

@@ -5,8 +5,6 @@ import type { Log } from '../log/log'
 import type { PlayableRef } from '../model/refs'
 import { createTurns } from '../model/turns'
 
-export type ServerStream = ReturnType<typeof createServerStream>
-
 /** The server's open session for one item. Its steps take turns, since opening one closes the one before. */
 export function createServerStream(connection: Connection, ref: PlayableRef, deviceInfo: object, log: Log) {
   let open: { method: 'direct' | 'transcode'; stream: Stream; leadSec?: number } | null = null

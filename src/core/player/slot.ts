@@ -10,7 +10,7 @@ import type { PlaybackServices } from './services'
 import { createSpeeds } from './speeds'
 import { createUndoOffer } from './undo-offer'
 
-export type PlaybackEvent =
+type PlaybackEvent =
   | { type: 'heard'; listenedSec: number }
   | { type: 'placed' }
   | { type: 'loaded' }

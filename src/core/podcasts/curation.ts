@@ -16,7 +16,7 @@ import { serverPathOf } from './folder-name'
 import { outcomeOf, PodcastError } from './outcome'
 import { episodesNotIn } from './same-episode'
 
-export type ShowSource = Pick<DirectoryResult, 'feedUrl' | 'directoryId'> & Partial<DirectoryResult>
+type ShowSource = Pick<DirectoryResult, 'feedUrl' | 'directoryId'> & Partial<DirectoryResult>
 
 interface Services {
   accounts: Pick<Accounts, 'activeId' | 'connection'>

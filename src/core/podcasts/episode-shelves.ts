@@ -25,7 +25,7 @@ export interface ShelfServices {
   episodes: EpisodeIndex
 }
 
-export interface EpisodeShelves {
+interface EpisodeShelves {
   inProgress: readonly ShowEpisode[]
   /** The newest that are not played. Null until there is a saved list or a reply. */
   latest: readonly ShowEpisode[] | null

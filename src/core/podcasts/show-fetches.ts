@@ -24,7 +24,7 @@ const SHOW_CHECK_MS = 15_000
 /** Show notes travel with each episode, and the server refuses a body over 10 MB. */
 const EPISODES_PER_REQUEST = 100
 
-export interface FetchServices {
+interface FetchServices {
   accounts: Pick<Accounts, 'rows' | 'connection'>
   details: Details
 }

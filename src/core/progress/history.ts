@@ -11,8 +11,6 @@ const entrySchema = v.object({
   atMs: v.number(),
 })
 
-export type History = ReturnType<typeof openHistory>
-
 export function openHistory(store: UserStore) {
   const rows = store.table('history', v.object({ entries: v.array(entrySchema) }))
   return {

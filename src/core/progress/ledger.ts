@@ -8,7 +8,7 @@ import { openHistory } from './history'
 import { blankRow, changedHere, progressRowSchema, type ProgressRow } from './progress-row'
 import { openSessions, roundedSec } from './sessions'
 
-export interface Heard {
+interface Heard {
   ref: PlayableRef
   durationSec: number
   positionSec: number

@@ -3,13 +3,13 @@ import type { Place } from '../model/progress'
 import type { HistoryEntry } from './contract'
 import type { ProgressRow } from './progress-row'
 
-export interface Merged {
+interface Merged {
   row: ProgressRow
   /** The place that did not stand. */
   history: HistoryEntry | null
 }
 
-export interface MergeMoment {
+interface MergeMoment {
   nowMs: number
   /** When the row last changed before a Play or seek that was made without knowing the server's record. */
   uninformedSinceMs?: number

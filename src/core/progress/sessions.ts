@@ -18,7 +18,6 @@ const sessionSchema = v.object({
 })
 
 export type Session = v.InferOutput<typeof sessionSchema>
-export type Sessions = ReturnType<typeof openSessions>
 
 const NEW_SESSION_AFTER_MS = 30 * 60_000
 

@@ -7,13 +7,13 @@ import { oneAtATime } from '../model/turns'
 import { find, type ResultSection } from './find'
 import { buildWordIndex, type WordIndex } from './word-index'
 
-export interface Finder {
+interface Finder {
   /** False while some library has not been copied or prepared in full. */
   complete: boolean
   find(query: string): ResultSection[]
 }
 
-export interface Search {
+interface Search {
   /** Covers all libraries of the active account, and is replaced when they change. */
   finder: ReadableAtom<Finder>
   /** Says that the listener is about to search, so that libraries left uncopied to save data are now wanted. */

@@ -4,7 +4,7 @@ import { each, type Work } from '../library/slices'
 import { fold, wordsOf } from '../model/text'
 
 /** Where a word stands in an entry. A higher one counts for more. */
-export const FIELD = { narrator: 0, subtitle: 1, authorOrSeries: 2, name: 3, startOfName: 5 }
+const FIELD = { narrator: 0, subtitle: 1, authorOrSeries: 2, name: 3, startOfName: 5 }
 export const FIELD_COUNT = 8
 
 export const RESULT_KINDS = ['book', 'podcast', ...NAMED_KINDS] as const

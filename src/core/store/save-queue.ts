@@ -3,7 +3,7 @@ import type { Log } from '../log/log'
 import type { Storage } from '../ports'
 import type { Scheduler } from '../time/scheduler'
 
-export interface SaveQueue {
+interface SaveQueue {
   /** Why the last save failed, until one succeeds. */
   failure: ReadableAtom<string | null>
   add(key: string, json: string | null): void

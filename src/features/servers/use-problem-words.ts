@@ -5,7 +5,7 @@ import type { Problem } from '@/core/accounts/problem'
 import { useTranslation } from '@/i18n'
 
 /** A field's own error is one line beside it. Anything else is a notice above the form's button. */
-export type ProblemWords =
+type ProblemWords =
   | { place: 'address' | 'password' | 'apiKey' | 'headers'; title: string }
   | { place: 'notice'; title: string; detail?: string }
 

@@ -83,7 +83,7 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
   async function submit(next: Way, allowHttp = httpAllowedFor === address) {
     if (state !== 'editing') return
     // The outcome appears at the foot of the form, which the keyboard would cover.
-    if (!host.isDesktop) Keyboard.dismiss()
+    if (!host.hasKeyboard) Keyboard.dismiss()
     attempt.current = new AbortController()
     setWay(next)
     const result = await follow(run(next, allowHttp, attempt.current.signal))

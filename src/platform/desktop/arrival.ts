@@ -1,5 +1,5 @@
 /** What the script in public/index.html has done before the bundle runs. */
-export interface Arrival {
+interface Arrival {
   /** The start of every path that the host guards. It holds this window's key. */
   root: string
   /** Null in a window that has stepped aside for another. */

@@ -11,7 +11,7 @@ import { Tap, type TapProps } from './tap'
 
 const TONES = { primary: 'onAccent', secondary: 'ink', quiet: 'accent', danger: 'danger' } as const
 
-export interface ButtonProps extends Omit<TapProps, 'children' | 'feedback'> {
+interface ButtonProps extends Omit<TapProps, 'children' | 'feedback'> {
   title: string
   variant?: keyof typeof TONES
   icon?: IconName

@@ -6,7 +6,7 @@ import { makeStyles } from '../theme/theme'
 import { TARGET, space } from '../theme/tokens'
 import { GutterContext, useGutter } from './layout'
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(() => ({
   section: { marginTop: space.lg },
   heading: {
     minHeight: TARGET,
@@ -18,7 +18,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   title: { flexGrow: 1, maxWidth: '100%' },
   action: { marginHorizontal: -space.md },
-  divider: { height: 1, backgroundColor: colors.rule },
 }))
 
 /** Gives its children the side margins, which rows, shelves and banners otherwise add themselves. */
@@ -63,8 +62,4 @@ export function Section({ title, detail, action, children }: SectionProps) {
       {children}
     </View>
   )
-}
-
-export function Divider() {
-  return <View style={[useStyles().divider, { marginHorizontal: useGutter() }]} />
 }

@@ -18,7 +18,7 @@ import { themes } from '../theme/palette'
 import { ThemeContext, makeStyles, useTheme } from '../theme/theme'
 import { RAISED, radius, space } from '../theme/tokens'
 
-export interface Toast {
+interface Toast {
   message: string
   action?: { title: string; onPress: () => void }
   /** Without a time limit; see `useHeldToast`. */

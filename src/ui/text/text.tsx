@@ -5,7 +5,7 @@ import { typeScale, type TextVariant } from '../theme/tokens'
 
 export type Tone = 'ink' | 'soft' | 'accent' | 'danger' | 'onAccent'
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant
   tone?: Tone
   heading?: 1 | 2 | 3

@@ -6,7 +6,7 @@ export interface Wish {
   sizeBytes: number
 }
 
-export interface Plan {
+interface Plan {
   add: PlayableRef[]
   evict: PlayableRef[]
   overLimit: number

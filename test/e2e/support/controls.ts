@@ -1,0 +1,12 @@
+import type { Page } from '@playwright/test'
+
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true })
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
+
+/** Presses the screen's own Play or Resume, not the mini-player's. */
+export const pressPlay = (page: Page) =>
+  page
+    .getByRole('main')
+    .getByRole('button', { name: /^(Play|Resume)/ })
+    .first()
+    .click()
