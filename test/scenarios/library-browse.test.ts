@@ -170,8 +170,10 @@ test('Continue series offers the next book that can play, until a book of the se
   const { progress, player, libraries } = device.core
   expect(shelf('continueSeries')).toEqual([])
   progress.markFinished(device.ref('one'), 600)
+  await world.wait(0)
   expect(shelf('continueSeries')).toEqual(['half'])
   progress.markFinished(device.ref('half'), 600)
+  await world.wait(0)
   expect(shelf('continueSeries')).toEqual(['two'])
   expect((await libraries.nextInSeries(device.ref('one'))).id).toBe('two')
   expect(await libraries.nextInSeries(device.ref('none'))).toBeNull()

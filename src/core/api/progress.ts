@@ -49,8 +49,11 @@ const recordPath = ({ itemId, episodeId }: PlayableRef) =>
 
 const nullWhenMissing = (error: unknown) => (hasStatus(error, 404) ? null : Promise.reject(error))
 
+/** The records stay unchecked here, so that the caller can put them through `readProgress` a few at a time. */
 export const fetchAllProgress = (connection: Connection, etag: string | null) =>
-  fetchOwnList(connection, 'progress', allRecordsSchema, etag)
+  fetchOwnList(connection, 'progress', v.object({ mediaProgress: v.array(v.unknown()) }), etag)
+
+export const readProgress = (input: unknown) => readAs(recordSchema, input)
 
 export function fetchProgress(connection: Connection, ref: PlayableRef): Promise<ServerProgress | null> {
   return connection.request({ path: recordPath(ref), schema: recordSchema }).catch(nullWhenMissing)

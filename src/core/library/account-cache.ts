@@ -1,5 +1,7 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
+import { parseInSlices, stringifyInSlices } from '../model/json-in-slices'
+import { createUrgentSlicer } from './slices'
 
 /** Raise it when a saved shape changes: older copies then read as absent and are fetched again. */
 const FORMAT = '1:'
@@ -14,10 +16,12 @@ export interface AccountCache {
 }
 
 export function openAccountCache(
-  { ports, log }: Foundation,
+  { ports, log, scheduler }: Foundation,
   accounts: Pick<Accounts, 'rows'>,
   accountId: string,
 ): AccountCache {
+  const inSlices = createUrgentSlicer({ ports, scheduler })
+
   async function attempt<Result>(action: string, run: () => Promise<Result>): Promise<Result | null> {
     try {
       return await run()
@@ -28,15 +32,17 @@ export function openAccountCache(
   }
 
   return {
-    read: (name) =>
+    read: <Value>(name: string) =>
       attempt('read', async () => {
         const text = await ports.cache.read(`${accountId}/${name}`)
-        return text?.startsWith(FORMAT) ? JSON.parse(text.slice(FORMAT.length)) : null
+        return text?.startsWith(FORMAT)
+          ? ((await inSlices(parseInSlices(text.slice(FORMAT.length)))) as Value)
+          : null
       }),
     write: (name, value) =>
       attempt('write', async () => {
+        const text = FORMAT + (await inSlices(stringifyInSlices(value)))
         if (!accounts.rows.get(accountId)) return null
-        const text = FORMAT + JSON.stringify(value)
         await ports.cache.write(`${accountId}/${name}`, text)
         return text.length
       }),

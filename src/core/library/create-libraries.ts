@@ -27,7 +27,7 @@ export async function createLibraries(
   { accounts, progress }: Services,
 ): Promise<Libraries> {
   const inSlices = createSlicer(base)
-  const details = createDetails(base, accounts, inSlices)
+  const details = createDetails(base, accounts)
   const choices = base.store.table('libraryChoices', v.object({ libraryId: v.string() }))
   const list = atom<readonly Library[]>([])
   const listStatus = atom(NOT_KNOWN)

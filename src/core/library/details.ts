@@ -10,7 +10,7 @@ import { createSignal } from '../model/signal'
 import { openAccountCache } from './account-cache'
 import type { Details, DetailState } from './contract'
 import { openDetailShelf } from './detail-shelf'
-import { atOnce, type RunInSlices, type Work } from './slices'
+import { createUrgentSlicer } from './slices'
 
 const HELD_IN_MEMORY = 12
 
@@ -29,15 +29,12 @@ export interface DetailKeeper extends Details {
 export function createDetails(
   base: Foundation,
   accounts: Pick<Accounts, 'rows' | 'connection'>,
-  inSlices: RunInSlices,
 ): DetailKeeper {
   const held = new Map<string, Held>()
   const shelves = new Map<string, ReturnType<typeof openDetailShelf>>()
   const refreshed = createSignal<{ accountId: string; item: ItemDetail }>()
 
-  // A locked phone stops timers, and the next episode must not wait for one.
-  const read = (work: Work<ItemDetail>) =>
-    base.ports.device.inForeground.get() ? inSlices(work) : atOnce(work)
+  const inSlices = createUrgentSlicer(base)
 
   function shelfOf(accountId: string) {
     const shelf = shelves.get(accountId) ?? openDetailShelf(openAccountCache(base, accounts, accountId))
@@ -84,7 +81,7 @@ export function createDetails(
     await entry.loaded
     try {
       const changed = await accounts.connection(accountId).requestIfChanged(itemRequest(itemId), entry.etag)
-      const item = changed ? await read(detailOfExpanded(changed.reply)) : entry.state.get().item
+      const item = changed ? await inSlices(detailOfExpanded(changed.reply)) : entry.state.get().item
       if (!item) throw new ServerError({ kind: 'bad-reply', cause: 'shape' })
       show(accountId, entry, item, changed ? changed.etag : entry.etag)
       refreshed.emit({ accountId, item })

@@ -3,10 +3,12 @@ import type { Accounts } from '../accounts/contract'
 import type { Download, Downloads } from '../downloads/contract'
 import type { Foundation } from '../foundation'
 import type { ItemSummary } from '../model/item'
+import { oneAtATime } from '../model/turns'
 import type { ProgressBook } from '../progress/contract'
 import { openAccountCache } from './account-cache'
 import type { Catalogue, Libraries } from './contract'
 import { itemsOn, NO_SHELVES, shelvesOf, type Shelves } from './shelves'
+import { createSlicer } from './slices'
 import { folderOf } from './source'
 
 export interface HomeServices {
@@ -34,6 +36,7 @@ export function createHome(
 ): Home {
   const shelves = atom<Shelves | null>(null)
   const downloaded = atom<readonly Download[]>([])
+  const inSlices = createSlicer(base)
   let followed: Catalogue | null = null
   let stopFollowing = () => {}
 
@@ -42,19 +45,22 @@ export function createHome(
     const key = `${folderOf(catalogue.libraryId)}/home`
     let saved: Shelves | null = null
 
-    function update() {
+    const update = oneAtATime(async () => {
       if (followed !== catalogue) return
       const listing = catalogue.listing.get()
       const glimpse = catalogue.glimpse.get()
       if (!saved && !glimpse && !listing?.complete && !listing?.items.length) return
-      const next = shelvesOf({ accountId, catalogue, progress: progress.rows, saved: saved ?? NO_SHELVES })
+      const next = await inSlices(
+        shelvesOf({ accountId, catalogue, progress: progress.rows, saved: saved ?? NO_SHELVES }),
+      )
+      if (followed !== catalogue) return
       if (!isSame(next, shelves.get())) shelves.set(next)
       if (!isSame(next, saved)) void cache.write(key, (saved = next))
-    }
+    })
 
     void cache.read<Shelves>(key).then((found) => {
       saved ??= found
-      update()
+      return update()
     })
     const stops = [
       catalogue.listing.listen(update),

@@ -3,6 +3,7 @@ import type { ListeningStatus } from '../model/progress'
 import { fold } from '../model/text'
 import { sequenceIn, type Group } from './groups'
 import type { Listing } from './listing'
+import { each, type Work } from './slices'
 
 export type StatusOf = (item: ItemSummary) => ListeningStatus
 
@@ -22,18 +23,27 @@ export function bookAfter(series: Group, item: ItemSummary, statusOf: StatusOf):
 }
 
 /** For each series of the finished books in which nothing is under way, the book to start. */
-export function booksToContinueWith(
+export function* booksToContinueWith(
   listing: Listing,
   finished: readonly ItemSummary[],
   statusOf: StatusOf,
-): ItemSummary[] {
+  limit: number,
+): Work<ItemSummary[]> {
   const books = new Set<ItemSummary>()
-  for (const series of new Set(finished.flatMap((item) => seriesOf(listing, item)))) {
-    if (series.items.some((item) => statusOf(item) === 'in-progress')) continue
+  const visited = new Set<Group>()
+
+  function visit(series: Group) {
+    visited.add(series)
+    if (series.items.some((item) => statusOf(item) === 'in-progress')) return
     const done = series.items.filter((item) => statusOf(item) === 'finished')
     const furthest = done.filter((item) => sequenceIn(series, item) !== null).pop() ?? done.pop()
     const next = furthest && bookAfter(series, furthest, statusOf)
     if (next) books.add(next)
   }
-  return [...books]
+
+  yield* each(finished, (item) => {
+    if (books.size >= limit) return
+    for (const series of seriesOf(listing, item)) if (!visited.has(series)) visit(series)
+  })
+  return [...books].slice(0, limit)
 }

@@ -4,6 +4,7 @@ import { keyOf } from '../model/refs'
 import type { Rows } from '../store/table'
 import type { Catalogue } from './contract'
 import { booksToContinueWith } from './series-order'
+import { collect, sorted, type Work } from './slices'
 import { GLIMPSE_COUNT } from './update-copy'
 
 const MAX_ON_SHELF = 50
@@ -31,7 +32,7 @@ interface Facts {
 }
 
 /** Until the listing is complete, the saved shelves and the first reply stand in for it. */
-export function shelvesOf({ accountId, catalogue, progress, saved }: Facts): Shelves {
+export function* shelvesOf({ accountId, catalogue, progress, saved }: Facts): Work<Shelves> {
   const listing = catalogue.listing.get()
   const glimpse = catalogue.glimpse.get()
   const statusFor = ({ id }: ItemSummary) => statusOf(progress.get(keyOf({ accountId, itemId: id })))
@@ -42,22 +43,30 @@ export function shelvesOf({ accountId, catalogue, progress, saved }: Facts): She
     standIns.filter(({ libraryId }) => libraryId === catalogue.libraryId).map((item) => [item.id, item]),
   )
 
-  const latestFirst = (status: ListeningStatus): ItemSummary[] =>
-    progress
-      .all()
-      .filter((row) => row.accountId === accountId && row.episodeId === null && statusOf(row) === status)
-      .filter((row) => status !== 'in-progress' || !row.hidden)
-      .sort((a, b) => b.updatedAtMs - a.updatedAtMs)
-      .flatMap(({ itemId }) => catalogue.item(itemId) ?? standInsById.get(itemId) ?? [])
+  function* latestFirst(status: ListeningStatus): Work<ItemSummary[]> {
+    const belongs = (row: Progress) =>
+      row.accountId === accountId &&
+      row.episodeId === null &&
+      statusOf(row) === status &&
+      (status !== 'in-progress' || !row.hidden)
+    const rows = yield* collect(progress.all(), (row) => (belongs(row) ? row : null))
+    const inOrder = yield* sorted(rows, (a, b) => b.updatedAtMs - a.updatedAtMs)
+    return yield* collect(inOrder, ({ itemId }) => catalogue.item(itemId) ?? standInsById.get(itemId) ?? null)
+  }
 
-  const continueListening = latestFirst('in-progress').slice(0, MAX_ON_SHELF)
+  const continueListening = (yield* latestFirst('in-progress')).slice(0, MAX_ON_SHELF)
   if (!listing?.complete) {
     const continueSeries = saved.continueSeries.filter((item) => statusFor(item) === 'not-started')
     return { continueListening, continueSeries, recentlyAdded: glimpse?.newest ?? saved.recentlyAdded }
   }
   return {
     continueListening,
-    continueSeries: booksToContinueWith(listing, latestFirst('finished'), statusFor).slice(0, MAX_ON_SHELF),
+    continueSeries: yield* booksToContinueWith(
+      listing,
+      yield* latestFirst('finished'),
+      statusFor,
+      MAX_ON_SHELF,
+    ),
     recentlyAdded: listing.titles.added.slice(0, GLIMPSE_COUNT).map(({ item }) => item),
   }
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check'
+import { atom } from 'nanostores'
 import { expect, test } from 'vitest'
-import { atOnce, createSlicer, sorted } from './slices'
+import { atOnce, createSlicer, createUrgentSlicer, sorted } from './slices'
 
 test('the interruptible sort agrees with the built-in one, ties included', () => {
   fc.assert(
@@ -28,4 +29,19 @@ test('jobs that run together or in a row never hold the thread longer than one s
 
   const stretches = [...restsAtMs, nowMs].slice(1).map((atMs, index) => atMs - restsAtMs[index])
   expect(Math.max(...stretches)).toBe(10)
+})
+
+test('urgent work finishes when the phone is locked in mid-rest and its timers stop', async () => {
+  let nowMs = 0
+  const inForeground = atom(true)
+  const ports = { clock: { monotonicMs: () => nowMs }, device: { inForeground } }
+  function* job() {
+    while (nowMs < 100) yield void nowMs++
+    return 'done'
+  }
+
+  const working = createUrgentSlicer({ ports, scheduler: { after() {} } })(job())
+  expect(nowMs).toBe(10)
+  inForeground.set(false)
+  expect(await working).toBe('done')
 })

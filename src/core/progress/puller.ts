@@ -1,13 +1,20 @@
 import type { Connection } from '../api/connection'
-import { fetchAllProgress, fetchProgress, isOnServer, type ServerProgress } from '../api/progress'
+import {
+  fetchAllProgress,
+  fetchProgress,
+  isOnServer,
+  readProgress,
+  type ServerProgress,
+} from '../api/progress'
 import type { Foundation } from '../foundation'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
 import { openEtags } from '../sync/etags'
+import { atOnce, collect, createUrgentSlicer, each, sorted, type Work } from '../library/slices'
 import type { Ledger } from './ledger'
 import { merge } from './merge'
 import { blankRow, type ProgressRow } from './progress-row'
 
-const MERGED_AT_ONCE = 100
+const MERGED_AT_ONCE = 25
 /** A Play or seek that the server has not answered for by then counts as the listener's newest place. */
 const ANSWER_WITHIN_MS = 12_000
 
@@ -22,14 +29,20 @@ export function isNews(row: ProgressRow | undefined, record: ServerProgress): bo
 }
 
 /** Simultaneous first writes leave the server with two records for one item. */
-export function newestByKey(accountId: string, records: ServerProgress[]): Map<string, ServerProgress> {
-  const oldestFirst = [...records].sort((a, b) => a.updatedAtMs - b.updatedAtMs)
-  return new Map(oldestFirst.map((record) => [keyOf({ accountId, ...record }), record]))
+function* keepNewest(accountId: string, records: ServerProgress[]): Work<Map<string, ServerProgress>> {
+  const byKey = new Map<string, ServerProgress>()
+  const oldestFirst = yield* sorted(records, (a, b) => a.updatedAtMs - b.updatedAtMs)
+  yield* each(oldestFirst, (record) => byKey.set(keyOf({ accountId, ...record }), record))
+  return byKey
 }
 
+export const newestByKey = (accountId: string, records: ServerProgress[]) =>
+  atOnce(keepNewest(accountId, records))
+
 /** Brings the server's records into the ledger. */
-export function createPuller({ store, scheduler }: Foundation, ledger: Ledger) {
-  const etags = openEtags(store, 'progress')
+export function createPuller(base: Foundation, ledger: Ledger) {
+  const inSlices = createUrgentSlicer(base)
+  const etags = openEtags(base.store, 'progress')
   const unanswered = new Map<string, { sinceMs: number; askedAtMs: number }>()
 
   function uninformedSinceMs(ref: PlayableRef): number | undefined {
@@ -44,6 +57,24 @@ export function createPuller({ store, scheduler }: Foundation, ledger: Ledger) {
     const moment = { nowMs, uninformedSinceMs: uninformedSinceMs(ref) }
     const { row, history } = merge(ledger.rowOf(ref), record, moment)
     ledger.put(row, history)
+  }
+
+  /** Gives the rows that the server no longer has a record for. */
+  function* takeAll(accountId: string, inputs: unknown[]): Work<ProgressRow[]> {
+    const records = yield* keepNewest(accountId, yield* collect(inputs, readProgress))
+    const news = yield* collect(records, ([key, record]) =>
+      isNews(ledger.rows.get(key), record) ? record : null,
+    )
+    // Newest first, so that Continue listening is right after the first slice.
+    news.reverse()
+    for (let start = 0; start < news.length; start += MERGED_AT_ONCE) {
+      const slice = news.slice(start, start + MERGED_AT_ONCE)
+      const nowMs = ledger.nowMs(accountId)
+      ledger.change(() => slice.forEach((record) => take(accountId, record, nowMs)))
+      yield
+    }
+    const isAbsent = (row: ProgressRow) => row.accountId === accountId && !records.has(keyOf(row))
+    return yield* collect(ledger.rows.all(), (row) => (isAbsent(row) ? row : null))
   }
 
   /** A record goes when someone discards it, and also when its item is deleted, which may still be downloaded. */
@@ -86,18 +117,8 @@ export function createPuller({ store, scheduler }: Foundation, ledger: Ledger) {
       const { accountId } = connection
       const changed = await fetchAllProgress(connection, etags.get(accountId))
       if (!changed) return
-      const records = newestByKey(accountId, changed.reply)
-      // Newest first, so that Continue listening is right after the first slice.
-      const news = [...records].filter(([key, record]) => isNews(ledger.rows.get(key), record)).reverse()
-      for (let start = 0; start < news.length; start += MERGED_AT_ONCE) {
-        if (start > 0) await scheduler.sleep(0)
-        const slice = news.slice(start, start + MERGED_AT_ONCE)
-        const nowMs = ledger.nowMs(accountId)
-        ledger.change(() => slice.forEach(([, record]) => take(accountId, record, nowMs)))
-      }
-      for (const row of ledger.rows.all()) {
-        if (row.accountId === accountId && !records.has(keyOf(row))) await takeAbsence(connection, row)
-      }
+      const absent = await inSlices(takeAll(accountId, changed.reply.mediaProgress))
+      for (const row of absent) await takeAbsence(connection, row)
       etags.set(accountId, changed.etag)
     },
   }

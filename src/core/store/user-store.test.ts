@@ -78,3 +78,16 @@ test("an account's rows leave with it", async () => {
   store.removeAccountRows('a')
   expect(notes.all()).toEqual([{ count: 2 }])
 })
+
+test('a row from an earlier run tells its listeners when it changes and when it goes', async () => {
+  const disk = createDisk()
+  disk.rows.set('notes:a/1', '{"count":1}').set('notes:a/2', '{"count":2}')
+  const { notes } = await open(disk)
+  const seen = []
+  notes.watch('a/1', () => seen.push(notes.get('a/1')))
+  notes.watchAll(() => seen.push(notes.all().length))
+  notes.remove('a/1')
+  notes.update('a/2', { count: 3 })
+  expect(seen).toHaveLength(3)
+  expect(seen).toEqual(expect.arrayContaining([undefined, 1]))
+})

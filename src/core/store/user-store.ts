@@ -1,5 +1,5 @@
 import { atom, type ReadableAtom } from 'nanostores'
-import { createStore, type Row as StoreRow } from 'tinybase/store'
+import { createStore } from 'tinybase/store'
 import * as v from 'valibot'
 import type { Log } from '../log/log'
 import type { Storage } from '../ports'
@@ -9,6 +9,7 @@ import type { Table } from './table'
 
 export const FORMAT_VERSION = 1
 const FORMAT_KEY = 'format'
+const REMOVED = ''
 
 export class StoreTooNewError extends Error {
   constructor(version: number) {
@@ -65,10 +66,10 @@ export async function openUserStore(storage: Storage, scheduler: Scheduler, log:
   }
 
   function table<Row extends object>(name: string, schema: v.GenericSchema<unknown, Row>): Table<Row> {
-    // tinybase hands out a new copy on each read, and React needs rows that keep their identity.
+    // Rows live in this map. tinybase runs the transactions and listeners, and sees only the JSON of rows changed
+    // in this run: it copies a row on each read, and took Hermes seconds to take in 10,000 at the start.
     const rows = readRows(name, schema)
     let list: Row[] | null = null
-    store.setTable(name, Object.fromEntries(rows) as Record<string, StoreRow>)
 
     function set(id: string, row: Row) {
       const checked = v.parse(schema, row)
@@ -77,14 +78,14 @@ export async function openUserStore(storage: Storage, scheduler: Scheduler, log:
       rows.set(id, checked)
       list = null
       saves.add(`${name}:${id}`, json)
-      store.setRow(name, id, checked as StoreRow)
+      store.setCell(name, id, 'json', json)
     }
 
     function remove(id: string) {
       if (!rows.delete(id)) return
       list = null
       saves.add(`${name}:${id}`, null)
-      store.delRow(name, id)
+      store.setCell(name, id, 'json', REMOVED)
     }
 
     // tinybase ignores writes made by its listeners, so ours run once its transaction is over.
