@@ -3,12 +3,12 @@ import type { Demo } from '../demo'
 import type { DownloadFolder } from '../downloads/folder'
 import type { Transfers } from '../downloads/transfers'
 import { Refusal } from '../errors'
-import { createLine } from '../line'
 import { type CallInput, type CallName, type CallResult, callSchemas } from '../protocol'
 import type { MediaFailures } from '../relay/media-failures'
 import type { Upstream } from '../relay/upstream'
 import type { HostSecrets } from '../secrets/secrets'
 import type { RowLog } from '../storage/row-log'
+import { createTurns } from '../turns'
 
 export interface Services {
   rows: RowLog
@@ -31,7 +31,7 @@ const isCallName = (name: string): name is CallName => Object.hasOwn(schemas, na
 export function createCalls(services: Services) {
   const { rows, secrets, upstream, failures, folder, transfers, demo } = services
   // A start that follows a pause or a removal must not overtake it.
-  const inOrder = createLine()
+  const inTurn = createTurns()
 
   const handlers: Handlers = {
     saveRows: ({ changes }) => rows.write(changes),
@@ -39,12 +39,12 @@ export function createCalls(services: Services) {
     setSecret: ({ key, value }) => secrets.set(key, value),
     setRoute: ({ routeId, route }) => upstream.setRoute(routeId, route),
     takeMediaFailure: ({ uri }) => failures.take(uri),
-    startTransfer: (transfer) => inOrder(async () => transfers.start(transfer)),
-    pauseTransfer: ({ path }) => inOrder(() => transfers.pause(path)),
-    removeFiles: ({ path }) => inOrder(() => transfers.remove(path)),
-    listTransfers: () => inOrder(async () => transfers.list().map(({ path }) => path)),
-    inspectFile: ({ path }) => inOrder(() => folder.inspect(path)),
-    listFolders: () => inOrder(folder.list),
+    startTransfer: (transfer) => inTurn(async () => transfers.start(transfer)),
+    pauseTransfer: ({ path }) => inTurn(() => transfers.pause(path)),
+    removeFiles: ({ path }) => inTurn(() => transfers.remove(path)),
+    listTransfers: () => inTurn(async () => transfers.list().map(({ path }) => path)),
+    inspectFile: ({ path }) => inTurn(() => folder.inspect(path)),
+    listFolders: () => inTurn(folder.list),
     freeBytes: () => folder.freeBytes(),
     startDemo: () => demo.start(),
     openSignIn({ url }) {

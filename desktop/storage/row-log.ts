@@ -1,7 +1,7 @@
 import { constants, copyFile, open, readFile, stat } from 'node:fs/promises'
 import type { Storage } from '../../src/core/ports'
 import { nullIfMissing } from '../errors'
-import { createLine } from '../line'
+import { createTurns } from '../turns'
 import { applyChanges, type Change, formatLine, formatLog, parseLog } from './log-format'
 import { writeWhole } from './write-whole'
 
@@ -16,7 +16,7 @@ export interface RowLog extends Storage {
 export async function openRowLog(file: string): Promise<RowLog> {
   const text = await readFile(file, 'utf8').catch(nullIfMissing)
   const { rows, state } = text === null ? { rows: new Map<string, string>(), state: 'new' } : parseLog(text)
-  const inOrder = createLine()
+  const inTurn = createTurns()
   let setAside: string | null = null
   // Null while the file cannot be appended to, as after a failed save.
   let sizeBytes = state === 'whole' ? (await stat(file)).size : null
@@ -66,13 +66,13 @@ export async function openRowLog(file: string): Promise<RowLog> {
   }
 
   return {
-    write: (changes) => inOrder(() => write(changes)),
+    write: (changes) => inTurn(() => write(changes)),
     close: () =>
-      inOrder(async () => {
+      inTurn(async () => {
         if (holdsRemovedRows) await compact().catch(() => {})
       }),
     load: () =>
-      inOrder(async () => {
+      inTurn(async () => {
         const loaded = { entries: [...rows], setAside }
         setAside = null
         return loaded

@@ -2,6 +2,7 @@ import { logOut, readStatus, STATUS_PATH } from '../api/auth'
 import type { Http } from '../api/http'
 import type { Foundation } from '../foundation'
 import { singleFlight } from '../model/turns'
+import { createBackoff } from '../time/backoff'
 import { addressesForSecrets, type AccountRecord } from './account'
 import { headerRecord } from './custom-headers'
 import type { Keyring } from './keyring'
@@ -29,13 +30,13 @@ const LONGEST_RETRY_MS = 10 * 60_000
 export function createRevocation({ scheduler, log }: Foundation, parts: Parts): Revocation {
   const { account, http, keyring, vault, isResting } = parts
   let owed: Unrevoked | null | 'unread' = account.get().signedOutBy === 'listener' ? 'unread' : null
-  let retryMs = FIRST_RETRY_MS
+  const backoff = createBackoff(FIRST_RETRY_MS, LONGEST_RETRY_MS)
   let cancelRetry = () => {}
 
   function hold(next: Unrevoked | null) {
     cancelRetry()
     owed = next
-    retryMs = FIRST_RETRY_MS
+    backoff.reset()
     return vault
       .writeUnrevoked(next)
       .catch((error) => log.note('accounts', 'could not write to the keychain', error))
@@ -64,8 +65,7 @@ export function createRevocation({ scheduler, log }: Foundation, parts: Parts): 
     cancelRetry()
     await attempt().catch(() => log.note('accounts', 'could not revoke a sign-in'))
     if (owed !== null && !isResting()) {
-      cancelRetry = scheduler.after(retryMs, () => void settle())
-      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS)
+      cancelRetry = scheduler.after(backoff.nextMs(), () => void settle())
     }
     return owed === null
   })

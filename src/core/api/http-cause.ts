@@ -14,16 +14,16 @@ const CAUSES: [UnreachableCause, RegExp][] = [
 const MAX_DEPTH = 5
 
 /** The codes and messages of an error and of those that caused it. */
-export function wordsOf(error: unknown, depth = 0): string {
+export function describeCauses(error: unknown, depth = 0): string {
   if (typeof error !== 'object' || error === null) return String(error ?? '')
   if (depth === MAX_DEPTH) return ''
   const code = 'code' in error ? error.code : ''
   const message = 'message' in error ? error.message : ''
-  const cause = 'cause' in error ? wordsOf(error.cause, depth + 1) : ''
+  const cause = 'cause' in error ? describeCauses(error.cause, depth + 1) : ''
   return [code, message, cause].filter(Boolean).join(' ')
 }
 
 export function causeOf(error: unknown): UnreachableCause {
-  const words = wordsOf(error)
+  const words = describeCauses(error)
   return CAUSES.find(([, pattern]) => pattern.test(words))?.[0] ?? 'other'
 }

@@ -3,7 +3,7 @@ import type { Foundation } from '../foundation'
 import type { Route } from '../ports'
 import type { ServerRequest } from './connection'
 import { failureOf, MAX_REPLY_BYTES, ServerError, type ServerFailure } from './errors'
-import { causeOf, wordsOf } from './http-cause'
+import { causeOf, describeCauses } from './http-cause'
 import { startDeadline, type Deadline } from './http-deadline'
 
 const SILENCE_MS = 10_000
@@ -79,7 +79,7 @@ export function createHttp(base: Pick<Foundation, 'ports' | 'scheduler' | 'log'>
       // ofetch's wrapper quotes the query, which may hold a sign-in code.
       const error = thrown instanceof FetchError ? thrown.cause : thrown
       const failure = explain(error)
-      if (failure.kind !== 'cancelled') base.log.note('http', `${request.path} failed`, wordsOf(error))
+      if (failure.kind !== 'cancelled') base.log.note('http', `${request.path} failed`, describeCauses(error))
       throw new ServerError(failure)
     } finally {
       deadline.end()

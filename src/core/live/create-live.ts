@@ -1,6 +1,7 @@
 import type { Foundation } from '../foundation'
 import { createSignal, type Unsubscribe } from '../model/signal'
 import type { Socket } from '../ports'
+import { createBackoff } from '../time/backoff'
 
 interface Line {
   routeId: string
@@ -27,7 +28,7 @@ export function createLive({ ports, scheduler, log }: Foundation, line: Line): L
   let socket: Socket | null = null
   let cancelRetry = () => {}
   let cancelPoll: (() => void) | null = null
-  let failures = 0
+  const backoff = createBackoff(FIRST_RETRY_MS, LONGEST_RETRY_MS)
   let refusals = 0
 
   function close() {
@@ -53,7 +54,7 @@ export function createLive({ ports, scheduler, log }: Foundation, line: Line): L
     close()
     if (!cancelPoll) poll()
     log.note('live', 'no socket', reason)
-    cancelRetry = scheduler.after(Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS), open)
+    cancelRetry = scheduler.after(backoff.nextMs(), open)
   }
 
   function open() {
@@ -69,7 +70,8 @@ export function createLive({ ports, scheduler, log }: Foundation, line: Line): L
       received(event, payload) {
         if (event === 'init') {
           wasAccepted = true
-          failures = refusals = 0
+          backoff.reset()
+          refusals = 0
           stopPolling()
           events.emit({ event: 'connected', payload: null })
         } else if (event === 'auth_failed') {
@@ -89,7 +91,7 @@ export function createLive({ ports, scheduler, log }: Foundation, line: Line): L
     follow(next) {
       if (next === address) return
       address = next
-      failures = 0
+      backoff.reset()
       close()
       stopPolling()
       if (next === null) return

@@ -20,9 +20,9 @@ import {
   useScreenFocus,
   useWindowTitle,
 } from '@/ui'
-import { ChapterList } from './chapter-list'
 import { ConflictOffer, useHasTwoPlaces } from './conflict-offer'
 import { FittedCover, Titles } from './now-playing'
+import { PlayerChapters } from './player-chapters'
 import { PlayerSheets, type PlayerSheet } from './player-sheets'
 import { Scrubber } from './scrubber'
 import { ExtendSleep, WayBackOffer } from './sleep-controls'
@@ -115,7 +115,7 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
                 {t('chapters')}
               </Text>
               <GutterContext value={space.xl}>
-                <ChapterList key={keyOf(playable.ref)} playable={playable} />
+                <PlayerChapters key={keyOf(playable.ref)} playable={playable} />
               </GutterContext>
             </View>
           )}

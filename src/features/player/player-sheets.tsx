@@ -7,7 +7,7 @@ import { useSelected } from '@/bindings/use-value'
 import type { Playable } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
 import { Menu, Sheet, goBack } from '@/ui'
-import { ChapterList } from './chapter-list'
+import { PlayerChapters } from './player-chapters'
 import { SleepSheet } from './sleep-controls'
 import { SpeedSheet } from './speed-sheet'
 import { UpNextList } from './up-next-list'
@@ -34,7 +34,7 @@ export function PlayerSheets({ playable, shown, onShow }: Props) {
       <SpeedSheet open={shown === 'speed'} onClose={onClose} isEpisode={isEpisode} />
       <SleepSheet open={shown === 'sleep'} onClose={onClose} playable={playable} />
       <Sheet open={shown === 'chapters'} onClose={onClose} title={t('chapters')} scroll={false}>
-        <ChapterList playable={playable} onChosen={onClose} />
+        <PlayerChapters playable={playable} onChosen={onClose} />
       </Sheet>
       <Sheet open={shown === 'queue'} onClose={onClose} title={t('queue.title')} scroll={false}>
         <UpNextList onPlay={onClose} />

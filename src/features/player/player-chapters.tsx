@@ -8,7 +8,8 @@ import { useChapterIndex } from './use-playback'
 
 const keyOf = (_chapter: Chapter, index: number) => String(index)
 
-export function ChapterList({ playable, onChosen }: { playable: Playable; onChosen?: () => void }) {
+/** Follows the live position. A book's page has a list of its own, which follows the saved one. */
+export function PlayerChapters({ playable, onChosen }: { playable: Playable; onChosen?: () => void }) {
   const { player } = useCore()
   const format = useFormat()
   const { fontScale } = useLayout()
