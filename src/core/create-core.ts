@@ -1,37 +1,22 @@
-import { createAccounts } from './accounts/create-accounts'
-import { createBookmarks } from './bookmarks/create-bookmarks'
+import { createSyncCore } from './create-sync-core'
 import { createAutomaticDownloads } from './downloads/automatic/create-automatic-downloads'
 import { createDownloadServices } from './downloads/create-download-services'
-import type { Foundation } from './foundation'
 import { createBrowsing } from './library/create-browsing'
 import { createLibraries } from './library/create-libraries'
 import { createShowPreferences } from './library/show-preferences'
-import { createLog } from './log/log'
 import { createPlayback } from './player/create-playback'
 import { createPlaylists } from './playlists/create-playlists'
 import { createPodcasts } from './podcasts/create-podcasts'
 import { createEpisodeIndex } from './podcasts/episode-index'
 import type { Ports } from './ports'
-import { createProgress } from './progress/create-progress'
-import { createSettings } from './settings/settings'
 import { createStats } from './stats/create-stats'
-import { openUserStore } from './store/user-store'
-import { createSync } from './sync/create-sync'
-import { createScheduler } from './time/scheduler'
 
 export type Core = Awaited<ReturnType<typeof createCore>>
 
 /** Builds each service from those above it. It waits for local storage, and never for the network. */
 export async function createCore(ports: Ports) {
-  const scheduler = createScheduler(ports.clock)
-  const log = createLog(ports.clock)
-  const store = await openUserStore(ports.storage, scheduler, log)
-  const base: Foundation = { ports, scheduler, log, store, settings: createSettings(store) }
-
-  const accounts = await createAccounts(base)
-  const sync = createSync(base, { accounts })
-  const progress = createProgress(base, { accounts, sync })
-  const bookmarks = createBookmarks(base, { accounts, sync })
+  const { base, accounts, sync, progress, bookmarks } = await createSyncCore(ports)
+  const { store, log } = base
   const playlists = createPlaylists(base, { accounts, sync })
   const stats = createStats(base, { accounts, sync, progress })
   const shows = createShowPreferences(store)
@@ -46,8 +31,8 @@ export async function createCore(ports: Ports) {
 
   // Registered after the player's step, so the final sync carries the last second heard.
   accounts.beforeLeaving(sync.push)
-  ports.audio.listen(scheduler.pump)
-  ports.files.listen(scheduler.pump)
+  ports.audio.listen(base.scheduler.pump)
+  ports.files.listen(base.scheduler.pump)
 
   return {
     ...catalogue,

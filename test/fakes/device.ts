@@ -17,6 +17,8 @@ export interface DeviceOptions {
   live?: boolean
   /** Replaces some of the fake ports. */
   ports?: object
+  /** Builds only a part of the core. */
+  build?: (ports) => Promise<object>
 }
 
 /** The real core on fake ports. `core`, `ports`, `audio`, `files` and `clock` are those of the running process. */
@@ -26,6 +28,7 @@ export async function createDevice(
   {
     platform = 'android',
     skewMs = 0,
+    build = createCore,
     link = (request, send) => send(request),
     live,
     ports,
@@ -70,7 +73,7 @@ export async function createDevice(
       alive = false
       clock.kill()
     }
-    return { core: await createCore(allPorts), ports: allPorts, clock, audio, files, kill }
+    return { core: await build(allPorts), ports: allPorts, clock, audio, files, kill }
   }
 
   const device = {

@@ -1,8 +1,8 @@
 import { isNearlyOver, resumePositionSec } from '@/core/model/progress'
 import { keyOf } from '@/core/model/refs'
 
-/** Longer than the app takes to ask about a Play, and than any error in its idea of the server's clock. */
-const ATTENTIVE_SEC = 14
+/** Waits that add up to more than the app takes to ask about a Play. */
+const ATTENTIVE_SEC = [2, 4, 40]
 
 /**
  * One person who picks up a device, does something, and notes in `truth` what they did.
@@ -59,8 +59,8 @@ export function createListener(device, { dice, weather, truth }) {
   }
 
   async function linger(book, deedsBefore) {
-    for (let waitedSec = 0; waitedSec < ATTENTIVE_SEC; waitedSec += 2) {
-      await weather.wait(2, 2)
+    for (const seconds of ATTENTIVE_SEC) {
+      await weather.doze(seconds)
       await revive()
       if (deeds > deedsBefore) stayIfAsked(book)
     }
@@ -98,8 +98,8 @@ export function createListener(device, { dice, weather, truth }) {
         positionSec = Math.round(fromSec * 1000 + dice.between(1000, 3000) * listenedSec) / 1000
         reached(book, positionSec, { leaving: fromSec, listenedSec })
         recorder.advanced(positionSec, listenedSec)
-        // Any audio event runs what frozen timers have not; the player itself is idle here.
-        device.audio.press({ name: 'pause' })
+        // As the audio event that carried the tick would, for timers that are frozen.
+        device.core.base.scheduler.pump()
       }
       await weather.wait(0)
       if (!killed) stayIfAsked(book)

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { createSyncCore } from '@/core/create-sync-core'
 import { keyOf } from '@/core/model/refs'
 import { createTime } from '../fakes/clock'
 import { createDevice } from '../fakes/device'
@@ -20,9 +21,12 @@ export async function simulate(seed: number, openBackend = standInBackend, start
   const listeners = []
   for (const name of ['A', 'B', 'C']) {
     const skewMs = dice.between(-HOUR_MS, HOUR_MS)
-    const device = Object.assign(await createDevice(time, backend.fetch, { skewMs, link: weather.link }), {
-      name,
-    })
+    const device = Object.assign(
+      await createDevice(time, backend.fetch, { skewMs, link: weather.link, build: createSyncCore }),
+      {
+        name,
+      },
+    )
     const signingIn = device.core.accounts.signIn({
       address: backend.address,
       ...backend.account,

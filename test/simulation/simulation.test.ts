@@ -18,14 +18,14 @@ test.for([1, 51, 101, 151])(
 )
 
 test.for([
-  ['the last upload wins', Infinity],
+  ["a device's own place always wins", Infinity],
   ['the server always wins', -Infinity],
 ])('the simulation fails when the merge rule is broken so that %s', async ([, uninformedSinceMs]) => {
   const { merge } = rule
   const broken = vi
     .spyOn(rule, 'merge')
     .mockImplementation((row, record, moment) =>
-      merge(row, record, row.dirty ? { ...moment, uninformedSinceMs } : moment),
+      merge(row, record, row.revision > 0 ? { ...moment, uninformedSinceMs } : moment),
     )
   const failures = await failuresIn(seedsFrom(1).slice(0, 25))
   broken.mockRestore()

@@ -17,8 +17,6 @@ export function createWeather(dice, time) {
         return reply
       }
       if (weather.serverDown) throw new TypeError('fetch failed: ECONNREFUSED')
-      // Copying the catalogue would be most of the work, and has no part in the sync.
-      if (request.url.endsWith('/api/libraries')) return Response.json({ libraries: [] })
       if (!dice.chance(weather.faultPercent)) return deliver(request)
 
       const fault = dice.pick(['lost request', 'lost reply', 'duplicate', 'bad gateway', 'late'])
@@ -36,6 +34,12 @@ export function createWeather(dice, time) {
     /** Lets a request that a proxy was holding reach the server, long after its sender gave up. */
     async releaseDelayed() {
       while (delayed.length > 0) await delayed.shift()()
+    },
+
+    /** Each timer that fell due meanwhile runs once, as on a device that slept. */
+    async doze(seconds: number) {
+      time.skip(seconds * 1000)
+      await weather.wait(0)
     },
 
     /** Simulated time stands still while a request is with the server. */

@@ -14,6 +14,8 @@ export interface SessionReport {
 }
 
 const LOCAL_PLAY_METHOD = 3
+/** The server loads the whole item anew for each session, which takes seconds for a long show. */
+const TIMEOUT_MS = { base: 7_000, perSession: 3_000 }
 
 const resultsSchema = v.object({
   results: v.array(
@@ -40,6 +42,7 @@ export async function reportSessions(connection: Connection, deviceInfo: object,
     path: '/api/session/local-all',
     body: { deviceInfo, sessions },
     schema: resultsSchema,
+    timeoutMs: TIMEOUT_MS.base + TIMEOUT_MS.perSession * sessions.length,
   })
   return results.map(({ id, success, progressSynced }) => ({
     id,

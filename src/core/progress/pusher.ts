@@ -9,7 +9,7 @@ import type { Ledger } from './ledger'
 import type { ProgressRow } from './progress-row'
 import type { Session } from './sessions'
 
-const SESSIONS_PER_REQUEST = 20
+const SESSIONS_PER_REQUEST = 5
 const SENT_PLACES_KEPT = 8
 
 const itemIsGone = () => new ServerError({ kind: 'status', status: 404, text: 'Media item not found' })

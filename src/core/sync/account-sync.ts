@@ -1,5 +1,6 @@
 import { atom } from 'nanostores'
 import type { Connection } from '../api/connection'
+import { failureOf, isOutage } from '../api/errors'
 import type { Foundation } from '../foundation'
 import { oneAtATime } from '../model/turns'
 import type { Table } from '../store/table'
@@ -7,12 +8,19 @@ import type { OutboxPart, SyncState } from './contract'
 
 const FIRST_RETRY_MS = 1_000
 const LONGEST_RETRY_MS = 10_000
+const LONGEST_QUIET_SEC = 600
+
+function askedQuietMs(error: unknown): number {
+  const failure = failureOf(error)
+  const tooMany = failure?.kind === 'status' && failure.status === 429
+  return tooMany ? Math.min(failure.retryAfterSec ?? 0, LONGEST_QUIET_SEC) * 1000 : 0
+}
 
 export type AccountSync = ReturnType<typeof createAccountSync>
 
 /** One account's runs: pull when asked, then push, and try again until it works. */
 export function createAccountSync(
-  { scheduler, log }: Foundation,
+  { scheduler, log, ports }: Foundation,
   connection: Connection,
   parts: readonly OutboxPart[],
   successes: Table<{ atMs: number }>,
@@ -23,6 +31,7 @@ export function createAccountSync(
   const pullsDue = new Set<OutboxPart>()
   let retryMs = FIRST_RETRY_MS
   let cancelRetry = () => {}
+  let quietUntilMs = 0
   let stopped = false
 
   function recount() {
@@ -35,35 +44,43 @@ export function createAccountSync(
     if (JSON.stringify(next) !== JSON.stringify(state.get())) state.set(next)
   }
 
-  async function runPart(part: OutboxPart): Promise<boolean> {
-    const pulling = pullsDue.delete(part)
-    try {
-      if (pulling) await part.pull?.(connection)
-      await part.push(connection)
-      return true
-    } catch (error) {
-      if (pulling) pullsDue.add(part)
-      if (retryMs === FIRST_RETRY_MS) log.note('sync', 'run failed', error)
-      return false
+  /** A list that the server cannot give does not hold back what waits to be sent. */
+  async function runPart(part: OutboxPart): Promise<unknown[]> {
+    const errors: unknown[] = []
+    if (pullsDue.delete(part)) {
+      await part.pull?.(connection).catch((error: unknown) => {
+        pullsDue.add(part)
+        errors.push(error)
+      })
     }
+    if (!errors.some(isOutage)) await part.push(connection).catch((error: unknown) => errors.push(error))
+    return errors
   }
 
   const run = oneAtATime(async () => {
     cancelRetry()
     if (stopped) return
-    const worked = (await Promise.all(parts.map(runPart))).every(Boolean)
+    const quietMs = quietUntilMs - ports.clock.monotonicMs()
+    if (quietMs > 0) return retryIn(quietMs)
+    const errors = (await Promise.all(parts.map(runPart))).flat()
     if (stopped) return
     const online = connection.status.get() === 'online'
-    if (worked) {
+    if (errors.length === 0) {
       retryMs = FIRST_RETRY_MS
       if (online) successes.set(successId, { atMs: connection.serverNowMs() })
     } else {
+      if (retryMs === FIRST_RETRY_MS) log.note('sync', 'run failed', errors[0])
+      quietUntilMs = ports.clock.monotonicMs() + Math.max(...errors.map(askedQuietMs))
       // A connection that is down probes by itself, and its return wakes us.
-      if (online) cancelRetry = scheduler.after(retryMs, () => void run())
+      if (online) retryIn(retryMs)
       retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS)
     }
     recount()
   })
+
+  function retryIn(delayMs: number) {
+    cancelRetry = scheduler.after(delayMs, () => void run())
+  }
 
   function push() {
     recount()

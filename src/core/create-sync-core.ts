@@ -1,0 +1,24 @@
+import { createAccounts } from './accounts/create-accounts'
+import { createBookmarks } from './bookmarks/create-bookmarks'
+import type { Foundation } from './foundation'
+import { createLog } from './log/log'
+import type { Ports } from './ports'
+import { createProgress } from './progress/create-progress'
+import { createSettings } from './settings/settings'
+import { openUserStore } from './store/user-store'
+import { createSync } from './sync/create-sync'
+import { createScheduler } from './time/scheduler'
+
+/** The part of the core that keeps the listener's place. It needs no catalogue and no player. */
+export async function createSyncCore(ports: Ports) {
+  const scheduler = createScheduler(ports.clock)
+  const log = createLog(ports.clock)
+  const store = await openUserStore(ports.storage, scheduler, log)
+  const base: Foundation = { ports, scheduler, log, store, settings: createSettings(store) }
+
+  const accounts = await createAccounts(base)
+  const sync = createSync(base, { accounts })
+  const progress = createProgress(base, { accounts, sync })
+  const bookmarks = createBookmarks(base, { accounts, sync })
+  return { base, accounts, sync, progress, bookmarks }
+}
