@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ServerFailure } from '@/core/api/errors'
 import { useTranslation } from '@/i18n'
-import { Banner } from '@/ui'
+import { Banner, useLayout } from '@/ui'
 import { useCore } from './core-context'
 import { useFailureWords } from './failure-text'
 import { signInAgainHref, useConnectionStatus } from './use-account'
@@ -20,6 +20,8 @@ export function ConnectionBanner({ failure, onRetry }: Props) {
   const accountId = useValue(accounts.activeId)
   const status = useConnectionStatus()
   const wordsFor = useFailureWords()
+  // The banner stays in view, and in large text this would take a third of a phone.
+  const reassurance = useLayout().cramped ? undefined : t('keptForLater')
   if (accountId === null) return null
 
   const retry = () => {
@@ -33,17 +35,15 @@ export function ConnectionBanner({ failure, onRetry }: Props) {
 
   if (status === 'signed-out') {
     const action = { title: t('signIn'), onPress: () => router.push(signInAgainHref(accountId)) }
-    return (
-      <Banner icon="signOut" message={t('status.signed-out')} detail={t('keptForLater')} action={action} />
-    )
+    return <Banner icon="signOut" message={t('status.signed-out')} detail={reassurance} action={action} />
   }
   if (status === 'offline')
-    return <Banner icon="offline" message={t('status.offline')} detail={t('keptForLater')} />
+    return <Banner icon="offline" message={t('status.offline')} detail={reassurance} />
 
   const isWorthTelling = failure && !['cancelled', 'offline', 'signed-out'].includes(failure.kind)
   const words = isWorthTelling ? wordsFor(failure) : null
   if (status === 'unreachable') {
-    const detail = words?.detail ?? t('keptForLater')
+    const detail = words?.detail ?? reassurance
     return <Banner icon="offline" message={t('status.unreachable')} detail={detail} onRetry={retry} />
   }
   return (

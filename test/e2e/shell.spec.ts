@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
 import { expect, expectSound, soundOf, test } from './support'
+import { expectAccessible } from './support/access'
 import { tab } from './support/controls'
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
@@ -10,12 +10,6 @@ const covers = (page: Page) =>
     .getByRole('main')
     .getByRole('button')
     .filter({ has: page.locator('img') })
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze()
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
-  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([])
-}
 
 test('each tab keeps its own place, and back, forward and reload retrace the way', async ({ app, page }) => {
   await app.signIn()
@@ -66,7 +60,7 @@ test('settings can be changed by keyboard on a small screen, and survive a resta
   const wifiOnly = page.getByRole('switch', { name: 'Download on Wi-Fi only' })
   await wifiOnly.press('Space')
   await expect(wifiOnly).not.toBeChecked()
-  await expectAccessible(page)
+  await expectAccessible(page, 'Settings')
 
   await app.restart('/settings')
   await expect(button(page, 'Skip back 45 s')).toBeVisible()
@@ -117,7 +111,7 @@ test.describe('on a German device in the dark', () => {
   test('the app speaks German, and an unknown address leads to the start', async ({ app, page }) => {
     await app.open('/nirgendwo')
     await expect(page.locator('html')).toHaveAttribute('lang', 'de')
-    await expectAccessible(page)
+    await expectAccessible(page, 'No such page')
     await button(page, 'Zum Start').click()
     await expect(page).toHaveURL(/\/add-server/)
   })

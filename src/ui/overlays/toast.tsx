@@ -12,6 +12,7 @@ import { useTranslation } from '@/i18n'
 import { Button } from '../controls/button'
 import { IconButton } from '../controls/icon-button'
 import { host } from '../host'
+import { useLayout } from '../layout/layout'
 import { Text } from '../text/text'
 import { useEntrance } from '../theme/motion'
 import { themes } from '../theme/palette'
@@ -72,13 +73,15 @@ const useStyles = makeStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 480,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: space.lg,
     borderRadius: radius.md,
     backgroundColor: colors.surface,
     boxShadow: RAISED,
   },
-  message: { flex: 1, paddingVertical: space.md },
+  message: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: space.md },
 }))
 
 /** Where toasts appear: at this distance from an edge of its parent. */
@@ -95,11 +98,12 @@ export function ToastOutlet(edge: { top: number } | { bottom: number }) {
 function ToastView({ message, action }: Toast) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { cramped } = useLayout()
   const show = useToast()
   const translateY = useEntrance(16)
   return (
     <Animated.View style={[styles.toast, { transform: [{ translateY }] }]}>
-      <Text variant="small" style={styles.message}>
+      <Text variant="small" style={[styles.message, { flexBasis: cramped && action ? '100%' : 0 }]}>
         {message}
       </Text>
       {action && (
