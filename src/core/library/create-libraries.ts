@@ -5,7 +5,7 @@ import type { Foundation } from '../foundation'
 import { summaryOf, type ItemSummary, type Library } from '../model/item'
 import { statusOf } from '../model/progress'
 import { keyOf, type ItemRef } from '../model/refs'
-import type { ProgressBook } from '../progress/contract'
+import type { ProgressKeeper } from '../progress/contract'
 import { openAccountCache } from './account-cache'
 import { openAccountLibraries, type AccountLibraries } from './account-libraries'
 import type { Catalogue, Libraries, ListStatus } from './contract'
@@ -17,7 +17,7 @@ import { createSlicer } from './slices'
 
 interface Services {
   accounts: Pick<Accounts, 'rows' | 'activeId' | 'connection'>
-  progress: Pick<ProgressBook, 'rows'>
+  progress: Pick<ProgressKeeper, 'rows'>
 }
 
 const NOT_KNOWN: ListStatus = { known: false, failure: null }

@@ -4,7 +4,7 @@ import type { Download, Downloads } from '../downloads/contract'
 import type { Foundation } from '../foundation'
 import type { ItemSummary } from '../model/item'
 import { oneAtATime } from '../model/turns'
-import type { ProgressBook } from '../progress/contract'
+import type { ProgressKeeper } from '../progress/contract'
 import { openAccountCache } from './account-cache'
 import type { Catalogue, Libraries } from './contract'
 import { itemsOn, NO_SHELVES, shelvesOf, type Shelves } from './shelves'
@@ -14,11 +14,11 @@ import { folderOf } from './source'
 export interface HomeServices {
   accounts: Pick<Accounts, 'rows' | 'activeId'>
   libraries: Pick<Libraries, 'selected' | 'catalogue' | 'list'>
-  progress: Pick<ProgressBook, 'rows' | 'outline'>
+  progress: Pick<ProgressKeeper, 'rows' | 'outline'>
   downloads: Pick<Downloads, 'rows'>
 }
 
-export interface Home {
+interface Home {
   /** The selected library's shelves. Null until there is a saved Home or a first reply. */
   shelves: ReadableAtom<Shelves | null>
   /** The complete downloads to show with them, newest first. They need no copy of the library. */

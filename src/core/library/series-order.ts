@@ -5,7 +5,7 @@ import { sequenceIn, type Group } from './groups'
 import type { Listing } from './listing'
 import { each, type Work } from './slices'
 
-export type StatusOf = (item: ItemSummary) => ListeningStatus
+type StatusOf = (item: ItemSummary) => ListeningStatus
 
 export function seriesOf(listing: Listing, item: ItemSummary): Group[] {
   return item.series.flatMap(({ name }) => listing.groups.series.get(fold(name)) ?? [])

@@ -3,11 +3,11 @@ import type { Downloads } from '../downloads/contract'
 import type { Libraries } from '../library/contract'
 import type { ShowPreferences } from '../library/show-preferences'
 import type { EpisodeIndex } from '../podcasts/episode-index'
-import type { ProgressBook } from '../progress/contract'
+import type { ProgressKeeper } from '../progress/contract'
 
 export interface PlaybackServices {
   accounts: Accounts
-  progress: ProgressBook
+  progress: ProgressKeeper
   libraries: Libraries
   downloads: Downloads
   shows: ShowPreferences

@@ -10,7 +10,7 @@ import { statusOf } from '../model/progress'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
 import type { Unsubscribe } from '../model/signal'
 import { oneAtATime } from '../model/turns'
-import type { ProgressBook } from '../progress/contract'
+import type { ProgressKeeper } from '../progress/contract'
 import type { ShowEpisode } from '../model/playable'
 import { showEpisodeOf, type EpisodeIndex } from './episode-index'
 
@@ -21,7 +21,7 @@ const GATHER_MS = 1000
 export interface ShelfServices {
   accounts: Pick<Accounts, 'rows' | 'connection'>
   libraries: Libraries
-  progress: Pick<ProgressBook, 'rows' | 'outline'>
+  progress: Pick<ProgressKeeper, 'rows' | 'outline'>
   episodes: EpisodeIndex
 }
 

@@ -28,7 +28,7 @@ export interface Recorder {
 }
 
 /** The only writer of positions and listening time. */
-export interface ProgressBook {
+export interface ProgressKeeper {
   /** By `keyOf(ref)`. The playing row changes every second. */
   rows: Rows<Progress>
   /** Counts the changes that can alter a list: status, order and hiding, but not a position tick. */

@@ -3,7 +3,7 @@ import type { Foundation } from '../foundation'
 import { isNearlyOver, statusOf } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
-import type { ProgressBook } from './contract'
+import type { ProgressKeeper } from './contract'
 import { openLedger } from './ledger'
 import { createOutbox } from './outbox'
 import { changedHere, type ProgressRow } from './progress-row'
@@ -12,7 +12,7 @@ import { createRecorder } from './recorder'
 export function createProgress(
   base: Foundation,
   { accounts, sync }: { accounts: Accounts; sync: Sync },
-): ProgressBook {
+): ProgressKeeper {
   const ledger = openLedger(base, accounts)
   const outbox = createOutbox(base, accounts, sync, ledger)
   base.ports.device.inForeground.listen(() => ledger.change())

@@ -7,7 +7,7 @@ import type { Foundation } from '../foundation'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { Ledger } from './ledger'
 import type { ProgressRow } from './progress-row'
-import type { Session } from './sessions'
+import type { ListeningSession } from './sessions'
 
 const SESSIONS_PER_REQUEST = 5
 const SENT_PLACES_KEPT = 8
@@ -20,7 +20,7 @@ export function createPusher({ store }: Foundation, accounts: Accounts, ledger: 
     ledger.change(() => ledger.put({ ...ledger.rowOf(ref), ...change(ledger.rowOf(ref)) }))
 
   /** A session never carries a place over the one that stands, nor a time that is yet to come. */
-  function reportOf(session: Session, row: ProgressRow, nowMs: number): SessionReport {
+  function reportOf(session: ListeningSession, row: ProgressRow, nowMs: number): SessionReport {
     const updatedAtMs = Math.min(session.updatedAtMs, nowMs)
     const couldStand = updatedAtMs >= Math.min(row.updatedAtMs, nowMs)
     return { ...session, updatedAtMs, positionSec: couldStand ? row.positionSec : session.positionSec }
@@ -56,7 +56,11 @@ export function createPusher({ store }: Foundation, accounts: Accounts, ledger: 
     }
   }
 
-  async function sendSessions(connection: Connection, sessions: Session[], reports: SessionReport[]) {
+  async function sendSessions(
+    connection: Connection,
+    sessions: ListeningSession[],
+    reports: SessionReport[],
+  ) {
     let movedPosition = false
     for (let start = 0; start < reports.length; start += SESSIONS_PER_REQUEST) {
       const batch = reports.slice(start, start + SESSIONS_PER_REQUEST)

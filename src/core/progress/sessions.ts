@@ -17,7 +17,7 @@ const sessionSchema = v.object({
   inDoubtSec: v.nullable(v.number()),
 })
 
-export type Session = v.InferOutput<typeof sessionSchema>
+export type ListeningSession = v.InferOutput<typeof sessionSchema>
 
 const NEW_SESSION_AFTER_MS = 30 * 60_000
 
@@ -27,7 +27,7 @@ export const roundedSec = (seconds: number) => Math.round(seconds * 1000) / 1000
 /** The outbox of listening time. */
 export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
   const table = store.table('sessions', sessionSchema)
-  const rowId = (session: Session) => `${session.accountId}/${session.id}`
+  const rowId = (session: ListeningSession) => `${session.accountId}/${session.id}`
   const dayReaders = new Map<string | null, (atMs: number) => string>()
   let openId: string | null = null
 
@@ -39,7 +39,7 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
   }
 
   /** The server counts a session wholly on one of its days, so none may cross its midnight. */
-  function continues(session: Session, ref: PlayableRef, atMs: number): boolean {
+  function continues(session: ListeningSession, ref: PlayableRef, atMs: number): boolean {
     return (
       keyOf(session) === keyOf(ref) &&
       atMs - session.updatedAtMs < NEW_SESSION_AFTER_MS &&
@@ -47,7 +47,7 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
     )
   }
 
-  function newSession(ref: PlayableRef, startSec: number, atMs: number): Session {
+  function newSession(ref: PlayableRef, startSec: number, atMs: number): ListeningSession {
     const times = { startedAtMs: atMs, updatedAtMs: atMs }
     const amounts = { startSec, positionSec: startSec, listenedSec: 0, inDoubtSec: null }
     return { ...refOf(ref), id: ports.device.newId(), ...times, ...amounts, unsent: true }
@@ -86,13 +86,13 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
       }
     },
 
-    sending(session: Session) {
+    sending(session: ListeningSession) {
       // A copy that is already in doubt stays so, whatever becomes of this one.
       if (session.inDoubtSec !== null && openId === rowId(session)) openId = null
       table.update(rowId(session), { inDoubtSec: session.listenedSec })
     },
 
-    accepted(sent: Session) {
+    accepted(sent: ListeningSession) {
       const latest = table.get(rowId(sent))
       if (!latest) return
       const unsent = latest.updatedAtMs !== sent.updatedAtMs || latest.listenedSec !== sent.listenedSec

@@ -8,7 +8,7 @@ import { statusOf } from '../model/progress'
 import { createDayReader } from '../model/server-day'
 import { statsSchema } from '../model/stats'
 import { oneAtATime } from '../model/turns'
-import type { ProgressBook } from '../progress/contract'
+import type { ProgressKeeper } from '../progress/contract'
 import type { Rows } from '../store/table'
 import type { Sync } from '../sync/contract'
 
@@ -26,7 +26,7 @@ export const snapshotId = (accountId: string) => `${accountId}/all`
 interface Services {
   accounts: Accounts
   sync: Sync
-  progress: ProgressBook
+  progress: ProgressKeeper
 }
 
 /** The server adds up every session for each reading, so it is asked only while someone looks. */

@@ -4,6 +4,7 @@ import { failureOf, isOutage } from '../api/errors'
 import type { Foundation } from '../foundation'
 import { oneAtATime } from '../model/turns'
 import type { Table } from '../store/table'
+import { createBackoff } from '../time/backoff'
 import type { OutboxPart, SyncState } from './contract'
 
 const FIRST_RETRY_MS = 1_000
@@ -29,7 +30,7 @@ export function createAccountSync(
   const successId = `${accountId}/last`
   const state = atom<SyncState>({ waiting: 0, refused: 0, lastSyncedAtMs: null })
   const pullsDue = new Set<OutboxPart>()
-  let retryMs = FIRST_RETRY_MS
+  const backoff = createBackoff(FIRST_RETRY_MS, LONGEST_RETRY_MS)
   let cancelRetry = () => {}
   let quietUntilMs = 0
   let stopped = false
@@ -66,14 +67,14 @@ export function createAccountSync(
     if (stopped) return
     const online = connection.status.get() === 'online'
     if (errors.length === 0) {
-      retryMs = FIRST_RETRY_MS
+      backoff.reset()
       if (online) successes.set(successId, { atMs: connection.serverNowMs() })
     } else {
-      if (retryMs === FIRST_RETRY_MS) log.note('sync', 'run failed', errors[0])
+      if (!backoff.hasFailed()) log.note('sync', 'run failed', errors[0])
       quietUntilMs = ports.clock.monotonicMs() + Math.max(...errors.map(askedQuietMs))
+      const retryMs = backoff.nextMs()
       // A connection that is down probes by itself, and its return wakes us.
       if (online) retryIn(retryMs)
-      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS)
     }
     recount()
   })

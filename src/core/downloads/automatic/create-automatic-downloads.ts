@@ -5,7 +5,7 @@ import type { Libraries } from '../../library/contract'
 import { keyOf } from '../../model/refs'
 import { oneAtATime } from '../../model/turns'
 import type { Player } from '../../player/contract'
-import type { ProgressBook } from '../../progress/contract'
+import type { ProgressKeeper } from '../../progress/contract'
 import type { AutomaticDownloads, Download, Downloads, DownloadUpkeep } from '../contract'
 import { createObstacles } from '../obstacles'
 import { planDownloads } from './plan'
@@ -18,7 +18,7 @@ const REVIEW_EVERY_MS = 60 * 60_000
 interface Services extends WishSources {
   accounts: Accounts
   libraries: WishSources['libraries'] & Pick<Libraries, 'list' | 'items'>
-  progress: ProgressBook
+  progress: ProgressKeeper
   downloads: Downloads
   downloadUpkeep: DownloadUpkeep
   player: Pick<Player, 'state'>
