@@ -1,5 +1,6 @@
 import { useCallback, type ReactNode } from 'react'
 import { useCore } from './core-context'
+import { useCanPlay } from './use-can-play'
 import { useRowPart } from './use-value'
 import { chapterIndexAt } from '@/core/model/chapters'
 import type { Chapter } from '@/core/model/item'
@@ -20,6 +21,8 @@ export function ChapterList({ playableRef, chapters, playable, children }: Props
   const { t } = useTranslation('item')
   const format = useFormat()
   const { fontScale } = useLayout()
+  // A tap that could bring no sound would still move the listener's place.
+  const opens = useCanPlay(playableRef) && playable
   const currentIndex = useRowPart(progress.rows, keyOf(playableRef), (row) =>
     row && row.positionSec > 0 && row.finishedAtMs === null ? chapterIndexAt(chapters, row.positionSec) : -1,
   )
@@ -31,10 +34,10 @@ export function ChapterList({ playableRef, chapters, playable, children }: Props
         lines={1}
         divider
         current={index === currentIndex}
-        onPress={playable ? () => void player.play(playableRef, { fromSec: startSec }) : undefined}
+        onPress={opens ? () => void player.play(playableRef, { fromSec: startSec }) : undefined}
       />
     ),
-    [t, format, currentIndex, playable, player, playableRef],
+    [t, format, currentIndex, opens, player, playableRef],
   )
   return (
     <List

@@ -1,9 +1,10 @@
 import { View } from 'react-native'
+import { wantsSound } from '@/core/player/contract'
 import { useTranslation } from '@/i18n'
 import { dotted, Icon, makeStyles, space, Text } from '@/ui'
 import { useCore } from './core-context'
 import { useConnectionStatus } from './use-account'
-import { useValue } from './use-value'
+import { useSelected, useValue } from './use-value'
 
 const useStyles = makeStyles(() => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
@@ -13,16 +14,23 @@ const useStyles = makeStyles(() => ({
 export function SyncStatus({ accountId }: { accountId: string }) {
   const { t } = useTranslation('sync')
   const styles = useStyles()
-  const { waiting, refused } = useValue(useCore().sync.state(accountId))
-  const signedOut = useConnectionStatus(accountId) === 'signed-out'
-  if (signedOut && waiting + refused === 0) return null
+  const { sync, player } = useCore()
+  const { waiting, refused } = useValue(sync.state(accountId))
+  const status = useConnectionStatus(accountId)
+  const isPlaying = useSelected(
+    player.state,
+    (state) => wantsSound(state) && state.playable?.ref.accountId === accountId,
+  )
+  if (status === 'signed-out' && waiting + refused === 0) return null
+  // What is playing always has a few seconds to send, which is no backlog.
+  const isKeepingUp = isPlaying && status === 'online' && waiting <= 1
   const words = [
-    waiting > 0 ? t('waiting', { count: waiting }) : t('synced'),
+    isKeepingUp ? t('syncing') : waiting > 0 ? t('waiting', { count: waiting }) : t('synced'),
     refused > 0 && t('refused', { count: refused }),
   ]
   return (
     <View style={styles.line}>
-      <Icon name={waiting > 0 ? 'cloudUpload' : 'synced'} size={16} tone="soft" />
+      <Icon name={isKeepingUp || waiting > 0 ? 'cloudUpload' : 'synced'} size={16} tone="soft" />
       <Text variant="caption" tone="soft" style={styles.words}>
         {dotted(...words)}
       </Text>

@@ -9,6 +9,7 @@ import type { Account } from '@/core/accounts/contract'
 import { useTranslation } from '@/i18n'
 import { Button, dotted, Icon, IconButton, Screen, SwipeRow, Text, useTheme } from '@/ui'
 import { KeychainNotice } from './keychain-notice'
+import { useAccountName } from './use-account-name'
 import { useRemoveServer } from './use-remove-server'
 
 export function ServersScreen() {
@@ -37,7 +38,8 @@ function ServerRow({ account }: { account: Account }) {
   const { t } = useTranslation('servers')
   const { colors } = useTheme()
   const { accounts } = useCore()
-  const { id, label } = account
+  const { id } = account
+  const label = useAccountName()(account)
   const isActive = useValue(accounts.activeId) === id
   const status = useConnectionStatus(id)
   const removeServer = useRemoveServer()
@@ -56,7 +58,7 @@ function ServerRow({ account }: { account: Account }) {
       serif
       divider
       current={isActive}
-      title={label}
+      title={account.label}
       subtitle={account.method === 'demo' ? t('list.demo') : account.baseUrl}
       leading={
         isSwitching ? (

@@ -1,5 +1,6 @@
 export default {
   synced: 'Synchronisiert',
+  syncing: 'Wird synchronisiert',
   waiting_one: '{{count}} Änderung wartet',
   waiting_other: '{{count}} Änderungen warten',
   refused_one: '{{count}} Änderung vom Server nicht angenommen',

@@ -1,5 +1,6 @@
 export default {
   synced: 'Synced',
+  syncing: 'Syncing',
   waiting_one: '{{count}} change waiting',
   waiting_other: '{{count}} changes waiting',
   refused_one: '{{count}} change not accepted by the server',
