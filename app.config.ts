@@ -33,6 +33,8 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      'android.permission.RUN_USER_INITIATED_JOBS',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
     ],
   },
   locales: {
@@ -65,6 +67,7 @@ const config: ExpoConfig = {
     '@kesha-antonov/react-native-background-downloader',
     './plugins/with-downloads',
     './plugins/with-android-policies',
+    './plugins/with-private-requests',
   ],
 }
 

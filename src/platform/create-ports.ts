@@ -21,7 +21,7 @@ export async function createPorts(): Promise<Ports> {
     network,
     signInBrowser,
     audio,
-    files: createFiles(network),
+    files: createFiles(network, systemClock),
     startDemo: null,
   }
 }

@@ -42,6 +42,10 @@ describe('iOS', () => {
     expect(read(app, 'AudiobookClient-Bridging-Header.h')).toContain('RNBackgroundDownloader.h')
   })
 
+  test('turns the HTTP cache off before anything can make a request', () => {
+    expect(read(app, 'AppDelegate.swift')).toMatch(/diskCapacity: 0.*\n +let delegate = ReactNativeDelegate/)
+  })
+
   test('the plugin refuses an app delegate that it does not know', () => {
     const { addDownloadSupport } = require('../../plugins/with-downloads')
     expect(() => addDownloadSupport('class AppDelegate {\n}\n')).toThrow('AppDelegate.swift')
@@ -83,15 +87,19 @@ describe('Android', () => {
     const removed = entries.filter((entry) => entry['tools:node'] === 'remove').map(nameOf)
     expect([...new Set(entries.map(nameOf))].filter((name) => !removed.includes(name)).sort()).toEqual([
       'ACCESS_NETWORK_STATE',
-      'DOWNLOAD_WITHOUT_NOTIFICATION',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_DATA_SYNC',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
-      'RUN_USER_INITIATED_JOBS',
       'WAKE_LOCK',
     ])
+  })
+
+  test('opens sockets without following redirects', () => {
+    expect(read(main, 'java/app/audiobookclient/MainApplication.kt')).toMatch(
+      /setCustomClientBuilder .*followRedirects\(false\).*\n +loadReactNative\(this\)/,
+    )
   })
 
   test('has the store that the downloader needs', () => {

@@ -126,10 +126,14 @@ describe('Storage', () => {
 describe('Network and device', () => {
   const get = (headers = {}) => ({ method: 'GET', headers, signal: new AbortController().signal })
 
-  test("a request's header replaces the route's, whatever its case, and a redirect is not followed", async () => {
+  test("a request's header replaces the route's, whatever its case; no reply is stored, and no redirect followed", async () => {
     const { network } = await start()
     server.control.fault({ kind: 'redirect', to: 'https://elsewhere.test/' })
-    const response = await network.fetch('home', '/status', get({ authorization: 'Bearer other' }))
+    const response = await network.fetch(
+      'home',
+      '/status',
+      get({ authorization: 'Bearer other', 'cache-control': 'max-age=0' }),
+    )
     expect(response.headers.get('location')).toContain('elsewhere.test')
     expect(server.control.requests.map(({ headers }) => headers)).toEqual([
       { authorization: 'Bearer other', 'x-gate': 'open', 'cache-control': 'no-store' },
@@ -262,6 +266,14 @@ describe('Audio', () => {
     expect(playlist().sound()).toMatchObject({ playing: false, index: 1, offsetSec: 40 })
   })
 
+  test('a seek made before a load has opened is where it starts', async () => {
+    const app = await start()
+    app.audio.load(1, sourcesOf(app), { index: 0, offsetSec: 5 }, true)
+    app.audio.seek(2, { index: 2, offsetSec: 30 })
+    await pass(1)
+    expect(app.last('status')).toMatchObject({ cue: 2, phase: 'playing', index: 2, offsetSec: 31 })
+  })
+
   test('a call pauses, its end resumes, and unplugging pauses', async () => {
     const app = await play()
     const phases = []
@@ -349,7 +361,8 @@ describe('Files', () => {
   const original = () => Buffer.from(server.control.fileBytes('tide', 0))
   const saved = () => Buffer.from(handset.files.get(`/app/documents/downloads/${path}`) ?? [])
   const downloadsOnDisk = () => [...handset.files.keys()].filter((name) => name.includes('/downloads/'))
-  const ranges = () => server.control.requests.map(({ headers }) => headers.range)
+  const ranges = () =>
+    server.control.requests.map(({ headers }) => headers.range).filter((range) => range !== 'bytes=0-0')
 
   async function halfway() {
     handset.transferBytesPerSec = original().length / 10
@@ -460,9 +473,10 @@ describe('Files', () => {
 
   test('a refusal and a full disk are named, and leave no file', async () => {
     const app = await start()
-    server.control.fault({ kind: 'status', status: 403, times: 1 })
+    const restore = server.control.fault({ kind: 'status', status: 403 })
     await app.files.start(transfer())
     await pass(1)
+    restore()
     handset.freeBytes = 1000
     await app.files.start(transfer())
     await pass(1)
@@ -484,6 +498,15 @@ describe('Files', () => {
       }
     },
   )
+
+  onlyOn('ios')('an app woken by a transfer has time to hand over more before it sleeps', async () => {
+    const { files } = await start()
+    await files.start(transfer())
+    await pass(5)
+    expect(handset.sleepRequests).toBe(0)
+    await pass(20)
+    expect(handset.sleepRequests).toBe(1)
+  })
 
   test('a path cannot leave the downloads folder', async () => {
     const { files } = await start()

@@ -49,6 +49,56 @@ test('a locked phone resumes by itself after a dead zone, at the last second hea
   expect(heardAtSec(phone)).toBeCloseTo(phone.sound().soundedSec, 0)
 })
 
+test.each(['pressLockScreen', 'unplugHeadphones'])(
+  'after %s stops it in a dead zone, the book stays silent when the signal returns',
+  async (stop) => {
+    const phone = await playLocked()
+    const restore = phone.server.control.fault({ kind: 'refuse' })
+    await phone.wait(25)
+    await phone[stop]('pause')
+    restore()
+    await phone.wait(30)
+    expect(phone.sound()).toMatchObject({ playing: false, soundedSec: 20 })
+  },
+)
+
+test('Play on the lock screen revives a stream that died, and whose token has expired since', async () => {
+  const phone = await playLocked()
+  const restore = phone.server.control.fault({ kind: 'refuse' })
+  await phone.wait(25)
+  await phone.run((core) => core.player.pause())
+  restore()
+  phone.server.control.expireAccessTokens()
+  await phone.pressLockScreen('play')
+  await phone.until(() => phone.sound().playing, 30)
+  expect(heardAtSec(phone)).toBeCloseTo(20, 0)
+})
+
+test('an hour and five minutes on a locked phone, across 13 files and the token’s expiry, has no gap or repeat', async () => {
+  const books = [{ id: 'tide', title: 'Tide', files: Array(14).fill(300) }]
+  const phone = await playLocked({ library: { books }, accessTokenSec: 3600 })
+  await phone.wait(3900)
+  const { playing, index, offsetSec, soundedSec } = phone.sound()
+  expect(playing).toBe(true)
+  expect(soundedSec).toBeGreaterThan(3898)
+  expect(Math.abs(index * 300 + offsetSec - soundedSec)).toBeLessThan(2)
+  expect(soundedSec - phone.server.control.progress('tide').currentTime).toBeLessThan(17)
+})
+
+test('a book of many files downloads to its end on a locked phone with nothing playing', async () => {
+  const books = [{ id: 'tide', title: 'Tide', files: Array(9).fill(60) }]
+  const phone = await launchPhone({ library: { books }, url: null })
+  phone.handset.transferBytesPerSec = phone.server.control.fileBytes('tide').length / 40
+  await phone.run((core) => core.downloads.add([phone.ref('tide')]))
+  await phone.wait(1)
+  await phone.lock()
+  await phone.until(() => phone.core.downloads.local(phone.ref('tide')), 125)
+  const whole = phone.server.control.requests.filter(
+    ({ path, headers }) => path.endsWith('/download') && !headers.range,
+  )
+  expect(whole).toHaveLength(9)
+})
+
 test('a locked phone pauses for a call and goes on after it, and the call is not listening time', async () => {
   const phone = await playLocked()
   await phone.wait(9)

@@ -7,8 +7,9 @@ const BETWEEN_COOKIES = /,\s*(?=[^\s;,=]+=)/
 
 export function fetchDirectly({ uri, headers }: MediaSource, request?: NetworkRequest): Promise<Response> {
   // The system's HTTP cache is an ordinary file, and some replies hold tokens.
-  const merged = new Headers({ 'Cache-Control': 'no-store' })
-  for (const [name, value] of Object.entries({ ...headers, ...request?.headers })) merged.set(name, value)
+  const all = { ...headers, ...request?.headers, 'Cache-Control': 'no-store' }
+  const merged = new Headers()
+  for (const [name, value] of Object.entries(all)) merged.set(name, value)
   return fetch(uri, { ...request, headers: merged, redirect: 'manual', credentials: 'omit' })
 }
 

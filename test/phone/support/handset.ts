@@ -27,6 +27,8 @@ export function newHandset() {
     keychain: new Map<string, { value: string; accessible?: number }>(),
     transfers: new Map(),
     transferBytesPerSec: Infinity,
+    /** How often the app has told iOS that it may be put back to sleep. */
+    sleepRequests: 0,
     /** Plays the listener's part in the system browser, and gives the address that it returns to. */
     browse: async (_url: string): Promise<string | null> => null,
     process: newProcess(),
@@ -40,6 +42,13 @@ export const handset = newHandset()
 export function whileAlive<Value>(promise: Promise<Value>): Promise<Value> {
   const { process } = handset
   return promise.finally(() => (process.alive ? undefined : new Promise(() => {})))
+}
+
+/** As the player and the background session of iOS fetch: a redirect is followed, with every header. */
+export async function reachFollowing(uri: string, init: RequestInit = {}): Promise<Response> {
+  const response = await reachServer(uri, init)
+  const location = response.headers.get('location')
+  return location ? reachFollowing(new URL(location, uri).href, init) : response
 }
 
 export async function reachServer(uri: string, init: RequestInit = {}): Promise<Response> {

@@ -6,7 +6,7 @@ export type NativeStatus = AudioPlaylistStatus & {
   error?: { message: string | null; code: number }
   /** Android only. */
   playWhenReady?: boolean
-  remoteCommand?: 'skip-back' | 'skip-forward' | 'previous' | 'next' | 'seek'
+  remoteCommand?: RemoteCommand['name']
   remoteSeconds?: number
 }
 

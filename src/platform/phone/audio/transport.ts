@@ -1,6 +1,7 @@
 import type { AudioPlaylist } from 'expo-audio'
 import { Platform } from 'react-native'
 import type { AudioEvent, AudioPhase, AudioPlace, AudioSource, Clock } from '@/core/ports'
+import { checkAddress } from '../check-address'
 import { commandOf, phaseOf, placeOf, reasonOf, secondsUntil, type NativeStatus } from './native-status'
 
 /** How far a file may end before its stated length, and still count as heard to its end. */
@@ -8,8 +9,11 @@ const END_SLACK_SEC = 5
 /** iOS may take a moment to show that it has started or stopped. */
 const OBEY_MS = 500
 
-/** `opening` waits for the file, `seeking` for the place in it. Only in `following` is the player believed. */
-type Step = 'opening' | 'seeking' | 'following' | 'ended' | 'failed'
+/**
+ * `checking` waits for the address to be cleared, `opening` for the file, `seeking` for the place in it.
+ * Only in `following` is the player believed.
+ */
+type Step = 'checking' | 'opening' | 'seeking' | 'following' | 'ended' | 'failed'
 
 interface Cue {
   id: number
@@ -96,7 +100,7 @@ export function createTransport(playlist: AudioPlaylist, clock: Clock, emit: (ev
     const status: NativeStatus = playlist.currentStatus
     if (current.step === 'ended') {
       // Play on Android's lock screen would start the last file again.
-      if (status.playing && !onIos) tell('pause')
+      if (!onIos && (status.playing || (status.playWhenReady && !wanted))) tell('pause')
       return report(current, 'ended')
     }
     if (current.step === 'failed') watchForRestart(current, status)
@@ -119,12 +123,33 @@ export function createTransport(playlist: AudioPlaylist, clock: Clock, emit: (ev
     refresh()
   }
 
+  function open(id: number, place: AudioPlace) {
+    for (const { uri, headers } of sources) playlist.add({ uri, headers })
+    goTo(id, place, false)
+  }
+
+  async function checkAndOpen(checking: Cue, first: AudioSource) {
+    cue = checking
+    refresh()
+    const failure = await checkAddress(first, clock)
+    if (cue !== checking) return
+    if (failure) fail(checking, 'network', JSON.stringify(failure))
+    else open(checking.id, checking.place)
+  }
+
+  /** Android's Play button reaches only the player, whose stream may be dead and so never start. */
+  function playPressed({ step }: Cue): boolean {
+    if (wanted || step === 'ended') return false
+    const status: NativeStatus = playlist.currentStatus
+    return status.playWhenReady === true
+  }
+
   return {
     isWanted: () => wanted,
     refresh,
     receive(event: NativeStatus) {
       if (!cue) return
-      const command = commandOf(event)
+      const command = commandOf(event) ?? (playPressed(cue) ? ({ name: 'play' } as const) : null)
       if (isTheEnd(cue, event)) {
         cue.step = 'ended'
         cue.place = { index: sources.length - 1, offsetSec: sources.at(-1)?.durationSec ?? 0 }
@@ -139,11 +164,14 @@ export function createTransport(playlist: AudioPlaylist, clock: Clock, emit: (ev
       sources = files
       wanted = playing
       playlist.clear()
-      for (const { uri, headers } of files) playlist.add({ uri, headers })
-      goTo(id, from, false)
+      const first = files[from.index]
+      if (!onIos || !first || first.uri.startsWith('file:')) return open(id, from)
+      const checking: Cue = { id, step: 'checking', place: from, placedAtMs: clock.monotonicMs() }
+      checkAndOpen(checking, first).catch((error) => fail(checking, 'unknown', String(error)))
     },
     seek(id: number, to: AudioPlace) {
-      if (cue) goTo(id, to, cue.step === 'ended' || cue.step === 'failed')
+      if (cue?.step === 'checking') Object.assign(cue, { id, place: to })
+      else if (cue) goTo(id, to, cue.step === 'ended' || cue.step === 'failed')
     },
     play() {
       wanted = cue !== null

@@ -8,7 +8,7 @@ const version = (path: string) => fileAt(`${path}.version`)
 const fullSize = (path: string) => fileAt(`${path}.size`)
 
 /**
- * The downloader's own resume repeats the old token and leaves it on disk while paused. So a pause ends the task,
+ * The downloader's own resume repeats the old token, and after a restart has none. So a pause ends the task,
  * and a new one continues the file (see the patch).
  */
 async function pause(path: string, task: DownloadTask) {
@@ -26,7 +26,7 @@ function discardPartial(path: string) {
 }
 
 export const androidResuming: Resuming = {
-  transferLimit: 2,
+  check: async () => null,
   async start({ path, allowCellular }, source, watch) {
     restore(path)
     if (!version(path).exists) discard(partial(path))
@@ -44,7 +44,7 @@ export const androidResuming: Resuming = {
     })
     watch(task)
     task.start()
-    return { receivedBytes }
+    return receivedBytes > 0 ? { receivedBytes } : null
   },
   pause,
   adopt: pause,
@@ -64,5 +64,6 @@ export const androidResuming: Resuming = {
     partial(path).moveSync(fileAt(path), { overwrite: true })
     discardPartial(path)
   },
+  ended() {},
   forget: async (path) => discardPartial(path),
 }

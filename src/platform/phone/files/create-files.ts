@@ -7,14 +7,17 @@ import {
 import { Directory, FileMode, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
 import { createSignal } from '@/core/model/signal'
-import type { Files, Network, TransferEvent, TransferFailure } from '@/core/ports'
+import { createTurns } from '@/core/model/turns'
+import type { Clock, Files, Network, TransferEvent, TransferFailure } from '@/core/ports'
 import { androidResuming } from './android-resuming'
 import { createIosResuming } from './ios-resuming'
 import { discard, fileAt, folderAt, isWithin, pathOf } from './locations'
 
 const HEAD_BYTES = 64
-/** POSIX's ENOSPC, Cocoa's, NSURLErrorCannotWriteToFile, and that of Android's DownloadManager. */
-const NO_SPACE_CODES = [28, 640, -3003, 1006]
+/** Both systems queue transfers, and neither lets an app in the background begin once that queue has run dry. */
+const TRANSFER_LIMIT = 100
+/** POSIX's ENOSPC, Cocoa's, and NSURLErrorCannotWriteToFile. */
+const NO_SPACE_CODES = [28, 640, -3003]
 
 function failureOf({ error, errorCode }: ErrorHandlerParams): TransferFailure {
   if (NO_SPACE_CODES.includes(errorCode) || error.includes('ENOSPC')) return { reason: 'no-space' }
@@ -22,20 +25,14 @@ function failureOf({ error, errorCode }: ErrorHandlerParams): TransferFailure {
   return { reason: 'network', detail: error }
 }
 
-export function createFiles(network: Pick<Network, 'media'>): Files {
+export function createFiles(network: Pick<Network, 'media'>, clock: Clock): Files {
   // Setting the cellular rule or the number of connections here would cancel every transfer on iOS.
   setConfig({ progressInterval: 1000, progressMinBytes: 1 })
-  const resuming = Platform.OS === 'ios' ? createIosResuming() : androidResuming
+  const resuming = Platform.OS === 'ios' ? createIosResuming(clock) : androidResuming
   const events = createSignal<TransferEvent>()
   const running = new Map<string, DownloadTask>()
-  let lastChange: Promise<unknown> = Promise.resolve()
-
-  /** A pause or removal must not overtake the start before it. */
-  function inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
-    const changing = lastChange.then(change)
-    lastChange = changing.catch(() => {})
-    return changing
-  }
+  // A pause or removal must not overtake the start before it.
+  const inTurn = createTurns()
 
   const progressed = (path: string, receivedBytes: number) =>
     events.emit({ type: 'progressed', path, receivedBytes })
@@ -57,8 +54,12 @@ export function createFiles(network: Pick<Network, 'media'>): Files {
       progressed(path, 0)
     })
     task.progress(({ bytesDownloaded }) => running.has(path) && progressed(path, bytesDownloaded))
-    task.done(() => running.delete(path) && events.emit(finish(path)))
-    task.error((error) => running.delete(path) && events.emit({ type: 'failed', path, ...failureOf(error) }))
+    const end = (outcome: () => TransferEvent) => {
+      resuming.ended(path)
+      if (running.delete(path)) events.emit(outcome())
+    }
+    task.done(() => end(() => finish(path)))
+    task.error((error) => end(() => ({ type: 'failed', path, ...failureOf(error) })))
   }
 
   async function pause(path: string) {
@@ -67,17 +68,21 @@ export function createFiles(network: Pick<Network, 'media'>): Files {
   }
 
   return {
-    transferLimit: resuming.transferLimit,
-    start: (transfer) =>
-      inTurn(async () => {
-        const { path, routeId, sourcePath } = transfer
+    transferLimit: TRANSFER_LIMIT,
+    async start(transfer) {
+      const { path, routeId, sourcePath } = transfer
+      const source = network.media(routeId, sourcePath)
+      const checking = resuming.check(path, source)
+      await inTurn(async () => {
         await pause(path)
         if (resuming.isWhole(path)) return events.emit(finish(path))
+        const failure = await checking
+        if (failure) return events.emit({ type: 'failed', path, ...failure })
         fileAt(path).parentDirectory.create({ intermediates: true, idempotent: true })
-        const source = network.media(routeId, sourcePath)
         const started = await resuming.start(transfer, source, (task) => watch(path, task))
         if (started && running.has(path)) progressed(path, started.receivedBytes)
-      }),
+      })
+    },
     pause: (path) => inTurn(() => pause(path)),
     reattach: () =>
       inTurn(async () => {

@@ -4,16 +4,23 @@ import {
   getExistingDownloadTasks,
   type DownloadTask,
 } from '@kesha-antonov/react-native-background-downloader'
+import type { Clock, TransferFailure } from '@/core/ports'
+import { checkAddress } from '../check-address'
 import { fileAt, isWithin, taskIdOf } from './locations'
 import type { Resuming } from './resuming'
+
+/** iOS wakes the app for about 30 s when its transfers end, and puts it back to sleep once it says so. */
+const AWAKE_MS = 15_000
 
 /**
  * The system holds the partial file and repeats the first request to continue it. Giving that request new headers
  * makes the downloader save the rest of the file without its start, so it is never done: once the old token
  * is refused, the file starts over.
  */
-export function createIosResuming(): Resuming {
+export function createIosResuming(clock: Clock): Resuming {
   const paused = new Map<string, DownloadTask>()
+  const checks = new Map<string, Promise<TransferFailure | null>>()
+  let cancelSleep = () => {}
 
   /** A task that was paused before its first byte cannot be resumed, and is not listed. */
   async function resumable(task: DownloadTask) {
@@ -21,8 +28,13 @@ export function createIosResuming(): Resuming {
   }
 
   return {
-    // The system queues them, and cannot be given more once the app sleeps.
-    transferLimit: 100,
+    check(path, source) {
+      // A book's files are handed over together, and one answer serves them all.
+      const [folder = path] = path.split('/')
+      const check = checks.get(folder) ?? checkAddress(source, clock).finally(() => checks.delete(folder))
+      checks.set(folder, check)
+      return check
+    },
     async start({ path, allowCellular }, source, watch) {
       const earlier = paused.get(path)
       paused.delete(path)
@@ -56,8 +68,10 @@ export function createIosResuming(): Resuming {
     },
     began() {},
     isWhole: () => false,
-    finish(path) {
-      void completeHandler(taskIdOf(path))
+    finish() {},
+    ended(path) {
+      cancelSleep()
+      cancelSleep = clock.setTimer(AWAKE_MS, () => void completeHandler(taskIdOf(path)))
     },
     async forget(folder) {
       for (const [path, task] of [...paused]) {

@@ -1,9 +1,10 @@
 import type { BeginHandlerParams, DownloadTask } from '@kesha-antonov/react-native-background-downloader'
-import type { MediaSource, Transfer } from '@/core/ports'
+import type { MediaSource, Transfer, TransferFailure } from '@/core/ports'
 
 /** How one system keeps and continues a partial file. */
 export interface Resuming {
-  transferLimit: number
+  /** Why a source must not be handed to the system, if there is a reason. */
+  check(path: string, source: MediaSource): Promise<TransferFailure | null>
   /** Starts a transfer. `watch` must be given the task before it runs. */
   start(transfer: Transfer, source: MediaSource, watch: (task: DownloadTask) => void): Promise<Started>
   pause(path: string, task: DownloadTask): Promise<void>
@@ -14,9 +15,11 @@ export interface Resuming {
   isWhole(path: string): boolean
   /** Puts the finished file in its place. */
   finish(path: string): void
+  /** A transfer has finished or failed. */
+  ended(path: string): void
   /** Drops the partial files at or under a path. */
   forget(path: string): Promise<void>
 }
 
-/** The bytes already there, or null while the transfer waits in the system's queue. */
+/** The bytes already there. Null for a new file, which reports when it leaves the system's queue. */
 export type Started = { receivedBytes: number } | null

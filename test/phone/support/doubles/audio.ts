@@ -121,8 +121,10 @@ class PlaylistDouble {
     if (!this.lockScreen) throw new Error('The lock screen shows no player')
     if (button === 'play' && !onIos() && this.engine.state === 'idle') this.engine.moveTo(this.engine.timeSec)
     if (button === 'play' && this.engine.state === 'ended') this.engine.moveTo(0)
-    if (button === 'play' || button === 'pause') return this.setPlaying(button === 'play')
-    if (onIos() && (button === 'previous' || button === 'next')) return
+    const isPlayOrPause = button === 'play' || button === 'pause'
+    if (isPlayOrPause) this.setPlaying(button === 'play')
+    if (onIos() ? button === 'previous' || button === 'next' : isPlayOrPause) return
+    if (button === 'next' && this.engine.index + 1 === this.engine.sources.length) return
     this.emit({ remoteCommand: button, remoteSeconds: seconds })
   }
   startCall() {
@@ -135,6 +137,7 @@ class PlaylistDouble {
   }
   unplug() {
     this.setPlaying(false)
+    if (onIos()) this.emit({ remoteCommand: 'pause' })
   }
   sound() {
     const { sounding, sources, index, timeSec, rate, soundedSec } = this.engine

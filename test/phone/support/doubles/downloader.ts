@@ -1,9 +1,10 @@
 import { DeviceEventEmitter, Platform } from 'react-native'
-import { handset, reachServer } from '../handset'
+import { handset, reachFollowing, reachServer } from '../handset'
 import { writeFile } from './file-system'
 
 const STATES = { TaskRunning: 0, TaskSuspended: 1, TaskCanceling: 2, TaskCompleted: 3 }
 const CANCELLED = -999
+const AT_ONCE = 4
 const onIos = () => Platform.OS === 'ios'
 
 /** One task of RNBackgroundDownloader.mm, or of ResumableDownloader.kt with our patch. */
@@ -13,6 +14,8 @@ class NativeTransfer {
   totalBytes = -1
   paused = false
   began = false
+  /** Android lets an app in the background start a service only while it already has one. */
+  frozen = false
   stopper = null
   allowanceBytes = 0
   wake = () => {}
@@ -20,6 +23,9 @@ class NativeTransfer {
   constructor(public options) {
     if (!onIos()) this.bytes = Buffer.from(handset.files.get(options.destination) ?? [])
     this.began = this.bytes.length > 0
+    const hasService = [...handset.transfers.values()].some(({ frozen }) => !frozen)
+    const isPlaying = handset.process.playlists.some(({ lockScreen }) => lockScreen)
+    this.frozen = !onIos() && handset.locked && !hasService && !isPlaying
   }
 
   get mayRun() {
@@ -32,8 +38,10 @@ class NativeTransfer {
   tick(elapsedMs: number) {
     this.allowanceBytes = Math.ceil((handset.transferBytesPerSec * elapsedMs) / 1000)
     this.wake()
+    this.frozen &&= handset.locked
+    const hasTurn = [...handset.transfers.values()].filter(({ stopper }) => stopper).length < AT_ONCE
     if (!this.mayRun) this.halt()
-    else if (!this.stopper && !this.paused) void this.run()
+    else if (!this.stopper && !this.paused && !this.frozen && hasTurn) void this.run()
   }
   halt() {
     this.stopper?.abort()
@@ -64,7 +72,7 @@ class NativeTransfer {
     const headers = { ...this.options.headers }
     if (this.bytes.length > 0) headers.Range = `bytes=${this.bytes.length}-`
     if (this.bytes.length > 0 && onIos()) headers['If-Range'] = this.etag
-    const response = await reachServer(url, { headers, signal })
+    const response = await (onIos() ? reachFollowing : reachServer)(url, { headers, signal })
     signal.throwIfAborted()
     if (!response.ok) return { error: `HTTP error: ${response.status}`, errorCode: response.status }
     if (response.status === 200) this.bytes = Buffer.alloc(0)
@@ -98,7 +106,9 @@ export const downloaderModule = {
   documents: '/app/documents',
   addListener() {},
   removeListeners() {},
-  async completeHandler() {},
+  async completeHandler() {
+    handset.sleepRequests++
+  },
   download(options) {
     if (handset.transfers.has(options.id)) throw new Error(`${options.id} was started twice`)
     handset.transfers.set(options.id, new NativeTransfer(options))

@@ -1,4 +1,5 @@
-import { handset, reachServer } from '../handset'
+import { Platform } from 'react-native'
+import { handset, reachFollowing, reachServer } from '../handset'
 import { pathOfUri } from './file-system'
 
 const HEAD_BYTES = 512
@@ -10,7 +11,7 @@ const failure = (code: number) => Object.assign(new Error('Source error'), { cod
 
 async function download(uri: string, headers): Promise<{ bytes: Buffer; sizeBytes: number }> {
   try {
-    const response = await reachServer(uri, { headers })
+    const response = await (Platform.OS === 'ios' ? reachFollowing : reachServer)(uri, { headers })
     if (!response.ok) throw failure(2004)
     const bytes = Buffer.from(await response.arrayBuffer())
     return { bytes, sizeBytes: Number(response.headers.get('content-range')?.split('/')[1] ?? bytes.length) }
