@@ -11,7 +11,7 @@ import type { Library } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
 import { EmptyState, Screen } from '@/ui'
 import { ContinueListening } from './continue-listening'
-import { DownloadedShelf, ItemShelf } from './shelves'
+import { DownloadedShelf, SeriesAndRecent } from './shelves'
 import { LibraryChips } from './library-chips'
 
 interface Props {
@@ -47,12 +47,10 @@ export function HomeScreen({ episodeShelves }: Props) {
         <>
           {library.mediaType === 'podcast' && episodeShelves(library.id)}
           <ContinueListening accountId={accountId} items={shelves.continueListening} />
-          <ItemShelf title={t('continueSeries')} accountId={accountId} items={shelves.continueSeries} />
-          <ItemShelf
-            title={t('recentlyAdded')}
+          <SeriesAndRecent
             accountId={accountId}
-            items={shelves.recentlyAdded}
-            onSeeAll={() => router.navigate('/browse?tab=titles&sort=added')}
+            continueSeries={shelves.continueSeries}
+            recentlyAdded={shelves.recentlyAdded}
           />
           {shelves.recentlyAdded.length === 0 && <EmptyLibrary library={library} />}
         </>

@@ -1,3 +1,5 @@
+import { router } from 'expo-router'
+import { StyleSheet, View } from 'react-native'
 import { useCore } from '@/bindings/core-context'
 import { ItemTile, PlayableTile } from '@/bindings/item-tile'
 import { playableHref } from '@/bindings/links'
@@ -5,26 +7,63 @@ import { useValue } from '@/bindings/use-value'
 import type { ItemSummary } from '@/core/model/item'
 import { keyOf } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
-import { Section, Shelf } from '@/ui'
+import { Section, Shelf, useLayout, wideShelfWidth } from '@/ui'
 
 interface ItemShelfProps {
   title: string
   accountId: string
   items: readonly ItemSummary[]
+  /** For a shelf beside another. */
+  width?: number
   onSeeAll?: () => void
 }
 
-export function ItemShelf({ title, accountId, items, onSeeAll }: ItemShelfProps) {
+function ItemShelf({ title, accountId, items, width, onSeeAll }: ItemShelfProps) {
   const { t } = useTranslation()
+  const { gutter } = useLayout()
   if (items.length === 0) return null
   return (
     <Section title={title} action={onSeeAll && { title: t('seeAll'), onPress: onSeeAll }}>
-      <Shelf
-        data={items}
-        keyOf={({ id }) => id}
-        renderItem={(item, size) => <ItemTile accountId={accountId} item={item} size={size} />}
-      />
+      <View style={{ paddingLeft: width ? gutter : 0 }}>
+        <Shelf
+          width={width && width - gutter}
+          data={items}
+          keyOf={({ id }) => id}
+          renderItem={(item, size) => <ItemTile accountId={accountId} item={item} size={size} />}
+        />
+      </View>
     </Section>
+  )
+}
+
+interface Props {
+  accountId: string
+  continueSeries: readonly ItemSummary[]
+  recentlyAdded: readonly ItemSummary[]
+}
+
+/** A wide screen has room for both on one line, as long as few series are under way. */
+export function SeriesAndRecent({ accountId, continueSeries, recentlyAdded }: Props) {
+  const { t } = useTranslation('library')
+  const { wide, contentWidth, fontScale, gutter } = useLayout()
+  const seriesWidth = gutter + wideShelfWidth(continueSeries.length)
+  const beside = wide && fontScale <= 1 && continueSeries.length > 0 && seriesWidth < contentWidth / 2
+  const recentWidth = beside ? contentWidth - seriesWidth : undefined
+  return (
+    <View style={beside && styles.beside}>
+      <View style={beside && { width: seriesWidth + gutter, marginRight: -gutter }}>
+        <ItemShelf title={t('continueSeries')} accountId={accountId} items={continueSeries} />
+      </View>
+      <View style={{ width: recentWidth }}>
+        <ItemShelf
+          title={t('recentlyAdded')}
+          accountId={accountId}
+          items={recentlyAdded}
+          width={recentWidth}
+          onSeeAll={() => router.navigate('/browse?tab=titles&sort=added')}
+        />
+      </View>
+    </View>
   )
 }
 
@@ -52,3 +91,5 @@ export function DownloadedShelf() {
     </Section>
   )
 }
+
+const styles = StyleSheet.create({ beside: { flexDirection: 'row' } })

@@ -18,6 +18,11 @@ interface Props<T> {
   width?: number
 }
 
+const WIDE = { size: 160, gap: 24 }
+
+/** The room that this many covers take on a wide screen. */
+export const wideShelfWidth = (count: number) => count * (WIDE.size + WIDE.gap) - WIDE.gap
+
 const useStyles = makeStyles(({ colors }) => ({
   shelf: { flexDirection: 'row', paddingVertical: 6 },
   arrow: {
@@ -41,8 +46,8 @@ export function Shelf<T>({ data, keyOf, renderItem, size: givenSize, width: give
   // The covers beyond the edge wait until the screen has been drawn.
   const ahead = useDeferredValue(3, 1)
 
-  const size = givenSize ?? (wide ? 160 : 128)
-  const gap = wide ? 24 : space.lg
+  const size = givenSize ?? (wide ? WIDE.size : 128)
+  const gap = wide ? WIDE.gap : space.lg
   const stride = size + gap
   const start = givenWidth ? 0 : gutter
   const perPage = Math.max(1, Math.floor(((givenWidth ?? contentWidth) - start - gutter + gap) / stride))

@@ -9,10 +9,10 @@ export const RAISED = '0 6px 24px rgba(0,0,0,0.22)'
 
 export const typeScale = {
   display: { size: 28, line: 38, face: 'serif' },
-  title: { size: 24, line: 31, face: 'serif' },
+  title: { size: 24, line: 33, face: 'serif' },
   section: { size: 19, line: 26, face: 'serif' },
   book: { size: 16, line: 22, face: 'serif' },
-  tile: { size: 14, line: 18, face: 'serif' },
+  tile: { size: 14, line: 19, face: 'serif' },
   body: { size: 16, line: 23, face: 'regular' },
   label: { size: 15, line: 20, face: 'strong' },
   small: { size: 14, line: 20, face: 'regular' },
