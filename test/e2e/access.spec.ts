@@ -199,7 +199,7 @@ test.describe('axe finds nothing serious in either theme, and targets are 48 dp'
     await page.setViewportSize({ width: 1440, height: 900 })
     await visit(button(page, 'Up Next'), heading(page, 'Up Next'))
     server.control.listen('tide', { toSec: 250, listenedSec: 60 })
-    await visit(button(page, /^Open player/), page.getByText(/from another device\?/))
+    await visit(button(page, /^Open player/), button(page, /^Stay at/))
     await close()
     await app.goOffline()
     await tab(page, 'Home').click()
