@@ -3,11 +3,14 @@ import { once } from 'node:events'
 import type { AddressInfo } from 'node:net'
 import { expect, test } from './support'
 
-const { ABS_URL, ABS_ADMIN, ABS_ADMIN_PASSWORD } = process.env
+const { ABS_URL, ABS_ADMIN_USERNAME, ABS_ADMIN_PASSWORD } = process.env
 const CLIENT = { client_id: 'audiobookshelf', client_secret: 'for-this-test-only' }
 const REDIRECT_URI = 'audiobookclient://oauth'
 
-test.skip(!ABS_URL || !ABS_ADMIN, 'It needs a throw-away real server on this machine, and its admin.')
+test.skip(
+  !ABS_URL || !ABS_ADMIN_USERNAME,
+  'It needs a throw-away real server on this machine, and its admin.',
+)
 
 /** A real OpenID provider on loopback, at which `username` is always signed in and consents. */
 async function startProvider(username: string) {
@@ -41,7 +44,7 @@ test('OpenID works end to end with a real server and a real provider', async ({
 }) => {
   const provider = await startProvider(login.username)
   const admin = await request.post(`${ABS_URL}/login`, {
-    data: { username: ABS_ADMIN, password: ABS_ADMIN_PASSWORD },
+    data: { username: ABS_ADMIN_USERNAME, password: ABS_ADMIN_PASSWORD },
   })
   const headers = { authorization: `Bearer ${(await admin.json()).user.accessToken}` }
   const configure = async (data) =>

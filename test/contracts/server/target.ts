@@ -2,12 +2,14 @@ import { afterAll, beforeAll } from 'vitest'
 import { ACCOUNTS, type RunningStandIn, startStandIn } from '../../../demo-server'
 
 const { env } = process
-const account = (name: string, standing: { username: string; password: string }) =>
-  env.ABS_URL ? { username: env[`ABS_${name}`] ?? '', password: env[`ABS_${name}_PASSWORD`] ?? '' } : standing
+const account = (prefix: string, standing: { username: string; password: string }) =>
+  env.ABS_URL
+    ? { username: env[`${prefix}_USERNAME`] ?? '', password: env[`${prefix}_PASSWORD`] ?? '' }
+    : standing
 
-export const LISTENER = account('USER', ACCOUNTS.listener)
-export const ADMIN = account('ADMIN', ACCOUNTS.admin)
-export const NO_DOWNLOAD = account('NO_DOWNLOAD', ACCOUNTS.noDownload)
+export const LISTENER = account('ABS', ACCOUNTS.listener)
+export const ADMIN = account('ABS_ADMIN', ACCOUNTS.admin)
+export const NO_DOWNLOAD = account('ABS_NO_DOWNLOAD', ACCOUNTS.noDownload)
 /** A feed of at least two episodes that the server may read. */
 export const FEED_URL = env.ABS_URL ? env.ABS_FEED_URL : 'https://feeds.example.test/canals.xml'
 
