@@ -29,7 +29,7 @@ interface Translation<Namespace extends FlatNamespace> {
   t: TFunction<Namespace>
 }
 
-/** The language is fixed for a run. react-i18next's hook follows changes, which costs every row of a list. */
+/** The language is fixed for a run, so no row of a list has to subscribe to it. */
 export function useTranslation(): Translation<'common'>
 export function useTranslation<Namespace extends FlatNamespace>(namespace: Namespace): Translation<Namespace>
 export function useTranslation(namespace: FlatNamespace = 'common') {

@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router'
-import { useEffect, useMemo } from 'react'
+import { memo, useEffect, useMemo } from 'react'
 import { ChapterList } from '@/bindings/chapter-list'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
@@ -33,7 +33,8 @@ export function BookScreen() {
   return accountId === null ? null : <Book key={itemId} accountId={accountId} itemId={itemId} />
 }
 
-function Book({ accountId, itemId }: { accountId: string; itemId: string }) {
+/** The router draws a screen again as each step of a navigation lands. */
+const Book = memo(function Book({ accountId, itemId }: { accountId: string; itemId: string }) {
   const { t } = useTranslation('item')
   const failureText = useFailureText()
   const bookRef = useMemo(() => ({ accountId, itemId, episodeId: null }), [accountId, itemId])
@@ -54,7 +55,7 @@ function Book({ accountId, itemId }: { accountId: string; itemId: string }) {
       )}
     </Screen>
   )
-}
+})
 
 function KnownBook({
   bookRef,

@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router'
-import { useCallback, useMemo, useState } from 'react'
+import { memo, useCallback, useMemo, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
@@ -33,7 +33,8 @@ export function ShowScreen() {
   return accountId === null ? null : <Show key={itemId} accountId={accountId} itemId={itemId} />
 }
 
-function Show({ accountId, itemId }: ItemRef) {
+/** The router draws a screen again as each step of a navigation lands. */
+const Show = memo(function Show({ accountId, itemId }: ItemRef) {
   const { t } = useTranslation('podcasts')
   const showRef = useMemo(() => ({ accountId, itemId }), [accountId, itemId])
   const view = useItemDetail(showRef)
@@ -44,7 +45,7 @@ function Show({ accountId, itemId }: ItemRef) {
       <AwaitingShow view={view} />
     </Screen>
   )
-}
+})
 
 function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummary; view: ItemView }) {
   const { t } = useTranslation('podcasts')
