@@ -19,6 +19,10 @@
         if (keepKeyOf(location.href)) history.replaceState(null, '', location.pathname + location.search)
         addEventListener('hashchange', ({ newURL }) => keepKeyOf(newURL) && location.reload())
 
+        const tab = JSON.parse(sessionStorage.getItem('tab'))
+        if (tab?.pathname === location.pathname)
+          history.replaceState(null, '', tab.tabPath + location.pathname + location.search)
+
         const root = `/host/${localStorage.getItem('window-key')}`
         const socket = sessionStorage.getItem('standing-by')
           ? null

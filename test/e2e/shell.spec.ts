@@ -43,6 +43,18 @@ test('each tab keeps its own place, and back, forward and reload retrace the way
   await expect(heading(page)).toHaveText(['Settings'])
 })
 
+test('a book that is reloaded stays in the tab where it was opened', async ({ app, page }) => {
+  await app.signIn()
+  await covers(page).first().click()
+  await expect(page).toHaveURL(/\/item\//)
+  const book = page.url()
+  await page.reload()
+  await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true')
+  await expect(page).toHaveURL(book)
+  await button(page, /^Back$/).click()
+  await expect(heading(page)).toHaveText(['Home'])
+})
+
 test('settings can be changed by keyboard on a small screen, and survive a restart', async ({
   app,
   page,

@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router'
+import { Redirect, usePathname, useSegments } from 'expo-router'
 import { TabSlot, useTabsWithTriggers } from 'expo-router/ui'
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -56,6 +56,7 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
             </InShellContext>
             <StorageNotices />
             <Toasts />
+            <TabNote />
           </View>
         </View>
         {miniPlayer}
@@ -67,4 +68,13 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
 
 function Toasts() {
   return useInShell() ? <ToastOutlet bottom={space.md} /> : null
+}
+
+function TabNote() {
+  const pathname = usePathname()
+  const [shell, tab]: string[] = useSegments()
+  useEffect(() => {
+    if (shell === '(tabs)' && tab && pathname !== '/') host.noteTab(pathname, `/${shell}/${tab}`)
+  }, [pathname, shell, tab])
+  return null
 }

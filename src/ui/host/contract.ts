@@ -22,6 +22,8 @@ export interface Host {
   applyTheme(theme: Theme): void
   setLanguage(language: string): void
   setTitle(title: string): void
+  /** The address of a book's page does not say which tab it is in, and a reload needs to know. */
+  noteTab(pathname: string, tabPath: string): void
   /** For a screen that has come into view: moves the focus to where it last was in `area`, or to its top. Call the result on leaving. */
   keepFocus(area: unknown): () => void
   openLink(url: string): Promise<unknown>

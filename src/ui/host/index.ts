@@ -19,6 +19,7 @@ export const host: Host = {
   },
   setLanguage: nothing,
   setTitle: nothing,
+  noteTab: nothing,
   keepFocus: () => nothing,
   openLink: (url) => Linking.openURL(url),
   announce(message) {

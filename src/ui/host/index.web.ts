@@ -44,6 +44,10 @@ export const host: Host = {
   setTitle(title) {
     document.title = title
   },
+  noteTab(pathname, tabPath) {
+    // public/index.html reads it, before the router starts.
+    sessionStorage.setItem('tab', JSON.stringify({ pathname, tabPath }))
+  },
   keepFocus(area) {
     if (!(area instanceof HTMLElement)) return () => {}
     // Focus that is still on something visible, such as a tab, stays there.
