@@ -55,7 +55,7 @@ test('a listener that throws once does not end syncing', async () => {
 })
 
 test('a server that asks for a minute of quiet gets it', async () => {
-  const { world, control, link, listen, sent } = await signedIn()
+  const { world, link, listen, sent } = await signedIn()
   link.intercept = () => new Response('Slow down', { status: 429, headers: { 'retry-after': '60' } })
   await listen(5)
   sent.length = 0

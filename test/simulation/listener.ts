@@ -105,7 +105,8 @@ export function createListener(device, { dice, weather, truth }) {
       if (!killed) stayIfAsked(book)
     }
     if (killed) return
-    if (dice.chance(10)) {
+    const reachesTheEnd = dice.chance(10)
+    if (reachesTheEnd) {
       reached(book, book.durationSec, { finished: true, leaving: positionSec })
       recorder.ended()
     } else if (dice.chance(10)) {
