@@ -12,6 +12,7 @@ const WEB_INPUTS = [
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
+  'patches',
   'src',
   'assets',
   'public',

@@ -26,6 +26,14 @@ export interface DetailKeeper extends Details {
   receive(accountId: string, item: ItemDetail): Promise<void>
 }
 
+/** A state that says nothing new would still draw the item's screen again. */
+function change({ state }: Held, part: Partial<DetailState>) {
+  const before = state.get()
+  const next = { ...before, ...part }
+  if (next.item !== before.item || next.loading !== before.loading || next.failure !== before.failure)
+    state.set(next)
+}
+
 export function createDetails(
   base: Foundation,
   accounts: Pick<Accounts, 'rows' | 'connection'>,
@@ -51,7 +59,7 @@ export function createDetails(
         .read(itemId)
         .then((saved) => {
           entry.etag = saved?.etag ?? null
-          entry.state.set({ item: saved?.item ?? null, loading: entry.request !== null, failure: null })
+          change(entry, { item: saved?.item ?? null, loading: entry.request !== null, failure: null })
         }),
     }
     return entry
@@ -72,12 +80,12 @@ export function createDetails(
   function show(accountId: string, entry: Held, item: ItemDetail, etag: string | null) {
     const isNew = item !== entry.state.get().item
     entry.etag = etag
-    entry.state.set({ item, loading: false, failure: null })
+    change(entry, { item, loading: false, failure: null })
     void (isNew ? shelfOf(accountId).save({ item, etag }) : shelfOf(accountId).markUsed(item.id))
   }
 
   async function fetchInto(entry: Held, { accountId, itemId }: ItemRef): Promise<ItemDetail> {
-    entry.state.set({ ...entry.state.get(), loading: true, failure: null })
+    change(entry, { loading: true, failure: null })
     await entry.loaded
     try {
       const changed = await accounts.connection(accountId).requestIfChanged(itemRequest(itemId), entry.etag)
@@ -87,7 +95,7 @@ export function createDetails(
       refreshed.emit({ accountId, item })
       return item
     } catch (error) {
-      entry.state.set({ ...entry.state.get(), loading: false, failure: failureOf(error) })
+      change(entry, { loading: false, failure: failureOf(error) })
       throw error
     } finally {
       entry.request = null
