@@ -1,8 +1,9 @@
 import type { Connection, ServerRequest } from '../api/connection'
 import { isOutage, ServerError } from '../api/errors'
 import type { Http, HttpReply, HttpRequest } from '../api/http'
-import { expectSuccess, failureIn, readReply } from '../api/http-reply'
+import { expectSuccess, failureIn, readReplyInSlices } from '../api/http-reply'
 import type { Foundation } from '../foundation'
+import { createUrgentSlicer } from '../library/slices'
 import type { AccountRecord } from './account'
 import { sendAttributed } from './attribute'
 import type { Line } from './line'
@@ -24,9 +25,10 @@ interface Parts {
 const FUTILE_RENEWAL_GAP_MS = 30_000
 
 export function createRequests(
-  { log, ports }: Foundation,
+  { log, ports, scheduler }: Foundation,
   { account, http, line, renewal, reachability, clock, located }: Parts,
 ): Pick<Connection, 'request' | 'requestIfChanged' | 'ready'> {
+  const inSlices = createUrgentSlicer({ ports, scheduler })
   let nextRenewalMs = 0
   const hasTwoAddresses = () => account.get().secondUrl !== null
 
@@ -79,12 +81,12 @@ export function createRequests(
     }
   }
 
-  function bodyOf<Reply>(reply: HttpReply, { schema, path }: ServerRequest<Reply>): Reply {
+  async function bodyOf<Reply>(reply: HttpReply, { schema, path }: ServerRequest<Reply>): Promise<Reply> {
     expectSuccess(reply)
     // Without a schema, Reply is void.
     if (!schema) return undefined as Reply
     try {
-      return readReply(reply, schema)
+      return await inSlices(readReplyInSlices(reply, schema))
     } catch (error) {
       log.note('http', `${path} answered in an unknown shape`)
       throw error
@@ -97,7 +99,7 @@ export function createRequests(
       // Without a Cache-Control of ours, fetch adds "no-cache", and the server then never answers 304.
       const headers = etag ? { 'if-none-match': etag, 'cache-control': 'max-age=0' } : undefined
       const reply = await send({ ...request, headers })
-      return reply.status === 304 ? null : { reply: bodyOf(reply, request), etag: reply.header('etag') }
+      return reply.status === 304 ? null : { reply: await bodyOf(reply, request), etag: reply.header('etag') }
     },
     async ready({ renew = false } = {}) {
       if (account.get().signedOutBy === 'listener') throw new ServerError({ kind: 'signed-out' })

@@ -1,4 +1,6 @@
 import * as v from 'valibot'
+import { parseInSlices } from '../model/json-in-slices'
+import { atOnce, type Work } from '../library/slices'
 import { ServerError, type ServerFailure } from './errors'
 import type { HttpReply } from './http'
 
@@ -52,9 +54,17 @@ export function expectSuccess(reply: HttpReply): void {
 }
 
 /** The checked body of a successful reply. Throws a ServerError for any other. */
-export function readReply<Body>(reply: HttpReply, schema: v.GenericSchema<unknown, Body>): Body {
+export function* readReplyInSlices<Body>(
+  reply: HttpReply,
+  schema: v.GenericSchema<unknown, Body>,
+): Work<Body> {
   expectSuccess(reply)
-  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), reply.text)
-  if (!parsed.success) throw new ServerError({ kind: 'bad-reply', cause: 'shape' })
-  return parsed.output
+  try {
+    return v.parse(schema, yield* parseInSlices(reply.text))
+  } catch {
+    throw new ServerError({ kind: 'bad-reply', cause: 'shape' })
+  }
 }
+
+export const readReply = <Body>(reply: HttpReply, schema: v.GenericSchema<unknown, Body>): Body =>
+  atOnce(readReplyInSlices(reply, schema))

@@ -16,7 +16,7 @@ import { blankRow, type ProgressRow } from './progress-row'
 
 const MERGED_AT_ONCE = 25
 /** A Play or seek that the server has not answered for by then counts as the listener's newest place. */
-const ANSWER_WITHIN_MS = 12_000
+const ANSWER_WITHIN_MS = 45_000
 
 export function isNews(row: ProgressRow | undefined, record: ServerProgress): boolean {
   const seen = row?.seen
