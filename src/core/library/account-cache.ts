@@ -1,7 +1,7 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
 import { parseInSlices, stringifyInSlices } from '../model/json-in-slices'
-import { createUrgentSlicer } from './slices'
+import { createUrgentSlicer } from '../time/slicer'
 
 /** Raise it when a saved shape changes: older copies then read as absent and are fetched again. */
 const FORMAT = '1:'

@@ -6,6 +6,7 @@ import { summaryOf, type ItemSummary, type Library } from '../model/item'
 import { statusOf } from '../model/progress'
 import { keyOf, type ItemRef } from '../model/refs'
 import type { ProgressKeeper } from '../progress/contract'
+import { createSlicer } from '../time/slicer'
 import { openAccountCache } from './account-cache'
 import { openAccountLibraries, type AccountLibraries } from './account-libraries'
 import type { Catalogue, Libraries, ListStatus } from './contract'
@@ -13,7 +14,6 @@ import { createCovers } from './cover'
 import { createDetails } from './details'
 import { keepFresh, refreshLibrary } from './keep-fresh'
 import { bookAfter, seriesOf } from './series-order'
-import { createSlicer } from './slices'
 
 interface Services {
   accounts: Pick<Accounts, 'rows' | 'activeId' | 'connection'>

@@ -7,10 +7,10 @@ import type { Foundation } from '../foundation'
 import type { ItemDetail } from '../model/item'
 import { keyOf, type ItemRef } from '../model/refs'
 import { createSignal } from '../model/signal'
+import { createUrgentSlicer } from '../time/slicer'
 import { openAccountCache } from './account-cache'
 import type { Details, DetailState } from './contract'
 import { openDetailShelf } from './detail-shelf'
-import { createUrgentSlicer } from './slices'
 
 const HELD_IN_MEMORY = 12
 

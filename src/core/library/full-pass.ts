@@ -1,8 +1,8 @@
 import { pageRequest } from '../api/library-requests'
+import { each } from '../model/work'
 import { MAX_ITEMS, PAGE_SIZE } from './copy-policy'
 import type { ItemCopy } from './item-copy'
 import { readRows, type createRowReader } from './row-reader'
-import { each } from './slices'
 import type { Source } from './source'
 
 /** Two keep the link busy while the server builds the next, and leave room for its other users. */

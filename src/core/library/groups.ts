@@ -1,6 +1,6 @@
 import type { Collection, ItemSummary } from '../model/item'
 import { compareKeys, fold, sortKeyOf } from '../model/text'
-import { each, sorted, type Work } from './slices'
+import { each, sorted, type Work } from '../model/work'
 
 /** The kinds of group that items name themselves. */
 export const NAMED_KINDS = ['author', 'series', 'narrator'] as const

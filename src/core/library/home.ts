@@ -5,10 +5,10 @@ import type { Foundation } from '../foundation'
 import type { ItemSummary } from '../model/item'
 import { oneAtATime } from '../model/turns'
 import type { ProgressKeeper } from '../progress/contract'
+import { createSlicer } from '../time/slicer'
 import { openAccountCache } from './account-cache'
 import type { Catalogue, Libraries } from './contract'
 import { itemsOn, NO_SHELVES, shelvesOf, type Shelves } from './shelves'
-import { createSlicer } from './slices'
 import { folderOf } from './source'
 
 export interface HomeServices {

@@ -1,6 +1,6 @@
 import type { ItemSummary } from '../model/item'
 import { oneAtATime } from '../model/turns'
-import { each, type Work } from './slices'
+import { each, type Work } from '../model/work'
 import { folderOf, type Source } from './source'
 
 const CHUNK_SIZE = 250

@@ -2,12 +2,12 @@ import type { Foundation } from '../foundation'
 import type { Library } from '../model/item'
 import type { Unsubscribe } from '../model/signal'
 import { oneAtATime } from '../model/turns'
+import type { RunInSlices } from '../time/slicer'
 import type { AccountLibraries } from './account-libraries'
 import { CHECK_INTERVAL_MS, type Demand } from './copy-policy'
 import type { DetailKeeper } from './details'
 import { followLiveChanges } from './live-changes'
 import { rationed } from './rationed'
-import type { RunInSlices } from './slices'
 
 /** The saved Home is drawn first, so that starting takes the same time at any size. */
 const AFTER_START_MS = 700

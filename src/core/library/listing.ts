@@ -1,7 +1,7 @@
 import type { ItemSummary } from '../model/item'
 import { compareKeys, fold, sortKeyOf } from '../model/text'
+import { collect, each, sorted, type Work } from '../model/work'
 import { buildGroups, type Group, type NamedKind } from './groups'
-import { collect, each, sorted, type Work } from './slices'
 
 export const TITLE_SORTS = ['title', 'author', 'added'] as const
 export type TitleSort = (typeof TITLE_SORTS)[number]

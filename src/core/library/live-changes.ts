@@ -5,9 +5,10 @@ import type { Foundation } from '../foundation'
 import type { ItemDetail } from '../model/item'
 import type { Unsubscribe } from '../model/signal'
 import { createTurns } from '../model/turns'
+import type { Work } from '../model/work'
+import type { RunInSlices } from '../time/slicer'
 import type { AccountLibraries } from './account-libraries'
 import type { DetailKeeper } from './details'
-import type { RunInSlices, Work } from './slices'
 
 /** A scan or a bulk edit sends many events in a row. */
 const GATHER_MS = 1000

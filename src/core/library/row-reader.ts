@@ -3,7 +3,7 @@ import { hasStatus } from '../api/errors'
 import { expandedItem, readListRow, summaryOfExpanded, type ListRow } from '../api/library-items'
 import { batchRequest, namesRequest, readListedName } from '../api/library-requests'
 import type { ItemSummary } from '../model/item'
-import { each, type Work } from './slices'
+import { each, type Work } from '../model/work'
 import { revalidate, type Source } from './source'
 import { splitNames, type KnownNames } from './split-names'
 

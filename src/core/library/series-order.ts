@@ -1,9 +1,9 @@
 import type { ItemSummary } from '../model/item'
 import type { ListeningStatus } from '../model/progress'
 import { fold } from '../model/text'
+import { each, type Work } from '../model/work'
 import { sequenceIn, type Group } from './groups'
 import type { Listing } from './listing'
-import { each, type Work } from './slices'
 
 type StatusOf = (item: ItemSummary) => ListeningStatus
 

@@ -1,10 +1,10 @@
 import type { ItemSummary } from '../model/item'
 import { statusOf, type ListeningStatus, type Progress } from '../model/progress'
 import { keyOf } from '../model/refs'
+import { collect, sorted, type Work } from '../model/work'
 import type { Rows } from '../store/table'
 import type { Catalogue } from './contract'
 import { booksToContinueWith } from './series-order'
-import { collect, sorted, type Work } from './slices'
 import { GLIMPSE_COUNT } from './update-copy'
 
 const MAX_ON_SHELF = 50

@@ -1,6 +1,6 @@
 import type { Connection, ServerRequest } from '../api/connection'
+import type { RunInSlices } from '../time/slicer'
 import type { AccountCache } from './account-cache'
-import type { RunInSlices } from './slices'
 
 /** One library of one account: where it comes from and where its copy goes. */
 export interface Source {

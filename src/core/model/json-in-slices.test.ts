@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { atOnce } from '../library/slices'
 import { parseInSlices, stringifyInSlices } from './json-in-slices'
+import { atOnce } from './work'
 
 function outcomeOf(parse: () => unknown) {
   try {

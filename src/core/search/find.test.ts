@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { buildListing } from '../library/listing'
-import { atOnce } from '../library/slices'
+import { atOnce } from '../model/work'
 import { find } from './find'
 import { buildWordIndex } from './word-index'
 

@@ -1,7 +1,7 @@
 import { NAMED_KINDS, type Group } from '../library/groups'
 import type { Listing, Title } from '../library/listing'
-import { each, type Work } from '../library/slices'
 import { fold, wordsOf } from '../model/text'
+import { each, type Work } from '../model/work'
 
 /** Where a word stands in an entry. A higher one counts for more. */
 const FIELD = { narrator: 0, subtitle: 1, authorOrSeries: 2, name: 3, startOfName: 5 }

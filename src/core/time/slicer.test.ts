@@ -1,7 +1,8 @@
 import fc from 'fast-check'
 import { atom } from 'nanostores'
 import { expect, test } from 'vitest'
-import { atOnce, createSlicer, createUrgentSlicer, sorted } from './slices'
+import { atOnce, sorted } from '../model/work'
+import { createSlicer, createUrgentSlicer } from './slicer'
 
 test('the interruptible sort agrees with the built-in one, ties included', () => {
   fc.assert(
