@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config'
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
-    include: ['{src,desktop,demo-server,test}/**/*.test.ts'],
+    include: ['{src,desktop,demo-server,test,bench}/**/*.test.ts'],
     exclude: ['test/phone/**'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
