@@ -3,6 +3,8 @@ import { keyOf } from '@/core/model/refs'
 
 /** Waits that add up to more than the app takes to ask about a Play. */
 const ATTENTIVE_SEC = [2, 4, 40]
+const PERCENT_ENDED = 10
+const PERCENT_MARKED = 10
 
 /**
  * One person who picks up a device, does something, and notes in `truth` what they did.
@@ -109,7 +111,7 @@ export function createListener(device, { dice, weather, truth }) {
     if (reachesTheEnd) {
       reached(book, book.durationSec, { finished: true, leaving: positionSec })
       recorder.ended()
-    } else if (dice.chance(10)) {
+    } else if (dice.chance(PERCENT_MARKED)) {
       reached(book, positionSec, { finished: true })
       progress.markFinished(ref, book.durationSec)
       await weather.wait(2, 2)
