@@ -19,18 +19,20 @@ export function jsonReasonOf(reply: HttpReply): string | null {
 const isWebPage = (reply: HttpReply) => /^\s*</.test(reply.text)
 
 // The server's successes and refusals always have a body. Some proxies send none for a site that they do not know.
-const isBlank = ({ status, text }: HttpReply) => [200, 403, 404].includes(status) && text.trim() === ''
+const isBlank = ({ status, text }: HttpReply) => [200, 403, 404].includes(status) && !/\S/.test(text)
 
 export const asksForBasic = (reply: HttpReply) =>
   reply.status === 401 && /(^|,)\s*basic\b/i.test(reply.header('www-authenticate') ?? '')
 
 /** A proxy's 401, 403 or 404 must not pass for a sign-out, a missing permission or a deleted item. */
 function isProxyRefusal(reply: HttpReply): boolean {
+  if (![401, 403, 404, 407].includes(reply.status)) return false
   if (reply.status === 404 && /<pre>Cannot [A-Z]+ /.test(reply.text)) return false
   const isTraefiksOwn = reply.text.trim() === '404 page not found'
-  return [401, 403, 404, 407].includes(reply.status) && (isWebPage(reply) || isTraefiksOwn)
+  return isWebPage(reply) || isTraefiksOwn
 }
 
+/** Never copies a success's text, as trim() would: on Hermes that takes up to 15 ms for a long show. */
 export function failureIn(reply: HttpReply): ServerFailure | null {
   if (isRedirect(reply)) return { kind: 'bad-reply', cause: 'redirect' }
   if (asksForBasic(reply)) return { kind: 'bad-reply', cause: 'basic-auth' }

@@ -63,20 +63,31 @@ export function* parseInSlices(
 
 /** Gives what JSON.stringify gives for plain data, and yields after each piece of a long list. */
 export function* stringifyInSlices(value: unknown, pieceEntries = PIECE_ENTRIES): Generator<void, string> {
-  if (typeof value !== 'object' || value === null) return JSON.stringify(value)
+  // Joined once: a text of megabytes would otherwise be copied at each level of nesting, all in the last step.
   const parts: string[] = []
-  if (Array.isArray(value)) {
-    for (let start = 0; start < value.length; start += pieceEntries) {
-      if (start > 0) yield
-      parts.push(JSON.stringify(value.slice(start, start + pieceEntries)).slice(1, -1))
+
+  function* write(part: unknown): Generator<void, void> {
+    if (typeof part !== 'object' || part === null) parts.push(JSON.stringify(part))
+    else if (Array.isArray(part)) {
+      parts.push('[')
+      for (let start = 0; start < part.length; start += pieceEntries) {
+        if (start > 0) yield
+        parts.push(start > 0 ? ',' : '', JSON.stringify(part.slice(start, start + pieceEntries)).slice(1, -1))
+      }
+      parts.push(']')
+    } else {
+      parts.push('{')
+      const members = Object.entries(part).filter(([, member]) => member !== undefined)
+      for (const [index, [name, member]] of members.entries()) {
+        parts.push(index > 0 ? ',' : '', JSON.stringify(name), ':')
+        yield* write(member)
+      }
+      parts.push('}')
     }
-    return `[${parts.join(',')}]`
   }
-  for (const [name, member] of Object.entries(value)) {
-    if (member !== undefined)
-      parts.push(`${JSON.stringify(name)}:${yield* stringifyInSlices(member, pieceEntries)}`)
-  }
-  return `{${parts.join(',')}}`
+
+  yield* write(value)
+  return parts.join('')
 }
 
 function endOfString(text: string, start: number): number {
