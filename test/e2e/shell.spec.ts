@@ -109,7 +109,7 @@ test('shortcuts steer the player, and leave typing alone', async ({ app, page })
   await expect(position).not.toHaveAttribute('aria-valuetext', before)
 
   await page.keyboard.press('?')
-  await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' })).toBeVisible()
+  await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' }).locator(':focus')).toBeVisible()
   await page.keyboard.press('Escape')
   await expect(page.getByRole('dialog')).toBeHidden()
   await expect(page).toHaveURL(/\/player/)
