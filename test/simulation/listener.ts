@@ -107,7 +107,7 @@ export function createListener(device, { dice, weather, truth }) {
       if (!killed) stayIfAsked(book)
     }
     if (killed) return
-    const reachesTheEnd = dice.chance(10)
+    const reachesTheEnd = dice.chance(PERCENT_ENDED)
     if (reachesTheEnd) {
       reached(book, book.durationSec, { finished: true, leaving: positionSec })
       recorder.ended()

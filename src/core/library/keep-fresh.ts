@@ -13,6 +13,8 @@ import { rationed } from './rationed'
 const AFTER_START_MS = 700
 /** A flaky link comes back many times a minute, and a library seldom changes in between. */
 const AFTER_RECONNECTING = { count: 3, withinMs: 3 * 60_000 }
+/** A failed refresh is made good sooner, but one request that always breaks must not keep it going round. */
+const AFTER_FAILING = { count: 5, withinMs: 60_000 }
 
 interface Parts {
   libraries: AccountLibraries
@@ -59,10 +61,11 @@ export function keepFresh(base: Foundation, { libraries, details, inSlices, sele
     })
   }
   const rationedCatchUp = rationed(base, AFTER_RECONNECTING, catchUp)
+  const rationedRetry = rationed(base, AFTER_FAILING, catchUp)
 
   function onReconnected() {
     const statuses = [libraries.status, ...libraries.all().map(({ status }) => status)]
-    if (statuses.some((status) => status.get().failure)) catchUp()
+    if (statuses.some((status) => status.get().failure)) rationedRetry.ask()
     else rationedCatchUp.ask()
   }
 
@@ -80,6 +83,7 @@ export function keepFresh(base: Foundation, { libraries, details, inSlices, sele
     () => cancelFollowUp(),
     followLiveChanges(base, { libraries, details, inSlices, catchUp, onReconnected }),
     rationedCatchUp.cancel,
+    rationedRetry.cancel,
     libraries.connection.status.listen((status) => status === 'online' && onReconnected()),
     device.inForeground.listen((inFront) => inFront && catchUp()),
     device.connection.listen((type, before) => type === 'unmetered' && before === 'cellular' && catchUp()),
