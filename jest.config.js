@@ -26,4 +26,4 @@ function project(platform) {
 }
 
 // The long limit is for the first run, which transforms React Native.
-module.exports = { testTimeout: 300_000, projects: ['ios', 'android'].map(project) }
+module.exports = { testTimeout: 300_000, maxWorkers: '100%', projects: ['ios', 'android'].map(project) }

@@ -6,6 +6,8 @@ export default defineConfig({
   test: {
     include: ['{src,desktop,demo-server,test,bench}/**/*.test.ts'],
     exclude: ['test/phone/**'],
+    // The default leaves a core idle, which is half of a small machine.
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 60_000,
   },
