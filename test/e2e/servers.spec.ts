@@ -5,7 +5,10 @@ import { button } from './support/controls'
 
 const field = (page: Page, name: string) => page.getByLabel(name, { exact: true })
 
-test.use({ serverOptions: { library: { books: [{ id: 'b1', title: 'Tide', files: [300] }] } } })
+test.use({
+  anyLibraryWillDo: true,
+  serverOptions: { library: { books: [{ id: 'b1', title: 'Tide', files: [300] }] } },
+})
 
 test('Acceptance 1, First connection: Home shows the libraries, and Servers lists one active server', async ({
   app,

@@ -21,6 +21,8 @@ interface App extends DesktopApp {
 
 interface Fixtures {
   serverOptions: StartOptions
+  /** A test with a library of its own is skipped on a real server, unless any library will do. */
+  anyLibraryWillDo: boolean
   hasKeychain: boolean
   /** A stand-in of the test's own. A test that names it is skipped on a real server. */
   server: RunningStandIn
@@ -33,9 +35,11 @@ const { ABS_URL, ABS_USERNAME = 'listener', ABS_PASSWORD = 'listener' } = proces
 
 export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
+  anyLibraryWillDo: [false, { option: true }],
   hasKeychain: [true, { option: true }],
 
-  async standIn({ serverOptions }, use) {
+  async standIn({ serverOptions, anyLibraryWillDo }, use, testInfo) {
+    testInfo.skip(Boolean(ABS_URL && serverOptions.library) && !anyLibraryWillDo, 'It names its own books.')
     const standIn = ABS_URL ? null : await startStandIn(serverOptions)
     await use(standIn)
     await standIn?.close()
