@@ -75,7 +75,7 @@ export function openDeck(link: HostLink, source: AudioSource, startSec: number, 
   }
 
   function arrive() {
-    if (wantedSec !== null && wantedSec !== element.currentTime) element.currentTime = wantedSec
+    if (wantedSec) element.currentTime = wantedSec
     wantedSec = null
     listeners.onOpened(deck)
   }
@@ -96,8 +96,6 @@ export function openDeck(link: HostLink, source: AudioSource, startSec: number, 
     )
   } else {
     element.src = source.uri
-    // Set before the file opens, so that a busy page never sounds the top of it first.
-    element.currentTime = startSec
   }
   return deck
 }
