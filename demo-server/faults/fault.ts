@@ -14,6 +14,10 @@ export type FaultEffect =
   | { kind: 'duplicate' }
   /** The body goes silent, or breaks off, by default halfway. */
   | { kind: 'stall' | 'cut'; afterBytes?: number }
+  /** A proxy that drops `Range` and `Accept-Ranges`, or `Content-Length`. */
+  | { kind: 'no-ranges' | 'no-lengths' }
+  /** A proxy that drops `Content-Length` and ends each reply here, as if that were all. */
+  | { kind: 'end-early'; afterBytes: number }
   | { kind: 'throttle'; bytesPerSec: number }
   | { kind: 'require-header'; name: string; value: string }
   | { kind: 'block-sockets' }
@@ -87,4 +91,10 @@ export function proxyReply(fault: Fault, request: Request): Response | undefined
     default:
       return undefined
   }
+}
+
+/** The headers that a proxy with this fault takes out of the request and of the reply. */
+export function droppedHeaders({ kind }: Fault): string[] {
+  if (kind === 'no-ranges') return ['range', 'if-range', 'accept-ranges']
+  return kind === 'no-lengths' || kind === 'end-early' ? ['content-length'] : []
 }

@@ -1,4 +1,4 @@
-import { type ActiveFault, type Fault, networkError, proxyReply, strike } from './fault'
+import { type ActiveFault, droppedHeaders, type Fault, networkError, proxyReply, strike } from './fault'
 
 const THROTTLE_STEP_MS = 50
 
@@ -34,13 +34,14 @@ export function createLink() {
   async function* paced(response: Response, struck: ActiveFault[], signal: AbortSignal) {
     const stop = struck
       .map(({ fault }) => fault)
-      .find((fault) => fault.kind === 'stall' || fault.kind === 'cut')
+      .find((fault) => fault.kind === 'stall' || fault.kind === 'cut' || fault.kind === 'end-early')
     let left = stop && 'afterBytes' in stop ? stop.afterBytes : undefined
     left ??= stop ? Math.floor(Number(response.headers.get('content-length')) / 2) : Infinity
     const reader = response.body?.getReader()
     for (let read = await reader?.read(); read?.value; read = await reader?.read()) {
       for (let rest = read.value; rest.length > 0;) {
         if (left === 0 && stop?.kind === 'stall') await wait(signal)
+        if (left === 0 && stop?.kind === 'end-early') return
         if (left === 0) throw networkError('ECONNRESET')
         const throttle = struck.find(
           (active) => faults.has(active) && active.fault.kind === 'throttle',
@@ -80,10 +81,13 @@ export function createLink() {
       const reply = proxyReply(fault, request)
       if (reply) return reply
     }
+    const dropped = struck.flatMap(({ fault }) => droppedHeaders(fault))
+    for (const name of dropped) request.headers.delete(name)
     if (has('duplicate')) await serve()
     const response = await serve()
     if (has('drop-reply')) throw networkError('ECONNRESET')
-    const slow = response.headers.has('accept-ranges') || has('stall', 'cut', 'throttle')
+    const slow = response.headers.has('accept-ranges') || has('stall', 'cut', 'end-early', 'throttle')
+    for (const name of dropped) response.headers.delete(name)
     return slow && response.body ? shaped(response, struck, signal()) : response
   }
 

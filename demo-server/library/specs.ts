@@ -7,7 +7,10 @@ export interface Clip {
 }
 
 export interface FileSpec {
+  /** What the server states. */
   durationSec?: number
+  /** How long the audio is, where the server's estimate is wrong. */
+  trueDurationSec?: number
   /** Without a duration, makes an MP3 of about this size. */
   sizeBytes?: number
   /** May hold folders. */

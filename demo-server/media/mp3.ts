@@ -11,3 +11,11 @@ export function silentMp3(durationSec: number, kbps: number, mark: number): Byte
   frame.set([0xff, 0xf3, ((KBPS.indexOf(kbps) + 1) << 4) | 0x04, 0xc0])
   return stampedFrames(frame, Math.ceil((durationSec * 1000) / FRAME_MS), HEADER_AND_SIDE_INFO_BYTES, mark)
 }
+
+/** Null for any MP3 that `silentMp3` did not make. */
+export function silentMp3Sec(head: Buffer, sizeBytes: number): number | null {
+  const isSilent =
+    head.length > 17 && head.readUInt16BE(0) === 0xfff3 && head.subarray(4, 17).every((byte) => !byte)
+  const kbps = KBPS[((head[2] ?? 0) >> 4) - 1]
+  return isSilent && kbps ? sizeBytes / (kbps * 125) : null
+}

@@ -104,3 +104,8 @@ export function silentMp4(durationSec: number, codec: keyof typeof CODECS, mark:
   }
   return joined(head(head(0).length), frames)
 }
+
+export function silentMp4Sec(head: Buffer): number | null {
+  const at = head.indexOf('mvhd')
+  return at > 0 && at + 24 <= head.length ? head.readUInt32BE(at + 20) / head.readUInt32BE(at + 16) : null
+}

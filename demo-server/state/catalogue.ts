@@ -14,6 +14,7 @@ export function createFile(state: State, spec: FileSpec, stem: string, modifiedA
     ino: nextIno(state),
     name: spec.name ?? stem + FORMATS[codec].ext,
     durationSec: spec.durationSec ?? (sizeBytes ? sizeBytes / (kbps * 125) : 60),
+    trueDurationSec: spec.trueDurationSec,
     codec,
     kbps,
     modifiedAtMs,

@@ -7,6 +7,7 @@ export interface AudioFile {
   ino: string
   name: string
   durationSec: number
+  trueDurationSec?: number
   codec: Codec
   kbps: number
   modifiedAtMs: number

@@ -2,39 +2,56 @@ import { createSignal } from '../../src/core/model/signal'
 import type {
   Audio,
   AudioEvent,
+  AudioFailureReason,
   AudioPhase,
+  AudioPlace,
   AudioSource,
   NowPlaying,
   RemoteCommand,
 } from '../../src/core/ports'
-import { HLS_MIME_TYPE } from '../../src/core/ports/audio'
+import { type OpenedSource, openLocal, openRemote, type SourceAccess } from './audio-sources'
 import type { ManualClock } from './clock'
 
-const TICK_MS = 500
-const SEGMENT_SEC = 6
-
-interface FakeAudioOptions {
-  /** With it, http sources are really asked for, a buffer at a time, so that tokens and outages matter. */
-  fetch?: (url: string, init: { headers: Record<string, string> }) => Promise<Response>
+/** An unbroken stretch of sound, in one source's own time. */
+export interface HeardSpan {
+  source: AudioSource
+  index: number
+  fromSec: number
+  toSec: number
 }
 
+const defaultTraits = () => ({
+  statusIntervalMs: 500,
+  bufferSec: 20,
+  undecodable: ['alac', 'wmav2'],
+  /** Claims to decode everything, and fails on loading what this names. */
+  failsToDecode: (_source: AudioSource) => false,
+  /**
+   * `refused` fails with `seek`, as the port asks. The other two break that promise without a word: `ignored`
+   * plays on from where it was (from zero after a load), and `restarts` plays from zero.
+   */
+  seekOutcome: (_source: AudioSource): 'lands' | 'refused' | 'ignored' | 'restarts' => 'lands',
+  /** Takes this place for the source's end, as a player does whose connection was closed cleanly. */
+  endsEarlyAtSec: (_source: AudioSource) => Infinity,
+  /** iOS only falls silent. */
+  reportsErrors: true,
+})
+
 /** A native player on the manual clock. It goes on when JavaScript timers are frozen. */
-export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions = {}) {
+export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
   const events = createSignal<AudioEvent>()
-  const traits = {
-    bufferSec: 20,
-    undecodable: ['alac', 'wmav2'],
-    /** Claims to decode everything, and fails on loading what this names. */
-    failsToDecode: (_source: AudioSource) => false,
-    /** iOS only falls silent. */
-    reportsErrors: true,
-  }
+  const traits = defaultTraits()
+  const heard: HeardSpan[] = []
+  /** Events wait for the next report, since a native player never answers from inside a call. */
+  const unsent: AudioEvent[] = []
   let sources: AudioSource[] = []
   let cue = 0
   let index = 0
   let offsetSec = 0
+  let lengthSec = Infinity
   let bufferedToSec = 0
   let request: object | null = null
+  let isLanding = false
   let wanted = false
   let broken = false
   let ended = false
@@ -52,59 +69,74 @@ export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions 
     return offsetSec < bufferedToSec ? 'playing' : 'waiting'
   }
 
-  function breakDown(reason: 'network' | 'decode') {
+  function breakDown(reason: AudioFailureReason) {
     broken = true
     bufferedToSec = offsetSec
-    if (traits.reportsErrors) events.emit({ type: 'failed', cue, reason, detail: reason })
+    if (traits.reportsErrors || reason === 'seek')
+      unsent.push({ type: 'failed', cue, reason, detail: reason })
   }
 
-  async function isServed({ uri, headers, mimeType }: AudioSource, atSec: number) {
-    const segment = `output-${Math.floor(atSec / SEGMENT_SEC)}.ts`
-    const url = mimeType === HLS_MIME_TYPE ? uri.replace('output.m3u8', segment) : uri
-    const response = await fetch(url, { headers: { ...headers, range: 'bytes=0-1' } })
-    await response.arrayBuffer()
-    return response.ok && !response.headers.get('content-type')?.includes('html')
+  function receive(opened: OpenedSource, aheadSec: number) {
+    const outcome = opened.isSeekable ? traits.seekOutcome(sources[index]) : 'refused'
+    const missed = isLanding && offsetSec > 0 && outcome !== 'lands'
+    isLanding = false
+    if (missed && outcome === 'refused') return breakDown('seek')
+    if (missed) offsetSec = bufferedToSec = 0
+    lengthSec = opened.lengthSec
+    bufferedToSec += aheadSec
   }
 
   function fill() {
     const source = sources[index]
     if (!source || broken || request || bufferedToSec - offsetSec > traits.bufferSec / 2) return
     if (traits.failsToDecode(source)) return breakDown('decode')
-    if (!fetch || !source.uri.startsWith('http')) return void (bufferedToSec = Infinity)
-    if (bufferedToSec >= source.durationSec && bufferedToSec > offsetSec) return
+    if (!access.fetch || !source.uri.startsWith('http')) return receive(openLocal(source, access), Infinity)
+    if (bufferedToSec >= lengthSec && bufferedToSec > offsetSec) return
     const mine = (request = {})
-    void isServed(source, bufferedToSec)
-      .catch(() => false)
-      .then((served) => {
+    void openRemote(source, bufferedToSec, access)
+      .catch(() => null)
+      .then((opened) => {
+        if (request === mine) catchUp()
         if (request !== mine) return
         request = null
-        catchUp()
         const starved = offsetSec >= bufferedToSec
-        if (served) bufferedToSec += traits.bufferSec
-        if (starved && served) report()
-        else if (starved && !request) breakDown('network')
+        if (opened) receive(opened, traits.bufferSec)
+        else if (starved) breakDown('network')
+        if (starved) report()
       })
   }
 
-  function moveTo(place: { index: number; offsetSec: number }) {
+  function moveTo(place: AudioPlace) {
     ;({ index, offsetSec } = place)
-    bufferedToSec = offsetSec
-    request = null
-    ended = false
+    ;[bufferedToSec, lengthSec, request, ended, isLanding] = [offsetSec, Infinity, null, false, true]
+  }
+
+  function sound(stepSec: number) {
+    const last = heard.at(-1)
+    const source = sources[index]
+    if (last?.source === source && last.toSec === offsetSec) last.toSec += stepSec
+    else heard.push({ source, index, fromSec: offsetSec, toSec: offsetSec + stepSec })
+    offsetSec += stepSec
+    playedSec += stepSec / rate
+  }
+
+  function leaveSource() {
+    if (index < sources.length - 1) moveTo({ index: index + 1, offsetSec: 0 })
+    else ended = true
   }
 
   function catchUp() {
     let leftSec = ((clock.monotonicMs() - caughtUpAtMs) / 1000) * rate
     caughtUpAtMs = clock.monotonicMs()
     while (phase() === 'playing') {
-      const { durationSec } = sources[index]
-      const stepSec = Math.min(leftSec, Math.min(bufferedToSec, durationSec) - offsetSec)
-      offsetSec += stepSec
+      const endSec = Math.min(lengthSec, Math.max(offsetSec, traits.endsEarlyAtSec(sources[index])))
+      const stepSec = Math.max(0, Math.min(leftSec, Math.min(bufferedToSec, endSec) - offsetSec))
+      if (stepSec > 0) sound(stepSec)
       leftSec -= stepSec
-      playedSec += stepSec / rate
-      if (offsetSec < durationSec - 1e-6) return
-      if (index === sources.length - 1) ended = true
-      else moveTo({ index: index + 1, offsetSec: 0 })
+      if (offsetSec < endSec - 1e-6) return
+      offsetSec = endSec
+      unsent.push({ type: 'source-ended', cue, index, lengthSec: endSec })
+      leaveSource()
       fill()
     }
   }
@@ -114,11 +146,12 @@ export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions 
     if (sources.length === 0) return
     catchUp()
     fill()
-    if (wanted) stopTicking = clock.setNativeTimer(TICK_MS, report)
-    events.emit({ type: 'status', cue, phase: phase(), index, offsetSec })
+    catchUp()
+    if (wanted) stopTicking = clock.setNativeTimer(traits.statusIntervalMs, report)
+    unsent.push({ type: 'status', cue, phase: phase(), index, offsetSec })
+    for (const event of unsent.splice(0)) events.emit(event)
   }
 
-  /** A native player answers later, never from inside the call. */
   function change(apply: () => void) {
     catchUp()
     apply()
@@ -136,10 +169,12 @@ export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions 
       }),
     seek: (newCue, to) =>
       change(() => {
-        const buffered = to.index === index && to.offsetSec < bufferedToSec && to.offsetSec > offsetSec - 60
-        cue = newCue
-        ended = false
-        if (buffered) offsetSec = to.offsetSec
+        const outcome = sources[to.index] && traits.seekOutcome(sources[to.index])
+        const isOpen = to.index === index && !isLanding && !broken
+        const isBuffered = to.offsetSec < bufferedToSec && to.offsetSec > offsetSec - 60
+        ;[cue, ended, broken] = [newCue, false, false]
+        if (isOpen && outcome === 'ignored') return
+        if (isOpen && isBuffered && outcome === 'lands') offsetSec = to.offsetSec
         else moveTo(to)
       }),
     play: () => change(() => (wanted = true)),
@@ -151,7 +186,10 @@ export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions 
     setVolume: (value) => void (volume = value),
     setNowPlaying: (value) => void (nowPlaying = value),
     unload: () =>
-      change(() => ([sources, wanted, ended, request, nowPlaying] = [[], false, false, null, null])),
+      change(() => {
+        ;[sources, wanted, ended, request, nowPlaying] = [[], false, false, null, null]
+        unsent.length = 0
+      }),
     listen: events.listen,
   }
 
@@ -163,8 +201,14 @@ export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions 
     now() {
       catchUp()
       const before = sources.slice(0, index).reduce((sum, source) => sum + source.durationSec, 0)
+      const positionSec = before + offsetSec
       const source = sources[index]
-      return { phase: phase(), positionSec: before + offsetSec, source, rate, volume, nowPlaying, playedSec }
+      return { phase: phase(), positionSec, index, offsetSec, source, rate, volume, nowPlaying, playedSec }
+    },
+    /** All that has sounded, in order. The last span grows while it goes on. */
+    heard(): readonly HeardSpan[] {
+      catchUp()
+      return heard
     },
     /** A button on the lock screen or a headset. */
     press: (command: RemoteCommand) => events.emit({ type: 'command', command }),
@@ -177,10 +221,7 @@ export function createFakeAudio(clock: ManualClock, { fetch }: FakeAudioOptions 
       passTime()
       caughtUpAtMs = clock.monotonicMs()
     },
-    /** What a player does that takes a broken file for a finished one. */
-    passOverFile: () =>
-      change(() =>
-        index < sources.length - 1 ? moveTo({ index: index + 1, offsetSec: 0 }) : (ended = true),
-      ),
+    /** Moves on with no `source-ended`, as a player does that drops a broken file. */
+    passOverFile: () => change(leaveSource),
   }
 }

@@ -49,8 +49,8 @@ export async function createDevice(
       return link(request, reachServers).finally(hangIfDead)
     }
     const network = createFakeNetwork(fetch, live ? socketsOver?.(fetch) : undefined)
-    const audio = createFakeAudio(clock, { fetch })
     const files = createFakeFiles({ clock, network, disk })
+    const audio = createFakeAudio(clock, { fetch, readFile: files.read })
     const allPorts = {
       ...createFakeStorage(disk, () => alive),
       clock,

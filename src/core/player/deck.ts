@@ -181,8 +181,8 @@ export function createDeck(base: Foundation, supply: Supply, host: DeckHost, sta
       if (loaded ? !isFresh() : transport.wanted()) reload()
     },
     take(event: Exclude<AudioEvent, { type: 'command' }>) {
-      if (event.cue !== cue) return
-      if (event.type === 'failed') return repair(event.reason)
+      if (event.cue !== cue || event.type === 'source-ended') return
+      if (event.type === 'failed') return repair(event.reason === 'seek' ? 'decode' : event.reason)
       const overruled = transport.overruledBy(event.phase)
       if (loaded && transport.wanted()) takeStatus(loaded, event)
       if (overruled) host.overruled(event.phase === 'playing')

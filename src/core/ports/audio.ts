@@ -6,6 +6,7 @@ export const HLS_MIME_TYPE = 'application/vnd.apple.mpegurl'
 
 export interface AudioSource extends MediaSource {
   mimeType: string
+  /** What the server states. It may be wrong either way, so it never clamps or ends anything. */
   durationSec: number
 }
 
@@ -29,15 +30,25 @@ export type RemoteCommand =
   | { name: 'play' | 'pause' | 'skip-back' | 'skip-forward' | 'previous' | 'next' }
   | { name: 'seek'; to: AudioPlace }
 
+/** `seek`: the engine cannot reach the asked place in this source, and has played nothing from elsewhere. */
+export type AudioFailureReason = 'network' | 'decode' | 'seek' | 'unknown'
+
 export type AudioEvent =
   /**
    * At least twice a second while sound is wanted, waiting included, and on every change. `cue` is that of the
-   * last load or seek that has taken effect. A call, another app or an unplugged cable shows as `paused`,
-   * and a start that the system made by itself as `playing`. `ended` is the end of the last source only.
+   * last load or seek. Until that has landed the place is the asked one, and the phase is never `playing`. From
+   * then on `offsetSec` is the engine's own clock, which may pass the stated length. A call, another app or an
+   * unplugged cable shows as `paused`, and a start that the system made by itself as `playing`. `ended` is the
+   * end of the last source only.
    */
   | ({ type: 'status'; cue: number; phase: AudioPhase } & AudioPlace)
+  /**
+   * The engine reached the end of a source, which was this long. It comes before any status of the next source,
+   * and before `ended`. A place past the true end gives it too, with a length below that place.
+   */
+  | { type: 'source-ended'; cue: number; index: number; lengthSec: number }
   /** Statuses go on afterwards, as `waiting`: they are the only clock that a locked phone has. */
-  | { type: 'failed'; cue: number; reason: 'network' | 'decode' | 'unknown'; detail: string }
+  | { type: 'failed'; cue: number; reason: AudioFailureReason; detail: string }
   /** From the lock screen, a headset or a media key. The core carries it out. */
   | { type: 'command'; command: RemoteCommand }
 
