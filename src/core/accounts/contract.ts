@@ -3,10 +3,11 @@ import type { Connection } from '../api/connection'
 import type { Unsubscribe } from '../model/signal'
 import type { Rows } from '../store/table'
 import type { Account } from './account'
+import type { AccountScope, PerAccount } from './account-scope'
 import type { CustomHeader } from './custom-headers'
 import type { Failed, ServerInfo } from './problem'
 
-export type { Account, CustomHeader }
+export type { Account, AccountScope, CustomHeader, PerAccount }
 
 export interface ServerAddress {
   /** As typed or pasted. */
@@ -57,11 +58,15 @@ export interface Accounts {
   rows: Rows<Account>
   activeId: ReadableAtom<string | null>
   /** This installation's id, for the server's sessions. */
-  deviceInfo: { deviceId: string; clientName: string; clientVersion: string; model: string }
+  deviceInfo: Record<'deviceId' | 'clientName' | 'clientVersion' | 'manufacturer' | 'model', string>
   /** False on a desktop without a keychain. */
   remembersSignIn: boolean
   /** The same object for as long as the account exists, active or not. */
   connection(accountId: string): Connection
+  /** Undefined for an account that is not saved, or no longer. */
+  scope(accountId: string): AccountScope | undefined
+  /** State of a service's own for each account, which is dropped when that account is removed. */
+  perAccount<State>(build: (scope: AccountScope) => State): PerAccount<State>
   /** Finds the server and its ways to sign in. Saves nothing. */
   inspect(server: ServerAddress): Promise<{ outcome: 'found'; server: ServerInfo } | Failed>
   /** Saves the account, or renews the saved one of the same user, and makes it active. */

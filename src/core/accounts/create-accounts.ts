@@ -3,6 +3,7 @@ import * as v from 'valibot'
 import { createHttp } from '../api/http'
 import type { Foundation } from '../foundation'
 import { accountSchema, type Account } from './account'
+import { createAccountScope, createPerAccount, type AccountScope } from './account-scope'
 import { isSecure } from './address'
 import type { Accounts, SignInResult } from './contract'
 import { signInToDemo } from './demo'
@@ -43,6 +44,14 @@ export async function createAccounts(base: Foundation): Promise<Accounts> {
     const session = sessions.get(accountId)
     if (!session) throw new Error(`There is no account ${accountId}`)
     return session
+  }
+
+  const scopes = new Map<string, AccountScope>()
+  function scopeOf(accountId: string): AccountScope | undefined {
+    if (!table.get(accountId)) return undefined
+    if (!scopes.has(accountId))
+      scopes.set(accountId, createAccountScope(base.scheduler, sessionOf(accountId).connection))
+    return scopes.get(accountId)
   }
 
   function setActive(accountId: string | null) {
@@ -132,10 +141,14 @@ export async function createAccounts(base: Foundation): Promise<Accounts> {
       deviceId: installation.deviceId,
       clientName: CLIENT_NAME,
       clientVersion: ports.device.appVersion,
+      // The server names a device by these two, and takes no name as such.
+      manufacturer: CLIENT_NAME,
       model: ports.device.model,
     },
     remembersSignIn: ports.secrets.survivesRestart,
     connection: (accountId) => sessionOf(accountId).connection,
+    scope: scopeOf,
+    perAccount: (build) => createPerAccount(scopeOf, build),
     inspect: (request) =>
       discover(base, http, request).then((server) => ({ outcome: 'found', server }), failed),
     signIn: (request) =>

@@ -20,13 +20,14 @@ interface Parts {
   clock: ServerClock
   /** Resolves once a search for the better address, if one is under way, is over. */
   located(): Promise<void>
+  signal: AbortSignal
 }
 
 const FUTILE_RENEWAL_GAP_MS = 30_000
 
 export function createRequests(
   { log, ports, scheduler }: Foundation,
-  { account, http, line, renewal, reachability, clock, located }: Parts,
+  { account, http, line, renewal, reachability, clock, located, signal }: Parts,
 ): Pick<Connection, 'request' | 'requestIfChanged' | 'ready'> {
   const inSlices = createUrgentSlicer({ ports, scheduler })
   let nextRenewalMs = 0
@@ -65,6 +66,7 @@ export function createRequests(
     mayRepeat = (request.method ?? 'GET') === 'GET',
   ): Promise<HttpReply> {
     await located()
+    if (signal.aborted) throw new ServerError({ kind: 'cancelled' })
     const address = line.address()
     try {
       return await sendSignedIn(request)

@@ -2,10 +2,11 @@ import { atom, type ReadableAtom } from 'nanostores'
 import { readUserProfile } from '../api/auth'
 import type { Connection, ConnectionStatus } from '../api/connection'
 import { isOutage } from '../api/errors'
-import type { Http } from '../api/http'
+import { createHttp, type Http } from '../api/http'
 import type { Foundation } from '../foundation'
 import { createLive } from '../live/create-live'
 import type { Table } from '../store/table'
+import { schedulerUntil } from '../time/until-aborted'
 import type { Account, AccountRecord } from './account'
 import { createDemoVault } from './demo'
 import { createKeyring, type Keyring } from './keyring'
@@ -45,9 +46,12 @@ export interface Session {
 
 const REFRESH_WAIT_MS = 3_000
 
-export function createSession(base: Foundation, context: SessionContext, saved: Account): Session {
+export function createSession(app: Foundation, context: SessionContext, saved: Account): Session {
+  const removal = new AbortController()
+  const base = { ...app, scheduler: schedulerUntil(removal.signal, app.scheduler) }
+  const http = createHttp(app, removal.signal)
   const { device, network } = base.ports
-  const { http, table, activeId, listening } = context
+  const { table, activeId, listening } = context
   const { id } = saved
   let lastRow = saved
   const account: AccountRecord = {
@@ -63,7 +67,7 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
   const keyring = createKeyring(base, account, vault)
   const line = createLine(base, http, account, keyring)
   const renewal = createRenewal(base, { account, keyring, line, clock })
-  const revocation = createRevocation(base, { account, http, keyring, vault, isResting })
+  const revocation = createRevocation(base, { account, http: context.http, keyring, vault, isResting })
   void revocation.settle()
   const reachability = createReachability(base, {
     name: `server ${id.slice(0, 8)}`,
@@ -145,8 +149,18 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
   return {
     connection: {
       accountId: id,
+      signal: removal.signal,
       status,
-      ...createRequests(base, { account, http, line, renewal, reachability, clock, located }),
+      ...createRequests(base, {
+        account,
+        http,
+        line,
+        renewal,
+        reachability,
+        clock,
+        located,
+        signal: removal.signal,
+      }),
       media: (path) => network.media(id, path),
       routeVersion: line.version,
       serverNowMs: clock.nowMs,
@@ -182,6 +196,7 @@ export function createSession(base: Foundation, context: SessionContext, saved: 
       return { told: revocation.settle().then((isSettled) => isSettled && keys !== null) }
     },
     async close() {
+      removal.abort()
       reflect()
       stoppers.forEach((stop) => stop())
       await Promise.all([revocation.abandon(), vault.writeHeaders([]), network.setRoute(id, null)])

@@ -22,6 +22,8 @@ export type ConnectionStatus = 'online' | 'offline' | 'unreachable' | 'signed-ou
 export interface Connection {
   /** Also the id of its network route. */
   accountId: string
+  /** Fires when the account is removed. Its requests, those under way too, then reject as cancelled. */
+  signal: AbortSignal
   /** While not online, it keeps probing and turns online by itself. */
   status: ReadableAtom<ConnectionStatus>
   /** Rejects with a ServerError. */

@@ -8,11 +8,11 @@ export interface Deadline {
   end(): void
 }
 
-/** Gives a request up after `silenceMs` in which no guarded step finished, or when `cancel` fires. */
+/** Gives a request up after `silenceMs` in which no guarded step finished, or when one of `cancels` fires. */
 export function startDeadline(
   { scheduler }: Pick<Foundation, 'scheduler'>,
   silenceMs: number,
-  cancel?: AbortSignal,
+  cancels: AbortSignal[],
 ): Deadline {
   const controller = new AbortController()
   let rejectStep: (error: ServerError) => void = () => {}
@@ -24,7 +24,7 @@ export function startDeadline(
   }
 
   const onCancel = () => giveUp({ kind: 'cancelled' })
-  cancel?.addEventListener('abort', onCancel)
+  for (const cancel of cancels) cancel.addEventListener('abort', onCancel)
 
   return {
     signal: controller.signal,
@@ -34,11 +34,11 @@ export function startDeadline(
         work.then(resolve, reject)
         stopTimer()
         stopTimer = scheduler.after(silenceMs, () => giveUp({ kind: 'unreachable', cause: 'timed-out' }))
-        if (cancel?.aborted) onCancel()
+        if (cancels.some(({ aborted }) => aborted)) onCancel()
       }),
     end() {
       stopTimer()
-      cancel?.removeEventListener('abort', onCancel)
+      for (const cancel of cancels) cancel.removeEventListener('abort', onCancel)
     },
   }
 }

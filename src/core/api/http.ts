@@ -31,7 +31,11 @@ export interface Http {
   to(route: Route): Send
 }
 
-export function createHttp(base: Pick<Foundation, 'ports' | 'scheduler' | 'log'>): Http {
+/** `lifetime` cancels every request, as a request's own signal cancels that one. */
+export function createHttp(
+  base: Pick<Foundation, 'ports' | 'scheduler' | 'log'>,
+  lifetime?: AbortSignal,
+): Http {
   const { network, clock, device } = base.ports
 
   function open(routeId: string, request: HttpRequest, signal: AbortSignal) {
@@ -62,8 +66,9 @@ export function createHttp(base: Pick<Foundation, 'ports' | 'scheduler' | 'log'>
   }
 
   async function send(routeId: string, request: HttpRequest): Promise<HttpReply> {
-    if (request.signal?.aborted) throw new ServerError({ kind: 'cancelled' })
-    const deadline = startDeadline(base, request.timeoutMs ?? SILENCE_MS, request.signal)
+    const cancels = [request.signal, lifetime].filter((signal) => signal !== undefined)
+    if (cancels.some(({ aborted }) => aborted)) throw new ServerError({ kind: 'cancelled' })
+    const deadline = startDeadline(base, request.timeoutMs ?? SILENCE_MS, cancels)
     try {
       const askedAtMs = clock.nowMs()
       const response = await deadline.guard(open(routeId, request, deadline.signal))
