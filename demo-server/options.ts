@@ -23,6 +23,8 @@ export interface Settings {
   rateLimit: { max: number; windowSec: number } | false
   /** How many times the first segment, and the one after a far seek, answers 404. */
   hlsMisses: number
+  /** Every library's own rule, which sessions apply. */
+  finishRule: { markAsFinishedPercentComplete?: number; markAsFinishedTimeRemaining?: number }
   episodeFetchMs: number
   directory: DirectoryEntry[]
   feeds: Feed[]

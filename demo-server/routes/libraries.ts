@@ -30,6 +30,7 @@ export function libraryJson(state: State, type: MediaType) {
       autoScanCronExpression: null,
       markAsFinishedPercentComplete: null,
       markAsFinishedTimeRemaining: FINISHED_WITHIN_SEC,
+      ...state.settings.finishRule,
     },
     lastScan: state.createdAtMs,
     lastScanVersion: state.settings.version,

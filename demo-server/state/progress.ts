@@ -69,8 +69,9 @@ function updated(state: State, old: Progress, write: ProgressWrite): Progress {
   const moved = next.currentTime !== old.currentTime
   if (moved && !write.hideFromContinueListening) next.hideFromContinueListening = false
   if (meetsFinishedRule(next, write)) {
-    if (!next.isFinished)
-      Object.assign(next, { isFinished: true, progress: 1, finishedAt: next.finishedAt ?? state.now() })
+    // A session's own time is taken before the real server has looked anything up, so the two differ.
+    const finishedAt = next.finishedAt ?? state.now() + (write.lastUpdate === state.now() ? 1 : 0)
+    if (!next.isFinished) Object.assign(next, { isFinished: true, progress: 1, finishedAt })
   } else if (moved && next.isFinished) {
     // This also undoes a mark that came in the same write as a new position.
     Object.assign(next, { isFinished: false, finishedAt: null })

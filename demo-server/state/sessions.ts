@@ -64,7 +64,13 @@ export function newSession(
 function applyPosition(state: State, user: User, session: ListeningSession, lastUpdate?: number): void {
   const { currentTime, duration, deviceInfo } = session
   const progress = fractionOf(currentTime, duration)
-  const record = writeProgress(state, user, session, { currentTime, duration, progress, lastUpdate })
+  const record = writeProgress(state, user, session, {
+    currentTime,
+    duration,
+    progress,
+    lastUpdate,
+    ...state.settings.finishRule,
+  })
   const payload = () => ({
     id: record.id,
     sessionId: session.id,

@@ -24,6 +24,7 @@ export function resolveSettings(options: StandInOptions): Settings {
     refreshGraceSec: options.refreshGraceSec ?? (since(version, 36) ? 600 : since(version, 35) ? 60 : 0),
     rateLimit: options.rateLimit ?? (since(version, 26) && { max: 40, windowSec: 600 }),
     hlsMisses: options.hlsMisses ?? 0,
+    finishRule: options.finishRule ?? {},
     episodeFetchMs: options.episodeFetchMs ?? 150,
     directory: options.directory ?? DIRECTORY,
     feeds: options.feeds ?? FEEDS,

@@ -21,6 +21,8 @@ export interface Progress {
   durationSec: number
   /** Set by a mark or by the true end, never by the share heard. */
   finishedAtMs: number | null
+  /** Where the server's own rule starts to count it as finished, once it has. It only changes what is shown. */
+  finishedFromSec: number | null
   hidden: boolean
   updatedAtMs: number
   dirty: boolean
@@ -29,7 +31,8 @@ export interface Progress {
 
 export type ListeningStatus = 'not-started' | 'in-progress' | 'finished'
 
-type Extent = Pick<Progress, 'positionSec' | 'durationSec' | 'finishedAtMs'>
+type Extent = Pick<Progress, 'positionSec' | 'durationSec' | 'finishedAtMs'> &
+  Partial<Pick<Progress, 'finishedFromSec'>>
 
 const SHOWN_AS_FINISHED_FROM = 0.98
 
@@ -45,6 +48,7 @@ export function isNearlyOver(progress: Extent): boolean {
 export function statusOf(progress: Extent | undefined): ListeningStatus {
   if (!progress) return 'not-started'
   if (progress.finishedAtMs !== null || isNearlyOver(progress)) return 'finished'
+  if (progress.positionSec > (progress.finishedFromSec ?? Infinity)) return 'finished'
   return progress.positionSec > 0 ? 'in-progress' : 'not-started'
 }
 

@@ -1,6 +1,8 @@
+import type { FinishRule } from '../api/finish-rules'
 import type { ServerProgress } from '../api/progress'
 import type { Place } from '../model/progress'
 import type { HistoryEntry } from './contract'
+import { finishThresholdSec, mayBeFinishedByRule } from './finish-rules'
 import type { ProgressRow } from './progress-row'
 
 interface Merged {
@@ -11,6 +13,8 @@ interface Merged {
 
 interface MergeMoment {
   nowMs: number
+  /** From `finishRulesFor`, for a record that is news to the row. */
+  finishRules: readonly FinishRule[]
   /** When the row last changed before a Play or seek that was made without knowing the server's record. */
   uninformedSinceMs?: number
 }
@@ -38,27 +42,64 @@ function movedElsewhere(row: ProgressRow, record: ServerProgress): boolean {
   return row.seen?.positionSec !== record.positionSec || row.seen.finishedAtMs !== record.finishedAtMs
 }
 
+/** Opening an ebook, or hiding an item, makes a record at zero although nobody listened. */
+function isUnheard(row: ProgressRow, record: ServerProgress): boolean {
+  if (record.positionSec > 0 || record.finishedAtMs !== null) return false
+  return row.seen === null || (row.dirty && record.durationSec === 0)
+}
+
+/** Null unless it was the server's own rule that finished the record, and neither a mark nor the true end. */
+function ruleThresholdSec(row: ProgressRow, record: ServerProgress, rules: readonly FinishRule[]) {
+  if (record.finishedAtMs === null) return null
+  if (record.finishedAtMs === row.finishedAtMs && record.positionSec === row.positionSec) return null
+  const { seen } = row
+  if (seen?.finishedAtMs === record.finishedAtMs && !movedElsewhere(row, record)) return row.finishedFromSec
+  const weOnlyListened = isOwnWrite(row, record) && row.finishedAtMs === null
+  if (record.durationSec === 0 || !(weOnlyListened || mayBeFinishedByRule(record))) return null
+  const thresholdSec = finishThresholdSec(rules, record.episodeId !== null, record.durationSec)
+  return record.positionSec > thresholdSec ? thresholdSec : null
+}
+
+/** The server measures a session against the stated length, which the audio heard here may have outrun. */
+function finishedTooSoon(row: ProgressRow, record: ServerProgress, rules: readonly FinishRule[]): boolean {
+  return (
+    isOwnWrite(row, record) &&
+    row.durationSec > record.durationSec &&
+    row.positionSec <= finishThresholdSec(rules, record.episodeId !== null, row.durationSec)
+  )
+}
+
 /** The one rule for two places in an item: the newer stands, and the other is kept. */
 export function merge(local: ProgressRow, record: ServerProgress, moment: MergeMoment): Merged {
   const { positionSec, finishedAtMs, updatedAtMs } = record
+  const thresholdSec = ruleThresholdSec(local, record, moment.finishRules)
   const row: ProgressRow = {
     ...local,
     durationSec: local.durationSec || record.durationSec,
     hidden: local.hiddenUnsent || local.dirty ? local.hidden : record.hidden,
+    finishedFromSec: local.needsOverwrite ? local.finishedFromSec : thresholdSec,
     refused: false,
     seen: { positionSec, finishedAtMs, updatedAtMs },
   }
-  if (cameLate(local, record)) {
-    return { row: { ...row, dirty: true, needsOverwrite: true }, history: null }
+  const isNewFinish = thresholdSec !== null && local.seen?.finishedAtMs !== finishedAtMs
+  if (cameLate(local, record) || (isNewFinish && finishedTooSoon(local, record, moment.finishRules))) {
+    return { row: { ...row, finishedFromSec: null, dirty: true, needsOverwrite: true }, history: null }
   }
   if (!movedElsewhere(local, record)) return { row, history: null }
 
   // No record can be newer than the moment at which it was read, whatever its writer's clock said.
   const there = { positionSec, atMs: Math.min(updatedAtMs, moment.nowMs) }
-  const changesAnything = differ(placeOf(local), there) || finishedAtMs !== null
+  const theirs = thresholdSec === null ? record : { ...record, finishedAtMs: null }
+  if (isUnheard(local, record)) {
+    const hasPlace = local.positionSec > 0 || local.finishedAtMs !== null
+    return hasPlace ? keep(row, theirs, there) : { row, history: null }
+  }
+  const changesAnything = differ(placeOf(local), there) || theirs.finishedAtMs !== null
   const sinceMs = (changesAnything ? moment.uninformedSinceMs : undefined) ?? local.updatedAtMs
   const thereIsNewer = there.atMs + (local.dirty ? 0 : CLOCK_ERROR_MS) > sinceMs
-  return thereIsNewer ? adopt(row, record, there) : keep(row, record, there)
+  return thereIsNewer
+    ? adopt({ ...row, finishedFromSec: thresholdSec }, theirs, there)
+    : keep(row, theirs, there)
 }
 
 const differ = (a: Place, b: Place) => Math.abs(a.positionSec - b.positionSec) > SAME_PLACE_SEC

@@ -16,6 +16,7 @@ const MOST_SINGLE_CHECKS = 5
 /** While an item plays, its record is read more often than this. */
 const STILL_FRESH_MS = 20_000
 const LEAVING_MS = 500
+const IDLE_AFTER_MS = 6_000
 
 /** Progress as a part of the sync: each item is pulled, merged and then pushed, oldest first. */
 export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, ledger: Ledger) {
@@ -58,14 +59,26 @@ export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, l
       lastPull = { key: keyOf(ref), atMs: clock.monotonicMs() }
     }
     if (!hasUnsent(ref) || ledger.rowOf(ref).refused) return
-    if (!(await pushItem(connection, ref, hurried))) check(ref)
+    if (await pushItem(connection, ref, hurried)) readBackOnceIdle(ref)
+    else check(ref)
+  }
+
+  /** The reply to a session does not say whether the library's rule has finished the item. */
+  function readBackOnceIdle(ref: PlayableRef) {
+    const { revision, finishedAtMs } = ledger.rowOf(ref)
+    if (finishedAtMs !== null) return
+    base.scheduler.after(IDLE_AFTER_MS, () => ledger.rowOf(ref).revision === revision && check(ref))
   }
 
   function checkNews(accountId: string, records: ServerProgress[], complete: boolean) {
     const byKey = newestByKey(accountId, records)
     const news = [...byKey].flatMap(([key, record]) => {
       const row = ledger.rows.get(key)
-      const ours = row && isOwnWrite(row, record) && row.hidden === record.hidden
+      const ours =
+        row &&
+        isOwnWrite(row, record) &&
+        row.hidden === record.hidden &&
+        row.seen?.finishedAtMs === record.finishedAtMs
       return isNews(row, record) && !ours ? [refOf({ accountId, ...record })] : []
     })
     const isGone = (row: ProgressRow) => row.accountId === accountId && row.seen && !byKey.has(keyOf(row))

@@ -1,4 +1,5 @@
 import type { Connection } from '../api/connection'
+import type { FinishRule } from '../api/finish-rules'
 import {
   fetchAllProgress,
   fetchProgress,
@@ -11,6 +12,7 @@ import { keyOf, refOf, type PlayableRef } from '../model/refs'
 import { atOnce, collect, each, sorted, type Work } from '../model/work'
 import { openEtags } from '../sync/etags'
 import { createUrgentSlicer } from '../time/slicer'
+import { finishRulesFor } from './finish-rules'
 import type { Ledger } from './ledger'
 import { merge } from './merge'
 import { blankRow, type ProgressRow } from './progress-row'
@@ -53,25 +55,38 @@ export function createPuller(base: Foundation, ledger: Ledger) {
       : undefined
   }
 
-  function take(accountId: string, record: ServerProgress, nowMs = ledger.nowMs(accountId)) {
+  function take(
+    accountId: string,
+    record: ServerProgress,
+    finishRules: FinishRule[],
+    nowMs = ledger.nowMs(accountId),
+  ) {
     const ref = refOf({ accountId, ...record })
-    const moment = { nowMs, uninformedSinceMs: uninformedSinceMs(ref) }
+    const moment = { nowMs, finishRules, uninformedSinceMs: uninformedSinceMs(ref) }
     const { row, history } = merge(ledger.rowOf(ref), record, moment)
     ledger.put(row, history)
   }
 
-  /** Gives the rows that the server no longer has a record for. */
-  function* takeAll(accountId: string, inputs: unknown[]): Work<ProgressRow[]> {
+  function* readAll(accountId: string, inputs: unknown[]) {
     const records = yield* keepNewest(accountId, yield* collect(inputs, readProgress))
     const news = yield* collect(records, ([key, record]) =>
       isNews(ledger.rows.get(key), record) ? record : null,
     )
     // Newest first, so that Continue listening is right after the first slice.
-    news.reverse()
+    return { records, news: news.reverse() }
+  }
+
+  /** Gives the rows that the server no longer has a record for. */
+  function* takeAll(
+    accountId: string,
+    records: Map<string, ServerProgress>,
+    news: ServerProgress[],
+    finishRules: FinishRule[],
+  ): Work<ProgressRow[]> {
     for (let start = 0; start < news.length; start += MERGED_AT_ONCE) {
       const slice = news.slice(start, start + MERGED_AT_ONCE)
       const nowMs = ledger.nowMs(accountId)
-      ledger.change(() => slice.forEach((record) => take(accountId, record, nowMs)))
+      ledger.change(() => slice.forEach((record) => take(accountId, record, finishRules, nowMs)))
       yield
     }
     const isAbsent = (row: ProgressRow) => row.accountId === accountId && !records.has(keyOf(row))
@@ -106,10 +121,14 @@ export function createPuller(base: Foundation, ledger: Ledger) {
 
     async pullOne(connection: Connection, ref: PlayableRef) {
       const record = await fetchProgress(connection, ref)
+      const finishRules = await finishRulesFor(
+        connection,
+        record && isNews(ledger.rowOf(ref), record) ? [record] : [],
+      )
       // The list may yet return to the state that its tag stands for, while our rows have moved on.
       const row = ledger.rowOf(ref)
       if (row.dirty || (record ? isNews(row, record) : row.seen)) etags.set(ref.accountId, null)
-      if (record) ledger.change(() => take(ref.accountId, record))
+      if (record) ledger.change(() => take(ref.accountId, record, finishRules))
       else await takeAbsence(connection, ref)
       unanswered.delete(keyOf(ref))
     },
@@ -118,7 +137,8 @@ export function createPuller(base: Foundation, ledger: Ledger) {
       const { accountId } = connection
       const changed = await fetchAllProgress(connection, etags.get(accountId))
       if (!changed) return
-      const absent = await inSlices(takeAll(accountId, changed.reply.mediaProgress))
+      const { records, news } = await inSlices(readAll(accountId, changed.reply.mediaProgress))
+      const absent = await inSlices(takeAll(accountId, records, news, await finishRulesFor(connection, news)))
       for (const row of absent) await takeAbsence(connection, row)
       etags.set(accountId, changed.etag)
     },

@@ -1,0 +1,97 @@
+import { expect, test } from 'vitest'
+import { resumePositionSec, statusOf } from '@/core/model/progress'
+import { keyOf } from '@/core/model/refs'
+import { createWorld } from '../fakes/world'
+
+const library = { books: [{ id: 'tide', title: 'Tide', durationSec: 3000 }] }
+const NINETY_PERCENT = { markAsFinishedPercentComplete: 90 }
+
+const rowOn = (device) => device.core.progress.rows.get(keyOf(device.ref('tide')))
+const shownOn = (device) => ({
+  status: statusOf(rowOn(device)),
+  isMarked: rowOn(device).finishedAtMs !== null,
+  resumeSec: Math.round(resumePositionSec(rowOn(device))),
+})
+
+async function setUp(finishRule = {}, deviceOptions = {}) {
+  const world = createWorld({ library, finishRule })
+  const device = await world.device(deviceOptions)
+  async function listen(fromSec: number, seconds: number) {
+    await world.until(device.core.player.play(device.ref('tide'), { fromSec }))
+    await world.wait(seconds)
+    device.core.player.pause()
+    await world.wait(10)
+    return Math.round(rowOn(device).positionSec)
+  }
+  const refresh = () => world.until(device.core.sync.refresh(device.ref('tide').accountId))
+  return { world, control: world.control, device, listen, refresh }
+}
+
+test.each([
+  ['percentage', NINETY_PERCENT, false],
+  ['percentage, with live events', NINETY_PERCENT, true],
+  ['time remaining', { markAsFinishedTimeRemaining: 300 }, false],
+])("every device shows a library's own finish (%s) and offers the place", async (_, finishRule, live) => {
+  const { world, control, device, listen } = await setUp(finishRule, { live })
+  const resumeSec = await listen(2690, 40)
+  expect(resumeSec).toBeGreaterThan(2725)
+  expect(control.progress('tide').isFinished).toBe(true)
+
+  const second = await world.device()
+  await world.wait(2)
+  expect(shownOn(device)).toEqual({ status: 'finished', isMarked: false, resumeSec })
+  expect(shownOn(second)).toEqual(shownOn(device))
+})
+
+test("going back before the library's threshold shows the book in progress again", async () => {
+  const { control, device, listen } = await setUp(NINETY_PERCENT)
+  await listen(2720, 20)
+  await listen(1000, 5)
+  expect(statusOf(rowOn(device))).toBe('in-progress')
+  expect(control.progress('tide').isFinished).toBe(false)
+})
+
+test('a mark made past the threshold is a mark on every device', async () => {
+  const { world, device, listen } = await setUp(NINETY_PERCENT)
+  await listen(2720, 20)
+  device.core.progress.markFinished(device.ref('tide'), 3000)
+  await world.wait(10)
+  const second = await world.device()
+  await world.wait(2)
+  expect(shownOn(second)).toEqual({ status: 'finished', isMarked: true, resumeSec: 0 })
+})
+
+test.each([
+  ["another client's mark before the threshold", { currentTime: 1500 }, true],
+  ['the true end in another client', { currentTime: 3000 }, true],
+  ['a place within ten seconds of the stated end', { currentTime: 2993 }, false],
+  ['a place beyond the stated end', { currentTime: 3400 }, false],
+])('%s is told apart by where it stands', async (_, place, isMarked) => {
+  const { world, control, device, refresh } = await setUp()
+  control.setProgress('tide', { ...place, isFinished: true, finishedAt: world.time.nowMs() - 3 })
+  await refresh()
+  expect(shownOn(device)).toMatchObject({ status: 'finished', isMarked })
+})
+
+test('a record at zero that nobody listened to leaves an unsent place standing', async () => {
+  const { world, control, device, listen } = await setUp()
+  device.core.downloads.add([device.ref('tide')])
+  await world.wait(60)
+  device.setConnection('none')
+  const placeSec = await listen(2000, 20)
+  await world.wait(60)
+  control.setProgress('tide', { duration: 0 })
+  device.setConnection('unmetered')
+  await world.wait(20)
+  expect(rowOn(device)).toMatchObject({ conflict: null, dirty: false })
+  expect(shownOn(device).resumeSec).toBe(placeSec)
+  expect(Math.round(control.progress('tide').currentTime)).toBe(placeSec)
+})
+
+test('starting over on another device still moves a place that the server knew', async () => {
+  const { control, device, listen, refresh } = await setUp()
+  await listen(2000, 20)
+  control.setProgress('tide', { currentTime: 0 })
+  await refresh()
+  expect(rowOn(device).positionSec).toBe(0)
+})
