@@ -8,6 +8,8 @@ export interface AudioSource extends MediaSource {
   mimeType: string
   /** What the server states. It may be wrong either way, so it never clamps or ends anything. */
   durationSec: number
+  /** For a transcode: where each of the item's files starts. Its places are then in the item's own time. */
+  fileStartsSec?: number[]
 }
 
 export interface AudioPlace {
