@@ -6,7 +6,11 @@ export const seriesId = (state: State, name: string) => stableId(state.seed, `se
 
 export const prefixLast = (title: string) => title.replace(/^(the|a) (.+)$/i, '$2, $1')
 export const lastFirst = (name: string) => name.replace(/^(.+) (\S+)$/, '$2, $1')
-export const plainText = (html: string) => html.replace(/<[^>]*>/g, '').replaceAll('&amp;', '&')
+export const plainText = (html: string) =>
+  html
+    .replace(/<[^>]*>/g, '')
+    .replaceAll('&lt;', '<')
+    .replaceAll('&amp;', '&')
 
 const bookFacts = (book: Book) => ({
   title: book.title,

@@ -17,7 +17,7 @@ export type Core = Awaited<ReturnType<typeof createCore>>
 export async function createCore(ports: Ports) {
   const { base, accounts, sync, progress, bookmarks } = await createSyncCore(ports)
   const { store, log } = base
-  const playlists = createPlaylists(base, { accounts, sync })
+  const playlists = createPlaylists(base, { sync })
   const stats = createStats(base, { accounts, sync, progress })
   const shows = createShowPreferences(store)
   const libraries = await createLibraries(base, { accounts, progress })

@@ -19,6 +19,6 @@ export async function createSyncCore(ports: Ports) {
   const accounts = await createAccounts(base)
   const sync = createSync(base, { accounts })
   const progress = createProgress(base, { accounts, sync })
-  const bookmarks = createBookmarks(base, { accounts, sync })
+  const bookmarks = createBookmarks(base, { sync })
   return { base, accounts, sync, progress, bookmarks }
 }

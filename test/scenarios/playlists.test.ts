@@ -216,11 +216,19 @@ test('playing goes through the unfinished entries in order, ahead of the queue',
   expect(heard).toEqual(['b', 'd', 'e'])
 })
 
+test.each(['<Sleep>', 'R&amp;B', 'R&B <3'])(
+  'the name %j reaches the server as it was typed',
+  async (name) => {
+    const { playlists, id, create, expectEverywhere } = await setUp('a')
+    playlists.rename(id, name)
+    create(name, 'b')
+    await expectEverywhere(`${name}: a`, `${name}: b`)
+  },
+)
+
 test.each([
   ['  ', 'missing'],
   ['x'.repeat(201), 'too-long'],
-  ['<b>Road</b>', 'markup'],
-  ['R&amp;B', 'markup'],
   ['R&B <3 „Größe“ 雪', null],
 ])('the name %j has the problem %s', (name, problem) => {
   expect(nameProblem(name)).toBe(problem)

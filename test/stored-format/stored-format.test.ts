@@ -52,6 +52,9 @@ async function startOn(store: string) {
   return { world, device, core: device.core, control: world.control }
 }
 
+/** A refusal used to be saved with its row. Every start now tries the change again. */
+const withoutRetired = (field: string, value: unknown) => (field === 'refused' ? undefined : value)
+
 test('every table of the present format has rows in a saved store', async () => {
   await createWorld().device()
   const stores = STORES.map((store) => readJson(store, 'rows.json'))
@@ -70,7 +73,7 @@ describe.each(STORES)('The saved %s', (store) => {
     expect(core.storage.setAside.get()).toBeNull()
     for (const [name, read] of opened) {
       const saved = Object.keys(rows).filter((key) => tableOf(key) === name)
-      expect(read, name).toMatchObject(saved.map((key) => JSON.parse(rows[key])))
+      expect(read, name).toMatchObject(saved.map((key) => JSON.parse(rows[key], withoutRetired)))
     }
     expect(Object.keys(rows).filter((key) => !opened.has(tableOf(key)))).toEqual([])
   })

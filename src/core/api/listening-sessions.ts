@@ -5,6 +5,8 @@ export interface SessionReport {
   id: string
   itemId: string
   episodeId: string | null
+  /** Without it, the server lists an episode under its show's title. */
+  name: { title: string; author: string } | null
   startSec: number
   positionSec: number
   /** The session's total, which replaces what the server has, so a repeat counts nothing twice. */
@@ -29,6 +31,8 @@ export async function reportSessions(connection: Connection, deviceInfo: object,
     libraryItemId: report.itemId,
     episodeId: report.episodeId,
     mediaType: report.episodeId ? 'podcast' : 'book',
+    displayTitle: report.name?.title,
+    displayAuthor: report.name?.author,
     playMethod: LOCAL_PLAY_METHOD,
     mediaPlayer: 'audiobook-client',
     startTime: report.startSec,

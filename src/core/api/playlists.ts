@@ -42,15 +42,33 @@ const wireEntry = ({ itemId, episodeId }: PlaylistEntry) => ({
   ...(episodeId !== null && { episodeId }),
 })
 
+/** The server strips tags from a name and decodes its entities once. Before 2.33.1 it does neither. */
+const escaped = (name: string) =>
+  /<[a-z/!?]|&#?\w/i.test(name) ? name.replace(/&/g, '&amp;').replace(/</g, '&lt;') : name
+
+/** Whether a playlist that was created under `name` may have come to be called `serverName`. */
+export const isSentAs = (name: string, serverName: string) =>
+  serverName === name || serverName === escaped(name)
+
 export function playlistApi(connection: Connection) {
+  const patchName = (serverId: string, name: string) =>
+    connection.request({ method: 'PATCH', path: pathUnder(PATH, serverId), body: { name }, schema })
+
   return {
     list: (etag: string | null) =>
       connection.requestIfChanged({ path: PATH, schema: v.object({ playlists: listOf(schema) }) }, etag),
     /** Empty, since one deleted book among the entries would have the whole playlist refused. Not safe to repeat. */
     create: (libraryId: string, name: string) =>
-      connection.request({ method: 'POST', path: PATH, body: { libraryId, name, items: [] }, schema }),
-    rename: (serverId: string, name: string) =>
-      connection.request({ method: 'PATCH', path: pathUnder(PATH, serverId), body: { name }, schema }),
+      connection.request({
+        method: 'POST',
+        path: PATH,
+        body: { libraryId, name: escaped(name), items: [] },
+        schema,
+      }),
+    async rename(serverId: string, name: string) {
+      const renamed = await patchName(serverId, escaped(name))
+      return renamed.name !== name && renamed.name === escaped(name) ? patchName(serverId, name) : renamed
+    },
     /** It must name exactly the entries that the server has. */
     reorder: (serverId: string, entries: PlaylistEntry[]) =>
       connection.request({

@@ -45,12 +45,10 @@ export const entryRef = (accountId: string, { itemId, episodeId }: PlaylistEntry
 
 export const cleanName = (typed: string) => typed.trim().replace(/\s+/g, ' ')
 
-/** The server drops tags from a name and decodes entities, so such a name would not come back as it was typed. */
-export function nameProblem(typed: string): 'missing' | 'too-long' | 'markup' | null {
+export function nameProblem(typed: string): 'missing' | 'too-long' | null {
   const name = cleanName(typed)
   if (name === '') return 'missing'
-  if (name.length > MAX_PLAYLIST_NAME_LENGTH) return 'too-long'
-  return /<[a-z/!?]|&#?\w+;/i.test(name) ? 'markup' : null
+  return name.length > MAX_PLAYLIST_NAME_LENGTH ? 'too-long' : null
 }
 
 export function playlistsIn(all: readonly Playlist[], accountId: string, libraryId: string): Playlist[] {

@@ -1,11 +1,10 @@
-import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
 import { cleanName, entryKey, nameProblem, type PlaylistEntry } from '../model/playlist'
 import type { Sync } from '../sync/contract'
 import { applyChanges, holds, NO_CHANGES, without, type Changes } from './changes'
 import type { Playlists } from './contract'
-import { createPlaylistOutbox } from './outbox'
 import { blankRow, playlistRowSchema, type PlaylistRow } from './playlist-row'
+import { createPlaylistSync } from './playlist-sync'
 
 function checkedName(typed: string): string {
   const problem = nameProblem(typed)
@@ -19,16 +18,14 @@ function keysWith(entries: PlaylistEntry[], entry: PlaylistEntry, index: number)
   return keys
 }
 
-export function createPlaylists(
-  base: Foundation,
-  { accounts, sync }: { accounts: Accounts; sync: Sync },
-): Playlists {
+export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Playlists {
   const rows = base.store.table('playlists', playlistRowSchema)
-  const { part, failures, isKnown } = createPlaylistOutbox(base, accounts, rows)
+  const { part, failures, isKnown } = createPlaylistSync(base, rows)
   sync.add(part)
 
   function save(row: PlaylistRow, unsent: Changes) {
-    rows.set(row.id, { ...row, ...applyChanges(row, unsent), unsent, refused: false })
+    const beforeChanges = row.unsent || row.serverId === null ? row.beforeChanges : row
+    rows.set(row.id, { ...row, ...applyChanges(row, unsent), unsent, beforeChanges })
     void sync.push(row.accountId)
   }
 

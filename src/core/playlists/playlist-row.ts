@@ -14,20 +14,30 @@ export const playlistRowSchema = v.object({
   /** The name under which the server was asked to create it, until its id is known. */
   offeredName: v.nullable(v.string()),
   unsent: v.nullable(changesSchema),
-  refused: v.boolean(),
+  /** The server's version, kept while there are unsent changes so that they can be discarded. */
+  beforeChanges: v.optional(
+    v.nullable(v.object({ name: v.string(), entries: v.array(playlistEntrySchema) })),
+    null,
+  ),
 })
 
 export type PlaylistRow = v.InferOutput<typeof playlistRowSchema>
 
 export function blankRow(accountId: string, libraryId: string, ownId: string): PlaylistRow {
   const content = { name: '', entries: [], gone: false }
-  const standing = { serverId: null, offeredName: null, unsent: null, refused: false }
+  const standing = { serverId: null, offeredName: null, unsent: null, beforeChanges: null }
   return { id: `${accountId}/${ownId}`, accountId, libraryId, ...content, ...standing }
 }
 
 export function rebased(row: PlaylistRow, server: ServerPlaylist): PlaylistRow {
   const shown = applyChanges(server, row.unsent ?? NO_CHANGES)
-  return { ...row, ...shown, serverId: server.serverId, offeredName: null, refused: false }
+  return {
+    ...row,
+    ...shown,
+    serverId: server.serverId,
+    offeredName: null,
+    beforeChanges: row.unsent && server,
+  }
 }
 
 /** For a playlist that the server no longer has. What was added here meanwhile starts it anew. */
@@ -39,6 +49,6 @@ export function orphaned(row: PlaylistRow): PlaylistRow | null {
     ...applyChanges({ name: row.name, entries: [] }, unsent),
     unsent,
     serverId: null,
-    refused: false,
+    beforeChanges: null,
   }
 }

@@ -7,14 +7,15 @@ const DEFAULT_REMAINING_SEC = 10
 /** Players disagree by this much about where the audio ends. */
 const AT_END_WITHIN_SEC = 2
 
-/** A mark names one moment for both. A rule stamps the finish by itself, as some write goes by. */
-const isStampedAsMark = (record: ServerProgress) => record.finishedAtMs === record.updatedAtMs
+type Finish = Pick<ServerProgress, 'positionSec' | 'durationSec' | 'finishedAtMs' | 'updatedAtMs'>
 
-const isAtEnd = (record: ServerProgress) =>
-  Math.abs(record.durationSec - record.positionSec) <= AT_END_WITHIN_SEC
+/** A mark names one moment for both. A rule stamps the finish by itself, as some write goes by. */
+const isStampedAsMark = (record: Finish) => record.finishedAtMs === record.updatedAtMs
+
+const isAtEnd = (record: Finish) => Math.abs(record.durationSec - record.positionSec) <= AT_END_WITHIN_SEC
 
 /** False for a record that is unfinished, or plainly marked or played out. */
-export const mayBeFinishedByRule = (record: ServerProgress) =>
+export const mayBeFinishedByRule = (record: Finish) =>
   record.finishedAtMs !== null && !isStampedAsMark(record) && !isAtEnd(record)
 
 /** Asks the server only when the answer matters to one of the records. */

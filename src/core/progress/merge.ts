@@ -78,7 +78,6 @@ export function merge(local: ProgressRow, record: ServerProgress, moment: MergeM
     durationSec: local.durationSec || record.durationSec,
     hidden: local.hiddenUnsent || local.dirty ? local.hidden : record.hidden,
     finishedFromSec: local.needsOverwrite ? local.finishedFromSec : thresholdSec,
-    refused: false,
     seen: { positionSec, finishedAtMs, updatedAtMs },
   }
   const isNewFinish = thresholdSec !== null && local.seen?.finishedAtMs !== finishedAtMs

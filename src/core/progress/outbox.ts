@@ -3,13 +3,14 @@ import type { Connection } from '../api/connection'
 import { progressInSessionEvent, progressInUserEvent, type ServerProgress } from '../api/progress'
 import type { Foundation } from '../foundation'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
-import type { Sync } from '../sync/contract'
-import { sendEach } from '../sync/send-each'
+import type { Sync, UnsentChange } from '../sync/contract'
+import { isRefusal } from '../sync/outbox'
 import type { Ledger } from './ledger'
 import { isOwnWrite } from './merge'
 import type { ProgressRow } from './progress-row'
 import { createPuller, isNews, newestByKey } from './puller'
 import { createPusher } from './pusher'
+import { unsentEditOf, withoutUnsent } from './unsent-progress'
 
 /** Beyond this many, one request for all records is cheaper than one for each. */
 const MOST_SINGLE_CHECKS = 5
@@ -21,7 +22,7 @@ const IDLE_AFTER_MS = 6_000
 /** Progress as a part of the sync: each item is pulled, merged and then pushed, oldest first. */
 export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, ledger: Ledger) {
   const puller = createPuller(base, ledger)
-  const pushItem = createPusher(base, accounts, ledger)
+  const pushItem = createPusher(base, accounts, ledger, sync.itemNames)
   const toCheck = new Map<string, PlayableRef>()
   const watched = new Set<string>()
   const { clock, device } = base.ports
@@ -43,22 +44,22 @@ export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, l
   }
 
   const hasUnsent = (ref: PlayableRef) => unsentRows(ref.accountId).some((row) => keyOf(row) === keyOf(ref))
-  const setRefused = (ref: PlayableRef, refused: boolean) =>
-    ledger.change(() => ledger.put({ ...ledger.rowOf(ref), refused }))
 
   function check(ref: PlayableRef) {
     toCheck.set(keyOf(ref), refOf(ref))
     void sync.push(ref.accountId)
   }
 
-  async function syncItem(connection: Connection, ref: PlayableRef) {
+  async function pullItem(connection: Connection, ref: PlayableRef) {
+    toCheck.delete(keyOf(ref))
+    await puller.pullOne(connection, ref)
+    lastPull = { key: keyOf(ref), atMs: clock.monotonicMs() }
+  }
+
+  async function sendItem(connection: Connection, ref: PlayableRef) {
     const hurried = isLastChance(ref)
-    if (!hurried) {
-      toCheck.delete(keyOf(ref))
-      await puller.pullOne(connection, ref)
-      lastPull = { key: keyOf(ref), atMs: clock.monotonicMs() }
-    }
-    if (!hasUnsent(ref) || ledger.rowOf(ref).refused) return
+    if (!hurried) await pullItem(connection, ref)
+    if (!hasUnsent(ref)) return
     if (await pushItem(connection, ref, hurried)) readBackOnceIdle(ref)
     else check(ref)
   }
@@ -102,28 +103,41 @@ export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, l
     })
   }
 
+  function discard(ref: PlayableRef) {
+    ledger.change(() => {
+      const row = ledger.rowOf(ref)
+      const reverted = withoutUnsent(row)
+      const left = { positionSec: row.positionSec, toSec: reverted.positionSec, atMs: row.updatedAtMs }
+      ledger.put(reverted, row.dirty ? { kind: 'replaced', ...left } : null)
+      ledger.sessions.discardUnsent(ref)
+    })
+    check(ref)
+  }
+
+  function changeOf(row: ProgressRow): UnsentChange {
+    const ref = refOf(row)
+    return {
+      id: `progress/${keyOf(ref)}`,
+      version: `${row.revision} ${row.hidden}`,
+      subject: { kind: 'progress', ref, edit: unsentEditOf(row) },
+      send: (connection) => sendItem(connection, ref),
+      discard: () => discard(ref),
+    }
+  }
+
   sync.add({
-    count(accountId) {
-      const rows = unsentRows(accountId)
-      const refused = rows.filter((row) => row.refused).length
-      return { waiting: rows.length - refused, refused }
+    unsent(accountId) {
+      ledger.change()
+      return unsentRows(accountId).map(changeOf)
     },
     async pull(connection) {
       watch(connection)
       await puller.pullAll(connection)
-      for (const row of unsentRows(connection.accountId)) if (row.refused) setRefused(row, false)
     },
-    push(connection) {
-      const { accountId } = connection
-      ledger.change()
-      const asked = [...toCheck.values()].filter((ref) => ref.accountId === accountId)
-      const waiting = unsentRows(accountId).filter((row) => !row.refused)
-      const refs = new Map([...waiting, ...asked].map((ref) => [keyOf(ref), refOf(ref)]))
-      return sendEach(
-        refs.values(),
-        (ref) => syncItem(connection, ref),
-        (ref) => setRefused(ref, true),
-      )
+    async afterSending(connection) {
+      for (const ref of [...toCheck.values()].filter(({ accountId }) => accountId === connection.accountId)) {
+        await pullItem(connection, ref).catch((error: unknown) => isRefusal(error) || Promise.reject(error))
+      }
     },
   })
 

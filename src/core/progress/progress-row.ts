@@ -20,7 +20,6 @@ export const progressRowSchema = v.object({
   /** The unsent change is one that a session cannot carry, such as a mark. */
   needsOverwrite: v.boolean(),
   hiddenUnsent: v.boolean(),
-  refused: v.boolean(),
   /** The server's record when we last knew it. */
   seen: v.nullable(
     v.object({ positionSec: v.number(), finishedAtMs: v.nullable(v.number()), updatedAtMs: v.number() }),
@@ -45,7 +44,6 @@ export function blankRow(ref: PlayableRef): ProgressRow {
     revision: 0,
     needsOverwrite: false,
     hiddenUnsent: false,
-    refused: false,
     seen: null,
     sent: [],
   }

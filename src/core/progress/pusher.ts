@@ -5,6 +5,7 @@ import { reportSessions, type SessionReport } from '../api/listening-sessions'
 import { fetchProgress, overwriteProgress, sendHidden } from '../api/progress'
 import type { Foundation } from '../foundation'
 import { keyOf, type PlayableRef } from '../model/refs'
+import type { ItemNames } from '../sync/item-names'
 import type { Ledger } from './ledger'
 import type { ProgressRow } from './progress-row'
 import type { ListeningSession } from './sessions'
@@ -15,7 +16,12 @@ const SENT_PLACES_KEPT = 8
 const itemIsGone = () => new ServerError({ kind: 'status', status: 404, text: 'Media item not found' })
 
 /** Sends one item's unsent work. Its record must have been pulled just before. Resolves false on losing a race. */
-export function createPusher({ store }: Foundation, accounts: Accounts, ledger: Ledger) {
+export function createPusher(
+  { store }: Foundation,
+  accounts: Accounts,
+  ledger: Ledger,
+  itemNames: ItemNames,
+) {
   const amend = (ref: PlayableRef, change: (row: ProgressRow) => Partial<ProgressRow>) =>
     ledger.change(() => ledger.put({ ...ledger.rowOf(ref), ...change(ledger.rowOf(ref)) }))
 
@@ -23,7 +29,8 @@ export function createPusher({ store }: Foundation, accounts: Accounts, ledger: 
   function reportOf(session: ListeningSession, row: ProgressRow, nowMs: number): SessionReport {
     const updatedAtMs = Math.min(session.updatedAtMs, nowMs)
     const couldStand = updatedAtMs >= Math.min(row.updatedAtMs, nowMs)
-    return { ...session, updatedAtMs, positionSec: couldStand ? row.positionSec : session.positionSec }
+    const positionSec = couldStand ? row.positionSec : session.positionSec
+    return { ...session, updatedAtMs, positionSec, name: itemNames.get(session) }
   }
 
   function prepare(ref: PlayableRef) {
@@ -85,7 +92,8 @@ export function createPusher({ store }: Foundation, accounts: Accounts, ledger: 
     }
     const stands = (await sendSessions(connection, sessions, reports)) || overwrite
     if (row.dirty && !stands) return false
-    if (row.dirty) {
+    // A change that was discarded meanwhile is left for the next pull to find.
+    if (row.dirty && ledger.rowOf(ref).sent.length > 0) {
       const seen = { positionSec: place.positionSec, finishedAtMs: row.finishedAtMs, updatedAtMs: place.atMs }
       amend(ref, (latest) =>
         latest.revision === row.revision

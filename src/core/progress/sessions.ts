@@ -24,7 +24,7 @@ const NEW_SESSION_AFTER_MS = 30 * 60_000
 /** To the millisecond, so that a sum compares equal after a trip through JSON. */
 export const roundedSec = (seconds: number) => Math.round(seconds * 1000) / 1000
 
-/** The outbox of listening time. */
+/** Listening time, kept until the server has it. */
 export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
   const table = store.table('sessions', sessionSchema)
   const rowId = (session: ListeningSession) => `${session.accountId}/${session.id}`
@@ -65,6 +65,8 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
     extend(ref: PlayableRef, fromSec: number, positionSec: number, listenedSec: number, atMs: number) {
       const open = openId === null ? undefined : table.get(openId)
       const session = open && continues(open, ref, atMs) ? open : newSession(ref, fromSec, atMs)
+      // A bare seek is no listening, and the server's history would list it as such.
+      if (session !== open && listenedSec === 0) return
       const total = roundedSec(session.listenedSec + listenedSec)
       openId = rowId(session)
       table.set(openId, { ...session, positionSec, listenedSec: total, updatedAtMs: atMs, unsent: true })
@@ -84,6 +86,10 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
         table.update(rowId(session), { listenedSec: inDoubtSec })
         if (openId === rowId(session)) openId = rowId(rest)
       }
+    },
+
+    discardUnsent(ref: PlayableRef) {
+      for (const session of table.all()) if (keyOf(session) === keyOf(ref)) table.remove(rowId(session))
     },
 
     sending(session: ListeningSession) {

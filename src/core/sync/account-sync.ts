@@ -1,11 +1,13 @@
-import { atom } from 'nanostores'
-import type { Connection } from '../api/connection'
+import { atom, computed } from 'nanostores'
+import type { AccountScope } from '../accounts/account-scope'
 import { failureOf, isOutage } from '../api/errors'
 import type { Foundation } from '../foundation'
 import { oneAtATime } from '../model/turns'
 import type { Table } from '../store/table'
 import { createBackoff } from '../time/backoff'
-import type { OutboxPart, SyncState } from './contract'
+import type { ListedChange, SyncPart, SyncState } from './contract'
+import type { ItemNames } from './item-names'
+import { createOutbox } from './outbox'
 
 const FIRST_RETRY_MS = 1_000
 const LONGEST_RETRY_MS = 10_000
@@ -17,36 +19,35 @@ function askedQuietMs(error: unknown): number {
   return tooMany ? Math.min(failure.retryAfterSec ?? 0, LONGEST_QUIET_SEC) * 1000 : 0
 }
 
-export type AccountSync = ReturnType<typeof createAccountSync>
+interface Shared {
+  parts: readonly SyncPart[]
+  successes: Table<{ atMs: number }>
+  itemNames: ItemNames
+}
 
-/** One account's runs: pull when asked, then push, and try again until it works. */
-export function createAccountSync(
-  { scheduler, log, ports }: Foundation,
-  connection: Connection,
-  parts: readonly OutboxPart[],
-  successes: Table<{ atMs: number }>,
-) {
-  const { accountId } = connection
+/** One account's runs: pull when asked, then send, and try again until it works. */
+export function createAccountSync({ log, ports }: Foundation, scope: AccountScope, shared: Shared) {
+  const { accountId, connection, scheduler, signal } = scope
+  const { parts, successes, itemNames } = shared
   const successId = `${accountId}/last`
-  const state = atom<SyncState>({ waiting: 0, refused: 0, lastSyncedAtMs: null })
-  const pullsDue = new Set<OutboxPart>()
+  const changes = atom<readonly ListedChange[]>([])
+  const lastSyncedAtMs = atom(successes.get(successId)?.atMs ?? null)
+  const outbox = createOutbox(scope, () => void run())
+  const pullsDue = new Set<SyncPart>()
   const backoff = createBackoff(FIRST_RETRY_MS, LONGEST_RETRY_MS)
+  const unsent = () => parts.flatMap((part) => part.unsent(accountId))
   let cancelRetry = () => {}
   let quietUntilMs = 0
-  let stopped = false
 
   function recount() {
-    const next: SyncState = { waiting: 0, refused: 0, lastSyncedAtMs: successes.get(successId)?.atMs ?? null }
-    for (const part of parts) {
-      const { waiting, refused } = part.count(accountId)
-      next.waiting += waiting
-      next.refused += refused
-    }
-    if (JSON.stringify(next) !== JSON.stringify(state.get())) state.set(next)
+    const listed = outbox.list(unsent())
+    if (JSON.stringify(listed) === JSON.stringify(changes.get())) return
+    for (const { subject } of listed) if ('ref' in subject) itemNames.save(subject.ref)
+    changes.set(listed)
   }
 
-  /** A list that the server cannot give does not hold back what waits to be sent. */
-  async function runPart(part: OutboxPart): Promise<unknown[]> {
+  /** Gives its errors. A list that the server cannot give does not hold back what waits to be sent. */
+  async function runPart(part: SyncPart): Promise<unknown[]> {
     const errors: unknown[] = []
     if (pullsDue.delete(part)) {
       await part.pull?.(connection).catch((error: unknown) => {
@@ -54,30 +55,43 @@ export function createAccountSync(
         errors.push(error)
       })
     }
-    if (!errors.some(isOutage)) await part.push(connection).catch((error: unknown) => errors.push(error))
+    if (errors.some(isOutage)) return errors
+    try {
+      errors.push(...(await outbox.sendAll(part.unsent(accountId))))
+      await part.afterSending?.(connection)
+    } catch (error) {
+      errors.push(error)
+    }
     return errors
   }
 
   const run = oneAtATime(async () => {
     cancelRetry()
-    if (stopped) return
+    if (signal.aborted) return
     const quietMs = quietUntilMs - ports.clock.monotonicMs()
     if (quietMs > 0) return retryIn(quietMs)
     const errors = (await Promise.all(parts.map(runPart))).flat()
-    if (stopped) return
-    const online = connection.status.get() === 'online'
-    if (errors.length === 0) {
-      backoff.reset()
-      if (online) successes.set(successId, { atMs: connection.serverNowMs() })
-    } else {
-      if (!backoff.hasFailed()) log.note('sync', 'run failed', errors[0])
-      quietUntilMs = ports.clock.monotonicMs() + Math.max(...errors.map(askedQuietMs))
-      const retryMs = backoff.nextMs()
-      // A connection that is down probes by itself, and its return wakes us.
-      if (online) retryIn(retryMs)
-    }
+    if (signal.aborted) return
+    if (errors.length === 0) succeed()
+    else fail(errors)
     recount()
   })
+
+  function succeed() {
+    backoff.reset()
+    if (connection.status.get() !== 'online') return
+    const atMs = connection.serverNowMs()
+    successes.set(successId, { atMs })
+    lastSyncedAtMs.set(atMs)
+  }
+
+  function fail(errors: unknown[]) {
+    if (!backoff.hasFailed()) log.note('sync', 'run failed', errors[0])
+    quietUntilMs = ports.clock.monotonicMs() + Math.max(...errors.map(askedQuietMs))
+    const retryMs = backoff.nextMs()
+    // A connection that is down probes by itself, and its return wakes us.
+    if (connection.status.get() === 'online') retryIn(retryMs)
+  }
 
   function retryIn(delayMs: number) {
     cancelRetry = scheduler.after(delayMs, () => void run())
@@ -88,26 +102,34 @@ export function createAccountSync(
     return run()
   }
 
-  for (const part of parts) {
-    for (const event of part.changedElsewhere ?? []) {
-      connection.onLive(event, () => {
-        pullsDue.add(part)
-        void run()
-      })
-    }
+  function pull(dueParts: readonly SyncPart[]) {
+    for (const part of dueParts) pullsDue.add(part)
+    return push()
   }
 
+  for (const part of parts) {
+    for (const event of part.changedElsewhere ?? []) connection.onLive(event, () => void pull([part]))
+  }
+  recount()
+
   return {
-    state,
+    changes,
+    state: computed([changes, lastSyncedAtMs], (listed, atMs): SyncState => {
+      const refused = listed.filter((change) => change.isRefused).length
+      return { waiting: listed.length - refused, refused, lastSyncedAtMs: atMs }
+    }),
     recount,
     push,
+    allowRetries: outbox.allowRetries,
     refresh() {
-      parts.forEach((part) => pullsDue.add(part))
-      return push()
+      outbox.allowRetries()
+      return pull(parts)
     },
-    stop() {
-      stopped = true
-      cancelRetry()
+    discard(changeId: string) {
+      unsent()
+        .find(({ id }) => id === changeId)
+        ?.discard()
+      void pull(parts)
     },
   }
 }

@@ -9,7 +9,6 @@ export default {
   problem: {
     missing: 'Gib einen Namen ein.',
     'too-long': 'Ein Name darf bis zu {{limit}} Zeichen haben.',
-    markup: 'Der Server behält kein HTML im Namen. Lass Tags und Entitäten weg.',
   },
   none: 'Keine Playlists in dieser Bibliothek',
   noneHint: 'Sammle Bücher oder Folgen, um sie nacheinander zu hören.',

@@ -9,7 +9,6 @@ export default {
   problem: {
     missing: 'Enter a name.',
     'too-long': 'A name can have up to {{limit}} characters.',
-    markup: 'The server does not keep HTML in a name. Leave out the tags and entities.',
   },
   none: 'No playlists in this library',
   noneHint: 'Gather books or episodes to hear one after another.',

@@ -1,22 +1,19 @@
 import { map } from 'nanostores'
-import type { Accounts } from '../accounts/contract'
 import type { Connection } from '../api/connection'
 import { failureOf, type ServerFailure } from '../api/errors'
-import { playlistApi, type PlaylistApi } from '../api/playlists'
+import { isSentAs, playlistApi, type PlaylistApi } from '../api/playlists'
 import type { Foundation } from '../foundation'
 import type { ServerPlaylist } from '../model/playlist'
 import type { Table } from '../store/table'
-import type { OutboxPart } from '../sync/contract'
+import type { SyncPart, UnsentChange } from '../sync/contract'
 import { openEtags } from '../sync/etags'
-import { sendEach } from '../sync/send-each'
 import { blankRow, orphaned, rebased, type PlaylistRow } from './playlist-row'
 import { sendChanges } from './send-changes'
 
-export function createPlaylistOutbox({ store }: Foundation, accounts: Accounts, rows: Table<PlaylistRow>) {
+export function createPlaylistSync({ store }: Foundation, rows: Table<PlaylistRow>) {
   const etags = openEtags(store, 'playlists')
   const failures = map<Record<string, ServerFailure | null>>({})
   const rowsOf = (accountId: string) => rows.all().filter((row) => row.accountId === accountId)
-  const waitingOf = (accountId: string) => rowsOf(accountId).filter((row) => row.unsent && !row.refused)
 
   function settle(row: PlaylistRow, server: ServerPlaylist | null) {
     const next = server ? rebased(row, server) : orphaned(row)
@@ -34,7 +31,8 @@ export function createPlaylistOutbox({ store }: Foundation, accounts: Accounts, 
     for (const playlist of unclaimed.values()) {
       // A new playlist under a name that we offered is ours: the reply to its creation was lost.
       const ours = rowsOf(accountId).find(
-        (row) => row.offeredName === playlist.name && row.libraryId === playlist.libraryId,
+        ({ offeredName, libraryId }) =>
+          offeredName !== null && isSentAs(offeredName, playlist.name) && libraryId === playlist.libraryId,
       )
       settle(ours ?? blankRow(accountId, playlist.libraryId, playlist.serverId), playlist)
     }
@@ -44,7 +42,7 @@ export function createPlaylistOutbox({ store }: Foundation, accounts: Accounts, 
     const { accountId } = connection
     try {
       const changed = await playlistApi(connection).list(etag)
-      if (changed && accounts.rows.get(accountId)) {
+      if (changed) {
         store.transaction(() => {
           absorb(accountId, changed.reply.playlists)
           etags.set(accountId, changed.etag)
@@ -67,7 +65,11 @@ export function createPlaylistOutbox({ store }: Foundation, accounts: Accounts, 
     return created
   }
 
-  async function pushRow(api: PlaylistApi, id: string, playlists: ServerPlaylist[]) {
+  async function send(connection: Connection, id: string) {
+    const api = playlistApi(connection)
+    const playlists = await read(connection, null)
+    // Another device may undo these edits, which would bring back the very list that the tag stands for.
+    etags.set(connection.accountId, null)
     const row = rows.get(id)
     if (!row?.unsent) return
     const found = playlists.find(({ serverId }) => serverId === row.serverId)
@@ -79,24 +81,28 @@ export function createPlaylistOutbox({ store }: Foundation, accounts: Accounts, 
     settle({ ...latest, unsent: editedMeanwhile ? latest.unsent : null }, server)
   }
 
-  const part: OutboxPart = {
+  function discard({ id, accountId, beforeChanges }: PlaylistRow) {
+    store.transaction(() => {
+      if (beforeChanges) rows.update(id, { ...beforeChanges, gone: false, unsent: null, beforeChanges: null })
+      else rows.remove(id)
+      etags.set(accountId, null)
+    })
+  }
+
+  function changeOf(row: PlaylistRow): UnsentChange {
+    const edit = row.gone ? 'deleted' : row.serverId === null ? 'created' : 'edited'
+    return {
+      id: `playlist/${row.id}`,
+      version: JSON.stringify(row.unsent),
+      subject: { kind: 'playlist', name: row.name, edit },
+      send: (connection) => send(connection, row.id),
+      discard: () => discard(row),
+    }
+  }
+
+  const part: SyncPart = {
     pull: async (connection) => void (await read(connection, etags.get(connection.accountId))),
-    async push(connection) {
-      const { accountId } = connection
-      if (waitingOf(accountId).length === 0) return
-      const playlists = await read(connection, null)
-      // Another device may undo these edits, which would bring back the very list that the tag stands for.
-      if (accounts.rows.get(accountId)) etags.set(accountId, null)
-      await sendEach(
-        waitingOf(accountId),
-        ({ id }) => pushRow(playlistApi(connection), id, playlists),
-        ({ id }) => rows.update(id, { refused: true }),
-      )
-    },
-    count: (accountId) => ({
-      waiting: waitingOf(accountId).length,
-      refused: rowsOf(accountId).filter((row) => row.refused).length,
-    }),
+    unsent: (accountId) => rowsOf(accountId).flatMap((row) => (row.unsent ? changeOf(row) : [])),
     changedElsewhere: ['playlist_added', 'playlist_updated', 'playlist_removed'],
   }
 
