@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import type { Chapter, Episode, ItemDetail, ItemSummary, Track } from '../model/item'
-import { amount, flag, measure, optionalListOf, optionalNumber, readAs, text, uncheckedList } from './fields'
+import { tidyAudio, tidyEpisode } from '../model/tidy-audio'
+import { amount, flag, optionalListOf, optionalNumber, readAs, text, uncheckedList } from './fields'
 
 const id = v.pipe(v.string(), v.nonEmpty())
 
@@ -9,12 +10,10 @@ const optionalText = v.fallback(
   null,
 )
 
-const chapters = v.pipe(
-  optionalListOf(v.object({ title: text, start: measure, end: measure })),
-  v.transform((found): Chapter[] =>
-    found
-      .map(({ title, start, end }) => ({ title, startSec: start, endSec: Math.max(start, end) }))
-      .sort((a, b) => a.startSec - b.startSec),
+const chapters = optionalListOf(
+  v.pipe(
+    v.object({ title: text, start: v.pipe(v.number(), v.finite()), end: amount }),
+    v.transform(({ title, start, end }): Chapter => ({ title, startSec: Math.max(start, 0), endSec: end })),
   ),
 )
 
@@ -65,6 +64,8 @@ const metadataFields = {
   author: optionalText,
   feedUrl: optionalText,
   itunesId: optionalText,
+  asin: optionalText,
+  isbn: optionalText,
 }
 
 const row = v.object({
@@ -107,7 +108,7 @@ export interface ListRow {
 
 function summaryWithoutNames(found: v.InferOutput<typeof row> | ExpandedItem): ItemSummary {
   const { media, mediaType } = found
-  const { title, subtitle, genres, author, feedUrl, itunesId } = media.metadata
+  const { title, subtitle, genres, author, feedUrl, itunesId, asin, isbn } = media.metadata
   const isShow = mediaType === 'podcast'
   const trackCount = 'tracks' in media ? media.tracks.length : media.numTracks
   const episodeCount = 'episodes' in media ? media.episodes.length : media.numEpisodes
@@ -126,6 +127,8 @@ function summaryWithoutNames(found: v.InferOutput<typeof row> | ExpandedItem): I
     coverVersion: media.coverPath ? found.updatedAt : null,
     unplayable: found.isMissing ? 'missing' : !isShow && trackCount === 0 ? 'ebook-only' : null,
     show: isShow ? { feedUrl, directoryId: itunesId, episodeCount } : null,
+    ...(asin && { asin }),
+    ...(isbn && { isbn }),
   }
 }
 
@@ -150,17 +153,17 @@ export function summaryOfExpanded(found: ExpandedItem): ItemSummary {
 export function readEpisode(input: unknown): Episode | null {
   const found = readAs(episode, input)
   if (!found) return null
-  return {
+  return tidyEpisode({
     id: found.id,
     guid: found.guid,
     enclosureUrl: found.enclosure.url,
     title: found.title,
     publishedAtMs: found.publishedAt,
-    durationSec: found.duration || (found.audioTrack?.durationSec ?? 0),
+    durationSec: found.duration,
     descriptionHtml: found.description,
     chapters: found.chapters,
     track: found.audioTrack,
-  }
+  })
 }
 
 /** Yields after each episode, since a show can have thousands. */
@@ -172,7 +175,7 @@ export function* detailOfExpanded(found: ExpandedItem): Generator<void, ItemDeta
     if (read) episodes.push(read)
     yield
   }
-  return {
+  return tidyAudio({
     ...summaryOfExpanded(found),
     descriptionHtml: media.metadata.description,
     publishedYear: media.metadata.publishedYear,
@@ -180,5 +183,5 @@ export function* detailOfExpanded(found: ExpandedItem): Generator<void, ItemDeta
     tracks: media.tracks,
     episodes,
     serverFetchesEpisodes: media.autoDownloadEpisodes,
-  }
+  })
 }

@@ -46,7 +46,7 @@ export const newestRequest = (libraryId: string, count: number) => ({
 })
 
 /** Not `/api/me/items-in-progress`: with a long show in progress, that takes the server gigabytes and stalls it. */
-export const inProgressRequest = (libraryId: string, count: number) => ({
+export const inProgressRequest = (libraryId: string, count: number, nowMs: number) => ({
   path: libraryPath(libraryId, 'items'),
   // The filter's value is "in-progress" in base64.
   query: {
@@ -56,6 +56,8 @@ export const inProgressRequest = (libraryId: string, count: number) => ({
     sort: 'progress',
     desc: 1,
     minified: 1,
+    // The server caches this reply by its address, and listening does not clear it.
+    at: nowMs,
   },
   schema: page,
 })

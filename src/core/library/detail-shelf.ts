@@ -1,4 +1,5 @@
 import type { ItemDetail } from '../model/item'
+import { tidyDetail } from '../model/tidy-audio'
 import type { AccountCache } from './account-cache'
 
 export const SAVED_DETAILS = { maxCount: 500, maxChars: 40e6 }
@@ -8,6 +9,8 @@ interface SavedDetail {
   etag: string | null
 }
 
+/** Details of an older shape still serve offline, but the server is asked for them whole. */
+const SHAPE = 2
 const LEDGER = 'details'
 const folderOf = (itemId: string) => `detail/${encodeURIComponent(itemId)}`
 
@@ -34,10 +37,15 @@ export function openDetailShelf(cache: AccountCache) {
 
   return {
     has: async (itemId: string) => (await opening).has(itemId),
-    read: (itemId: string) => cache.read<SavedDetail>(`${folderOf(itemId)}/item`),
+    async read(itemId: string): Promise<SavedDetail | null> {
+      const saved = await cache.read<SavedDetail & { shape?: number }>(`${folderOf(itemId)}/item`)
+      if (!saved) return null
+      const { item, etag, shape } = saved
+      return shape === SHAPE ? { item, etag } : { item: tidyDetail(item), etag: null }
+    },
     markUsed,
     async save(detail: SavedDetail) {
-      const chars = await cache.write(`${folderOf(detail.item.id)}/item`, detail)
+      const chars = await cache.write(`${folderOf(detail.item.id)}/item`, { ...detail, shape: SHAPE })
       if (chars !== null) await markUsed(detail.item.id, chars)
     },
   }

@@ -5,6 +5,8 @@ import { folderOf, type Source } from './source'
 
 const CHUNK_SIZE = 250
 const CHUNKS_READ_AT_ONCE = 4
+/** Items of an older shape still serve offline, but their pages are read again. */
+const SHAPE = 2
 
 /** What was last seen of one of the server's pages. Its items carry its stamp. */
 interface PageMark {
@@ -15,6 +17,7 @@ interface PageMark {
 }
 
 interface Manifest {
+  shape: number
   pages: (PageMark | null)[]
   newest: { etag: string | null; total: number } | null
   /** Whether every page has been read at some time. */
@@ -41,6 +44,7 @@ function fingerprintOf({ authors, series, ...rest }: ItemSummary): string {
 export function createItemCopy({ libraryId, cache, inSlices, signal }: Source) {
   const folder = folderOf(libraryId)
   const manifest: Manifest = {
+    shape: SHAPE,
     pages: [],
     newest: null,
     complete: false,
@@ -61,7 +65,8 @@ export function createItemCopy({ libraryId, cache, inSlices, signal }: Source) {
   }
 
   async function load() {
-    Object.assign(manifest, await cache.read<Manifest>(`${folder}/manifest`))
+    const saved = await cache.read<Manifest>(`${folder}/manifest`)
+    Object.assign(manifest, saved, saved?.shape !== SHAPE && { shape: SHAPE, pages: [], checkedAtMs: 0 })
     let nextIndex = 0
     const readOn = async () => {
       while (nextIndex < manifest.chunkCount && !signal.aborted) {

@@ -36,7 +36,10 @@ export async function updateCopy(
 
   async function fetchInProgress(): Promise<ItemSummary[]> {
     try {
-      const { results } = await connection.request({ ...inProgressRequest(libraryId, GLIMPSE_COUNT), signal })
+      const { results } = await connection.request({
+        ...inProgressRequest(libraryId, GLIMPSE_COUNT, ports.clock.nowMs()),
+        signal,
+      })
       return await glanceAt(results)
     } catch (error) {
       log.note('library', 'no early list of items in progress', error)

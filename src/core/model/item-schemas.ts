@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import type { ItemDetail, Playable } from './item'
 import { refFields } from './refs'
+import { tidyAudio, tidyDetail } from './tidy-audio'
 
 // These are stored formats: a field added to the model needs a default here, or older rows will not open.
 
@@ -29,7 +30,7 @@ const episode = v.object({
   track: v.nullable(track),
 })
 
-export const itemSchema: v.GenericSchema<unknown, ItemDetail> = v.object({
+const item = v.object({
   id: v.string(),
   libraryId: v.string(),
   mediaType: v.picklist(['book', 'podcast']),
@@ -44,6 +45,8 @@ export const itemSchema: v.GenericSchema<unknown, ItemDetail> = v.object({
   coverVersion: optionalNumber,
   unplayable: v.nullable(v.picklist(['ebook-only', 'missing'])),
   show: v.nullable(v.object({ feedUrl: optionalText, directoryId: optionalText, episodeCount: v.number() })),
+  asin: v.optional(v.string()),
+  isbn: v.optional(v.string()),
   descriptionHtml: optionalText,
   publishedYear: optionalText,
   chapters,
@@ -51,6 +54,11 @@ export const itemSchema: v.GenericSchema<unknown, ItemDetail> = v.object({
   episodes: v.array(episode),
   serverFetchesEpisodes: v.boolean(),
 })
+
+export const itemSchema: v.GenericSchema<unknown, ItemDetail> = v.pipe(
+  item,
+  v.transform((saved): ItemDetail => tidyDetail(saved)),
+)
 
 /** What names a book or episode in a list. */
 export const playableFields = {
@@ -62,8 +70,7 @@ export const playableFields = {
   durationSec: v.number(),
 }
 
-export const playableSchema: v.GenericSchema<unknown, Playable> = v.object({
-  ...playableFields,
-  chapters,
-  tracks: v.array(track),
-})
+export const playableSchema: v.GenericSchema<unknown, Playable> = v.pipe(
+  v.object({ ...playableFields, chapters, tracks: v.array(track) }),
+  v.transform(tidyAudio),
+)

@@ -31,6 +31,9 @@ export interface ItemSummary {
   coverVersion: number | null
   unplayable: 'ebook-only' | 'missing' | null
   show: { feedUrl: string | null; directoryId: string | null; episodeCount: number } | null
+  /** Left out when the book has none, as most have. */
+  asin?: string
+  isbn?: string
 }
 
 export interface Chapter {
@@ -72,7 +75,7 @@ export interface ItemDetail extends ItemSummary {
 
 export function summaryOf(detail: ItemDetail): ItemSummary {
   const { id, libraryId, mediaType, title, subtitle, authors, narrators, series, genres } = detail
-  const { durationSec, addedAtMs, coverVersion, unplayable, show } = detail
+  const { durationSec, addedAtMs, coverVersion, unplayable, show, asin, isbn } = detail
   return {
     id,
     libraryId,
@@ -88,6 +91,8 @@ export function summaryOf(detail: ItemDetail): ItemSummary {
     coverVersion,
     unplayable,
     show,
+    ...(asin && { asin }),
+    ...(isbn && { isbn }),
   }
 }
 
