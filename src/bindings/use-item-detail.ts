@@ -1,23 +1,23 @@
-import { useCallback, useEffect } from 'react'
-import type { DetailState } from '@/core/library/contract'
-import type { ItemSummary } from '@/core/model/item'
-import { keyOf, type ItemRef } from '@/core/model/refs'
+import { useCallback, useEffect, useSyncExternalStore } from 'react'
+import type { ItemPage } from '@/core/items/create-items'
+import type { ItemRef } from '@/core/model/refs'
 import { useCore } from './core-context'
-import { useRow, useSelected, useValue } from './use-value'
+import { useValue } from './use-value'
 
-export interface ItemView extends DetailState {
-  /** There at once for anything opened from a list, while the details are on their way. */
-  summary: ItemSummary | undefined
+export interface ItemView extends ItemPage {
   refresh(): void
 }
 
-/** The best that is known of a book or show: the server's version, the saved one, or the one kept with a download. */
+/** A book or show for its own page. It is asked for on opening and on reconnecting. */
 export function useItemDetail({ accountId, itemId }: ItemRef): ItemView {
-  const { accounts, libraries, downloads, home } = useCore()
+  const { accounts, libraries, items } = useCore()
   const ref = { accountId, itemId }
-  const state = useValue(libraries.details.state(ref))
-  const listed = useSelected(libraries.catalogues, () => libraries.summary(ref) ?? home.summary(itemId))
-  useRow(downloads.rows, keyOf(ref))
+  useValue(libraries.details.state(ref))
+  const subscribe = useCallback(
+    (notify: () => void) => items.watch({ accountId, itemId }, notify),
+    [items, accountId, itemId],
+  )
+  useSyncExternalStore(subscribe, () => items.page(ref).summary)
 
   // The failure is part of the state.
   const refresh = useCallback(
@@ -29,6 +29,5 @@ export function useItemDetail({ accountId, itemId }: ItemRef): ItemView {
     return accounts.connection(accountId).status.listen((status) => status === 'online' && refresh())
   }, [accounts, accountId, refresh])
 
-  const item = state.item ?? downloads.kept(ref)
-  return { ...state, item, summary: item ?? listed, refresh }
+  return { ...items.page(ref), refresh }
 }

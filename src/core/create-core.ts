@@ -1,6 +1,7 @@
 import { createSyncCore } from './create-sync-core'
 import { createAutomaticDownloads } from './downloads/automatic/create-automatic-downloads'
 import { createDownloadServices } from './downloads/create-download-services'
+import { createItems } from './items/create-items'
 import { createBrowsing } from './library/create-browsing'
 import { createLibraries } from './library/create-libraries'
 import { createShowPreferences } from './library/show-preferences'
@@ -25,6 +26,7 @@ export async function createCore(ports: Ports) {
   const offline = createDownloadServices(base, catalogue)
   const browsing = createBrowsing(base, { ...catalogue, ...offline })
   const episodes = createEpisodeIndex(base, { ...catalogue, ...offline })
+  const items = createItems({ libraries, episodes, ...offline, ...browsing })
   const podcasts = createPodcasts(base, { ...catalogue, episodes })
   const playback = createPlayback(base, { ...catalogue, ...offline, episodes })
   const automaticDownloads = createAutomaticDownloads(base, { ...catalogue, ...offline, ...playback })
@@ -39,6 +41,7 @@ export async function createCore(ports: Ports) {
     downloads: offline.downloads,
     automaticDownloads,
     episodes,
+    items,
     podcasts,
     playlists,
     stats,

@@ -16,12 +16,16 @@ export interface DetailState {
 export interface Details {
   /** Reading it loads the saved copy. It does not call the server. */
   state(ref: ItemRef): ReadableAtom<DetailState>
+  /** What has been loaded already. It loads nothing. */
+  inMemory(ref: ItemRef): ItemDetail | null
   /** The saved copy when there is one, else the server's. Rejects with a ServerError. */
   get(ref: ItemRef): Promise<ItemDetail>
   /** Always the server's; calls at the same time share one request. Rejects with a ServerError. */
   refresh(ref: ItemRef): Promise<ItemDetail>
   /** Fires whenever the server's version of an item arrives. */
   onRefreshed(listener: (event: { accountId: string; item: ItemDetail }) => void): Unsubscribe
+  /** Fires when the server says that it has no such item, or none for this account. */
+  onGone(listener: (ref: ItemRef) => void): Unsubscribe
 }
 
 export interface Cover extends MediaSource {

@@ -74,6 +74,10 @@ export async function createLibraries(
       ?.find(item.libraryId)
       ?.apply({ put: [summaryOf(item)] })
   })
+  // The server sends no event to an account that an item is hidden from.
+  details.onGone(({ accountId, itemId }) => {
+    for (const catalogue of activeFor(accountId)?.all() ?? []) void catalogue.apply({ removeId: itemId })
+  })
   accounts.activeId.listen((accountId) => void activate(accountId))
   await activate(accounts.activeId.get())
 

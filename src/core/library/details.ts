@@ -1,11 +1,11 @@
 import { atom, type WritableAtom } from 'nanostores'
 import type { Accounts } from '../accounts/contract'
-import { failureOf, ServerError } from '../api/errors'
+import { failureOf, hasStatus, ServerError } from '../api/errors'
 import { detailOfExpanded } from '../api/library-items'
 import { itemRequest } from '../api/library-requests'
 import type { Foundation } from '../foundation'
 import type { ItemDetail } from '../model/item'
-import { keyOf, type ItemRef } from '../model/refs'
+import { itemKeyOf, keyOf, type ItemRef } from '../model/refs'
 import { createSignal } from '../model/signal'
 import { createUrgentSlicer } from '../time/slicer'
 import { openAccountCache } from './account-cache'
@@ -41,7 +41,7 @@ export function createDetails(
   const held = new Map<string, Held>()
   const shelves = new Map<string, ReturnType<typeof openDetailShelf>>()
   const refreshed = createSignal<{ accountId: string; item: ItemDetail }>()
-
+  const gone = createSignal<ItemRef>()
   const inSlices = createUrgentSlicer(base)
 
   function shelfOf(accountId: string) {
@@ -96,6 +96,7 @@ export function createDetails(
       return item
     } catch (error) {
       change(entry, { loading: false, failure: failureOf(error) })
+      if (hasStatus(error, 403, 404)) gone.emit({ accountId, itemId })
       throw error
     } finally {
       entry.request = null
@@ -109,6 +110,7 @@ export function createDetails(
 
   return {
     state: (ref) => hold(ref).state,
+    inMemory: (ref) => held.get(itemKeyOf(ref))?.state.get().item ?? null,
     async get(ref) {
       const entry = hold(ref)
       await entry.loaded
@@ -116,6 +118,7 @@ export function createDetails(
     },
     refresh,
     onRefreshed: refreshed.listen,
+    onGone: gone.listen,
     async receive(accountId, item) {
       const ref = { accountId, itemId: item.id }
       if (held.has(keyOf(ref)) || (await shelfOf(accountId).has(item.id))) {

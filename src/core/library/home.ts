@@ -3,6 +3,7 @@ import type { Accounts } from '../accounts/contract'
 import type { Download, Downloads } from '../downloads/contract'
 import type { Foundation } from '../foundation'
 import type { ItemSummary } from '../model/item'
+import type { ItemRef } from '../model/refs'
 import { oneAtATime } from '../model/turns'
 import type { ProgressKeeper } from '../progress/contract'
 import { createSlicer } from '../time/slicer'
@@ -24,7 +25,7 @@ interface Home {
   /** The complete downloads to show with them, newest first. They need no copy of the library. */
   downloaded: ReadableAtom<readonly Download[]>
   /** An item on the shelves, which may be opened before its library has been loaded. */
-  summary(itemId: string): ItemSummary | undefined
+  summary(ref: ItemRef): ItemSummary | undefined
 }
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b)
@@ -98,6 +99,9 @@ export function createHome(
   libraries.selected.subscribe(followSelection)
   accounts.activeId.listen(followSelection)
   downloads.rows.watchAll(updateDownloaded)
-  const summary = (itemId: string) => itemsOn(shelves.get() ?? NO_SHELVES).find(({ id }) => id === itemId)
+  const summary = ({ accountId, itemId }: ItemRef) =>
+    accountId === accounts.activeId.get()
+      ? itemsOn(shelves.get() ?? NO_SHELVES).find(({ id }) => id === itemId)
+      : undefined
   return { shelves, downloaded, summary }
 }

@@ -8,6 +8,24 @@ export interface ShowEpisode {
   episode: Episode
 }
 
+/** What names a book or episode in a list. */
+export type PlayableLabel = Omit<Playable, 'ref' | 'chapters' | 'tracks'>
+
+export function labelOfItem(item: ItemSummary): PlayableLabel {
+  const { libraryId, coverVersion, title, durationSec } = item
+  return { libraryId, coverVersion, title, byline: item.authors.join(', '), durationSec }
+}
+
+export function labelOfEpisode(show: ShowEpisode['show'], { title, durationSec }: Episode): PlayableLabel {
+  return {
+    libraryId: show.libraryId,
+    coverVersion: show.coverVersion,
+    title,
+    byline: show.title,
+    durationSec,
+  }
+}
+
 /** Null when the item holds no audio for this reference. */
 export function playableOf(item: ItemDetail, ref: PlayableRef): Playable | null {
   if (ref.episodeId !== null) {
@@ -15,34 +33,12 @@ export function playableOf(item: ItemDetail, ref: PlayableRef): Playable | null 
     return episode ? playableOfEpisode({ ref, show: item, episode }) : null
   }
   if (item.unplayable || item.tracks.length === 0) return null
-  const { libraryId, coverVersion, title, durationSec, chapters, tracks } = item
-  return {
-    ref,
-    libraryId,
-    coverVersion,
-    title,
-    byline: item.authors.join(', '),
-    durationSec,
-    chapters,
-    tracks,
-  }
+  return { ref, ...labelOfItem(item), chapters: item.chapters, tracks: item.tracks }
 }
 
 export function playableOfEpisode({ ref, show, episode }: ShowEpisode): Playable | null {
-  const { libraryId, coverVersion } = show
-  const { title, durationSec, chapters, track } = episode
-  return (
-    track && {
-      ref,
-      libraryId,
-      coverVersion,
-      title,
-      byline: show.title,
-      durationSec,
-      chapters,
-      tracks: [track],
-    }
-  )
+  const { chapters, track } = episode
+  return track && { ref, ...labelOfEpisode(show, episode), chapters, tracks: [track] }
 }
 
 interface Decoder {
