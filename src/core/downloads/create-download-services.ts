@@ -7,6 +7,7 @@ import type { Download, Downloads, DownloadUpkeep } from './contract'
 import { createCovers } from './covers'
 import { createIntake } from './intake'
 import { createKept } from './kept'
+import { refreshKept } from './manifest'
 import { createMeters } from './meters'
 import { createObstacles } from './obstacles'
 import type { Parts } from './parts'
@@ -97,6 +98,24 @@ export function createDownloadServices(
     },
 
     remove: (ref) => discard([rowOf(ref)], { decline: true }),
+
+    handOver(from, to, item) {
+      const [row, manifest] = [rowOf(from), records.manifests.get(keyOf(from))]
+      if (!row || rowOf(to)) return
+      if (row.state !== 'complete' || !manifest) {
+        void discard([row], { decline: false })
+        return admit([to], row.automatic)
+      }
+      const episodes = manifest.item.episodes.map((episode) => ({ ...episode, id: to.episodeId ?? '' }))
+      const next = refreshKept({ ...manifest.item, id: to.itemId, episodes }, item, to)
+      records.transaction(() => {
+        records.rows.remove(keyOf(from))
+        records.manifests.remove(keyOf(from))
+        meters.clear(from)
+        records.rows.set(keyOf(to), { ...row, ref: to, onServer: next.onServer })
+        records.manifests.set(keyOf(to), { ...manifest, item: next.item })
+      })
+    },
 
     async removeAll() {
       await discard(records.rows.all(), { decline: true })
