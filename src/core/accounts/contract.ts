@@ -2,10 +2,10 @@ import type { ReadableAtom } from 'nanostores'
 import type { Connection } from '../api/connection'
 import type { Unsubscribe } from '../model/signal'
 import type { Rows } from '../store/table'
-import type { Account } from './account'
+import type { Account } from '../model/account'
 import type { AccountScope, PerAccount } from './account-scope'
-import type { CustomHeader } from './custom-headers'
-import type { Failed, ServerInfo } from './problem'
+import type { CustomHeader } from '../connection/custom-headers'
+import type { Failed, ServerInfo } from '../sign-in/problem'
 
 export type { Account, AccountScope, CustomHeader, PerAccount }
 

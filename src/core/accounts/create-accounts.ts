@@ -2,20 +2,20 @@ import { atom } from 'nanostores'
 import * as v from 'valibot'
 import { createHttp } from '../api/http'
 import type { Foundation } from '../foundation'
-import { accountSchema, type Account } from './account'
+import { accountSchema, type Account } from '../model/account'
 import { createAccountScope, createPerAccount, type AccountScope } from './account-scope'
-import { isSecure } from './address'
+import { isSecure } from '../sign-in/typed-address'
 import type { Accounts, SignInResult } from './contract'
-import { signInToDemo } from './demo'
+import { signInToDemo } from '../connection/demo'
 import { writeDiagnostics } from './diagnostics'
-import { discover } from './discover'
-import { editAccount } from './edit'
-import { accountFrom, findSameAccount, joinedTo } from './enrol'
-import { problemOf, type Failed } from './problem'
-import { createServerClocks } from './server-clock'
-import { createSession, type Session } from './session'
-import { admit, type Admission } from './sign-in'
-import { atMost, createSteps } from './steps'
+import { discover } from '../sign-in/discover'
+import { editAccount } from '../sign-in/edit-account'
+import { accountFrom, findSameAccount, joinedTo } from '../sign-in/account-after-sign-in'
+import { problemOf, type Failed } from '../sign-in/problem'
+import { createServerClocks } from '../connection/server-clock'
+import { createConnection, type ManagedConnection } from '../connection/create-connection'
+import { authenticate, type Authenticated } from '../sign-in/authenticate'
+import { atMost, createAccountHooks } from './account-hooks'
 
 const CLIENT_NAME = 'Audiobook Client'
 const DEMO_LABEL = 'Demo'
@@ -36,11 +36,11 @@ export async function createAccounts(base: Foundation): Promise<Accounts> {
   const activeId = atom((table.get(installation.activeId ?? '') ?? table.all()[0])?.id ?? null)
   const listening = atom(false)
   const context = { http, table, clockOf: createServerClocks(base), activeId, listening }
-  const sessions = new Map(table.all().map((row) => [row.id, createSession(base, context, row)]))
-  const leaving = createSteps(base, LEAVING_STEP_MS)
-  const removing = createSteps(base, REMOVING_STEP_MS)
+  const sessions = new Map(table.all().map((row) => [row.id, createConnection(base, context, row)]))
+  const leaving = createAccountHooks(base, LEAVING_STEP_MS)
+  const removing = createAccountHooks(base, REMOVING_STEP_MS)
 
-  function sessionOf(accountId: string): Session {
+  function sessionOf(accountId: string): ManagedConnection {
     const session = sessions.get(accountId)
     if (!session) throw new Error(`There is no account ${accountId}`)
     return session
@@ -70,34 +70,38 @@ export async function createAccounts(base: Foundation): Promise<Accounts> {
     return { outcome: 'failed', problem: problemOf(error) }
   }
 
-  async function enrol(admission: Admission, label?: string, intendedId?: string): Promise<SignInResult> {
-    const { renews, resembles } = await findSameAccount(admission, {
+  async function enrol(
+    authenticated: Authenticated,
+    label?: string,
+    intendedId?: string,
+  ): Promise<SignInResult> {
+    const { renews, resembles } = await findSameAccount(authenticated, {
       accounts: table.all(),
       intendedId,
       stillAnswers: ({ id }) => sessionOf(id).answers(),
     })
-    if (!resembles) return save(admission, label, renews)
+    if (!resembles) return save(authenticated, label, renews)
     async function join(saved: Account) {
-      const joined = joinedTo(saved, (await sessionOf(saved.id).keyring.load()).headers, admission)
-      return save(joined.admission, undefined, joined.before)
+      const joined = joinedTo(saved, (await sessionOf(saved.id).credentials.load()).headers, authenticated)
+      return save(joined.authenticated, undefined, joined.before)
     }
     return {
       outcome: 'already-saved',
       label: resembles.label,
       secondUrl: resembles.secondUrl,
-      plainAddress: [admission.baseUrl, resembles.baseUrl].find((url) => !isSecure(url)) ?? null,
+      plainAddress: [authenticated.baseUrl, resembles.baseUrl].find((url) => !isSecure(url)) ?? null,
       join: () => join(resembles).catch(failed),
-      keepApart: () => save(admission, label).catch(failed),
+      keepApart: () => save(authenticated, label).catch(failed),
     }
   }
 
-  async function save(admission: Admission, label?: string, before?: Account): Promise<SignInResult> {
+  async function save(authenticated: Authenticated, label?: string, before?: Account): Promise<SignInResult> {
     const id = before?.id ?? ports.device.newId()
-    const row = accountFrom(admission, { id, label, nowMs: ports.clock.nowMs(), before })
-    const session = sessions.get(id) ?? createSession(base, context, row)
+    const row = accountFrom(authenticated, { id, label, nowMs: ports.clock.nowMs(), before })
+    const session = sessions.get(id) ?? createConnection(base, context, row)
     sessions.set(id, session)
-    await session.keyring.replace({ tokens: admission.grant.tokens, headers: admission.headers })
-    context.clockOf(id).observe(admission.grant.reply)
+    await session.credentials.replace({ tokens: authenticated.grant.tokens, headers: authenticated.headers })
+    context.clockOf(id).observe(authenticated.grant.reply)
     await session.restart(row)
     await switchTo(id)
     await store.flush()
@@ -152,11 +156,11 @@ export async function createAccounts(base: Foundation): Promise<Accounts> {
     inspect: (request) =>
       discover(base, http, request).then((server) => ({ outcome: 'found', server }), failed),
     signIn: (request) =>
-      admit(base, http, request, table.all())
-        .then((admission) => enrol(admission, request.label, request.accountId))
+      authenticate(base, http, request, table.all())
+        .then((authenticated) => enrol(authenticated, request.label, request.accountId))
         .catch(failed),
     tryDemo: ports.startDemo && (() => tryDemo().catch(failed)),
-    headersOf: async (accountId) => (await sessionOf(accountId).keyring.load()).headers,
+    headersOf: async (accountId) => (await sessionOf(accountId).credentials.load()).headers,
     edit: (accountId, edit) => editAccount(base, http, sessionOf(accountId), edit),
     switchTo,
     async signOut(accountId) {

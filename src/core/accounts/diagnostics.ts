@@ -1,6 +1,6 @@
 import type { ConnectionStatus } from '../api/connection'
 import type { Foundation } from '../foundation'
-import { addressesOf, type Account } from './account'
+import { addressesOf, type Account } from '../model/account'
 
 /** For pasting into a bug report, so it leaves out usernames and labels. */
 export function writeDiagnostics(

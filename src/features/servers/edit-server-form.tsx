@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useCore } from '@/bindings/core-context'
-import { MAX_LABEL_LENGTH } from '@/core/accounts/account'
+import { MAX_LABEL_LENGTH } from '@/core/model/account'
 import type { Account, CustomHeader, EditResult } from '@/core/accounts/contract'
 import { useTranslation } from '@/i18n'
 import { Button, Inset, TextField, goBack, useToast } from '@/ui'

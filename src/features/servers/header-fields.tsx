@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import type { CustomHeader } from '@/core/accounts/contract'
-import { MAX_HEADERS } from '@/core/accounts/custom-headers'
+import { MAX_HEADERS } from '@/core/connection/custom-headers'
 import { useTranslation } from '@/i18n'
 import { Button, IconButton, Text, TextField, space } from '@/ui'
 

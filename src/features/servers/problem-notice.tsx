@@ -1,4 +1,4 @@
-import type { Problem } from '@/core/accounts/problem'
+import type { Problem } from '@/core/sign-in/problem'
 import { useTranslation } from '@/i18n'
 import { Banner, Reveal } from '@/ui'
 import { useProblemWords } from './use-problem-words'

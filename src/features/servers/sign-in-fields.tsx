@@ -1,5 +1,5 @@
 import { useRef } from 'react'
-import { MAX_LABEL_LENGTH } from '@/core/accounts/account'
+import { MAX_LABEL_LENGTH } from '@/core/model/account'
 import { useTranslation } from '@/i18n'
 import { Text, TextField, type FieldHandle } from '@/ui'
 import { errorAt, useProblemWords } from './use-problem-words'

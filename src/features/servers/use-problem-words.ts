@@ -1,7 +1,7 @@
 import { useFailureWords } from '@/bindings/failure-text'
-import { MAX_HEADER_LENGTH, MAX_HEADERS } from '@/core/accounts/custom-headers'
-import { OLDEST_SERVER } from '@/core/accounts/discover'
-import type { Problem } from '@/core/accounts/problem'
+import { MAX_HEADER_LENGTH, MAX_HEADERS } from '@/core/connection/custom-headers'
+import { OLDEST_SERVER } from '@/core/sign-in/discover'
+import type { Problem } from '@/core/sign-in/problem'
 import { useTranslation } from '@/i18n'
 
 /** A field's own error is one line beside it. Anything else is a notice above the form's button. */

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useCore } from '@/bindings/core-context'
 import type { Account, AlreadySaved, Credentials, CustomHeader, SignInResult } from '@/core/accounts/contract'
-import type { Problem, ServerInfo } from '@/core/accounts/problem'
+import type { Problem, ServerInfo } from '@/core/sign-in/problem'
 import { host } from '@/ui'
 
 type Way = 'form' | 'openid' | 'demo'

@@ -2,16 +2,16 @@ import { authorize, logIn, type Grant } from '../api/auth'
 import { hasStatus, isOutage } from '../api/errors'
 import type { Http, Send } from '../api/http'
 import type { Foundation } from '../foundation'
-import { addressesOf, addressForSecrets, type Account } from './account'
-import { likeliestUrl } from './address'
-import type { SignInRequest } from './contract'
-import { checkHeaders, headerRecord, type CustomHeader } from './custom-headers'
+import { addressesOf, addressForSecrets, type Account } from '../model/account'
+import { likeliestUrl } from './typed-address'
+import type { SignInRequest } from '../accounts/contract'
+import { checkHeaders, headerRecord, type CustomHeader } from '../connection/custom-headers'
 import { discover } from './discover'
 import { signInWithOpenId } from './openid'
 import { ProblemError, type Problem, type ServerInfo } from './problem'
 
 /** A sign-in that the server has accepted and that is yet to be saved. */
-export interface Admission {
+export interface Authenticated {
   baseUrl: string
   method: Account['method']
   headers: CustomHeader[]
@@ -19,12 +19,12 @@ export interface Admission {
 }
 
 /** Signs in at the server. Of a saved pair of addresses, only the https one gets the password. */
-export async function admit(
+export async function authenticate(
   base: Foundation,
   http: Http,
   request: SignInRequest,
   saved: readonly Account[],
-): Promise<Admission> {
+): Promise<Authenticated> {
   const headers = checkHeaders(request.headers)
   base.log.hide(headers.map((header) => header.value))
   const server = await findServer(base, http, request, saved)

@@ -4,22 +4,22 @@ import type { Connection, ConnectionStatus } from '../api/connection'
 import { isOutage } from '../api/errors'
 import { createHttp, type Http } from '../api/http'
 import type { Foundation } from '../foundation'
-import { createLive } from '../live/create-live'
+import { createLiveEvents } from './live-events'
 import type { Table } from '../store/table'
 import { schedulerUntil } from '../time/until-aborted'
-import type { Account, AccountRecord } from './account'
-import { createDemoVault } from './demo'
-import { createKeyring, type Keyring } from './keyring'
-import { createLine } from './line'
+import type { Account, AccountRecord } from '../model/account'
+import { createDemoSecretStorage } from './demo'
+import { createCredentials, type Credentials } from './credentials'
+import { createRoute } from './route'
 import { createReachability } from './reachability'
-import { createRenewal } from './renewal'
+import { createTokenRefresh } from './token-refresh'
 import { createRequests } from './requests'
 import { createRevocation } from './revocation'
 import type { ServerClock } from './server-clock'
-import { atMost } from './steps'
-import { createVault } from './vault'
+import { atMost } from '../accounts/account-hooks'
+import { createSecretStorage } from './secret-storage'
 
-interface SessionContext {
+interface ConnectionContext {
   http: Http
   table: Table<Account>
   clockOf(accountId: string): ServerClock
@@ -28,10 +28,10 @@ interface SessionContext {
 }
 
 /** Everything that runs for one saved account. */
-export interface Session {
+export interface ManagedConnection {
   connection: Connection
   account: AccountRecord
-  keyring: Keyring
+  credentials: Credentials
   answers(): Promise<boolean>
   /** Sets the route from what is known so far. Never rejects. */
   route(): Promise<void>
@@ -46,7 +46,11 @@ export interface Session {
 
 const REFRESH_WAIT_MS = 3_000
 
-export function createSession(app: Foundation, context: SessionContext, saved: Account): Session {
+export function createConnection(
+  app: Foundation,
+  context: ConnectionContext,
+  saved: Account,
+): ManagedConnection {
   const removal = new AbortController()
   const base = { ...app, scheduler: schedulerUntil(removal.signal, app.scheduler) }
   const http = createHttp(app, removal.signal)
@@ -63,30 +67,37 @@ export function createSession(app: Foundation, context: SessionContext, saved: A
   const isSignedIn = () => table.get(id)?.signedOut === false
 
   const clock = context.clockOf(id)
-  const vault = saved.method === 'demo' ? createDemoVault(base, http, account) : createVault(base, id)
-  const keyring = createKeyring(base, account, vault)
-  const line = createLine(base, http, account, keyring)
-  const renewal = createRenewal(base, { account, keyring, line, clock })
-  const revocation = createRevocation(base, { account, http: context.http, keyring, vault, isResting })
+  const secretStorage =
+    saved.method === 'demo' ? createDemoSecretStorage(base, http, account) : createSecretStorage(base, id)
+  const credentials = createCredentials(base, account, secretStorage)
+  const route = createRoute(base, http, account, credentials)
+  const tokenRefresh = createTokenRefresh(base, { account, credentials, route, clock })
+  const revocation = createRevocation(base, {
+    account,
+    http: context.http,
+    credentials,
+    secretStorage,
+    isResting,
+  })
   void revocation.settle()
   const reachability = createReachability(base, {
     name: `server ${id.slice(0, 8)}`,
     isWanted: isSignedIn,
     isResting,
     async probe() {
-      const { status, reply } = await line.locate()
+      const { status, reply } = await route.locate()
       if (isSignedIn() && account.get().secondUrl === null) clock.observe(reply)
       if (status.serverVersion) account.update({ serverVersion: status.serverVersion })
       // An address that answers is of no use while a spent token can be renewed only at the other one.
-      await renewal.token().catch((error) => (isOutage(error) ? Promise.reject(error) : undefined))
+      await tokenRefresh.token().catch((error) => (isOutage(error) ? Promise.reject(error) : undefined))
     },
   })
   const lookAgain = () => (isSignedIn() ? reachability.check().catch(ignore) : Promise.resolve())
-  const live = createLive(base, {
+  const live = createLiveEvents(base, {
     routeId: id,
     // The server's socket refuses API keys.
     hasSocket: () => account.get().method !== 'api-key',
-    token: async (renew) => (renew ? renewal.replace(await renewal.token()) : renewal.token()),
+    token: async (renew) => (renew ? tokenRefresh.replace(await tokenRefresh.token()) : tokenRefresh.token()),
     onBroken: () => void lookAgain(),
   })
 
@@ -99,13 +110,13 @@ export function createSession(app: Foundation, context: SessionContext, saved: A
     status.set(isSignedIn() ? reachability.state.get() : 'signed-out')
     if (!isSignedIn()) reachability.stop()
     const isInUse = activeId.get() === id && !isResting()
-    live.follow(isRouted && isInUse && status.get() === 'online' ? line.address() : null)
+    live.follow(isRouted && isInUse && status.get() === 'online' ? route.address() : null)
   }
 
   async function unlock() {
     try {
-      await keyring.load()
-      await line.apply()
+      await credentials.load()
+      await route.apply()
       isRouted = true
       reflect()
     } catch (error) {
@@ -115,7 +126,7 @@ export function createSession(app: Foundation, context: SessionContext, saved: A
 
   function onSurroundingsChanged() {
     void revocation.settle()
-    line.reconsider()
+    route.reconsider()
     search = null
     if (activeId.get() === id || status.get() !== 'online') search = lookAgain()
   }
@@ -123,8 +134,8 @@ export function createSession(app: Foundation, context: SessionContext, saved: A
   const stoppers = [
     table.watch(id, reflect),
     reachability.state.listen(reflect),
-    line.version.listen(() => {
-      isRouted = keyring.keys.get() !== null
+    route.version.listen(() => {
+      isRouted = credentials.keys.get() !== null
       reflect()
     }),
     listening.listen(reflect),
@@ -154,29 +165,29 @@ export function createSession(app: Foundation, context: SessionContext, saved: A
       ...createRequests(base, {
         account,
         http,
-        line,
-        renewal,
+        route,
+        tokenRefresh,
         reachability,
         clock,
         located,
         signal: removal.signal,
       }),
       media: (path) => network.media(id, path),
-      routeVersion: line.version,
+      routeVersion: route.version,
       serverNowMs: clock.nowMs,
       onLive: live.on,
     },
     account,
-    keyring,
+    credentials,
     answers: () =>
-      line.locate().then(
+      route.locate().then(
         () => true,
         () => false,
       ),
-    route: () => line.apply().catch(ignore),
+    route: () => route.apply().catch(ignore),
     unlock,
     async restart(row) {
-      line.reconsider()
+      route.reconsider()
       search = null
       isRouted = false
       lastRow = row
@@ -188,18 +199,18 @@ export function createSession(app: Foundation, context: SessionContext, saved: A
     },
     async signOut() {
       // Only the newest refresh token revokes anything.
-      await atMost(base, REFRESH_WAIT_MS, renewal.settled())
-      const keys = await keyring.load().catch(() => null)
+      await atMost(base, REFRESH_WAIT_MS, tokenRefresh.settled())
+      const keys = await credentials.load().catch(() => null)
       if (keys?.tokens?.refreshToken) await revocation.owe(keys.tokens.refreshToken)
-      await keyring.signOut()
-      await line.apply().catch(ignore)
+      await credentials.signOut()
+      await route.apply().catch(ignore)
       return { told: revocation.settle().then((isSettled) => isSettled && keys !== null) }
     },
     async close() {
       removal.abort()
       reflect()
       stoppers.forEach((stop) => stop())
-      await Promise.all([revocation.abandon(), vault.writeHeaders([]), network.setRoute(id, null)])
+      await Promise.all([revocation.abandon(), secretStorage.writeHeaders([]), network.setRoute(id, null)])
     },
   }
 }

@@ -1,6 +1,6 @@
 import type { Foundation } from '../foundation'
 
-type Step = (accountId: string) => Promise<void>
+type Hook = (accountId: string) => Promise<void>
 
 /** Waits for `work`, but no longer than `limitMs`. */
 export function atMost({ scheduler }: Foundation, limitMs: number, work: Promise<unknown>): Promise<void> {
@@ -11,10 +11,10 @@ export function atMost({ scheduler }: Foundation, limitMs: number, work: Promise
 }
 
 /** Other services' steps, run in order. One that fails or overruns holds up neither the rest nor the listener. */
-export function createSteps(base: Foundation, limitMs: number) {
-  const steps = new Set<Step>()
+export function createAccountHooks(base: Foundation, limitMs: number) {
+  const steps = new Set<Hook>()
   return {
-    add(step: Step) {
+    add(step: Hook) {
       steps.add(step)
       return () => void steps.delete(step)
     },

@@ -2,20 +2,20 @@ import { authorize } from '../api/auth'
 import { hasStatus, isOutage } from '../api/errors'
 import type { Http } from '../api/http'
 import type { Foundation } from '../foundation'
-import { addressesOf } from './account'
-import { hostOf, isSecure, likeliestUrl } from './address'
-import type { AccountEdit, EditResult } from './contract'
-import { checkHeaders, headerRecord } from './custom-headers'
+import { addressesOf } from '../model/account'
+import { hostOf, isSecure, likeliestUrl } from './typed-address'
+import type { AccountEdit, EditResult } from '../accounts/contract'
+import { checkHeaders, headerRecord } from '../connection/custom-headers'
 import { discover } from './discover'
 import { ProblemError, problemOf } from './problem'
-import type { Session } from './session'
-import { tokenLife } from './token-life'
+import type { ManagedConnection } from '../connection/create-connection'
+import { tokenLife } from '../connection/token-life'
 
 /** Checks the new addresses, then changes the account in place, so that all its rows and files stay. */
 export async function editAccount(
   base: Foundation,
   http: Http,
-  session: Session,
+  session: ManagedConnection,
   edit: AccountEdit,
 ): Promise<EditResult> {
   const account = session.account.get()
@@ -35,7 +35,7 @@ export async function editAccount(
 
   // With no live token there is nothing to ask with. A wrong server then ends in a new sign-in, and loses nothing.
   async function confirmSameUser(baseUrl: string) {
-    const token = (await session.keyring.load()).tokens?.accessToken
+    const token = (await session.credentials.load()).tokens?.accessToken
     if (!token || tokenLife(token, session.connection.serverNowMs()) === 'spent') return
     const send = http.to({ baseUrl, headers: headerRecord(checkHeaders(edit.headers)) })
     const grant = await authorize(send, token).catch((error) =>
@@ -56,7 +56,7 @@ export async function editAccount(
     const unallowed = addressesOf(next).find((url) => !isSecure(url) && !allowed.includes(url))
     if (unallowed && !edit.allowHttp) throw new ProblemError({ kind: 'plain-http', address: unallowed })
 
-    await session.keyring.replaceHeaders(headers)
+    await session.credentials.replaceHeaders(headers)
     const label = edit.label.trim() || hostOf(baseUrl)
     await session.restart({ ...session.account.get(), ...next, label, hasHeaders: headers.length > 0 })
     return { outcome: 'saved' }

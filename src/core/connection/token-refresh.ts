@@ -3,15 +3,15 @@ import { failureOf, hasStatus, ServerError } from '../api/errors'
 import type { Send } from '../api/http'
 import type { Foundation } from '../foundation'
 import { singleFlight } from '../model/turns'
-import type { AccountRecord } from './account'
-import type { Keyring } from './keyring'
-import type { Line } from './line'
+import type { AccountRecord } from '../model/account'
+import type { Credentials } from './credentials'
+import type { AccountRoute } from './route'
 import type { ServerClock } from './server-clock'
-import { atMost } from './steps'
+import { atMost } from '../accounts/account-hooks'
 import { tokenLife } from './token-life'
-import { isOlder } from './version'
+import { isOlder } from '../model/server-version'
 
-export interface Renewal {
+export interface TokenRefresh {
   /** Waits for a refresh when the token is spent. An ageing one is refreshed meanwhile, or first if asked. */
   token(ageing?: 'wait'): Promise<string>
   /** Replaces a token that the server refused, unless that has happened since. */
@@ -22,8 +22,8 @@ export interface Renewal {
 
 interface Parts {
   account: AccountRecord
-  keyring: Keyring
-  line: Line
+  credentials: Credentials
+  route: AccountRoute
   clock: ServerClock
 }
 
@@ -36,7 +36,10 @@ const CALLER_WAIT_MS = 21_000
 // Every refresh brings the permissions along, so only lasting tokens need this large request.
 const PROFILE_LIFE_MS = 24 * 3_600_000
 
-export function createRenewal(base: Foundation, { account, keyring, line, clock }: Parts): Renewal {
+export function createTokenRefresh(
+  base: Foundation,
+  { account, credentials, route, clock }: Parts,
+): TokenRefresh {
   const { ports, log } = base
   let limited: { untilMs: number; error: unknown } | null = null
   let nextEarlyAttemptMs = 0
@@ -45,7 +48,7 @@ export function createRenewal(base: Foundation, { account, keyring, line, clock 
   let undatable: string | null = null
 
   async function heldTokens(): Promise<Tokens> {
-    const { tokens } = await keyring.load()
+    const { tokens } = await credentials.load()
     if (!tokens) throw new ServerError({ kind: 'signed-out' })
     return tokens
   }
@@ -70,8 +73,8 @@ export function createRenewal(base: Foundation, { account, keyring, line, clock 
 
   /** On another network, one of two addresses can be somebody else's server, whose refusal means nothing. */
   async function askEither(tokens: Tokens): Promise<Grant | null> {
-    const other = line.otherSecretSend()
-    const grant = await ask(line.sendSecret, tokens)
+    const other = route.otherSecretSend()
+    const grant = await ask(route.sendSecret, tokens)
     return grant ?? (other && ask(other, tokens).catch(() => null))
   }
 
@@ -88,23 +91,23 @@ export function createRenewal(base: Foundation, { account, keyring, line, clock 
     })
     // A proxy that refuses everything refuses this too, which proves that the server was never asked.
     if (!grant) await confirmServerAnswers()
-    if (keyring.keys.get()?.tokens !== tokens) return
-    if (!grant) return keyring.refuse(tokens)
+    if (credentials.keys.get()?.tokens !== tokens) return
+    if (!grant) return credentials.refuse(tokens)
     const refreshToken = grant.tokens.refreshToken ?? tokens.refreshToken
     clock.observe(grant.reply)
     if (tokenLife(grant.tokens.accessToken, clock.nowMs()) !== 'fresh') undatable = grant.tokens.accessToken
-    await keyring.rotate({ ...grant.tokens, refreshToken })
+    await credentials.rotate({ ...grant.tokens, refreshToken })
     account.update({ ...grant.profile, profileReadAtMs: ports.clock.nowMs() })
   }
 
   async function confirmServerAnswers() {
-    const reply = await line.sendSecret({ path: STATUS_PATH })
+    const reply = await route.sendSecret({ path: STATUS_PATH })
     if (reply.status === 401) throw new ServerError({ kind: 'bad-reply', cause: 'web-page' })
     readStatus(reply)
   }
 
   const flight = singleFlight(() => {
-    const run = renewNow().then(line.apply)
+    const run = renewNow().then(route.apply)
     latest = run.catch((error) => log.note('accounts', 'could not refresh', error))
     return run
   })

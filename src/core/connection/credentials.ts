@@ -3,17 +3,17 @@ import { bearer, type Tokens } from '../api/auth'
 import { failureOf, ServerError } from '../api/errors'
 import type { Foundation } from '../foundation'
 import { singleFlight } from '../model/turns'
-import { SIGNED_IN, type AccountRecord } from './account'
+import { SIGNED_IN, type AccountRecord } from '../model/account'
 import { headerRecord, type CustomHeader } from './custom-headers'
-import type { Vault } from './vault'
+import type { SecretStorage } from './secret-storage'
 
 export interface Keys {
   tokens: Tokens | null
   headers: CustomHeader[]
 }
 
-/** An account's secrets in memory, kept in step with its vault and its `signedOut`. */
-export interface Keyring {
+/** An account's secrets in memory, kept in step with its secretStorage and its `signedOut`. */
+export interface Credentials {
   /** Null until loaded. */
   keys: ReadableAtom<Keys | null>
   /** A locked keychain rejects as an outage does, and signs nobody out. */
@@ -23,7 +23,7 @@ export interface Keyring {
   replaceHeaders(headers: CustomHeader[]): Promise<void>
   /** Uses the tokens at once, and keeps trying to save them, since the old ones are spent. */
   rotate(tokens: Tokens): Promise<void>
-  /** Signs out, unless the vault has other tokens, as it does after the demo server has started anew. */
+  /** Signs out, unless the secretStorage has other tokens, as it does after the demo server has started anew. */
   refuse(tokens: Tokens): Promise<void>
   signOut(): Promise<void>
 }
@@ -34,7 +34,11 @@ export function routeHeaders(keys: Keys | null): Record<string, string> {
   return { ...headerRecord(keys?.headers ?? []), ...(keys?.tokens && bearer(keys.tokens.accessToken)) }
 }
 
-export function createKeyring({ scheduler, log }: Foundation, account: AccountRecord, vault: Vault): Keyring {
+export function createCredentials(
+  { scheduler, log }: Foundation,
+  account: AccountRecord,
+  secretStorage: SecretStorage,
+): Credentials {
   const keys = atom<Keys | null>(null)
   let cancelSave = () => {}
 
@@ -49,8 +53,8 @@ export function createKeyring({ scheduler, log }: Foundation, account: AccountRe
     const expectsTokens = signedOutBy === null || signedOutBy === 'keychain'
     try {
       const [tokens, headers] = await Promise.all([
-        expectsTokens ? vault.readTokens() : null,
-        hasHeaders ? vault.readHeaders() : [],
+        expectsTokens ? secretStorage.readTokens() : null,
+        hasHeaders ? secretStorage.readHeaders() : [],
       ])
       const newer = keys.get()
       if (newer) return newer
@@ -67,7 +71,7 @@ export function createKeyring({ scheduler, log }: Foundation, account: AccountRe
   async function adopt(tokens: Tokens | null) {
     cancelSave()
     hold({ headers: keys.get()?.headers ?? [], tokens })
-    await vault.writeTokens(tokens).catch((error) => {
+    await secretStorage.writeTokens(tokens).catch((error) => {
       log.note('accounts', 'could not write to the keychain', error)
       cancelSave = scheduler.after(SAVE_AGAIN_MS, () => void adopt(keys.get()?.tokens ?? null))
     })
@@ -82,19 +86,19 @@ export function createKeyring({ scheduler, log }: Foundation, account: AccountRe
     keys,
     load,
     async replace(next) {
-      if (next.headers.length > 0 || account.get().hasHeaders) await vault.writeHeaders(next.headers)
-      await vault.writeTokens(next.tokens)
+      if (next.headers.length > 0 || account.get().hasHeaders) await secretStorage.writeHeaders(next.headers)
+      await secretStorage.writeTokens(next.tokens)
       hold(next)
     },
     async replaceHeaders(headers) {
       const before = await load()
       if (JSON.stringify(headers) === JSON.stringify(before.headers)) return
-      await vault.writeHeaders(headers)
+      await secretStorage.writeHeaders(headers)
       hold({ tokens: keys.get()?.tokens ?? null, headers })
     },
     rotate: adopt,
     async refuse(refused) {
-      const others = await vault.readTokens().catch(() => null)
+      const others = await secretStorage.readTokens().catch(() => null)
       if (keys.get()?.tokens !== refused) return
       if (others && others.accessToken !== refused.accessToken) return adopt(others)
       log.note('accounts', 'the server ended the sign-in')

@@ -1,7 +1,7 @@
-import { addressesOf, SIGNED_IN, type Account } from './account'
-import { hostOf, isSecure } from './address'
-import { checkHeaders, headerRecord, type CustomHeader } from './custom-headers'
-import type { Admission } from './sign-in'
+import { addressesOf, SIGNED_IN, type Account } from '../model/account'
+import { hostOf, isSecure } from './typed-address'
+import { checkHeaders, headerRecord, type CustomHeader } from '../connection/custom-headers'
+import type { Authenticated } from './authenticate'
 
 interface Saved {
   accounts: readonly Account[]
@@ -20,7 +20,7 @@ const hasOrigin = (account: Account, url: string) =>
  * User ids are UUIDs, so they also identify the server.
  */
 export async function findSameAccount(
-  { baseUrl, method, grant }: Admission,
+  { baseUrl, method, grant }: Authenticated,
   saved: Saved,
 ): Promise<{ renews?: Account; resembles?: Account }> {
   const ofKind = saved.accounts.filter((account) => (account.method === 'demo') === (method === 'demo'))
@@ -36,7 +36,7 @@ export async function findSameAccount(
 }
 
 export function accountFrom(
-  { baseUrl, method, headers, grant }: Admission,
+  { baseUrl, method, headers, grant }: Authenticated,
   details: { id: string; label?: string; nowMs: number; before?: Account },
 ): Account {
   const { before } = details
@@ -65,11 +65,11 @@ function addressesAfter(baseUrl: string, before?: Account) {
 }
 
 /** The sign-in as one for `saved`, which gains its address and its headers. */
-export function joinedTo(saved: Account, savedHeaders: CustomHeader[], admission: Admission) {
-  const named = headerRecord(admission.headers)
+export function joinedTo(saved: Account, savedHeaders: CustomHeader[], authenticated: Authenticated) {
+  const named = headerRecord(authenticated.headers)
   const kept = savedHeaders.filter(({ name }) => !(name.toLowerCase() in named))
   return {
-    admission: { ...admission, headers: checkHeaders([...kept, ...admission.headers]) },
-    before: { ...saved, secondUrl: admission.baseUrl },
+    authenticated: { ...authenticated, headers: checkHeaders([...kept, ...authenticated.headers]) },
+    before: { ...saved, secondUrl: authenticated.baseUrl },
   }
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { likeliestUrl, parseAddress } from './address'
-import { checkHeaders } from './custom-headers'
+import { likeliestUrl, parseAddress } from './typed-address'
+import { checkHeaders } from '../connection/custom-headers'
 import { problemOf } from './problem'
 
 function refusal(check: () => unknown) {

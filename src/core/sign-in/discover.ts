@@ -3,11 +3,11 @@ import { failureOf, ServerError } from '../api/errors'
 import type { Http, HttpReply } from '../api/http'
 import { asksForBasic, failureIn, isRedirect } from '../api/http-reply'
 import type { Foundation } from '../foundation'
-import { isSecure, parseAddress, urlOf } from './address'
-import type { ServerAddress } from './contract'
-import { checkHeaders, headerRecord } from './custom-headers'
+import { isSecure, parseAddress, urlOf } from './typed-address'
+import type { ServerAddress } from '../accounts/contract'
+import { checkHeaders, headerRecord } from '../connection/custom-headers'
 import { ProblemError, type ServerInfo } from './problem'
-import { isOlder } from './version'
+import { isOlder } from '../model/server-version'
 
 export const OLDEST_SERVER = { major: 2, minor: 26 }
 const MAX_REDIRECTS = 4

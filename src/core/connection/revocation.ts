@@ -3,10 +3,10 @@ import type { Http } from '../api/http'
 import type { Foundation } from '../foundation'
 import { singleFlight } from '../model/turns'
 import { createBackoff } from '../time/backoff'
-import { addressesForSecrets, type AccountRecord } from './account'
+import { addressesForSecrets, type AccountRecord } from '../model/account'
 import { headerRecord } from './custom-headers'
-import type { Keyring } from './keyring'
-import type { Unrevoked, Vault } from './vault'
+import type { Credentials } from './credentials'
+import type { Unrevoked, SecretStorage } from './secret-storage'
 
 export interface Revocation {
   /** Keeps the token, apart from those that sign in, until the server has revoked it. */
@@ -19,8 +19,8 @@ export interface Revocation {
 interface Parts {
   account: AccountRecord
   http: Http
-  keyring: Keyring
-  vault: Vault
+  credentials: Credentials
+  secretStorage: SecretStorage
   isResting(): boolean
 }
 
@@ -28,7 +28,7 @@ const FIRST_RETRY_MS = 15_000
 const LONGEST_RETRY_MS = 10 * 60_000
 
 export function createRevocation({ scheduler, log }: Foundation, parts: Parts): Revocation {
-  const { account, http, keyring, vault, isResting } = parts
+  const { account, http, credentials, secretStorage, isResting } = parts
   let owed: Unrevoked | null | 'unread' = account.get().signedOutBy === 'listener' ? 'unread' : null
   const backoff = createBackoff(FIRST_RETRY_MS, LONGEST_RETRY_MS)
   let cancelRetry = () => {}
@@ -37,19 +37,19 @@ export function createRevocation({ scheduler, log }: Foundation, parts: Parts): 
     cancelRetry()
     owed = next
     backoff.reset()
-    return vault
+    return secretStorage
       .writeUnrevoked(next)
       .catch((error) => log.note('accounts', 'could not write to the keychain', error))
   }
 
   async function revokeAt(baseUrl: string, refreshToken: string) {
-    const send = http.to({ baseUrl, headers: headerRecord((await keyring.load()).headers) })
+    const send = http.to({ baseUrl, headers: headerRecord((await credentials.load()).headers) })
     readStatus(await send({ path: STATUS_PATH }))
     await logOut(send, refreshToken)
   }
 
   async function attempt() {
-    const kept = owed === 'unread' ? await vault.readUnrevoked() : null
+    const kept = owed === 'unread' ? await secretStorage.readUnrevoked() : null
     if (owed === 'unread') owed = kept
     const debt = owed
     if (!debt) return

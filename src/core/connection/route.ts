@@ -3,14 +3,14 @@ import { failureOf, ServerError } from '../api/errors'
 import type { Http, Send } from '../api/http'
 import type { Foundation } from '../foundation'
 import { singleFlight } from '../model/turns'
-import { addressesForSecrets, addressesOf, addressForSecrets, type AccountRecord } from './account'
-import { isSecure } from './address'
+import { addressesForSecrets, addressesOf, addressForSecrets, type AccountRecord } from '../model/account'
+import { isSecure } from '../sign-in/typed-address'
 import { headerRecord } from './custom-headers'
-import { findAt, type Found } from './discover'
-import { routeHeaders, type Keyring } from './keyring'
+import { findAt, type Found } from '../sign-in/discover'
+import { routeHeaders, type Credentials } from './credentials'
 
 /** The account's network route: which address it points at, and what it carries. */
-export interface Line {
+export interface AccountRoute {
   address(): string
   version: ReadableAtom<number>
   /** Brings the route up to date with the address and the secrets. */
@@ -30,14 +30,19 @@ export interface Line {
 /** How long the preferred address may take before the other is tried too. */
 const HEAD_START_MS = 500
 
-export function createLine(base: Foundation, http: Http, account: AccountRecord, keyring: Keyring): Line {
+export function createRoute(
+  base: Foundation,
+  http: Http,
+  account: AccountRecord,
+  credentials: Credentials,
+): AccountRoute {
   const version = atom(0)
   let chosen: string | null = null
   let shunned: string | null = null
   let prefersChosen = false
   let applied = { json: '', done: Promise.resolve() }
 
-  const customHeaders = () => headerRecord(keyring.keys.get()?.headers ?? [])
+  const customHeaders = () => headerRecord(credentials.keys.get()?.headers ?? [])
 
   function address() {
     const row = account.get()
@@ -46,7 +51,7 @@ export function createLine(base: Foundation, http: Http, account: AccountRecord,
   }
 
   function apply() {
-    const route = { baseUrl: address(), headers: routeHeaders(keyring.keys.get()) }
+    const route = { baseUrl: address(), headers: routeHeaders(credentials.keys.get()) }
     const json = JSON.stringify(route)
     if (json === applied.json) return applied.done
     const set = async () => {
@@ -97,7 +102,7 @@ export function createLine(base: Foundation, http: Http, account: AccountRecord,
   }
 
   const locate = singleFlight(async () => {
-    await keyring.load()
+    await credentials.load()
     const found = await search().catch(async (error) => {
       // Whoever is at a plain-http address now is not the server, and must stop getting the token.
       if (!isSecure(address())) chosen = null

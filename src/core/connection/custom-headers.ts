@@ -1,4 +1,4 @@
-import { ProblemError } from './problem'
+import { ProblemError } from '../sign-in/problem'
 
 export interface CustomHeader {
   name: string

@@ -4,18 +4,18 @@ import type { Http, HttpReply, HttpRequest } from '../api/http'
 import { expectSuccess, failureIn, readReplyInSlices } from '../api/http-reply'
 import type { Foundation } from '../foundation'
 import { createUrgentSlicer } from '../time/slicer'
-import type { AccountRecord } from './account'
-import { sendAttributed } from './attribute'
-import type { Line } from './line'
+import type { AccountRecord } from '../model/account'
+import { sendPastProxy } from './proxy-refusals'
+import type { AccountRoute } from './route'
 import type { Reachability } from './reachability'
-import type { Renewal } from './renewal'
+import type { TokenRefresh } from './token-refresh'
 import type { ServerClock } from './server-clock'
 
 interface Parts {
   account: AccountRecord
   http: Http
-  line: Line
-  renewal: Renewal
+  route: AccountRoute
+  tokenRefresh: TokenRefresh
   reachability: Reachability
   clock: ServerClock
   /** Resolves once a search for the better address, if one is under way, is over. */
@@ -27,15 +27,15 @@ const FUTILE_RENEWAL_GAP_MS = 30_000
 
 export function createRequests(
   { log, ports, scheduler }: Foundation,
-  { account, http, line, renewal, reachability, clock, located, signal }: Parts,
+  { account, http, route, tokenRefresh, reachability, clock, located, signal }: Parts,
 ): Pick<Connection, 'request' | 'requestIfChanged' | 'ready'> {
   const inSlices = createUrgentSlicer({ ports, scheduler })
   let nextRenewalMs = 0
   const hasTwoAddresses = () => account.get().secondUrl !== null
 
   async function sendOnce(request: HttpRequest): Promise<HttpReply> {
-    await line.apply()
-    const reply = await sendAttributed((each) => http.send(account.get().id, each), request)
+    await route.apply()
+    const reply = await sendPastProxy((each) => http.send(account.get().id, each), request)
     const failure = failureIn(reply)
     if (failure) log.note('http', `${request.method ?? 'GET'} ${request.path} answered ${reply.status}`)
     if (failure && isOutage(new ServerError(failure))) throw new ServerError(failure)
@@ -45,16 +45,16 @@ export function createRequests(
 
   /** A write that got 401 was not carried out, so it may go again. */
   async function sendSignedIn(request: HttpRequest): Promise<HttpReply> {
-    const token = await renewal.token()
+    const token = await tokenRefresh.token()
     let reply = await sendOnce(request)
     if (reply.status === 401 && ports.clock.monotonicMs() >= nextRenewalMs) {
-      await renewal.replace(token)
+      await tokenRefresh.replace(token)
       reply = await sendOnce(request)
       // A new token did not help, and more of them would use up the server's allowance for signing in.
       if (reply.status === 401) nextRenewalMs = ports.clock.monotonicMs() + FUTILE_RENEWAL_GAP_MS
     }
     if (reply.status === 401 && hasTwoAddresses()) {
-      line.shun()
+      route.shun()
       throw new ServerError({ kind: 'unreachable', cause: 'other' })
     }
     reachability.answered()
@@ -67,16 +67,16 @@ export function createRequests(
   ): Promise<HttpReply> {
     await located()
     if (signal.aborted) throw new ServerError({ kind: 'cancelled' })
-    const address = line.address()
+    const address = route.address()
     try {
       return await sendSignedIn(request)
     } catch (error) {
       if (!isOutage(error)) throw error
-      if (line.address() === address) reachability.missed(error)
+      if (route.address() === address) reachability.missed(error)
       if (!hasTwoAddresses()) throw error
-      await line.locate()
+      await route.locate()
       // Turning online at the same address would wake every waiting caller into the same failure, endlessly.
-      if (line.address() === address) throw error
+      if (route.address() === address) throw error
       reachability.found()
       if (!mayRepeat) throw error
       return send(request, false)
@@ -107,10 +107,10 @@ export function createRequests(
       if (account.get().signedOutBy === 'listener') throw new ServerError({ kind: 'signed-out' })
       if (hasTwoAddresses() || reachability.state.get() !== 'online') await reachability.check()
       try {
-        const before = line.version.get()
-        const token = await renewal.token('wait')
-        if (renew && line.version.get() === before) await renewal.replace(token)
-        await line.apply()
+        const before = route.version.get()
+        const token = await tokenRefresh.token('wait')
+        if (renew && route.version.get() === before) await tokenRefresh.replace(token)
+        await route.apply()
       } catch (error) {
         if (isOutage(error)) reachability.missed(error)
         throw error

@@ -1,5 +1,5 @@
 import * as v from 'valibot'
-import { isSecure } from './address'
+import { isSecure } from '../sign-in/typed-address'
 
 export const accountSchema = v.object({
   id: v.string(),

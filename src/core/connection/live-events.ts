@@ -3,7 +3,7 @@ import { createSignal, type Unsubscribe } from '../model/signal'
 import type { Socket } from '../ports'
 import { createBackoff } from '../time/backoff'
 
-interface Line {
+interface SocketSource {
   routeId: string
   hasSocket(): boolean
   /** A token with life in it. `renew` follows a refusal. */
@@ -12,7 +12,7 @@ interface Line {
   onBroken(): void
 }
 
-interface Live {
+interface LiveEvents {
   /** Keeps a socket open to this address, or none for null. */
   follow(address: string | null): void
   on(event: string, listener: (payload: unknown) => void): Unsubscribe
@@ -22,7 +22,7 @@ const FIRST_RETRY_MS = 1_000
 const LONGEST_RETRY_MS = 60_000
 const POLL_MS = 5 * 60_000
 
-export function createLive({ ports, scheduler, log }: Foundation, line: Line): Live {
+export function createLiveEvents({ ports, scheduler, log }: Foundation, source: SocketSource): LiveEvents {
   const events = createSignal<{ event: string; payload: unknown }>()
   let address: string | null = null
   let socket: Socket | null = null
@@ -59,10 +59,10 @@ export function createLive({ ports, scheduler, log }: Foundation, line: Line): L
 
   function open() {
     let wasAccepted = false
-    const attempt = ports.network.openSocket(line.routeId, {
+    const attempt = ports.network.openSocket(source.routeId, {
       opened() {
         // Refreshes are rate-limited, so only the first refusal earns one.
-        line.token(refusals === 1).then(
+        source.token(refusals === 1).then(
           (token) => socket === attempt && attempt.send('auth', token),
           (error) => socket === attempt && retry(String(error)),
         )
@@ -81,7 +81,7 @@ export function createLive({ ports, scheduler, log }: Foundation, line: Line): L
       },
       closed(reason) {
         retry(reason)
-        if (wasAccepted) line.onBroken()
+        if (wasAccepted) source.onBroken()
       },
     })
     socket = attempt
@@ -95,7 +95,7 @@ export function createLive({ ports, scheduler, log }: Foundation, line: Line): L
       close()
       stopPolling()
       if (next === null) return
-      if (line.hasSocket()) open()
+      if (source.hasSocket()) open()
       else poll()
     },
     on: (name, listener) => events.listen(({ event, payload }) => event === name && listener(payload)),

@@ -8,7 +8,7 @@ import type { CustomHeader } from './custom-headers'
 export type Unrevoked = v.InferOutput<typeof unrevokedSchema>
 
 /** One account's secrets. Every call rejects while the keychain is locked or broken. */
-export interface Vault {
+export interface SecretStorage {
   readTokens(): Promise<Tokens | null>
   writeTokens(tokens: Tokens | null): Promise<void>
   readHeaders(): Promise<CustomHeader[]>
@@ -21,7 +21,7 @@ const tokensSchema = v.object({ accessToken: v.string(), refreshToken: v.nullabl
 const unrevokedSchema = v.object({ refreshToken: v.string(), addresses: v.array(v.string()) })
 const headersSchema = v.array(v.object({ name: v.string(), value: v.string() }))
 
-export function createVault({ ports: { secrets } }: Foundation, accountId: string): Vault {
+export function createSecretStorage({ ports: { secrets } }: Foundation, accountId: string): SecretStorage {
   const inTurn = createTurns()
 
   async function read<Value>(name: string, schema: v.GenericSchema<unknown, Value>) {
