@@ -83,6 +83,8 @@ export const expandedItem = v.object({
     chapters,
     // One unreadable track would shift the whole timeline, so the book then has none.
     tracks: v.fallback(v.array(track), []),
+    // Only the excluded ones fit.
+    audioFiles: optionalListOf(v.object({ exclude: v.literal(true), duration: amount })),
     episodes: uncheckedList,
     autoDownloadEpisodes: flag,
     metadata: v.object({
@@ -175,12 +177,14 @@ export function* detailOfExpanded(found: ExpandedItem): Generator<void, ItemDeta
     if (read) episodes.push(read)
     yield
   }
+  const excludedSec = media.audioFiles.reduce((sum, { duration }) => sum + duration, 0)
   return tidyAudio({
     ...summaryOfExpanded(found),
     descriptionHtml: media.metadata.description,
     publishedYear: media.metadata.publishedYear,
     chapters: media.chapters,
     tracks: media.tracks,
+    ...(excludedSec > 0 && { excludedSec }),
     episodes,
     serverFetchesEpisodes: media.autoDownloadEpisodes,
   })

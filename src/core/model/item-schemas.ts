@@ -51,6 +51,7 @@ const item = v.object({
   publishedYear: optionalText,
   chapters,
   tracks: v.array(track),
+  excludedSec: v.optional(v.number()),
   episodes: v.array(episode),
   serverFetchesEpisodes: v.boolean(),
 })
@@ -71,6 +72,6 @@ export const playableFields = {
 }
 
 export const playableSchema: v.GenericSchema<unknown, Playable> = v.pipe(
-  v.object({ ...playableFields, chapters, tracks: v.array(track) }),
+  v.object({ ...playableFields, chapters, tracks: v.array(track), excludedSec: v.optional(v.number()) }),
   v.transform(tidyAudio),
 )

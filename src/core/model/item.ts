@@ -69,6 +69,8 @@ export interface ItemDetail extends ItemSummary {
   publishedYear: string | null
   chapters: Chapter[]
   tracks: Track[]
+  /** The length of the files that the server holds but was told to leave out. */
+  excludedSec?: number
   episodes: Episode[]
   serverFetchesEpisodes: boolean
 }
@@ -107,6 +109,7 @@ export interface Playable {
   durationSec: number
   chapters: Chapter[]
   tracks: Track[]
+  excludedSec?: number
 }
 
 export interface Collection {

@@ -33,7 +33,8 @@ export function playableOf(item: ItemDetail, ref: PlayableRef): Playable | null 
     return episode ? playableOfEpisode({ ref, show: item, episode }) : null
   }
   if (item.unplayable || item.tracks.length === 0) return null
-  return { ref, ...labelOfItem(item), chapters: item.chapters, tracks: item.tracks }
+  const { chapters, tracks, excludedSec } = item
+  return { ref, ...labelOfItem(item), chapters, tracks, ...(excludedSec && { excludedSec }) }
 }
 
 export function playableOfEpisode({ ref, show, episode }: ShowEpisode): Playable | null {
