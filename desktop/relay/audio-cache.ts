@@ -1,6 +1,5 @@
-import type { IncomingMessage } from 'node:http'
 import * as v from 'valibot'
-import { type ByteRange, parseContentRange } from '../http/byte-range'
+import type { ByteRange } from '../http/byte-range'
 import type { DiskCache } from '../storage/disk-cache'
 
 export const BLOCK_BYTES = 128 * 1024
@@ -9,14 +8,6 @@ const editionSchema = v.object({ etag: v.string(), sizeBytes: v.number(), type: 
 
 /** One version of a file on the server. Blocks of different versions never meet. */
 export type Edition = v.InferOutput<typeof editionSchema>
-
-export function editionOf({ statusCode, headers }: IncomingMessage): Edition | null {
-  const range = parseContentRange(headers['content-range'])
-  if (statusCode !== 206 || !range || !headers.etag) return null
-  return { etag: headers.etag, sizeBytes: range.sizeBytes, type: headers['content-type'] ?? '' }
-}
-
-export const isSameEdition = (a: Edition, b: Edition) => a.etag === b.etag && a.sizeBytes === b.sizeBytes
 
 /** The parts of one streamed file that are on disk. */
 export function openCachedFile(cache: DiskCache, key: string) {

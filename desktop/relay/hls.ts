@@ -9,7 +9,12 @@ export const isSegment = (path: string) => /^\/hls\/[^/]+\/[^/]+\.ts(\?|$)/.test
 
 /** The server answers 404 for a segment that it is still making, and also once the stream has ended. */
 export async function awaitSegment(upstream: Upstream, request: UpstreamRequest): Promise<IncomingMessage> {
-  const playlist = { ...request, method: 'HEAD', path: request.path.replace(/[^/]+\.ts/, 'output.m3u8') }
+  const playlist = {
+    ...request,
+    method: 'HEAD',
+    headers: {},
+    path: request.path.replace(/[^/]+\.ts/, 'output.m3u8'),
+  }
   const giveUpAtMs = performance.now() + PATIENCE_MS
   for (let misses = 0; ; misses++) {
     const segment = await upstream.send(request)

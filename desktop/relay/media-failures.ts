@@ -1,6 +1,6 @@
 export type MediaFailures = ReturnType<typeof createMediaFailures>
 
-const KEPT = 16
+const MAX_FAILURES = 16
 
 /** An audio element reports a refused request as an unsupported format, so the window asks here which it was. */
 export function createMediaFailures() {
@@ -8,7 +8,7 @@ export function createMediaFailures() {
   return {
     note(url: string, detail: string) {
       latest.set(url, detail)
-      for (const oldest of latest.keys()) if (latest.size > KEPT) latest.delete(oldest)
+      for (const oldest of latest.keys()) if (latest.size > MAX_FAILURES) latest.delete(oldest)
     },
     take(uri: string): string | null {
       const { pathname, search } = new URL(uri)
