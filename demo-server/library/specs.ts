@@ -22,7 +22,7 @@ export interface FileSpec {
 }
 
 /** A count gives chapters of equal length. */
-export type ChaptersSpec = number | { title: string; startSec: number }[]
+export type ChaptersSpec = number | { title: string; startSec: number; endSec?: number }[]
 
 export interface BookDetails {
   title: string

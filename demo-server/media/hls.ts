@@ -13,7 +13,7 @@ const TABLES = [
   { pid: 0x1000, hex: '0002b0120001c10000e100f0000fe100f000b69bc0d9' },
 ]
 
-export const segmentCount = (durationSec: number) => Math.ceil(durationSec / SEGMENT_SEC)
+const segmentCount = (durationSec: number) => Math.ceil(durationSec / SEGMENT_SEC)
 
 export function hlsPlaylist(durationSec: number): string {
   const segments = Array.from(
@@ -55,12 +55,11 @@ function audioPacket(frame: number): Buffer {
   return packet(AUDIO_PID, frame, Buffer.concat([header, ADTS_FRAME]), ticks)
 }
 
-/** Silent AAC in an MPEG transport stream, timed to its place in the whole. */
-export function hlsSegment(index: number, durationSec: number): Buffer {
-  const frameAt = (segment: number) => Math.ceil(Math.min(durationSec, segment * SEGMENT_SEC) / FRAME_SEC)
-  const first = frameAt(index)
+/** Silent AAC in an MPEG transport stream, stamped with these times. */
+export function hlsSegment(index: number, fromSec: number, toSec: number): Buffer {
+  const [first, end] = [Math.ceil(fromSec / FRAME_SEC), Math.ceil(toSec / FRAME_SEC)]
   return Buffer.concat([
     ...TABLES.map(({ pid, hex }) => packet(pid, index, Buffer.from(hex, 'hex'))),
-    ...Array.from({ length: frameAt(index + 1) - first }, (_, offset) => audioPacket(first + offset)),
+    ...Array.from({ length: end - first }, (_, offset) => audioPacket(first + offset)),
   ])
 }

@@ -5,7 +5,8 @@ import { audioBytes } from '../media/audio'
 import { inMemory } from '../media/bytes'
 import { drawCover } from '../media/drawn-cover'
 import { FORMATS } from '../media/formats'
-import { hlsPlaylist, hlsSegment, SEGMENT_SEC, segmentCount } from '../media/hls'
+import { hlsPlaylist, SEGMENT_SEC } from '../media/hls'
+import { transcodeSegment } from '../media/transcoder'
 import { filesOf } from '../state/catalogue'
 import type { AudioFile, Item } from '../state/model'
 import { type OpenSession, PLAY_METHOD } from '../state/sessions'
@@ -13,8 +14,6 @@ import { emit, type State } from '../state/state'
 import { HLS_TYPE } from '../wire/session'
 import { type Call, itemOf, refuse, router, text } from './http'
 import { sendFile } from './send-file'
-
-const SEGMENTS_AHEAD = 10
 
 function sendAudio(c: Call, item: Item, file: AudioFile | undefined, asDownload = false): Response {
   const gone = !c.env.state.items.has(item.id) || (item.mediaType === 'book' && item.missing)
@@ -33,14 +32,11 @@ function sendItemFile(c: Call, asDownload: boolean): Response {
   return sendAudio(c, item, file, asDownload)
 }
 
-function segmentIsReady(state: State, open: OpenSession, index: number): boolean {
-  if (index < open.transcoder.from || index > open.transcoder.to + SEGMENTS_AHEAD) {
-    open.transcoder = { from: index, to: index, missesLeft: state.settings.hlsMisses }
-    const reset = { startTime: index * SEGMENT_SEC, streamId: open.record.id }
-    if (state.settings.hlsMisses) emit(state, 'stream_reset', () => reset)
-  }
-  open.transcoder.to = Math.max(open.transcoder.to, index)
-  return open.transcoder.missesLeft-- <= 0
+function segmentOf(state: State, { transcoder, playable, record }: OpenSession, index: number) {
+  const misses = state.settings.hlsMisses
+  const reset = { startTime: index * SEGMENT_SEC, streamId: record.id }
+  const announce = () => misses && emit(state, 'stream_reset', () => reset)
+  return transcodeSegment(transcoder, playable.files, index, { misses, announce })
 }
 
 const sessionOf = (c: Call) => c.env.state.memory.openSessions.get(c.req.param('id') ?? '') ?? refuse(404)
@@ -75,8 +71,8 @@ export const publicMediaRoutes = router()
       return sendFile(c, inMemory(Buffer.from(hlsPlaylist(duration))), { type: HLS_TYPE, modifiedAtMs })
     }
     const index = Number(c.req.param('file').match(/^output-(\d+)\.ts$/)?.[1] ?? refuse(400))
-    if (index >= segmentCount(duration) || !segmentIsReady(c.env.state, open, index)) refuse(404)
-    return sendFile(c, inMemory(hlsSegment(index, duration)), { type: 'video/mp2t', modifiedAtMs })
+    const segment = segmentOf(c.env.state, open, index) ?? refuse(404)
+    return sendFile(c, inMemory(segment), { type: 'video/mp2t', modifiedAtMs })
   })
 
 export const fileRoutes = router()

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 import { FORMATS } from '../media/formats'
-import { SEGMENT_SEC } from '../media/hls'
+import { startTranscoder } from '../media/transcoder'
 import { playableOf } from '../state/catalogue'
 import { progressOf } from '../state/progress'
 import { closeSession, newSession, PLAY_METHOD, reportSession, syncSession } from '../state/sessions'
@@ -63,13 +63,12 @@ function play(c: Call): Response {
   const session = newSession(state, item, playable, deviceInfo)
   const saved = progressOf(user, session)
   const startTime = saved && !saved.isFinished ? saved.currentTime : 0
-  const segment = Math.floor(startTime / SEGMENT_SEC)
   const open = {
     user,
     item,
     playable,
     record: { ...session, playMethod, mediaPlayer, startTime, currentTime: startTime },
-    transcoder: { from: segment, to: segment, missesLeft: state.settings.hlsMisses },
+    transcoder: startTranscoder(startTime, state.settings.hlsMisses),
   }
   state.memory.openSessions.set(session.id, open)
   return json(c, openSessionJson(state, open))

@@ -1,3 +1,4 @@
+import type { Transcoder } from '../media/transcoder'
 import { metadataJson } from '../wire/metadata'
 import { progressJson } from '../wire/user'
 import { dayAt } from './calendar'
@@ -13,8 +14,7 @@ export interface OpenSession {
   item: Item
   playable: Playable
   record: ListeningSession
-  /** The stretch of segments that the pretended transcoder has reached. */
-  transcoder: { from: number; to: number; missesLeft: number }
+  transcoder: Transcoder
 }
 
 interface SessionReport {

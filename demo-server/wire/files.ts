@@ -1,4 +1,5 @@
 import { posix } from 'node:path'
+import type { ChaptersSpec } from '../library/specs'
 import { audioBytes } from '../media/audio'
 import { FORMATS } from '../media/formats'
 import { durationOf, filesOf } from '../state/catalogue'
@@ -82,17 +83,17 @@ export function tracksJson(item: Item, playable: Playable) {
 export function chaptersJson(playable: Playable) {
   const { chapters } = playable
   const durationSec = durationOf(playable)
-  const starts =
+  const starts: Exclude<ChaptersSpec, number> =
     typeof chapters === 'number'
       ? Array.from({ length: chapters }, (_, index) => ({
           title: `Chapter ${index + 1}`,
           startSec: (durationSec * index) / chapters,
         }))
       : chapters
-  return starts.map(({ title, startSec }, id) => ({
+  return starts.map(({ title, startSec, endSec }, id) => ({
     id,
     start: startSec,
-    end: starts[id + 1]?.startSec ?? durationSec,
+    end: endSec ?? starts[id + 1]?.startSec ?? durationSec,
     title,
   }))
 }

@@ -35,7 +35,8 @@ export async function openRemote(
   { fetch }: SourceAccess,
 ): Promise<OpenedSource | null> {
   const isTranscode = source.mimeType === HLS_MIME_TYPE
-  const segment = Math.floor(Math.min(atSec, source.durationSec - FRAME_SEC) / SEGMENT_SEC)
+  // The server may never make the last segment, which the port hides.
+  const segment = Math.floor(Math.max(0, Math.min(atSec, source.durationSec - SEGMENT_SEC)) / SEGMENT_SEC)
   const url = isTranscode ? source.uri.replace('output.m3u8', `output-${segment}.ts`) : source.uri
   const response = await fetch(url, { headers: { ...source.headers, range: `bytes=0-${HEAD_BYTES - 1}` } })
   const bytes = Buffer.from(await response.arrayBuffer())
