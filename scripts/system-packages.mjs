@@ -7,13 +7,14 @@ const NEEDS = [
   { programs: ['chromium', 'chromium-browser', 'google-chrome'], debian: 'chromium', setting: 'CHROMIUM' },
   { programs: ['gnome-keyring-daemon'], debian: 'gnome-keyring' },
   { programs: ['dbus-run-session'], debian: 'dbus' },
+  { programs: ['ffmpeg'], debian: 'ffmpeg' },
   { programs: ['openssl'], debian: 'openssl' },
 ]
 
 const isOnPath = (program) =>
   (process.env.PATH ?? '').split(delimiter).some((folder) => existsSync(join(folder, program)))
 
-/** On macOS and Windows the tests use the installed Chrome or Edge, and need nothing else. */
+/** On macOS and Windows the tests use the installed Chrome or Edge, and ffmpeg if it is there. */
 export function ensureSystemPackages() {
   if (process.platform !== 'linux') return
   const missing = NEEDS.filter(({ programs, setting }) => !process.env[setting] && !programs.some(isOnPath))

@@ -1,5 +1,5 @@
 import type { Ports } from '@/core/ports'
-import { createAudio } from './desktop/audio'
+import { createAudio } from './desktop/audio/create-audio'
 import { createCache } from './desktop/cache'
 import { createDevice } from './desktop/device'
 import { createFiles } from './desktop/files'
@@ -14,7 +14,7 @@ export async function createPorts(): Promise<Ports> {
   const audio = createAudio(link)
   const device = createDevice(link)
   watchWindowLife(link, () => {
-    audio.halt()
+    audio.pause()
     device.leaveForeground()
   })
 

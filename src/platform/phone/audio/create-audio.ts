@@ -2,9 +2,11 @@ import { createAudioPlaylist, setAudioModeAsync } from 'expo-audio'
 import { Platform } from 'react-native'
 import { createSignal } from '@/core/model/signal'
 import type { Audio, AudioEvent, Clock } from '@/core/ports'
+import { withItemTime } from '../../transcode/with-item-time'
+import { fetchDirectly } from '../network'
 import { canDecode } from './can-decode'
 import { createLockScreen } from './lock-screen'
-import { createTransport } from './transport'
+import { PlaylistDriver } from './playlist-driver'
 
 /** iOS counts this in the audio's time, so at half speed it is still twice a second. */
 const TICK_MS = 250
@@ -23,31 +25,32 @@ export async function createAudio(clock: Clock): Promise<Audio> {
   const lockScreen = createLockScreen(playlist)
   let cancelTick = () => {}
 
-  const transport = createTransport(playlist, clock, (event) => {
+  const driver = new PlaylistDriver(playlist, clock, (event) => {
     // iOS is silent while it waits for data, but unlike Android it leaves timers running.
     cancelTick()
-    if (Platform.OS === 'ios' && transport.isWanted()) {
-      cancelTick = clock.setTimer(WAITING_TICK_MS, transport.refresh)
+    if (Platform.OS === 'ios' && driver.intent === 'play') {
+      cancelTick = clock.setTimer(WAITING_TICK_MS, () => driver.refresh())
     }
     events.emit(event)
   })
-  playlist.addListener('playlistStatusUpdate', transport.receive)
+  playlist.addListener('playlistStatusUpdate', (status) => driver.receive(status))
 
-  return {
+  const engine: Audio = {
     canDecode,
-    load: transport.load,
-    seek: transport.seek,
-    play: transport.play,
-    pause: transport.pause,
-    setRate: transport.setRate,
+    load: (...args) => driver.load(...args),
+    seek: (cue, to) => driver.seek(cue, to),
+    play: () => driver.play(),
+    pause: () => driver.pause(),
+    setRate: (rate) => driver.setRate(rate),
     setVolume(volume) {
       playlist.volume = volume
     },
     setNowPlaying: lockScreen.show,
     unload() {
-      transport.unload()
+      driver.unload()
       lockScreen.clear()
     },
     listen: events.listen,
   }
+  return withItemTime(engine, fetchDirectly)
 }

@@ -1,5 +1,5 @@
 import type { AudioPlaylistStatus } from 'expo-audio'
-import type { AudioPhase, AudioPlace, AudioSource, RemoteCommand } from '@/core/ports'
+import type { AudioFailureReason, AudioPhase, RemoteCommand } from '@/core/ports'
 
 /** What the playlist really sends: its published type, Android's `error`, and the fields of our patch. */
 export type NativeStatus = AudioPlaylistStatus & {
@@ -10,30 +10,21 @@ export type NativeStatus = AudioPlaylistStatus & {
   remoteSeconds?: number
 }
 
-export function placeOf(status: NativeStatus): AudioPlace {
-  return { index: status.currentIndex, offsetSec: status.currentTime }
-}
-
 export function commandOf(status: NativeStatus): RemoteCommand | null {
   const name = status.remoteCommand
   if (name !== 'seek') return name ? { name } : null
   return { name, to: { index: status.currentIndex, offsetSec: status.remoteSeconds ?? 0 } }
 }
 
-/** iOS calls any empty buffer "buffering", so there `wanted` tells a stall from a pause. */
-export function phaseOf(status: NativeStatus, wanted: boolean): AudioPhase {
+/** iOS calls any empty buffer "buffering", so there the intent tells a stall from a pause. */
+export function phaseOf(status: NativeStatus, intent: 'play' | 'pause'): AudioPhase {
   if (status.playing && status.isLoaded && !status.isBuffering) return 'playing'
-  const trying = status.playWhenReady ?? (wanted && (status.isBuffering || !status.isLoaded))
+  const trying = status.playWhenReady ?? (intent === 'play' && (status.isBuffering || !status.isLoaded))
   return trying ? 'waiting' : 'paused'
 }
 
 /** Media3's PlaybackException codes: 2000s are input and output, 3000s parsing, 4000s decoding. */
-export function reasonOf(code: number): 'network' | 'decode' | 'unknown' {
+export function reasonOf(code: number): AudioFailureReason {
   if (code >= 2000 && code < 3000) return 'network'
   return code >= 3000 && code < 5000 ? 'decode' : 'unknown'
-}
-
-/** How much audio lies between a place and the start of a later file. */
-export function secondsUntil(index: number, from: AudioPlace, sources: AudioSource[]): number {
-  return sources.slice(from.index, index).reduce((sum, source) => sum + source.durationSec, -from.offsetSec)
 }

@@ -102,7 +102,7 @@ class PlaylistDouble {
     const { state, durationSec, sources } = this.engine
     if (sources.length === 0 || (onIos() && durationSec === 0)) return
     if (state === 'idle') this.engine.timeSec = seconds
-    else this.engine.moveTo(Math.min(seconds, durationSec || Infinity))
+    else this.engine.seek(seconds)
   }
 
   setActiveForLockScreen(active: boolean, metadata, options) {

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native'
+import { measureAudio } from '../../../../demo-server/media/audio'
 import { handset, reachFollowing, reachServer } from '../handset'
 import { pathOfUri } from './file-system'
 
 const HEAD_BYTES = 512
-const MPEG2_KBPS = [0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160]
 const SEGMENT_SEC = 6
 
 /** Carries one of Media3's error codes. */
@@ -20,12 +20,11 @@ async function download(uri: string, headers): Promise<{ bytes: Buffer; sizeByte
   }
 }
 
-/** Knows the stand-in's MP3 and MP4 files. */
 function durationOf(head: Buffer, sizeBytes: number): number {
-  if (head[0] === 0xff) return (sizeBytes * 8) / (MPEG2_KBPS[head[2] >> 4] * 1000)
-  const at = head.indexOf('mvhd')
-  if (at < 0) throw failure(3003)
-  return head.readUInt32BE(at + 20) / head.readUInt32BE(at + 16)
+  const isWma = head[0] === 0x30
+  const lengthSec = isWma ? null : measureAudio(head, sizeBytes)
+  if (lengthSec === null) throw failure(3003)
+  return lengthSec
 }
 
 /** Fetches audio for a time in a source, as a player would, and gives the source's length in seconds. */

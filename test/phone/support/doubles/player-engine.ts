@@ -17,6 +17,8 @@ export class PlayerEngine {
   soundedSec = 0
   bufferedToSec = 0
   reading = null
+  /** False as for a file without an index, or a server without ranges. */
+  canSeek = true
 
   constructor(public changed: (extra?: object) => void) {}
 
@@ -27,6 +29,15 @@ export class PlayerEngine {
   open(index: number) {
     Object.assign(this, { index, durationSec: 0 })
     this.moveTo(0)
+  }
+
+  /** Android shows the asked time until it has read the file. iOS has read it already. */
+  seek(timeSec: number) {
+    this.moveTo(onIos() ? this.reachable(timeSec) : timeSec)
+  }
+
+  reachable(timeSec: number) {
+    return this.canSeek ? Math.min(timeSec, this.durationSec) : 0
   }
 
   moveTo(timeSec: number) {
@@ -44,6 +55,7 @@ export class PlayerEngine {
         Object.assign(this, { durationSec, bufferedToSec: fromSec + BUFFER_SEC, reading: null })
         if (this.state !== 'buffering') return
         this.state = 'ready'
+        this.timeSec = this.reachable(this.timeSec)
         this.changed()
       },
       (error) => {

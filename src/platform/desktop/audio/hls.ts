@@ -1,4 +1,5 @@
 import { HLS_MIME_TYPE } from '@/core/ports/audio'
+import type { MediaFailure } from './media-failure'
 
 const RETRY_MS = 1_000
 const BUFFER = { maxBufferLength: 300, backBufferLength: 120 }
@@ -11,7 +12,7 @@ export async function attachHls(
   uri: string,
   startSec: () => number,
   released: AbortSignal,
-  fail: (failure: { reason: 'network' | 'decode'; detail: string }) => void,
+  fail: (failure: MediaFailure) => void,
 ): Promise<void> {
   const { default: Hls } = await import('hls.js/light')
   if (released.aborted) return
