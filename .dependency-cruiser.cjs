@@ -23,7 +23,7 @@ module.exports = {
       'The core knows no screen or platform.',
       { path: layer('core') },
       {
-        pathNot: [layer('core'), '^node_modules/(nanostores|valibot|tinybase|ofetch)/'],
+        pathNot: [layer('core'), '^node_modules/(nanostores|valibot|ofetch)/'],
       },
     ),
     forbid(

@@ -1,5 +1,4 @@
-const esmPackages =
-  'tinybase|ofetch|destr|ufo|nanostores|htmlparser2|entities|dom|@kesha-antonov|@legendapp|lucide'
+const esmPackages = 'ofetch|destr|ufo|nanostores|htmlparser2|entities|dom|@kesha-antonov|@legendapp|lucide'
 const doubles = '<rootDir>/test/phone/support/doubles'
 
 function project(platform) {

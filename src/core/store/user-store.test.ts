@@ -1,5 +1,5 @@
 import * as v from 'valibot'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { createManualClock } from '../../../test/fakes/clock'
 import { createDisk, createFakeStorage } from '../../../test/fakes/storage'
 import { createLog } from '../log/log'
@@ -71,11 +71,12 @@ test('listeners run after the transaction, and may write', async () => {
   expect(notes.get('b/sum')).toEqual({ count: 3 })
 })
 
-test("an account's rows leave with it", async () => {
+test("an account's rows leave with it, and late work cannot bring one back", async () => {
   const { store, notes } = await open()
   notes.set('a/1', { count: 1 })
   notes.set('ab/1', { count: 2 })
   store.removeAccountRows('a')
+  notes.set('a/1', { count: 1 })
   expect(notes.all()).toEqual([{ count: 2 }])
 })
 
@@ -90,4 +91,57 @@ test('a row from an earlier run tells its listeners when it changes and when it 
   notes.update('a/2', { count: 3 })
   expect(seen).toHaveLength(3)
   expect(seen).toEqual(expect.arrayContaining([undefined, 1]))
+})
+
+test('a transaction that throws leaves the rows, their order, the disk and the listeners as they were', async () => {
+  const { disk, store, notes } = await open()
+  notes.set('a/1', { count: 1 })
+  notes.set('a/2', { count: 2 })
+  await store.flush()
+  const [before, saved, listener] = [notes.all(), [...disk.rows], vi.fn()]
+  notes.watchAll(listener)
+  notes.watch('a/1', listener)
+
+  const failing = () => {
+    notes.remove('a/1')
+    notes.update('a/2', { count: -2 })
+    notes.set('a/3', { count: 3 })
+    notes.set('a/4', { count: 'not a number' })
+  }
+  expect(() => store.transaction(failing)).toThrow()
+  await store.flush()
+
+  expect(notes.all()).toBe(before)
+  expect([...disk.rows]).toEqual(saved)
+  expect(listener).not.toHaveBeenCalled()
+  notes.set('a/5', { count: 5 })
+  expect(notes.all().map(({ count }) => count)).toEqual([1, 2, 5])
+})
+
+test('a failure that is caught inside a transaction undoes only the inner one', async () => {
+  const { disk, store, notes } = await open()
+  store.transaction(() => {
+    notes.set('a/1', { count: 1 })
+    const failing = () => {
+      notes.update('a/1', { count: 2 })
+      notes.set('a/2', { count: 2 })
+      throw new Error('refused')
+    }
+    expect(() => store.transaction(failing)).toThrow('refused')
+  })
+  await store.flush()
+  expect((await open(disk)).notes.all()).toEqual([{ count: 1 }])
+})
+
+test('changes that cancel out save nothing and tell nobody', async () => {
+  const { disk, store, notes } = await open()
+  await store.flush()
+  const listener = (disk.beforeWrite = vi.fn())
+  notes.watchAll(listener)
+  store.transaction(() => {
+    notes.set('a/1', { count: 1 })
+    notes.remove('a/1')
+  })
+  await store.flush()
+  expect(listener).not.toHaveBeenCalled()
 })

@@ -1,15 +1,15 @@
 import { atom, type ReadableAtom } from 'nanostores'
-import { createStore } from 'tinybase/store'
 import * as v from 'valibot'
 import type { Log } from '../log/log'
 import type { Storage } from '../ports'
 import type { Scheduler } from '../time/scheduler'
+import { createTable } from './create-table'
 import { createSaveQueue } from './save-queue'
 import type { Table } from './table'
+import { createTransactions } from './transactions'
 
-export const FORMAT_VERSION = 1
+export const FORMAT_VERSION = 2
 const FORMAT_KEY = 'format'
-const REMOVED = ''
 
 export class StoreTooNewError extends Error {
   constructor(version: number) {
@@ -21,8 +21,9 @@ export class StoreTooNewError extends Error {
 export interface UserStore {
   /** Opens a table, once. Rows hold JSON values and no undefined. */
   table<Row extends object>(name: string, schema: v.GenericSchema<unknown, Row>): Table<Row>
-  /** Changes made inside are saved together or not at all. */
+  /** Changes made inside are saved together. If `change` throws, they are undone and no listener hears of them. */
   transaction<Result>(change: () => Result): Result
+  /** Also drops every later write to that account's rows, so that late work cannot bring one back. */
   removeAccountRows(accountId: string): void
   /** Resolves, with whether it worked, once all changes so far have been written. */
   flush(): Promise<boolean>
@@ -36,8 +37,9 @@ export async function openUserStore(storage: Storage, scheduler: Scheduler, log:
   const unopened = new Map(loaded.entries)
   const saves = createSaveQueue(storage, scheduler, log)
   const setAside = atom(loaded.setAside)
-  const store = createStore()
+  const transactions = createTransactions()
   const removers: ((prefix: string) => void)[] = []
+  const removedPrefixes: string[] = []
 
   const version = Number(unopened.get(FORMAT_KEY))
   if (version > FORMAT_VERSION) throw new StoreTooNewError(version)
@@ -65,70 +67,25 @@ export async function openUserStore(storage: Storage, scheduler: Scheduler, log:
     log.note('store', `kept an unreadable row as ${copyKey}`)
   }
 
-  function table<Row extends object>(name: string, schema: v.GenericSchema<unknown, Row>): Table<Row> {
-    // Rows live in this map. tinybase runs the transactions and listeners, and sees only the JSON of rows changed
-    // in this run: it copies a row on each read, and took Hermes seconds to take in 10,000 at the start.
-    const rows = readRows(name, schema)
-    let list: Row[] | null = null
-
-    function set(id: string, row: Row) {
-      const checked = v.parse(schema, row)
-      const json = JSON.stringify(checked)
-      if (json === JSON.stringify(rows.get(id))) return
-      rows.set(id, checked)
-      list = null
-      saves.add(`${name}:${id}`, json)
-      store.setCell(name, id, 'json', json)
-    }
-
-    function remove(id: string) {
-      if (!rows.delete(id)) return
-      list = null
-      saves.add(`${name}:${id}`, null)
-      store.setCell(name, id, 'json', REMOVED)
-    }
-
-    // tinybase ignores writes made by its listeners, so ours run once its transaction is over.
-    const stopper = (listenerId: string) => () => void store.delListener(listenerId)
-    removers.push((prefix) => [...rows.keys()].filter((id) => id.startsWith(prefix)).forEach(remove))
-
-    return {
-      get: (id) => rows.get(id),
-      all: () => (list ??= [...rows.values()]),
-      watch: (id, listener) => stopper(store.addRowListener(name, id, () => due.add(listener))),
-      watchAll: (listener) => stopper(store.addTableListener(name, () => due.add(listener))),
-      set: (id, row) => transaction(() => set(id, row)),
-      update(id, change) {
-        const row = rows.get(id)
-        if (row) transaction(() => set(id, { ...row, ...change }))
-      },
-      remove: (id) => transaction(() => remove(id)),
-    }
-  }
-
-  const due = new Set<() => void>()
-  let depth = 0
-
-  function transaction<Result>(change: () => Result): Result {
-    if (depth++ === 0) store.startTransaction()
-    try {
-      return change()
-    } finally {
-      if (--depth === 0) {
-        store.finishTransaction()
-        for (const listener of due) {
-          due.delete(listener)
-          listener()
-        }
-      }
-    }
-  }
-
   return {
-    table,
-    transaction,
+    table(name, schema) {
+      const { table, removeByPrefix } = createTable({
+        schema,
+        transactions,
+        rows: readRows(name, schema),
+        accepts: (id) => !removedPrefixes.some((prefix) => id.startsWith(prefix)),
+        save: (id, json) => saves.add(`${name}:${id}`, json),
+      })
+      removers.push(removeByPrefix)
+      return table
+    },
+    transaction: transactions.run,
     removeAccountRows: (accountId) =>
-      transaction(() => removers.forEach((remove) => remove(`${accountId}/`))),
+      transactions.run(() => {
+        removedPrefixes.push(`${accountId}/`)
+        transactions.record({ undo: () => removedPrefixes.pop(), commit: () => [] })
+        for (const remove of removers) remove(`${accountId}/`)
+      }),
     flush: saves.flush,
     saveFailure: saves.failure,
     setAside,
