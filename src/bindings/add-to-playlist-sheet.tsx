@@ -5,8 +5,9 @@ import { useTranslation } from '@/i18n'
 import { CheckRow, Row, Sheet, useToast } from '@/ui'
 import { useCore } from './core-context'
 import { PlaylistNameForm } from './playlist-name-form'
-import { useEpisode } from './use-episode'
+import { useItemLabel } from './use-item-label'
 import { usePlaylistRemoval } from './use-playlist-removal'
+import { useShownPlaylist } from './use-shown-playlist'
 import { useRows } from './use-value'
 
 interface Props {
@@ -27,17 +28,8 @@ export function AddToPlaylistSheet(props: Props) {
 
 /** Its words stand until the server sends its own. */
 function useEntry(ref: PlayableRef): PlaylistEntry {
-  const { libraries, downloads } = useCore()
-  const { found } = useEpisode(ref)
-  const item = libraries.summary(ref) ?? libraries.details.state(ref).get().item ?? downloads.kept(ref)
-  return {
-    itemId: ref.itemId,
-    episodeId: ref.episodeId,
-    title: (found?.episode ?? item)?.title ?? '',
-    byline: found?.show.title ?? item?.authors.join(', ') ?? '',
-    durationSec: (found?.episode ?? item)?.durationSec ?? 0,
-    coverVersion: (found?.show ?? item)?.coverVersion ?? null,
-  }
+  const { title = '', byline = '', durationSec = 0, coverVersion = null } = useItemLabel(ref) ?? {}
+  return { itemId: ref.itemId, episodeId: ref.episodeId, title, byline, durationSec, coverVersion }
 }
 
 function Choices({ playableRef, libraryId, onClose }: Props) {
@@ -46,6 +38,7 @@ function Choices({ playableRef, libraryId, onClose }: Props) {
   const toast = useToast()
   const { removeEntry } = usePlaylistRemoval()
   const entry = useEntry(playableRef)
+  const shown = useShownPlaylist()
   const choices = playlistsIn(useRows(playlists.rows), playableRef.accountId, libraryId)
   const [naming, setNaming] = useState(choices.length === 0)
 
@@ -66,7 +59,7 @@ function Choices({ playableRef, libraryId, onClose }: Props) {
         <CheckRow
           key={playlist.id}
           title={playlist.name}
-          subtitle={t('entries', { count: playlist.entries.length })}
+          subtitle={t('entries', { count: shown(playlist).entries.length })}
           value={playlist.entries.some((held) => entryKey(held) === entryKey(entry))}
           onChange={(wanted) =>
             wanted ? playlists.add(playlist.id, entry) : void removeEntry(playlist, entry)

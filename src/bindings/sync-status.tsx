@@ -1,7 +1,8 @@
+import { router } from 'expo-router'
 import { View } from 'react-native'
 import { wantsSound } from '@/core/player/contract'
-import { useTranslation } from '@/i18n'
-import { dotted, Icon, makeStyles, space, Text } from '@/ui'
+import { useFormat, useTranslation } from '@/i18n'
+import { dotted, Icon, makeStyles, radius, Row, space, Tap, TARGET, Text, type IconName } from '@/ui'
 import { useCore } from './core-context'
 import { useConnectionStatus } from './use-account'
 import { useSelected, useValue } from './use-value'
@@ -9,31 +10,75 @@ import { useSelected, useValue } from './use-value'
 const useStyles = makeStyles(() => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   words: { flexShrink: 1 },
+  link: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.md },
 }))
 
-export function SyncStatus({ accountId }: { accountId: string }) {
+interface Props {
+  accountId: string
+}
+
+/** Null when there is nothing true to say. */
+function useSyncSummary(accountId: string): { icon: IconName; words: string } | null {
   const { t } = useTranslation('sync')
-  const styles = useStyles()
+  const format = useFormat()
   const { sync, player } = useCore()
-  const { waiting, refused } = useValue(sync.state(accountId))
+  const { waiting, refused, lastSyncedAtMs, lastRun } = useValue(sync.state(accountId))
   const status = useConnectionStatus(accountId)
   const isPlaying = useSelected(
     player.state,
     (state) => wantsSound(state) && state.playable?.ref.accountId === accountId,
   )
-  if (status === 'signed-out' && waiting + refused === 0) return null
+  const isWorking = status === 'online' && lastRun.outcome !== 'failed'
+  const waitingWords = waiting > 0 && t('waiting', { count: waiting })
+
+  if (refused > 0) return { icon: 'warning', words: dotted(waitingWords, t('refused', { count: refused })) }
   // What is playing always has a few seconds to send, which is no backlog.
-  const isKeepingUp = isPlaying && status === 'online' && waiting <= 1
-  const words = [
-    isKeepingUp ? t('syncing') : waiting > 0 ? t('waiting', { count: waiting }) : t('synced'),
-    refused > 0 && t('refused', { count: refused }),
-  ]
+  if (isWorking && isPlaying && waiting <= 1) return { icon: 'cloudUpload', words: t('syncing') }
+  if (waitingWords) return { icon: 'cloudUpload', words: waitingWords }
+  if (isWorking && lastRun.outcome === 'none') return { icon: 'cloudUpload', words: t('syncing') }
+  if (isWorking) return { icon: 'synced', words: t('synced') }
+  if (status === 'signed-out' || lastSyncedAtMs === null) return null
+  return { icon: 'clock', words: t('syncedAsOf', { date: format.dateTime(lastSyncedAtMs) }) }
+}
+
+const openChanges = (account: string) => router.push({ pathname: '/changes', params: { account } })
+
+export function SyncStatus({ accountId }: Props) {
+  const styles = useStyles()
+  const summary = useSyncSummary(accountId)
+  if (!summary) return null
   return (
     <View style={styles.line}>
-      <Icon name={isKeepingUp || waiting > 0 ? 'cloudUpload' : 'synced'} size={16} tone="soft" />
+      <Icon name={summary.icon} size={16} tone="soft" />
       <Text variant="caption" tone="soft" style={styles.words}>
-        {dotted(...words)}
+        {summary.words}
       </Text>
     </View>
+  )
+}
+
+/** The status, which opens the list of unsent changes. */
+export function SyncStatusLink({ accountId }: Props) {
+  const styles = useStyles()
+  if (!useSyncSummary(accountId)) return null
+  return (
+    <Tap role="link" style={styles.link} onPress={() => openChanges(accountId)}>
+      <SyncStatus accountId={accountId} />
+    </Tap>
+  )
+}
+
+/** Leads to that list from under a row that is itself pressed for something else. */
+export function UnsentChangesRow({ accountId }: Props) {
+  const { t } = useTranslation('sync')
+  const count = useSelected(useCore().sync.changes(accountId), (changes) => changes.length)
+  if (count === 0) return null
+  return (
+    <Row
+      chevron
+      icon="cloudUpload"
+      title={t('changes.show', { count })}
+      onPress={() => openChanges(accountId)}
+    />
   )
 }

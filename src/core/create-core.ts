@@ -31,6 +31,7 @@ export async function createCore(ports: Ports) {
   const playback = createPlayback(base, { ...catalogue, ...offline, episodes })
   const automaticDownloads = createAutomaticDownloads(base, { ...catalogue, ...offline, ...playback })
 
+  sync.itemNames.lookUpWith(items.name)
   // Registered after the player's step, so the final sync carries the last second heard.
   accounts.beforeLeaving(sync.push)
   ports.audio.listen(base.scheduler.pump)

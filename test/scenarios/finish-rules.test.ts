@@ -95,3 +95,12 @@ test('starting over on another device still moves a place that the server knew',
   await refresh()
   expect(rowOn(device).positionSec).toBe(0)
 })
+
+test('an older place that another client wrote is repaired by the check that finds it', async () => {
+  const { world, control, device, listen } = await setUp()
+  const placeSec = await listen(2000, 20)
+  control.setProgress('tide', { currentTime: 100, lastUpdate: world.time.nowMs() - 600_000 })
+  device.core.progress.check(device.ref('tide'))
+  await world.wait(2)
+  expect(Math.round(control.progress('tide').currentTime)).toBe(placeSec)
+})

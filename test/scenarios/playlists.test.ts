@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { nameProblem } from '@/core/model/playlist'
-import { playPlaylist } from '@/core/playlists/play-playlist'
+import { playPlaylist } from '@/core/playback/play-playlist'
 import { createWorld } from '../fakes/world'
 
 const library = {
@@ -214,6 +214,30 @@ test('playing goes through the unfinished entries in order, ahead of the queue',
     heard.push(core.player.state.get().playable.ref.itemId)
   }
   expect(heard).toEqual(['b', 'd', 'e'])
+})
+
+const queueOf = ({ core }) =>
+  core.upNext.entries
+    .get()
+    .map(({ ref }) => ref.itemId)
+    .join('')
+
+test('tapping a later entry leaves only what follows it, and the rest of the queue', async () => {
+  const { world, phone } = await setUp('abcd')
+  phone.core.upNext.add([phone.ref('e')])
+  await world.until(playPlaylist(phone.core, listsOf(phone)[0]))
+  await world.until(playPlaylist(phone.core, listsOf(phone)[0], 2))
+  await world.wait(2)
+  expect([phone.core.player.state.get().playable.ref.itemId, queueOf(phone)]).toEqual(['c', 'de'])
+})
+
+test('playing passes over entries that only show as finished', async () => {
+  const { world, phone } = await setUp('abcd')
+  for (const id of 'ac') world.control.setProgress(id, { currentTime: 29.7 })
+  await world.until(phone.core.sync.refresh(phone.ref('a').accountId))
+  await world.until(playPlaylist(phone.core, listsOf(phone)[0]))
+  await world.wait(2)
+  expect([phone.core.player.state.get().playable.ref.itemId, queueOf(phone)]).toEqual(['b', 'd'])
 })
 
 test.each(['<Sleep>', 'R&amp;B', 'R&B <3'])(

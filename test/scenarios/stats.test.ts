@@ -88,6 +88,20 @@ test('a server error keeps the last figures, and a start asks for none', async (
   expect(failure()).toBeNull()
 })
 
+test('figures stop passing as current as soon as new ones are asked for, and with age', async () => {
+  const { world, device, accountId, refresh } = await setUp()
+  const isCurrent = () => device.core.stats.current.get()[accountId]
+  await refresh()
+  expect(isCurrent()).toBe(true)
+  const refreshing = device.core.stats.refresh(accountId)
+  await Promise.resolve()
+  expect(isCurrent()).toBe(false)
+  await world.until(refreshing)
+  expect(isCurrent()).toBe(true)
+  await world.wait(600)
+  expect(isCurrent()).toBe(false)
+})
+
 test('finished books are listed newest first, without episodes', async () => {
   const { world, device, accountId } = await setUp()
   for (const ref of [device.ref('tide'), device.ref('notes', 'e1'), device.ref('weir')]) {

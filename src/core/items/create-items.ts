@@ -42,6 +42,11 @@ export function createItems({ libraries, home, downloads, episodes }: Sources) {
     summary,
     /** What names a book or an episode in a list. */
     label,
+    /** As the server's own history names it: an episode by its title and its show's author. */
+    name(ref: PlayableRef) {
+      const found = label(ref)
+      return found ? { title: found.title, author: summary(ref)?.authors.join(', ') || found.byline } : null
+    },
     /** For an item's own page, which asks the server as it opens. Its details are therefore the newest. */
     page(ref: ItemRef): ItemPage {
       const state = details.state(ref).get()

@@ -136,7 +136,10 @@ export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, l
     },
     async afterSending(connection) {
       for (const ref of [...toCheck.values()].filter(({ accountId }) => accountId === connection.accountId)) {
+        const wasUnsent = hasUnsent(ref)
         await pullItem(connection, ref).catch((error: unknown) => isRefusal(error) || Promise.reject(error))
+        // The merge may have found something to repair.
+        if (hasUnsent(ref) && !wasUnsent) void sync.push(ref.accountId)
       }
     },
   })

@@ -1,5 +1,6 @@
 import { map } from 'nanostores'
 import * as v from 'valibot'
+import type { AccountScope } from '../accounts/account-scope'
 import type { Accounts } from '../accounts/contract'
 import { failureOf, type ServerFailure } from '../api/errors'
 import { fetchStats } from '../api/stats'
@@ -11,6 +12,9 @@ import { oneAtATime } from '../model/turns'
 import type { ProgressKeeper } from '../progress/contract'
 import type { Rows } from '../store/table'
 import type { Sync } from '../sync/contract'
+
+/** Listening goes on, here and elsewhere, while the figures stay on the screen. */
+const CURRENT_FOR_MS = 5 * 60_000
 
 const snapshotSchema = v.object({
   ...statsSchema.entries,
@@ -34,40 +38,45 @@ export function createStats({ store, log }: Foundation, { accounts, sync, progre
   const table = store.table('stats', snapshotSchema)
   const snapshots: Rows<StatsSnapshot> = table
   const failures = map<Record<string, ServerFailure | null>>({})
-  const readers = new Map<string, () => Promise<void>>()
+  const current = map<Record<string, boolean>>({})
 
-  async function read(accountId: string) {
-    try {
-      const connection = accounts.connection(accountId)
-      // So that the figures include what was just heard here.
-      if (sync.state(accountId).get().waiting > 0) await sync.push(accountId)
-      const stats = await fetchStats(connection)
-      const account = accounts.rows.get(accountId)
-      if (!account) return
-      const fetchedAtMs = connection.serverNowMs()
-      table.set(snapshotId(accountId), {
-        ...stats,
-        fetchedAtMs,
-        today: createDayReader(account.timeZone)(fetchedAtMs),
-      })
-      failures.setKey(accountId, null)
-    } catch (error) {
-      log.note('stats', 'could not be read', error)
-      failures.setKey(accountId, failureOf(error))
-    }
+  async function read({ accountId, connection }: AccountScope) {
+    // So that the figures include what was just heard here.
+    if (sync.state(accountId).get().waiting > 0) await sync.push(accountId)
+    const stats = await fetchStats(connection)
+    const fetchedAtMs = connection.serverNowMs()
+    const today = createDayReader(accounts.rows.get(accountId)?.timeZone ?? null)(fetchedAtMs)
+    table.set(snapshotId(accountId), { ...stats, fetchedAtMs, today })
   }
+
+  const readers = accounts.perAccount((scope) => {
+    const { accountId, scheduler } = scope
+    const expire = () => current.setKey(accountId, false)
+    let cancelExpiry = () => {}
+    return oneAtATime(async () => {
+      cancelExpiry()
+      expire()
+      try {
+        await read(scope)
+        failures.setKey(accountId, null)
+        current.setKey(accountId, true)
+        cancelExpiry = scheduler.after(CURRENT_FOR_MS, expire)
+      } catch (error) {
+        log.note('stats', 'could not be read', error)
+        failures.setKey(accountId, failureOf(error))
+      }
+    })
+  })
 
   return {
     /** By `snapshotId`. */
     snapshots,
     /** How each account's last reading went: null when it worked. */
     failures,
+    /** Whether each account's snapshot is from the latest reading, and a recent one. */
+    current,
     /** Never rejects. */
-    refresh(accountId: string): Promise<void> {
-      const reader = readers.get(accountId) ?? oneAtATime(() => read(accountId))
-      readers.set(accountId, reader)
-      return reader()
-    },
+    refresh: async (accountId: string) => readers.get(accountId)?.(),
     /** Newest first. */
     finishedBooks: (accountId: string) =>
       progress.rows

@@ -5,7 +5,7 @@ import type { Foundation } from '../foundation'
 import { oneAtATime } from '../model/turns'
 import type { Table } from '../store/table'
 import { createBackoff } from '../time/backoff'
-import type { ListedChange, SyncPart, SyncState } from './contract'
+import type { LastRun, ListedChange, SyncPart, SyncState } from './contract'
 import type { ItemNames } from './item-names'
 import { createOutbox } from './outbox'
 
@@ -31,7 +31,7 @@ export function createAccountSync({ log, ports }: Foundation, scope: AccountScop
   const { parts, successes, itemNames } = shared
   const successId = `${accountId}/last`
   const changes = atom<readonly ListedChange[]>([])
-  const lastSyncedAtMs = atom(successes.get(successId)?.atMs ?? null)
+  const lastRun = atom<LastRun>({ outcome: 'none' })
   const outbox = createOutbox(scope, () => void run())
   const pullsDue = new Set<SyncPart>()
   const backoff = createBackoff(FIRST_RETRY_MS, LONGEST_RETRY_MS)
@@ -80,13 +80,13 @@ export function createAccountSync({ log, ports }: Foundation, scope: AccountScop
   function succeed() {
     backoff.reset()
     if (connection.status.get() !== 'online') return
-    const atMs = connection.serverNowMs()
-    successes.set(successId, { atMs })
-    lastSyncedAtMs.set(atMs)
+    successes.set(successId, { atMs: connection.serverNowMs() })
+    lastRun.set({ outcome: 'succeeded' })
   }
 
   function fail(errors: unknown[]) {
     if (!backoff.hasFailed()) log.note('sync', 'run failed', errors[0])
+    lastRun.set({ outcome: 'failed', failure: failureOf(errors[0]) })
     quietUntilMs = ports.clock.monotonicMs() + Math.max(...errors.map(askedQuietMs))
     const retryMs = backoff.nextMs()
     // A connection that is down probes by itself, and its return wakes us.
@@ -114,9 +114,10 @@ export function createAccountSync({ log, ports }: Foundation, scope: AccountScop
 
   return {
     changes,
-    state: computed([changes, lastSyncedAtMs], (listed, atMs): SyncState => {
+    state: computed([changes, lastRun], (listed, latest): SyncState => {
       const refused = listed.filter((change) => change.isRefused).length
-      return { waiting: listed.length - refused, refused, lastSyncedAtMs: atMs }
+      const lastSyncedAtMs = successes.get(successId)?.atMs ?? null
+      return { waiting: listed.length - refused, refused, lastSyncedAtMs, lastRun: latest }
     }),
     recount,
     push,

@@ -4,11 +4,15 @@ import type { ServerFailure } from '../api/errors'
 import type { PlayableRef } from '../model/refs'
 import type { ItemNames } from './item-names'
 
+/** How the latest run since the start went. A failure is null when it was not the server's. */
+export type LastRun = { outcome: 'none' | 'succeeded' } | { outcome: 'failed'; failure: ServerFailure | null }
+
 export interface SyncState {
   /** Changes that have yet to reach the server, apart from those that it has refused. */
   waiting: number
   refused: number
   lastSyncedAtMs: number | null
+  lastRun: LastRun
 }
 
 export type ProgressEdit = 'moved' | 'finished' | 'hidden' | 'shown' | 'listened'

@@ -7,7 +7,12 @@ import type { ListedChange, Sync, SyncPart, SyncState } from './contract'
 import { openItemNames } from './item-names'
 
 const NO_CHANGES = atom<readonly ListedChange[]>([])
-const NEVER_SYNCED = atom<SyncState>({ waiting: 0, refused: 0, lastSyncedAtMs: null })
+const NEVER_SYNCED = atom<SyncState>({
+  waiting: 0,
+  refused: 0,
+  lastSyncedAtMs: null,
+  lastRun: { outcome: 'none' },
+})
 
 export function createSync(base: Foundation, { accounts }: { accounts: Accounts }): Sync {
   const successes = base.store.table('synced', v.object({ atMs: v.number() }))

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { useCore } from '@/bindings/core-context'
 import { AwaitingCopy, CopyProgress, LibraryBanner, NoLibrary } from '@/bindings/library-notices'
 import { SearchButton } from '@/bindings/search-button'
-import { SyncStatus } from '@/bindings/sync-status'
+import { SyncStatusLink } from '@/bindings/sync-status'
 import { useCatalogue } from '@/bindings/use-catalogue'
 import { useValue } from '@/bindings/use-value'
 import type { Library } from '@/core/model/item'
@@ -33,8 +33,8 @@ export function HomeScreen({ episodeShelves }: Props) {
       title={t('tabs.home', { ns: 'common' })}
       actions={
         <>
-          <View style={{ maxWidth: 170 }}>
-            <SyncStatus accountId={accountId} />
+          <View style={{ maxWidth: 180 }}>
+            <SyncStatusLink accountId={accountId} />
           </View>
           <SearchButton />
         </>

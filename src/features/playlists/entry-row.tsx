@@ -3,10 +3,11 @@ import { useCanPlay } from '@/bindings/use-can-play'
 import { useItemMarks } from '@/bindings/use-item-marks'
 import { useIsLoaded } from '@/bindings/use-standing'
 import { entryRef, type Playlist, type PlaylistEntry } from '@/core/model/playlist'
-import { playPlaylist } from '@/core/playlists/play-playlist'
+import { playPlaylist } from '@/core/playback/play-playlist'
 import { useFormat, useTranslation } from '@/i18n'
 import { dotted, Icon, IconButton, MoveButtons, Row } from '@/ui'
 import { EntryCover } from './playlist-cover'
+import { useHeldIndex } from './use-held-index'
 
 const COVER_SIZE = 52
 
@@ -27,6 +28,7 @@ export function EntryRow({ playlist, entry, index, reordering, onMenu }: Props) 
   const canPlay = useCanPlay(ref)
   const { share, badge, spoken } = useItemMarks(ref)
   const loaded = useIsLoaded(ref)
+  const heldIndexOf = useHeldIndex(playlist)
   const { title } = entry
   const length = [format.duration(entry.durationSec), share > 0 && format.percent(share)]
   const subtitle = canPlay ? dotted(...length, entry.byline) : notDownloaded
@@ -49,7 +51,9 @@ export function EntryRow({ playlist, entry, index, reordering, onMenu }: Props) 
             index={index}
             count={playlist.entries.length}
             labelOf={(direction) => t(direction, { title })}
-            onMove={(toIndex) => core.playlists.move(playlist.id, entry, toIndex)}
+            onMove={(toIndex) =>
+              core.playlists.move(playlist.id, entry, heldIndexOf(playlist.entries[toIndex] ?? entry))
+            }
           />
         ) : (
           <IconButton

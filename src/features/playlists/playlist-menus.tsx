@@ -8,6 +8,7 @@ import { useQueueActions } from '@/bindings/use-queue-actions'
 import { entryKey, entryRef, type Playlist, type PlaylistEntry } from '@/core/model/playlist'
 import { useTranslation } from '@/i18n'
 import { goBack, IconButton, Menu, Sheet, useToast } from '@/ui'
+import { useHeldIndex } from './use-held-index'
 
 export function PlaylistMenu({ playlist }: { playlist: Playlist }) {
   const { playlists } = useCore()
@@ -58,13 +59,14 @@ export function EntryMenu({ playlist, entry, onClose }: EntryMenuProps) {
   const { t } = useTranslation('playlists')
   const toast = useToast()
   const { removeEntry } = usePlaylistRemoval()
+  const heldIndex = useHeldIndex(playlist)(entry)
   const { id, entries } = playlist
   const index = entries.findIndex((held) => entryKey(held) === entryKey(entry))
 
   async function remove() {
     if (!(await removeEntry(playlist, entry))) return
     if (entries.length === 1) return goBack()
-    const undo = { title: t('undo', { ns: 'common' }), onPress: () => playlists.add(id, entry, index) }
+    const undo = { title: t('undo', { ns: 'common' }), onPress: () => playlists.add(id, entry, heldIndex) }
     toast({ message: t('removed', { title: entry.title }), action: undo })
   }
 
@@ -80,7 +82,7 @@ export function EntryMenu({ playlist, entry, onClose }: EntryMenuProps) {
         index < entries.length - 1 && {
           title: t('toEnd'),
           icon: 'moveDown',
-          onPress: () => playlists.move(id, entry, entries.length),
+          onPress: () => playlists.move(id, entry, Infinity),
         },
         { title: t('removeEntry'), icon: 'minus', danger: true, onPress: () => void remove() },
       ]}

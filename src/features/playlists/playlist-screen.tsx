@@ -4,9 +4,10 @@ import { ScrollView, View } from 'react-native'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
 import { DownloadAllButton } from '@/bindings/download-control'
+import { useShownPlaylist } from '@/bindings/use-shown-playlist'
 import { useRow, useValue } from '@/bindings/use-value'
 import { entryKey, entryRef, type Playlist, type PlaylistEntry } from '@/core/model/playlist'
-import { playPlaylist } from '@/core/playlists/play-playlist'
+import { playPlaylist } from '@/core/playback/play-playlist'
 import { useTranslation } from '@/i18n'
 import {
   Button,
@@ -34,7 +35,8 @@ export function PlaylistScreen() {
   const { id } = useLocalSearchParams<{ id: string }>()
   const accountId = useValue(accounts.activeId)
   const playlist = useRow(playlists.rows, accountId && playlistIdAt(accountId, id))
-  if (playlist && !playlist.gone) return <Contents playlist={playlist} />
+  const shown = useShownPlaylist()
+  if (playlist && !playlist.gone) return <Contents playlist={shown(playlist)} />
   const action = { title: t('title'), onPress: () => router.replace('/playlists') }
   return (
     <Screen title={t('playlist')} back>

@@ -4,6 +4,7 @@ import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
 import { PlaylistNameForm } from '@/bindings/playlist-name-form'
 import { useConnectionStatus } from '@/bindings/use-account'
+import { useShownPlaylist } from '@/bindings/use-shown-playlist'
 import { useRows, useValue } from '@/bindings/use-value'
 import { playlistsIn } from '@/core/model/playlist'
 import { useTranslation } from '@/i18n'
@@ -17,6 +18,7 @@ const COVER_SIZE = 64
 export function PlaylistsScreen() {
   const { accounts, libraries, playlists, sync } = useCore()
   const { t } = useTranslation('playlists')
+  const shown = useShownPlaylist()
   const extentOf = useExtent()
   const accountId = useValue(accounts.activeId)
   const choices = useValue(libraries.list)
@@ -67,7 +69,7 @@ export function PlaylistsScreen() {
         </ChipRow>
       )}
       <List
-        data={libraryId ? playlistsIn(all, accountId, libraryId) : []}
+        data={libraryId ? playlistsIn(all, accountId, libraryId).map(shown) : []}
         keyOf={({ id }) => id}
         resetKey={libraryId}
         onRefresh={refresh}

@@ -36,7 +36,7 @@ export function Figures({ snapshot, finishedCount, outdated }: Props) {
     [t('finished'), format.number(finishedCount)],
   ]
 
-  const note = (icon: 'clock' | 'streak', words: string) => (
+  const note = (icon: 'clock' | 'synced' | 'streak', words: string) => (
     <View style={styles.note}>
       <Icon name={icon} size={16} tone="accent" />
       <Text variant="small" tone="soft" style={styles.shrinking}>
@@ -60,7 +60,9 @@ export function Figures({ snapshot, finishedCount, outdated }: Props) {
           {format.duration(totalSec)}
         </Text>
       </View>
-      {outdated && note('clock', t('asOf', { date: format.dateTime(fetchedAtMs) }))}
+      {outdated
+        ? note('clock', t('asOf', { date: format.dateTime(fetchedAtMs) }))
+        : note('synced', t('upToDate'))}
       <View style={styles.grid}>
         {figures.map(([label, value]) => (
           <View

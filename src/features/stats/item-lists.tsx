@@ -21,9 +21,9 @@ const useStyles = makeStyles(({ colors }) => ({
 
 /** Looks items up in the libraries' copies, and renders again as those load. */
 function useSummaryOf(accountId: string) {
-  const { libraries } = useCore()
+  const { items, libraries } = useCore()
   useValue(libraries.catalogues)
-  return (itemId: string) => libraries.summary({ accountId, itemId })
+  return (itemId: string) => items.summary({ accountId, itemId })
 }
 
 function ShortList({ title, rows }: { title: string; rows: ReactNode[] }) {

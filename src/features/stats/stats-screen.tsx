@@ -23,6 +23,7 @@ export function StatsScreen() {
   const accountId = useValue(accounts.activeId)
   const snapshot = useRow(stats.snapshots, accountId && snapshotId(accountId))
   const failures = useValue(stats.failures)
+  const current = useValue(stats.current)
   const online = useConnectionStatus() === 'online'
   const inForeground = useValue(device.inForeground)
   useFocusEffect(
@@ -33,13 +34,13 @@ export function StatsScreen() {
   if (accountId === null) return null
 
   const failure = failures[accountId]
-  const outdated = !online || Boolean(failure)
+  const isUnavailable = !online || Boolean(failure)
   return (
     <Screen title={t('title')}>
       <ConnectionBanner failure={failure} onRetry={() => void stats.refresh(accountId)} />
       {snapshot ? (
-        <Report accountId={accountId} snapshot={snapshot} outdated={outdated} />
-      ) : outdated ? (
+        <Report accountId={accountId} snapshot={snapshot} outdated={!online || !current[accountId]} />
+      ) : isUnavailable ? (
         <EmptyState icon="stats" title={t('unread')} message={t('unreadHint')} />
       ) : (
         <LoadingState />

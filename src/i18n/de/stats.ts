@@ -1,5 +1,6 @@
 export default {
   title: 'Statistik',
+  upToDate: 'Aktuell',
   asOf: 'Stand: {{date}}',
   unread: 'Die Statistik wurde noch nicht geladen',
   unreadHint: 'Sie kommt vom Server. Einmal geladen, ist sie auch offline zu sehen.',

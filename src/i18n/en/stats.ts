@@ -1,5 +1,6 @@
 export default {
   title: 'Statistics',
+  upToDate: 'Up to date',
   asOf: 'as of {{date}}',
   unread: 'Statistics have not been loaded yet',
   unreadHint: 'They come from the server. Once loaded, they also show offline.',

@@ -1,4 +1,5 @@
 import { entryRef, type Playlist } from '../model/playlist'
+import { statusOf } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
 import { canPlayNow } from '../player/can-play'
 import type { Player, UpNext } from '../player/contract'
@@ -10,19 +11,22 @@ type Services = Pick<PlaybackServices, 'accounts' | 'downloads' | 'progress'> & 
 }
 
 /**
- * Plays one entry and puts the unfinished ones after it at the front of Up Next.
+ * Plays one entry. Of the playlist, Up Next then holds only the unfinished entries after it, at its front.
  * Unless told, it starts with the first that is unfinished and can play now; a finished playlist plays again.
  */
 export function playPlaylist(services: Services, playlist: Playlist, fromIndex?: number): Promise<void> {
+  const { player, progress, upNext } = services
   const refs = playlist.entries.map((entry) => entryRef(playlist.accountId, entry))
-  const isUnfinished = (ref: PlayableRef) =>
-    (services.progress.rows.get(keyOf(ref))?.finishedAtMs ?? null) === null
+  const isUnfinished = (ref: PlayableRef) => statusOf(progress.rows.get(keyOf(ref))) !== 'finished'
   const due = refs.some(isUnfinished) ? refs.filter(isUnfinished) : refs
   const first =
     fromIndex === undefined ? (due.find((ref) => canPlayNow(services, ref)) ?? due[0]) : refs[fromIndex]
   if (!first) return Promise.resolve()
   if (canPlayNow(services, first)) {
-    services.upNext.playNext(refs.slice(refs.indexOf(first) + 1).filter((ref) => due.includes(ref)))
+    const following = refs.slice(refs.indexOf(first) + 1).filter((ref) => due.includes(ref))
+    const keys = new Set(refs.map(keyOf))
+    for (const { ref } of upNext.entries.get()) if (keys.has(keyOf(ref))) upNext.remove(ref)
+    upNext.playNext(following)
   }
-  return services.player.play(first)
+  return player.play(first)
 }
