@@ -10,13 +10,14 @@ import { createPlaylists } from './playlists/create-playlists'
 import { createPodcasts } from './podcasts/create-podcasts'
 import { createEpisodeIndex } from './podcasts/episode-index'
 import type { Ports } from './ports'
+import { createRestore } from './restore/create-restore'
 import { createStats } from './stats/create-stats'
 
 export type Core = Awaited<ReturnType<typeof createCore>>
 
 /** Builds each service from those above it. It waits for local storage, and never for the network. */
 export async function createCore(ports: Ports) {
-  const { base, accounts, sync, progress, bookmarks } = await createSyncCore(ports)
+  const { base, accounts, sync, progress, bookmarks, lossReviews } = await createSyncCore(ports)
   const { store, log } = base
   const playlists = createPlaylists(base, { sync })
   const stats = createStats(base, { accounts, sync, progress })
@@ -30,6 +31,11 @@ export async function createCore(ports: Ports) {
   const podcasts = createPodcasts(base, { ...catalogue, episodes })
   const playback = createPlayback(base, { ...catalogue, ...offline, episodes })
   const automaticDownloads = createAutomaticDownloads(base, { ...catalogue, ...offline, ...playback })
+  const restore = createRestore(
+    base,
+    { ...catalogue, ...offline, ...playback, playlists, episodes, items },
+    lossReviews,
+  )
 
   sync.itemNames.lookUpWith(items.name)
   // Registered after the player's step, so the final sync carries the last second heard.
@@ -46,6 +52,7 @@ export async function createCore(ports: Ports) {
     podcasts,
     playlists,
     stats,
+    restore,
     ...browsing,
     ...playback,
     settings: base.settings,

@@ -4,6 +4,7 @@ import type { Foundation } from './foundation'
 import { createLog } from './log/log'
 import type { Ports } from './ports'
 import { createProgress } from './progress/create-progress'
+import { startLossReviews } from './restore/review-losses'
 import { createSettings } from './settings/settings'
 import { openUserStore } from './store/user-store'
 import { createSync } from './sync/create-sync'
@@ -20,5 +21,6 @@ export async function createSyncCore(ports: Ports) {
   const sync = createSync(base, { accounts })
   const progress = createProgress(base, { accounts, sync })
   const bookmarks = createBookmarks(base, { sync })
-  return { base, accounts, sync, progress, bookmarks }
+  const lossReviews = startLossReviews(base, { accounts, sync })
+  return { base, accounts, sync, progress, bookmarks, lossReviews }
 }

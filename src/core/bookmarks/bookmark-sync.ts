@@ -4,10 +4,14 @@ import { keyOf, refOf } from '../model/refs'
 import type { UserStore } from '../store/user-store'
 import type { SyncPart, UnsentChange } from '../sync/contract'
 import { openEtags } from '../sync/etags'
+import type { Losses } from '../sync/losses'
 import { applyEdits, type BookmarkEdit, type BookmarkRow, type BookmarkTable } from './bookmark-row'
 import type { Bookmark } from './contract'
+import { trackLostBookmarks } from './lost-bookmarks'
 
-export function createBookmarkSync(store: UserStore, { rows, rowOf, save }: BookmarkTable): SyncPart {
+export function createBookmarkSync(store: UserStore, table: BookmarkTable, losses: Losses): SyncPart {
+  const { rows, rowOf, save } = table
+  const noteLosses = trackLostBookmarks(table, losses)
   const etags = openEtags(store, 'bookmarks')
   const bookRows = (accountId: string) =>
     rows.all().filter((row) => row.accountId === accountId && row.episodeId === null)
@@ -21,9 +25,10 @@ export function createBookmarkSync(store: UserStore, { rows, rowOf, save }: Book
     store.transaction(() => {
       for (const [itemId, marks] of byItem) {
         const row = rowOf({ accountId, itemId, episodeId: null })
-        save({ ...row, marks: applyEdits(marks, row.unsent) })
+        const missing = noteLosses(row, marks, etags.unchangedSinceMs(accountId))
+        save({ ...row, marks: applyEdits([...marks, ...missing], row.unsent) })
       }
-      etags.set(accountId, changed.etag)
+      etags.set(accountId, changed.etag, connection.serverNowMs())
     })
   }
 

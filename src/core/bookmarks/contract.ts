@@ -11,9 +11,11 @@ export interface Bookmark {
 
 export interface Bookmarks {
   /** By `keyOf(ref)`, in order of time. */
-  rows: Rows<{ marks: Bookmark[] }>
+  rows: Rows<PlayableRef & { marks: Bookmark[] }>
   /** Leaves a bookmark that is already at that second as it is. */
   add(ref: PlayableRef, positionSec: number, title: string): void
   rename(ref: PlayableRef, timeSec: number, title: string): void
   remove(ref: PlayableRef, timeSec: number): void
+  /** Gives an item's bookmarks to the item that has taken its place. */
+  carryOver(from: PlayableRef, to: PlayableRef): void
 }

@@ -1,4 +1,5 @@
 import type { Foundation } from '../foundation'
+import { bookmarkLossId } from '../model/loss'
 import type { PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
 import { applyEdits, openBookmarkTable } from './bookmark-row'
@@ -8,7 +9,7 @@ import { MAX_BOOKMARK_TITLE_LENGTH, type Bookmarks } from './contract'
 /** The server's bookmarks name no episode, so those of episodes stay on this device. */
 export function createBookmarks({ store }: Foundation, { sync }: { sync: Sync }): Bookmarks {
   const table = openBookmarkTable(store)
-  sync.add(createBookmarkSync(store, table))
+  sync.add(createBookmarkSync(store, table, sync.losses))
 
   const titleAt = (ref: PlayableRef, timeSec: number) =>
     table.rowOf(ref).marks.find((mark) => mark.timeSec === timeSec)?.title ?? null
@@ -21,6 +22,7 @@ export function createBookmarks({ store }: Foundation, { sync }: { sync: Sync })
     const change = { timeSec, title, titleBefore: earlier ? earlier.titleBefore : titleAt(ref, timeSec) }
     const unsent = ref.episodeId ? [] : [...row.unsent.filter((other) => other !== earlier), change]
     table.save({ ...row, marks: applyEdits(row.marks, [change]), unsent })
+    sync.losses.drop(bookmarkLossId(ref, timeSec))
     void sync.push(ref.accountId)
   }
 
@@ -34,5 +36,13 @@ export function createBookmarks({ store }: Foundation, { sync }: { sync: Sync })
       if (titleAt(ref, timeSec) !== null) edit(ref, timeSec, title)
     },
     remove: (ref, timeSec) => edit(ref, timeSec, null),
+    carryOver(from, to) {
+      for (const { timeSec, title } of table.rowOf(from).marks) {
+        if (titleAt(to, timeSec) === null) edit(to, timeSec, title)
+        sync.losses.drop(bookmarkLossId(from, timeSec))
+      }
+      table.save({ ...table.rowOf(from), marks: [], unsent: [] })
+      sync.recount(from.accountId)
+    },
   }
 }

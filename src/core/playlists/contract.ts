@@ -13,6 +13,8 @@ export interface Playlists {
   failures: ReadableAtom<Readonly<Record<string, ServerFailure | null>>>
   /** Gives the new playlist's id. */
   create(accountId: string, libraryId: string, name: string, entries?: PlaylistEntry[]): string
+  /** For one that another device may be making anew as well: the two become one. */
+  recreate(accountId: string, libraryId: string, name: string, entries: PlaylistEntry[]): void
   rename(id: string, name: string): void
   /** At the end unless told. An entry that is already there stays where it is. */
   add(id: string, entry: PlaylistEntry, atIndex?: number): void

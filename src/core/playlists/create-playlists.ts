@@ -3,8 +3,10 @@ import { cleanName, entryKey, nameProblem, type PlaylistEntry } from '../model/p
 import type { Sync } from '../sync/contract'
 import { applyChanges, holds, NO_CHANGES, without, type Changes } from './changes'
 import type { Playlists } from './contract'
+import { trackLostPlaylists } from './lost-playlists'
 import { blankRow, playlistRowSchema, type PlaylistRow } from './playlist-row'
 import { createPlaylistSync } from './playlist-sync'
+import { mergeTwins } from './twins'
 
 function checkedName(typed: string): string {
   const problem = nameProblem(typed)
@@ -20,7 +22,9 @@ function keysWith(entries: PlaylistEntry[], entry: PlaylistEntry, index: number)
 
 export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Playlists {
   const rows = base.store.table('playlists', playlistRowSchema)
-  const { part, failures, isKnown } = createPlaylistSync(base, rows)
+  const watchForTwin = mergeTwins(base, rows, () => playlists)
+  const followServer = trackLostPlaylists(rows, sync.losses, watchForTwin)
+  const { part, failures, isKnown } = createPlaylistSync(base, rows, followServer)
   sync.add(part)
 
   function save(row: PlaylistRow, unsent: Changes) {
@@ -36,7 +40,7 @@ export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Pla
     if (more) save(row, { ...unsent, ...more })
   }
 
-  return {
+  const playlists: Playlists = {
     rows,
     failures,
     isKnown,
@@ -44,6 +48,11 @@ export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Pla
       const row = blankRow(accountId, libraryId, base.ports.device.newId())
       save(row, { ...NO_CHANGES, name: checkedName(name), added: entries })
       return row.id
+    },
+    recreate(accountId, libraryId, name, entries) {
+      const row = { ...blankRow(accountId, libraryId, base.ports.device.newId()), offeredName: name }
+      watchForTwin(row.id)
+      save(row, { ...NO_CHANGES, name, added: entries })
     },
     rename: (id, name) => edit(id, () => ({ name: checkedName(name) })),
     add: (id, entry, atIndex) =>
@@ -66,4 +75,5 @@ export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Pla
       })),
     remove: (id) => edit(id, () => ({ deleted: true })),
   }
+  return playlists
 }

@@ -7,26 +7,38 @@ import type { ServerPlaylist } from '../model/playlist'
 import type { Table } from '../store/table'
 import type { SyncPart, UnsentChange } from '../sync/contract'
 import { openEtags } from '../sync/etags'
+import type { FollowServer } from './lost-playlists'
 import { blankRow, orphaned, rebased, type PlaylistRow } from './playlist-row'
 import { sendChanges } from './send-changes'
+import { isNamesake } from './twins'
 
-export function createPlaylistSync({ store }: Foundation, rows: Table<PlaylistRow>) {
+export function createPlaylistSync(
+  { store }: Foundation,
+  rows: Table<PlaylistRow>,
+  followServer: FollowServer,
+) {
   const etags = openEtags(store, 'playlists')
   const failures = map<Record<string, ServerFailure | null>>({})
   const rowsOf = (accountId: string) => rows.all().filter((row) => row.accountId === accountId)
 
-  function settle(row: PlaylistRow, server: ServerPlaylist | null) {
-    const next = server ? rebased(row, server) : orphaned(row)
-    if (next) rows.set(row.id, next)
-    else rows.remove(row.id)
-  }
+  const replace = (row: PlaylistRow, next: PlaylistRow | null) =>
+    next ? rows.set(row.id, next) : rows.remove(row.id)
+  const settle = (row: PlaylistRow, server: ServerPlaylist | null) =>
+    replace(row, server ? rebased(row, server) : orphaned(row))
 
   function absorb(accountId: string, playlists: ServerPlaylist[]) {
     const unclaimed = new Map(playlists.map((playlist) => [playlist.serverId, playlist]))
+    const knownIds = new Set(rowsOf(accountId).map((row) => row.serverId))
+    // A new playlist under the name of one that is gone is that one, put back by another device.
+    const successorOf = (row: PlaylistRow) =>
+      [...unclaimed.values()].find(
+        (other) => !row.gone && !knownIds.has(other.serverId) && isNamesake(row, other),
+      )
     for (const row of rowsOf(accountId)) {
       if (row.serverId === null) continue
-      settle(row, unclaimed.get(row.serverId) ?? null)
-      unclaimed.delete(row.serverId)
+      const server = unclaimed.get(row.serverId) ?? successorOf(row) ?? null
+      replace(row, followServer(row, playlists, server, etags.unchangedSinceMs(accountId)))
+      if (server) unclaimed.delete(server.serverId)
     }
     for (const playlist of unclaimed.values()) {
       // A new playlist under a name that we offered is ours: the reply to its creation was lost.
@@ -45,7 +57,7 @@ export function createPlaylistSync({ store }: Foundation, rows: Table<PlaylistRo
       if (changed) {
         store.transaction(() => {
           absorb(accountId, changed.reply.playlists)
-          etags.set(accountId, changed.etag)
+          etags.set(accountId, changed.etag, connection.serverNowMs())
         })
       }
       failures.setKey(accountId, null)

@@ -2,6 +2,7 @@ import type { ReadableAtom } from 'nanostores'
 import type { Progress } from '../model/progress'
 import type { PlayableRef } from '../model/refs'
 import type { Rows } from '../store/table'
+import type { ProgressCarrier } from './carry-over'
 
 export type HistoryKind = 'paused' | 'jumped' | 'replaced' | 'elsewhere' | 'finished' | 'unfinished'
 
@@ -28,7 +29,7 @@ export interface Recorder {
 }
 
 /** The only writer of positions and listening time. */
-export interface ProgressKeeper {
+export interface ProgressKeeper extends ProgressCarrier {
   /** By `keyOf(ref)`. The playing row changes every second. */
   rows: Rows<Progress>
   /** Counts the changes that can alter a list: status, order and hiding, but not a position tick. */

@@ -3,6 +3,7 @@ import type { Foundation } from '../foundation'
 import { isNearlyOver, statusOf } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
+import { createProgressCarrier } from './carry-over'
 import type { ProgressKeeper } from './contract'
 import { openLedger } from './ledger'
 import { createOutbox } from './outbox'
@@ -30,6 +31,7 @@ export function createProgress(
   }
 
   return {
+    ...createProgressCarrier(ledger, sync),
     rows: ledger.rows,
     outline: ledger.outline,
     history: ledger.history.rows,

@@ -21,8 +21,8 @@ const IDLE_AFTER_MS = 6_000
 
 /** Progress as a part of the sync: each item is pulled, merged and then pushed, oldest first. */
 export function createOutbox(base: Foundation, accounts: Accounts, sync: Sync, ledger: Ledger) {
-  const puller = createPuller(base, ledger)
-  const pushItem = createPusher(base, accounts, ledger, sync.itemNames)
+  const puller = createPuller(base, ledger, sync.losses)
+  const pushItem = createPusher(base, accounts, ledger, sync)
   const toCheck = new Map<string, PlayableRef>()
   const watched = new Set<string>()
   const { clock, device } = base.ports

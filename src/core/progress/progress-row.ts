@@ -53,3 +53,6 @@ export function blankRow(ref: PlayableRef): ProgressRow {
 export function changedHere(row: ProgressRow, atMs: number, change: Partial<ProgressRow>): ProgressRow {
   return { ...row, updatedAtMs: atMs, dirty: true, revision: row.revision + 1, ...change }
 }
+
+/** The row as one that the server must be given anew. It keeps its time, so that newer listening still stands. */
+export const sentAgain = (row: ProgressRow) => changedHere(row, row.updatedAtMs, { needsOverwrite: true })

@@ -11,11 +11,13 @@ import type { Foundation } from '../foundation'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
 import { atOnce, collect, each, sorted, type Work } from '../model/work'
 import { openEtags } from '../sync/etags'
+import type { Losses } from '../sync/losses'
 import { createUrgentSlicer } from '../time/slicer'
 import { finishRulesFor } from './finish-rules'
 import type { Ledger } from './ledger'
+import { trackLostPlaces } from './lost-places'
 import { merge } from './merge'
-import { blankRow, type ProgressRow } from './progress-row'
+import type { ProgressRow } from './progress-row'
 
 const MERGED_AT_ONCE = 25
 /** A Play or seek that the server has not answered for by then counts as the listener's newest place. */
@@ -43,9 +45,10 @@ export const newestByKey = (accountId: string, records: ServerProgress[]) =>
   atOnce(keepNewest(accountId, records))
 
 /** Brings the server's records into the ledger. */
-export function createPuller(base: Foundation, ledger: Ledger) {
+export function createPuller(base: Foundation, ledger: Ledger, losses: Losses) {
   const inSlices = createUrgentSlicer(base)
   const etags = openEtags(base.store, 'progress')
+  const lostPlaces = trackLostPlaces(ledger, losses)
   const unanswered = new Map<string, { sinceMs: number; askedAtMs: number }>()
 
   function uninformedSinceMs(ref: PlayableRef): number | undefined {
@@ -63,6 +66,7 @@ export function createPuller(base: Foundation, ledger: Ledger) {
   ) {
     const ref = refOf({ accountId, ...record })
     const moment = { nowMs, finishRules, uninformedSinceMs: uninformedSinceMs(ref) }
+    lostPlaces.recordFound(ledger.rowOf(ref), record)
     const { row, history } = merge(ledger.rowOf(ref), record, moment)
     ledger.put(row, history)
   }
@@ -93,19 +97,11 @@ export function createPuller(base: Foundation, ledger: Ledger) {
     return yield* collect(ledger.rows.all(), (row) => (isAbsent(row) ? row : null))
   }
 
-  /** A record goes when someone discards it, and also when its item is deleted, which may still be downloaded. */
   async function takeAbsence(connection: Connection, ref: PlayableRef) {
-    if (!ledger.rowOf(ref).seen) return
-    const discarded = await isOnServer(connection, ref)
-    ledger.change(() => {
-      const row = ledger.rowOf(ref)
-      if (row.dirty || !discarded) return ledger.put({ ...row, seen: null, hiddenUnsent: false })
-      const { positionSec, updatedAtMs } = row
-      ledger.put(
-        blankRow(ref),
-        positionSec > 0 ? { kind: 'replaced', positionSec, toSec: 0, atMs: updatedAtMs } : null,
-      )
-    })
+    const { seen, dirty } = ledger.rowOf(ref)
+    if (!seen && !dirty) return
+    const isItemOnServer = seen !== null && (await isOnServer(connection, ref))
+    ledger.change(() => lostPlaces.recordMissing(ledger.rowOf(ref), isItemOnServer))
   }
 
   return {

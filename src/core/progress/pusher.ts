@@ -5,7 +5,7 @@ import { reportSessions, type SessionReport } from '../api/listening-sessions'
 import { fetchProgress, overwriteProgress, sendHidden } from '../api/progress'
 import type { Foundation } from '../foundation'
 import { keyOf, type PlayableRef } from '../model/refs'
-import type { ItemNames } from '../sync/item-names'
+import type { Sync } from '../sync/contract'
 import type { Ledger } from './ledger'
 import type { ProgressRow } from './progress-row'
 import type { ListeningSession } from './sessions'
@@ -20,7 +20,7 @@ export function createPusher(
   { store }: Foundation,
   accounts: Accounts,
   ledger: Ledger,
-  itemNames: ItemNames,
+  { itemNames, receipts }: Sync,
 ) {
   const amend = (ref: PlayableRef, change: (row: ProgressRow) => Partial<ProgressRow>) =>
     ledger.change(() => ledger.put({ ...ledger.rowOf(ref), ...change(ledger.rowOf(ref)) }))
@@ -73,7 +73,12 @@ export function createPusher(
       const batch = reports.slice(start, start + SESSIONS_PER_REQUEST)
       const results = await reportSessions(connection, accounts.deviceInfo, batch)
       const accepted = new Set(results.filter((result) => result.accepted).map(({ id }) => id))
-      ledger.change(() => sessions.filter(({ id }) => accepted.has(id)).forEach(ledger.sessions.accepted))
+      ledger.change(() => {
+        sessions.filter(({ id }) => accepted.has(id)).forEach(ledger.sessions.accepted)
+        batch
+          .filter(({ id }) => accepted.has(id))
+          .forEach((report) => receipts.add(connection.accountId, report))
+      })
       if (accepted.size < batch.length) throw itemIsGone()
       movedPosition ||= results.some((result) => result.movedPosition)
     }

@@ -92,6 +92,16 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
       for (const session of table.all()) if (keyOf(session) === keyOf(ref)) table.remove(rowId(session))
     },
 
+    /** Each keeps its id, so that a total which the server has had is not counted again. */
+    moveUnsent(from: PlayableRef, to: PlayableRef) {
+      for (const session of table.all().filter((row) => keyOf(row) === keyOf(from))) {
+        const moved = { ...session, ...to }
+        if (openId === rowId(session)) openId = null
+        table.remove(rowId(session))
+        if (session.unsent) table.set(rowId(moved), moved)
+      }
+    },
+
     sending(session: ListeningSession) {
       // A copy that is already in doubt stays so, whatever becomes of this one.
       if (session.inDoubtSec !== null && openId === rowId(session)) openId = null

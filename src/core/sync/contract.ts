@@ -3,6 +3,8 @@ import type { Connection } from '../api/connection'
 import type { ServerFailure } from '../api/errors'
 import type { PlayableRef } from '../model/refs'
 import type { ItemNames } from './item-names'
+import type { Losses } from './losses'
+import type { Receipts } from './receipts'
 
 /** How the latest run since the start went. A failure is null when it was not the server's. */
 export type LastRun = { outcome: 'none' | 'succeeded' } | { outcome: 'failed'; failure: ServerFailure | null }
@@ -57,6 +59,8 @@ export interface Sync {
   state(accountId: string): ReadableAtom<SyncState>
   changes(accountId: string): ReadableAtom<readonly ListedChange[]>
   itemNames: ItemNames
+  losses: Losses
+  receipts: Receipts
   add(part: SyncPart): void
   /** Updates the list of changes without sending. */
   recount(accountId: string): void

@@ -5,6 +5,8 @@ import type { Foundation } from '../foundation'
 import { createAccountSync } from './account-sync'
 import type { ListedChange, Sync, SyncPart, SyncState } from './contract'
 import { openItemNames } from './item-names'
+import { openLosses } from './losses'
+import { openReceipts } from './receipts'
 
 const NO_CHANGES = atom<readonly ListedChange[]>([])
 const NEVER_SYNCED = atom<SyncState>({
@@ -46,6 +48,8 @@ export function createSync(base: Foundation, { accounts }: { accounts: Accounts 
 
   return {
     itemNames,
+    losses: openLosses(base.store),
+    receipts: openReceipts(base.store),
     state: (accountId) => syncs.get(accountId)?.state ?? NEVER_SYNCED,
     changes: (accountId) => syncs.get(accountId)?.changes ?? NO_CHANGES,
     add: (part) => void parts.push(part),

@@ -1,0 +1,71 @@
+import { placeLossId } from '../model/loss'
+import { statusOf } from '../model/progress'
+import { keyOf, refOf, type PlayableRef } from '../model/refs'
+import type { Sync } from '../sync/contract'
+import type { Ledger } from './ledger'
+import { blankRow, sentAgain, type ProgressRow } from './progress-row'
+
+export interface ProgressCarrier {
+  /** Moves the place, mark, history and unsent listening time. A newer place in `to` stands. */
+  carryOver(from: PlayableRef, to: PlayableRef, durationSec: number): void
+  /** Whether the server's record went with its item, so that the place is on this device alone. */
+  isOnlyHere(ref: PlayableRef): boolean
+  /** Sends such a place, dated as it was. */
+  sendAgain(ref: PlayableRef): void
+}
+
+const isStarted = (row: ProgressRow) => statusOf(row) !== 'not-started'
+
+function withPlaceOf(target: ProgressRow, source: ProgressRow, durationSec: number): ProgressRow {
+  const { positionSec, finishedAtMs, finishedFromSec, updatedAtMs } = source
+  // Another device that has carried over hides the old item, which says nothing of the new one.
+  const hidden = source.hidden && (target.hidden || !isStarted(target))
+  const place = { positionSec, finishedAtMs, finishedFromSec, updatedAtMs, hidden }
+  return sentAgain({ ...target, ...place, durationSec, conflict: null })
+}
+
+/** An item whose files are missing keeps its record, which would stay in Continue listening on every device. */
+function leftBehind(source: ProgressRow, to: PlayableRef): ProgressRow {
+  if (!source.seen || source.accountId !== to.accountId) return blankRow(source)
+  return { ...source, dirty: false, needsOverwrite: false, conflict: null, hidden: true, hiddenUnsent: true }
+}
+
+export function createProgressCarrier(ledger: Ledger, sync: Sync): ProgressCarrier {
+  function carry(from: PlayableRef, to: PlayableRef, durationSec: number) {
+    const [source, target] = [ledger.rowOf(from), ledger.rowOf(to)]
+    for (const entry of ledger.history.rows.get(keyOf(from))?.entries ?? [])
+      ledger.history.add(keyOf(to), entry)
+    ledger.history.rows.remove(keyOf(from))
+    ledger.sessions.moveUnsent(from, refOf(to))
+    sync.losses.drop(placeLossId(from))
+    if (!isStarted(source)) return source.dirty && ledger.put(leftBehind(source, to))
+
+    const sourceStands = !isStarted(target) || source.updatedAtMs >= target.updatedAtMs
+    const [newer, older] = sourceStands ? [source, target] : [target, source]
+    const isWorthKeeping = older.positionSec > 0 && older.positionSec !== newer.positionSec
+    const olderPlace = { positionSec: older.positionSec, toSec: newer.positionSec, atMs: older.updatedAtMs }
+    ledger.put(leftBehind(source, to))
+    ledger.put(
+      sourceStands ? withPlaceOf(target, source, durationSec) : target,
+      isWorthKeeping ? { kind: 'replaced', ...olderPlace } : null,
+    )
+  }
+
+  function isOnlyHere(ref: PlayableRef) {
+    const row = ledger.rows.get(keyOf(ref))
+    return !!row && !row.seen && !row.dirty && isStarted(row) && !sync.losses.rows.get(placeLossId(ref))
+  }
+
+  return {
+    isOnlyHere,
+    carryOver(from, to, durationSec) {
+      ledger.change(() => carry(from, to, durationSec))
+      sync.recount(from.accountId)
+      void sync.push(to.accountId)
+    },
+    sendAgain(ref) {
+      ledger.change(() => isOnlyHere(ref) && ledger.put(sentAgain(ledger.rowOf(ref))))
+      void sync.push(ref.accountId)
+    },
+  }
+}

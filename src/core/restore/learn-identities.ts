@@ -1,0 +1,70 @@
+import type { Foundation } from '../foundation'
+import type { Episode, ItemDetail, ItemSummary } from '../model/item'
+import { itemKeyOf, keyOf, type PlayableRef } from '../model/refs'
+import { each, type Work } from '../model/work'
+import type { RunInSlices } from '../time/slicer'
+import type { Belonging } from './belongings'
+import { identityOf, identityOfEntry } from './identity'
+import type { SavedIdentities } from './saved-identities'
+import type { RestoreServices } from './services'
+
+/** Saves what each item is while that is still known: the library's copy forgets an item when the server does. */
+export function createIdentityLearner(
+  { ports }: Foundation,
+  { accounts, items, libraries, downloads, episodes }: RestoreServices,
+  identities: SavedIdentities,
+  inSlices: RunInSlices,
+) {
+  const lastSources = new Map<string, ItemSummary | Episode>()
+  const triedShowKeys = new Set<string>()
+  const episodeIndexes = new WeakMap<ItemDetail, Map<string, Episode>>()
+
+  function episodeIn(show: ItemDetail | null, episodeId: string) {
+    if (!show) return undefined
+    const index = episodeIndexes.get(show) ?? new Map(show.episodes.map((episode) => [episode.id, episode]))
+    episodeIndexes.set(show, index)
+    return index.get(episodeId)
+  }
+
+  function learn({ ref, entry }: Belonging, nowMs: number, show = libraries.details.inMemory(ref)) {
+    const item = items.summary(ref) ?? show
+    const episode = ref.episodeId
+      ? (episodeIn(show, ref.episodeId) ??
+        episodes.known(ref)?.episode ??
+        episodeIn(downloads.kept(ref), ref.episodeId))
+      : null
+    if (item && episode !== undefined) {
+      // The server may empty an item whose files are missing.
+      const isSpoilt = item.unplayable !== null && identities.get(ref) !== undefined
+      if (isSpoilt || lastSources.get(keyOf(ref)) === (episode ?? item)) return
+      lastSources.set(keyOf(ref), episode ?? item)
+      identities.set(ref, identityOf(item, episode, nowMs))
+    } else if (entry && !identities.get(ref)) identities.set(ref, identityOfEntry(entry, nowMs))
+  }
+
+  function* learnAll(belongings: Belonging[], nowMs: number, show?: ItemDetail): Work<void> {
+    yield* each(belongings, (belonging) => learn(belonging, nowMs, show))
+    yield* identities.save()
+  }
+
+  const needsShow = (ref: PlayableRef) =>
+    ref.episodeId !== null && !triedShowKeys.has(itemKeyOf(ref)) && !identities.get(ref)
+
+  const nowMsOf = (accountId: string) => accounts.connection(accountId).serverNowMs()
+
+  return {
+    learnFromMemory: (accountId: string, belongings: Belonging[]) =>
+      inSlices(learnAll(belongings, nowMsOf(accountId))),
+
+    /** Episodes finished on other devices are named only in their show's details. */
+    async learnFromShows(accountId: string, belongings: Belonging[]) {
+      for (const { ref } of belongings) {
+        if (ports.device.connection.get() !== 'unmetered' || !needsShow(ref)) continue
+        triedShowKeys.add(itemKeyOf(ref))
+        const show = await libraries.details.get(ref).catch(() => null)
+        const ofShow = belongings.filter((other) => other.ref.itemId === ref.itemId)
+        if (show) await inSlices(learnAll(ofShow, nowMsOf(accountId), show))
+      }
+    },
+  }
+}

@@ -1,0 +1,39 @@
+import { keyOf } from '../model/refs'
+import type { Belonging } from './belongings'
+import type { RestoreServices } from './services'
+import { singleRowId, type RestoreTables } from './tables'
+
+/** The saved account that this one has taken the place of, as after a reinstall. */
+export const previousAccountOf = ({ accounts }: RestoreServices, accountId: string) =>
+  accounts.rows.get((accounts.rows.get(accountId) as { replacesId?: string })?.replacesId ?? '')
+
+export function agreedPreviousId(
+  services: RestoreServices,
+  { replacements }: RestoreTables,
+  accountId: string,
+): string | null {
+  const state = replacements.get(singleRowId(accountId))?.state ?? 'declined'
+  return state === 'declined' ? null : (previousAccountOf(services, accountId)?.id ?? null)
+}
+
+/** The previous account goes once it holds nothing. Until then its items are looked for as the library changes. */
+export async function concludeReplacement(
+  { accounts, downloads }: RestoreServices,
+  { moves, replacements }: RestoreTables,
+  { accountId, previousId }: { accountId: string; previousId: string },
+  previousBelongings: Belonging[],
+) {
+  const rowId = singleRowId(accountId)
+  const row = replacements.get(rowId)
+  const stateOf = ({ ref }: Belonging) => moves.get(keyOf(ref))?.state
+  const left = previousBelongings.filter(
+    (held) => stateOf(held) !== 'done' || downloads.rows.get(keyOf(held.ref)),
+  )
+  if (!row || left.some((held) => stateOf(held) === 'proposed' || stateOf(held) === 'accepted')) return
+  if (left.length > 0) {
+    const state = row.state === 'accepted' ? 'partly-done' : row.state
+    return replacements.update(rowId, { state, unmatchedCount: left.length })
+  }
+  await accounts.remove(previousId)
+  replacements.remove(rowId)
+}
