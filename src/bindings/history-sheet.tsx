@@ -14,6 +14,8 @@ const ICONS = {
   elsewhere: 'device',
   finished: 'finished',
   unfinished: 'refresh',
+  ended: 'finished',
+  reopened: 'refresh',
 } as const satisfies Record<HistoryKind, string>
 
 export function HistorySheet(props: PlaceSheetProps) {

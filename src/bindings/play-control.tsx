@@ -1,6 +1,6 @@
-import { resumePositionSec, shareHeard } from '@/core/model/progress'
+import { percentHeard, resumePositionSec } from '@/core/model/progress'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
-import { wantsSound } from '@/core/player/contract'
+import { wantsSound } from '@/core/playback/contract'
 import { useFormat, useTranslation } from '@/i18n'
 import { Button, IconButton } from '@/ui'
 import { useCore } from './core-context'
@@ -33,10 +33,12 @@ export function PlayControl({ playableRef, durationSec, title, compact, underOff
   const speed = useSelected(player.speed, () => player.speedOf(playableRef))
   const canPlay = useCanPlay(playableRef)
   const percent = useRowPart(progress.rows, key, (row) =>
-    resumePositionSec(row) > 0 ? Math.ceil(shareHeard(row) * 100) : 0,
+    resumePositionSec(row) > 0 ? percentHeard(row) : 0,
   )
   const timeLeft = useRowPart(progress.rows, compact ? null : key, (row) =>
-    resumePositionSec(row) > 0 ? format.duration((durationSec - resumePositionSec(row)) / speed) : null,
+    resumePositionSec(row) > 0
+      ? format.duration(Math.max(durationSec - resumePositionSec(row), 0) / speed)
+      : null,
   )
   const offered = useRowPart(progress.rows, underOffer ? key : null, (row) => Boolean(row?.conflict))
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { shareHeard, statusOf } from '@/core/model/progress'
+import { percentHeard, statusOf } from '@/core/model/progress'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
 import { ProgressBar, space, Text } from '@/ui'
@@ -12,7 +12,7 @@ export function ProgressLine({ playableRef }: { playableRef: PlayableRef }) {
   const format = useFormat()
   const row = useRow(useCore().progress.rows, keyOf(playableRef))
   const status = statusOf(row)
-  const share = status === 'finished' ? 1 : shareHeard(row)
+  const share = status === 'finished' ? 1 : percentHeard(row) / 100
   return (
     <View style={styles.line}>
       <ProgressBar value={share} label={t('progress')} />

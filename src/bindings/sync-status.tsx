@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
-import { wantsSound } from '@/core/player/contract'
+import { wantsSound } from '@/core/playback/contract'
 import { useFormat, useTranslation } from '@/i18n'
 import { dotted, Icon, makeStyles, radius, Row, space, Tap, TARGET, Text, type IconName } from '@/ui'
 import { useCore } from './core-context'

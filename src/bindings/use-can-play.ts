@@ -1,5 +1,5 @@
 import { keyOf, type PlayableRef } from '@/core/model/refs'
-import { canPlayNow } from '@/core/player/can-play'
+import { canPlayNow } from '@/core/playback/can-play'
 import { useCore } from './core-context'
 import { useRowPart, useValue } from './use-value'
 

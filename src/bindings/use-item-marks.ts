@@ -1,4 +1,4 @@
-import { shareHeard, statusOf } from '@/core/model/progress'
+import { percentHeard, showsAsFinished } from '@/core/model/progress'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
 import type { IconName } from '@/ui'
@@ -15,7 +15,7 @@ export function useItemMarks(ref: PlayableRef): { share: number; badge?: IconNam
   const format = useFormat()
 
   const percent = useRowPart(progress.rows, keyOf(ref), (row) =>
-    statusOf(row) === 'finished' ? FINISHED : Math.ceil(shareHeard(row) * 100),
+    showsAsFinished(row) ? FINISHED : percentHeard(row),
   )
   const downloaded = useIsDownloaded(ref)
 

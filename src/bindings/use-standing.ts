@@ -1,10 +1,15 @@
-import { statusOf } from '@/core/model/progress'
+import { isMarkedFinished, showsAsFinished } from '@/core/model/progress'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { useCore } from './core-context'
 import { useRowPart, useSelected } from './use-value'
 
 export function useIsFinished(ref: PlayableRef): boolean {
-  return useRowPart(useCore().progress.rows, keyOf(ref), (row) => statusOf(row) === 'finished')
+  return useRowPart(useCore().progress.rows, keyOf(ref), showsAsFinished)
+}
+
+/** An item in its credits shows as finished, and can still be marked so for the server. */
+export function useIsMarkedFinished(ref: PlayableRef): boolean {
+  return useRowPart(useCore().progress.rows, keyOf(ref), isMarkedFinished)
 }
 
 export function useIsDownloaded(ref: PlayableRef): boolean {

@@ -5,7 +5,7 @@ import { createItems } from './items/create-items'
 import { createBrowsing } from './library/create-browsing'
 import { createLibraries } from './library/create-libraries'
 import { createShowPreferences } from './library/show-preferences'
-import { createPlayback } from './player/create-playback'
+import { createPlayback } from './playback/create-playback'
 import { createPlaylists } from './playlists/create-playlists'
 import { createPodcasts } from './podcasts/create-podcasts'
 import { createEpisodeIndex } from './podcasts/episode-index'
@@ -29,7 +29,7 @@ export async function createCore(ports: Ports) {
   const episodes = createEpisodeIndex(base, { ...catalogue, ...offline })
   const items = createItems({ libraries, episodes, ...offline, ...browsing })
   const podcasts = createPodcasts(base, { ...catalogue, episodes })
-  const playback = createPlayback(base, { ...catalogue, ...offline, episodes })
+  const playback = createPlayback(base, { ...catalogue, ...offline, items, episodes })
   const automaticDownloads = createAutomaticDownloads(base, { ...catalogue, ...offline, ...playback })
   const restore = createRestore(
     base,

@@ -91,13 +91,13 @@ test('an unsupported codec starts a server transcode at the saved position', asy
   expect(heard().positionSec - heard().playedSec).toBeCloseTo(120)
 })
 
-test('a transcode that runs ahead of its playlist is started that much earlier, and still ends', async () => {
+test('a transcode is played in the item’s own time, and ends', async () => {
   const { device, player, play, wait, heard, row, control } = await createListener()
   control.listen('lossless', { toSec: 215, listenedSec: 215 })
   device.core.progress.check(device.ref('lossless'))
   await wait(1)
   await play('lossless', 2)
-  expect([heard().positionSec, player.positionSec.get()]).toEqual([expect.closeTo(212), expect.closeTo(217)])
+  expect([heard().positionSec, player.positionSec.get()]).toEqual([expect.closeTo(217), expect.closeTo(217)])
   await wait(30)
   expect(row('lossless').finishedAtMs).not.toBeNull()
 })

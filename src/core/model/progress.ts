@@ -36,23 +36,40 @@ type Extent = Pick<Progress, 'positionSec' | 'durationSec' | 'finishedAtMs'> &
 
 const SHOWN_AS_FINISHED_FROM = 0.98
 
-export function shareHeard(progress: Extent | undefined): number {
+function shareHeard(progress: Extent | undefined): number {
   if (!progress || progress.durationSec <= 0) return 0
   return Math.min(1, progress.positionSec / progress.durationSec)
 }
+
+/** Rounded up, so that an item which has been begun never reads 0%. */
+export const percentHeard = (progress: Extent | undefined) => Math.ceil(shareHeard(progress) * 100)
 
 export function isNearlyOver(progress: Extent): boolean {
   return shareHeard(progress) >= SHOWN_AS_FINISHED_FROM
 }
 
-export function statusOf(progress: Extent | undefined): ListeningStatus {
-  if (!progress) return 'not-started'
-  if (progress.finishedAtMs !== null || isNearlyOver(progress)) return 'finished'
-  if (progress.positionSec > (progress.finishedFromSec ?? Infinity)) return 'finished'
-  return progress.positionSec > 0 ? 'in-progress' : 'not-started'
+/** By a mark or by the true end. Play then starts over. */
+export function isMarkedFinished(progress: Pick<Progress, 'finishedAtMs'> | undefined): boolean {
+  return progress !== undefined && progress.finishedAtMs !== null
 }
 
-/** Where Play starts. An item that only shows as finished keeps its place. */
+/** Also in the credits, and past the library's own threshold. Such an item keeps its place. */
+export function showsAsFinished(progress: Extent | undefined): boolean {
+  if (!progress) return false
+  const isPastThreshold = progress.positionSec > (progress.finishedFromSec ?? Infinity)
+  return isMarkedFinished(progress) || isNearlyOver(progress) || isPastThreshold
+}
+
+export function statusOf(progress: Extent | undefined): ListeningStatus {
+  if (showsAsFinished(progress)) return 'finished'
+  return progress && progress.positionSec > 0 ? 'in-progress' : 'not-started'
+}
+
 export function resumePositionSec(progress: Extent | undefined): number {
-  return !progress || progress.finishedAtMs !== null ? 0 : progress.positionSec
+  return !progress || isMarkedFinished(progress) ? 0 : progress.positionSec
+}
+
+/** The conflict, while another device's place is the newer one and the listener has yet to settle it. */
+export function overtakingConflict(progress: Pick<Progress, 'conflict'> | undefined): Conflict | null {
+  return progress?.conflict?.newer === 'there' ? progress.conflict : null
 }

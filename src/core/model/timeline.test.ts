@@ -13,11 +13,11 @@ test('any position survives the trip to a file and back', () => {
   fc.assert(trip, { seed: 1 })
 })
 
-test('the border of two files belongs to the later one, and the end to the last', () => {
+test('the border of two files belongs to the later one, and all past the end to the last', () => {
   const parts = [{ durationSec: 30.01 }, { durationSec: 30 }]
   expect([30, 99].map((sec) => placeAt(parts, sec))).toEqual([
     { index: 1, offsetSec: 0 },
-    { index: 1, offsetSec: 30 },
+    { index: 1, offsetSec: expect.closeTo(68.99) },
   ])
 })
 

@@ -19,12 +19,12 @@ export const isLargeJump = (fromSec: number, toSec: number) => Math.abs(toSec - 
 // Chapter marks and file lengths are rounded differently, and a file's last instant is not worth loading.
 const BORDER_SEC = 0.05
 
-/** A position on the border of two parts belongs to the later one. */
+/** A position on the border of two parts belongs to the later one. The last part may be longer than it says. */
 export function placeAt(parts: Parts, positionSec: number): PlaceInParts {
   let offsetSec = positionSec
   for (const [index, { durationSec }] of parts.entries()) {
     if (offsetSec < durationSec - BORDER_SEC || index === parts.length - 1) {
-      return { index, offsetSec: clampPosition(offsetSec, durationSec) }
+      return { index, offsetSec: Math.max(offsetSec, 0) }
     }
     offsetSec -= durationSec
   }
@@ -32,6 +32,5 @@ export function placeAt(parts: Parts, positionSec: number): PlaceInParts {
 }
 
 export function positionAt(parts: Parts, { index, offsetSec }: PlaceInParts): number {
-  const startSec = parts.slice(0, index).reduce((sum, part) => sum + part.durationSec, 0)
-  return startSec + clampPosition(offsetSec, parts[index]?.durationSec ?? 0)
+  return parts.slice(0, index).reduce((sum, part) => sum + part.durationSec, 0) + offsetSec
 }

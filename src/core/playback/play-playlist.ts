@@ -1,9 +1,10 @@
 import { entryRef, type Playlist } from '../model/playlist'
 import { statusOf } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
-import { canPlayNow } from '../player/can-play'
-import type { Player, UpNext } from '../player/contract'
-import type { PlaybackServices } from '../player/services'
+import { canPlayNow } from './can-play'
+import type { Player } from './contract'
+import type { UpNext } from './up-next/queue'
+import type { PlaybackServices } from './services'
 
 type Services = Pick<PlaybackServices, 'accounts' | 'downloads' | 'progress'> & {
   player: Player

@@ -1,10 +1,39 @@
 import type { ReadableAtom } from 'nanostores'
 import type { Progress } from '../model/progress'
 import type { PlayableRef } from '../model/refs'
+import type { Unsubscribe } from '../model/signal'
 import type { Rows } from '../store/table'
 import type { ProgressCarrier } from './carry-over'
 
-export type HistoryKind = 'paused' | 'jumped' | 'replaced' | 'elsewhere' | 'finished' | 'unfinished'
+export const HISTORY_KINDS = [
+  'paused',
+  'jumped',
+  'replaced',
+  'elsewhere',
+  /** Marked by the listener. */
+  'finished',
+  'unfinished',
+  /** Heard to the true end. */
+  'ended',
+  /** Playing or seeking cleared the mark. */
+  'reopened',
+] as const
+export type HistoryKind = (typeof HISTORY_KINDS)[number]
+
+/** Whether a write came through a recorder, or from anywhere else: a mark, a choice, another device. */
+export type Origin = 'player' | 'outside'
+
+export interface PlaceChange {
+  before: Progress | undefined
+  after: Progress
+  origin: Origin
+}
+
+/** What Undo puts back. */
+export type ProgressSnapshot = Pick<
+  Progress,
+  'positionSec' | 'durationSec' | 'finishedAtMs' | 'finishedFromSec' | 'hidden'
+>
 
 export interface HistoryEntry {
   kind: HistoryKind
@@ -14,7 +43,7 @@ export interface HistoryEntry {
   atMs: number
 }
 
-/** The player's pen for one loaded item. It decides when to save and when to wake the sync. */
+/** Writes what the player does with one item. It decides when to save and when to wake the sync. */
 export interface Recorder {
   /** Play was pressed. It records nothing, but asks the server whether another device has gone further. */
   started(): void
@@ -26,6 +55,10 @@ export interface Recorder {
   stopped(): void
   /** The true end was reached. */
   ended(): void
+  /** The item has turned out to have another length. */
+  resized(durationSec: number): void
+  /** The listener took back what was done since the snapshot. */
+  restored(snapshot: ProgressSnapshot): void
 }
 
 /** The only writer of positions and listening time. */
@@ -36,6 +69,8 @@ export interface ProgressKeeper extends ProgressCarrier {
   outline: ReadableAtom<number>
   /** By `keyOf(ref)`, newest first. */
   history: Rows<{ entries: HistoryEntry[] }>
+  /** Reports each change of a place or a mark, and each new conflict, once it has been saved. */
+  onPlaceChanged(listener: (change: PlaceChange) => void): Unsubscribe
   record(ref: PlayableRef, durationSec: number): Recorder
   /** Asks the server whether another device has moved this item. */
   check(ref: PlayableRef): void

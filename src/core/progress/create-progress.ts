@@ -1,6 +1,6 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
-import { isNearlyOver, statusOf } from '../model/progress'
+import { isMarkedFinished, isNearlyOver, showsAsFinished } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
 import { createProgressCarrier } from './carry-over'
@@ -35,6 +35,7 @@ export function createProgress(
     rows: ledger.rows,
     outline: ledger.outline,
     history: ledger.history.rows,
+    onPlaceChanged: ledger.onPlaceChanged,
     check: outbox.check,
     hasUnsent: outbox.hasUnsent,
 
@@ -50,14 +51,15 @@ export function createProgress(
 
     markFinished: (ref, durationSec) =>
       edit(ref, (row, atMs) => {
-        if (row.finishedAtMs !== null) return
+        if (isMarkedFinished(row)) return
         mark(row, atMs, { finishedAtMs: atMs, durationSec: durationSec || row.durationSec })
       }),
 
     markUnfinished: (ref) =>
       edit(ref, (row, atMs) => {
-        if (statusOf(row) !== 'finished') return
-        mark(row, atMs, { finishedAtMs: null, positionSec: isNearlyOver(row) ? 0 : row.positionSec })
+        if (!showsAsFinished(row)) return
+        const positionSec = isNearlyOver(row) ? 0 : row.positionSec
+        mark(row, atMs, { finishedAtMs: null, finishedFromSec: null, positionSec })
       }),
 
     setHidden: (ref, hidden) => edit(ref, (row) => ledger.put({ ...row, hidden, hiddenUnsent: true })),

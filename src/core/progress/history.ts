@@ -1,11 +1,13 @@
 import * as v from 'valibot'
 import type { UserStore } from '../store/user-store'
-import type { HistoryEntry } from './contract'
+import { HISTORY_KINDS, type HistoryEntry, type HistoryKind } from './contract'
 
 const MAX_ENTRIES = 100
+const SAME_PLACE_SEC = 0.01
+const PLACES_LEFT: HistoryKind[] = ['jumped', 'replaced', 'elsewhere']
 
 const entrySchema = v.object({
-  kind: v.picklist(['paused', 'jumped', 'replaced', 'elsewhere', 'finished', 'unfinished']),
+  kind: v.picklist(HISTORY_KINDS),
   positionSec: v.number(),
   toSec: v.nullable(v.number()),
   atMs: v.number(),
@@ -16,9 +18,8 @@ export function openHistory(store: UserStore) {
   return {
     rows,
     add(key: string, entry: HistoryEntry) {
-      const [latest, ...older] = rows.get(key)?.entries ?? []
-      const repeats = latest?.kind === entry.kind && latest.positionSec === entry.positionSec
-      const entries = latest && !repeats ? [entry, latest, ...older] : [entry, ...older]
+      const earlier = rows.get(key)?.entries ?? []
+      const entries = [entry, ...earlier.filter((other) => !supersedes(entry, other))]
       entries.sort((a, b) => b.atMs - a.atMs)
       if (entries.length > MAX_ENTRIES) entries.splice(leastMissed(entries), 1)
       rows.set(key, { entries })
@@ -30,4 +31,11 @@ export function openHistory(store: UserStore) {
 function leastMissed(entries: HistoryEntry[]): number {
   const oldestPause = entries.map(({ kind }) => kind).lastIndexOf('paused')
   return oldestPause >= MAX_ENTRIES / 2 ? oldestPause : entries.length - 1
+}
+
+/** One move is seen from several sides: as a pause, a jump and a conflict. It is listed once. */
+function supersedes(entry: HistoryEntry, other: HistoryEntry): boolean {
+  if (Math.abs(entry.positionSec - other.positionSec) > SAME_PLACE_SEC) return false
+  if (other.kind === entry.kind || other.kind === 'paused') return true
+  return PLACES_LEFT.includes(entry.kind) && PLACES_LEFT.includes(other.kind)
 }

@@ -1,9 +1,11 @@
 import { atom } from 'nanostores'
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
-import { statusOf } from '../model/progress'
+import { isMarkedFinished, overtakingConflict, statusOf, type Place } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
-import type { HistoryEntry } from './contract'
+import { createSignal } from '../model/signal'
+import { isLargeJump } from '../model/timeline'
+import type { HistoryEntry, Origin, PlaceChange } from './contract'
 import { openHistory } from './history'
 import { blankRow, changedHere, progressRowSchema, type ProgressRow } from './progress-row'
 import { openSessions, roundedSec } from './sessions'
@@ -14,6 +16,21 @@ interface Heard {
   positionSec: number
   listenedSec: number
   atMs: number
+}
+
+function movesPlace(before: ProgressRow | undefined, after: ProgressRow): boolean {
+  return (
+    (before?.positionSec ?? 0) !== after.positionSec ||
+    (before?.finishedAtMs ?? null) !== after.finishedAtMs ||
+    (overtakingConflict(after) !== null && overtakingConflict(before) === null)
+  )
+}
+
+/** Whatever the player does, a mark that it clears and a place that it leaves far behind stay in History. */
+function entryForLeaving(row: ProgressRow, to: Place): HistoryEntry | null {
+  const move = { positionSec: row.positionSec, toSec: to.positionSec, atMs: to.atMs }
+  if (isMarkedFinished(row)) return { kind: 'reopened', ...move }
+  return isLargeJump(row.positionSec, to.positionSec) ? { kind: 'jumped', ...move } : null
 }
 
 export type Ledger = ReturnType<typeof openLedger>
@@ -27,19 +44,29 @@ export function openLedger(base: Foundation, accounts: Accounts) {
   const outline = atom(0)
   const isUnsent = (row: ProgressRow) => row.dirty || row.hiddenUnsent
   const unsentKeys = new Set(rows.all().filter(isUnsent).map(keyOf))
+  const placeChanges = createSignal<PlaceChange>()
+  const unreported: PlaceChange[] = []
+  let depth = 0
   let unsaved: Heard | null = null
   let lastChangedKey: string | null = null
   let outlineChanged = false
   let lastStampMs = 0
 
   function transaction(change: () => void) {
-    store.transaction(change)
+    depth++
+    try {
+      store.transaction(change)
+    } finally {
+      depth--
+    }
+    if (depth > 0) return
+    unreported.splice(0).forEach(placeChanges.emit)
     if (!outlineChanged) return
     outlineChanged = false
     outline.set(outline.get() + 1)
   }
 
-  function put(row: ProgressRow, entry: HistoryEntry | null = null) {
+  function put(row: ProgressRow, entry: HistoryEntry | null = null, origin: Origin = 'outside') {
     const key = keyOf(row)
     if (!accounts.rows.get(row.accountId)) return
     const before = rows.get(key)
@@ -49,6 +76,7 @@ export function openLedger(base: Foundation, accounts: Accounts) {
     if (isUnsent(row)) unsentKeys.add(key)
     else unsentKeys.delete(key)
     rows.set(key, row)
+    if (movesPlace(before, row)) unreported.push({ before, after: row, origin })
     if (entry) history.add(key, entry)
   }
 
@@ -63,12 +91,17 @@ export function openLedger(base: Foundation, accounts: Accounts) {
     const row = rowOf(ref)
     sessions.extend(ref, row.positionSec, positionSec, listenedSec, atMs)
     const here = { positionSec, atMs }
-    if (row.conflict?.here && row.conflict.newer === 'there')
-      put({ ...row, conflict: { ...row.conflict, here } })
-    else {
-      const conflict = row.conflict?.newer === 'here' ? { ...row.conflict, here } : null
-      put(changedHere(row, atMs, { positionSec, durationSec, finishedAtMs: null, hidden: false, conflict }))
-    }
+    const overtaking = overtakingConflict(row)
+    if (overtaking?.here) return put({ ...row, conflict: { ...overtaking, here } }, null, 'player')
+    const conflict = row.conflict && !overtaking ? { ...row.conflict, here } : null
+    const moved = changedHere(row, atMs, {
+      positionSec,
+      durationSec,
+      finishedAtMs: null,
+      hidden: false,
+      conflict,
+    })
+    put(moved, entryForLeaving(row, here), 'player')
   }
 
   /** Every change first saves what was heard before it, so that a late save cannot undo it. */
@@ -84,6 +117,7 @@ export function openLedger(base: Foundation, accounts: Accounts) {
     history,
     sessions,
     outline,
+    onPlaceChanged: placeChanges.listen,
     rowOf,
     change,
     /** Only inside `change`. */

@@ -1,8 +1,8 @@
+import { overtakingConflict } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
-import { isLargeJump } from '../model/timeline'
-import type { HistoryKind, Recorder } from './contract'
+import type { HistoryEntry, Recorder } from './contract'
 import type { Ledger } from './ledger'
-import { changedHere } from './progress-row'
+import { changedHere, type ProgressRow } from './progress-row'
 
 const SAVE_EVERY_SEC = 1
 const SEND_EVERY_SEC = 15
@@ -20,8 +20,9 @@ export function createRecorder(
   ledger: Ledger,
   outbox: Outbox,
   ref: PlayableRef,
-  durationSec: number,
+  firstDurationSec: number,
 ): Recorder {
+  let durationSec = firstDurationSec
   let lastHeardSec: number | null = null
   let savedPositionSec = -Infinity
   let unsavedSec = 0
@@ -30,17 +31,37 @@ export function createRecorder(
   const nowMs = () => ledger.nowMs(ref.accountId)
 
   function hear(positionSec: number, listenedSec: number) {
-    const withinItem = Math.max(0, Math.min(positionSec, durationSec || Infinity))
-    ledger.hear({ ref, durationSec, positionSec: withinItem, listenedSec, atMs: nowMs() })
-  }
-
-  function remember(kind: HistoryKind, positionSec: number, toSec: number | null = null) {
-    ledger.history.add(keyOf(ref), { kind, positionSec, toSec, atMs: nowMs() })
+    ledger.hear({ ref, durationSec, positionSec: Math.max(positionSec, 0), listenedSec, atMs: nowMs() })
   }
 
   function send() {
     unsentSec = 0
     outbox.send()
+  }
+
+  /** The listener has chosen a third place, so both of the others go to History. */
+  function withoutConflict(toSec: number): ProgressRow {
+    const row = ledger.rowOf(ref)
+    const conflict = overtakingConflict(row)
+    if (!conflict) return row
+    if (conflict.here) ledger.history.add(keyOf(ref), { kind: 'replaced', ...conflict.here, toSec })
+    ledger.put({ ...row, conflict: null }, { kind: 'elsewhere', ...conflict.there, toSec: null }, 'player')
+    return ledger.rowOf(ref)
+  }
+
+  function overwrite(
+    change: Partial<ProgressRow> & { positionSec: number },
+    entryOf: (before: ProgressRow) => HistoryEntry,
+    atMs: number,
+  ) {
+    outbox.insist()
+    lastHeardSec = null
+    ledger.change(() => {
+      const row = withoutConflict(change.positionSec)
+      const changed = changedHere(row, atMs, { ...change, needsOverwrite: true, conflict: null })
+      ledger.put(changed, entryOf(row), 'player')
+    })
+    send()
   }
 
   return {
@@ -61,17 +82,10 @@ export function createRecorder(
       if (unsentSec >= SEND_EVERY_SEC) send()
     },
 
-    moved(fromSec, toSec) {
+    moved(_fromSec, toSec) {
       outbox.verify()
       ledger.change(() => {
-        const row = ledger.rowOf(ref)
-        if (isLargeJump(fromSec, toSec)) remember('jumped', fromSec, toSec)
-        if (row.conflict?.newer === 'there') {
-          const { here, there } = row.conflict
-          const entry = { kind: 'elsewhere', ...there, toSec: null } as const
-          if (here) ledger.history.add(keyOf(ref), { kind: 'replaced', ...here, toSec })
-          ledger.put({ ...row, conflict: null }, entry)
-        }
+        withoutConflict(toSec)
         hear(toSec, 0)
         ledger.change()
       })
@@ -83,24 +97,26 @@ export function createRecorder(
       const positionSec = lastHeardSec
       if (positionSec === null) return
       lastHeardSec = null
-      ledger.change(() => remember('paused', positionSec))
+      ledger.change(() =>
+        ledger.history.add(keyOf(ref), { kind: 'paused', positionSec, toSec: null, atMs: nowMs() }),
+      )
       send()
     },
 
     ended() {
-      outbox.insist()
-      lastHeardSec = null
-      ledger.change(() => {
-        const row = ledger.rowOf(ref)
-        const atMs = nowMs()
-        const atEnd = { positionSec: durationSec, durationSec, finishedAtMs: atMs }
-        if (row.conflict?.newer === 'there') {
-          ledger.history.add(keyOf(ref), { kind: 'elsewhere', ...row.conflict.there, toSec: null })
-        }
-        ledger.put(changedHere(row, atMs, { ...atEnd, needsOverwrite: true, conflict: null }))
-        remember('finished', durationSec)
-      })
-      send()
+      const atMs = nowMs()
+      const atEnd = { positionSec: durationSec, durationSec, finishedAtMs: atMs }
+      overwrite(atEnd, () => ({ kind: 'ended', positionSec: durationSec, toSec: null, atMs }), atMs)
+    },
+
+    resized(newDurationSec) {
+      durationSec = newDurationSec
+    },
+
+    restored(snapshot) {
+      const atMs = nowMs()
+      const toSec = snapshot.positionSec
+      overwrite(snapshot, ({ positionSec }) => ({ kind: 'jumped', positionSec, toSec, atMs }), atMs)
     },
   }
 }

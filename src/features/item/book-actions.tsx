@@ -4,7 +4,7 @@ import { DownloadControl } from '@/bindings/download-control'
 import { PlayControl } from '@/bindings/play-control'
 import { ProgressLine } from '@/bindings/progress-line'
 import { ResumeOffer } from '@/bindings/resume-offer'
-import { useIsDownloaded, useIsFinished } from '@/bindings/use-standing'
+import { useIsDownloaded, useIsFinished, useIsMarkedFinished } from '@/bindings/use-standing'
 import type { Chapter, ItemSummary } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
@@ -23,6 +23,7 @@ export function BookActions({ bookRef, book, title, chapters, refused }: Props) 
   const { progress, player } = useCore()
   const { t } = useTranslation('item')
   const finished = useIsFinished(bookRef)
+  const marked = useIsMarkedFinished(bookRef)
   const downloaded = useIsDownloaded(bookRef)
   if (book.unplayable && !downloaded)
     return <Banner icon="warning" message={t(`unplayable.${book.unplayable}`)} />
@@ -38,14 +39,22 @@ export function BookActions({ bookRef, book, title, chapters, refused }: Props) 
       />
       <PlayControl underOffer playableRef={bookRef} durationSec={book.durationSec} title={title} />
       <DownloadControl playableRef={bookRef} title={title} />
-      <Button
-        variant="quiet"
-        icon={finished ? 'undo' : 'check'}
-        title={t(finished ? 'markUnfinished' : 'markFinished')}
-        onPress={() =>
-          finished ? progress.markUnfinished(bookRef) : progress.markFinished(bookRef, book.durationSec)
-        }
-      />
+      {!marked && (
+        <Button
+          variant="quiet"
+          icon="check"
+          title={t('markFinished')}
+          onPress={() => progress.markFinished(bookRef, book.durationSec)}
+        />
+      )}
+      {finished && (
+        <Button
+          variant="quiet"
+          icon="undo"
+          title={t('markUnfinished')}
+          onPress={() => progress.markUnfinished(bookRef)}
+        />
+      )}
     </View>
   )
 }

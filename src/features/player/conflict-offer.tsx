@@ -3,7 +3,7 @@ import { ResumeOffer } from '@/bindings/resume-offer'
 import { useRowPart } from '@/bindings/use-value'
 import type { Playable } from '@/core/model/item'
 import { keyOf } from '@/core/model/refs'
-import { wantsSound } from '@/core/player/contract'
+import { wantsSound } from '@/core/playback/contract'
 
 /** With no place of this device's own, there is nothing to choose between. */
 export function useHasTwoPlaces({ ref }: Playable): boolean {

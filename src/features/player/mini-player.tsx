@@ -95,7 +95,9 @@ function TimeLeft({ durationSec }: { durationSec: number }) {
   const { t } = useTranslation('player')
   const format = useFormat()
   const speed = useValue(player.speed)
-  const time = useSelected(player.positionSec, (sec) => format.duration((durationSec - sec) / speed))
+  const time = useSelected(player.positionSec, (sec) =>
+    format.duration(Math.max(durationSec - sec, 0) / speed),
+  )
   return (
     <Text variant="small" tone="soft" tabular numberOfLines={1}>
       {t('left', { time })}

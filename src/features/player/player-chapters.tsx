@@ -26,7 +26,7 @@ export function PlayerChapters({ playable, onChosen }: { playable: Playable; onC
           current={index === currentIndex}
           onPress={() => {
             onChosen?.()
-            void player.play(playable.ref, { fromSec: startSec })
+            void player.play(playable.ref, { fromSec: player.savedSecOf(startSec) })
           }}
         />
       )

@@ -1,16 +1,17 @@
 import { useEffect, useMemo } from 'react'
 import { useCore } from '@/bindings/core-context'
-import { useFailureText } from '@/bindings/failure-text'
 import { ResumeOffer } from '@/bindings/resume-offer'
 import { useRowPart, useValue } from '@/bindings/use-value'
 import { keyOf } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
-import { Inset, Sheet, useHeldToast, useToast } from '@/ui'
+import { Inset, Sheet, useHeldToast } from '@/ui'
+import { useFailureToast, usePassedOverToast } from './use-failure-toasts'
 
 /** What playback has to say, on whichever screen is open. */
 export function PlayerNotices() {
   useUndoToast()
   useFailureToast()
+  usePassedOverToast()
   return <Question />
 }
 
@@ -28,25 +29,6 @@ function useUndoToast() {
     [jump, player, t, format],
   )
   useHeldToast(toast)
-}
-
-function useFailureToast() {
-  const { player } = useCore()
-  const { t } = useTranslation('player')
-  const failureText = useFailureText()
-  const toast = useToast()
-  useEffect(
-    () =>
-      player.failure.listen((failure) => {
-        if (!failure) return
-        const { ref, cause } = failure
-        toast({
-          message: cause.kind === 'server' ? failureText(cause.failure) : t(`failure.${cause.kind}`),
-          action: { title: t('retry', { ns: 'common' }), onPress: () => void player.play(ref) },
-        })
-      }),
-    [player, t, failureText, toast],
-  )
 }
 
 function Question() {

@@ -3,6 +3,7 @@ import { BookmarksSheet } from '@/bindings/bookmarks-sheet'
 import { useCore } from '@/bindings/core-context'
 import { HistorySheet } from '@/bindings/history-sheet'
 import { playableHref } from '@/bindings/links'
+import { useCanPlay } from '@/bindings/use-can-play'
 import { useSelected } from '@/bindings/use-value'
 import type { Playable } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
@@ -27,7 +28,11 @@ export function PlayerSheets({ playable, shown, onShow }: Props) {
   const { ref, chapters } = playable
   const isEpisode = ref.episodeId !== null
   const onClose = () => onShow(null)
-  const places = { playableRef: ref, chapters, onClose, onJump: player.seek }
+  const canPlay = useCanPlay(ref)
+  // Where there can be no sound, Play refuses the place and says why.
+  const onJump = (fromSec: number) =>
+    canPlay ? player.seek(player.positionSecOf(fromSec)) : void player.play(ref, { fromSec })
+  const places = { playableRef: ref, chapters, onClose, onJump }
 
   return (
     <>

@@ -1,8 +1,10 @@
 import type { ViewStyle } from 'react-native'
 import { useCore } from '@/bindings/core-context'
-import { useValue } from '@/bindings/use-value'
+import { useSelected, useValue } from '@/bindings/use-value'
 import type { Playable } from '@/core/model/item'
-import { SLEEP_CHOICES_MIN, SLEEP_EXTENSION_MIN } from '@/core/sleep/contract'
+import { keyOf } from '@/core/model/refs'
+import { wantsSound } from '@/core/playback/contract'
+import { SLEEP_CHOICES_MIN, SLEEP_EXTENSION_MIN } from '@/core/playback/sleep/contract'
 import { useFormat, useTranslation } from '@/i18n'
 import { Banner, Chip, IconButton, Menu, type MenuAction } from '@/ui'
 import { useChapterIndex } from './use-playback'
@@ -52,6 +54,7 @@ export function SleepSheet({
   const { sleep } = useCore()
   const { t } = useTranslation('player')
   const running = useValue(sleep.mode) !== 'off'
+  const wayBack = useWayBackAction()
   const itemEnd = playable.ref.episodeId === null ? 'sleep.bookEnd' : 'sleep.episodeEnd'
   const lengths = SLEEP_CHOICES_MIN.map((minutes): MenuAction => ({
     title: t('sleep.minutes', { minutes }),
@@ -64,6 +67,13 @@ export function SleepSheet({
       title={t('sleep.title')}
       actions={[
         running && { title: t('sleep.turnOff'), icon: 'close', onPress: sleep.cancel },
+        wayBack !== null && {
+          title: wayBack.elsewhere
+            ? t('sleep.goBackIn', { time: wayBack.time, title: wayBack.elsewhere })
+            : wayBack.title,
+          icon: 'undo',
+          onPress: wayBack.onPress,
+        },
         ...lengths,
         {
           title: t(playable.chapters.length > 0 ? 'sleep.chapterEnd' : itemEnd),
@@ -75,18 +85,32 @@ export function SleepSheet({
   )
 }
 
-export function WayBackOffer() {
-  const { sleep } = useCore()
+/** It names the book when the timer ran on into another. */
+function useWayBackAction() {
+  const { sleep, player } = useCore()
   const { t } = useTranslation('player')
   const format = useFormat()
   const place = useValue(sleep.wayBack)
+  const loadedKey = useSelected(player.state, ({ playable }) => playable && keyOf(playable.ref))
   if (!place) return null
-  const title = t('sleep.goBack', { time: format.clock(place.positionSec) })
+  const time = format.clock(place.positionSec)
+  const elsewhere = keyOf(place.ref) === loadedKey ? undefined : place.title
+  return { time, elsewhere, title: t('sleep.goBack', { time }), onPress: () => void sleep.goBack() }
+}
+
+/** Once sound is back the notice goes, and the offer moves to the timer's menu. */
+export function WayBackOffer() {
+  const { sleep, player } = useCore()
+  const { t } = useTranslation('player')
+  const wayBack = useWayBackAction()
+  const isPlaying = useSelected(player.state, wantsSound)
+  if (!wayBack || isPlaying) return null
+  const { elsewhere, title, onPress } = wayBack
   return (
     <Banner
       icon="sleep"
-      message={t('sleep.stopped')}
-      action={{ title, onPress: () => void sleep.goBack() }}
+      message={elsewhere ? t('sleep.stoppedLater', { title: elsewhere }) : t('sleep.stopped')}
+      action={{ title, onPress }}
       onDismiss={sleep.dismissWayBack}
     />
   )

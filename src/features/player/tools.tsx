@@ -24,7 +24,7 @@ export function Tools({ playable, showsChapters, onOpen }: Props) {
   function addBookmark() {
     const positionSec = player.positionSec.get()
     const title = chapterAt(playable.chapters, positionSec)?.title || t('bookmark.untitled')
-    bookmarks.add(playable.ref, positionSec, title)
+    bookmarks.add(playable.ref, player.savedSecOf(positionSec), title)
     toast({
       message: t('bookmark.added', { time: format.clock(positionSec) }),
       action: { title: t('bookmark.show'), onPress: () => onOpen('bookmarks') },

@@ -3,7 +3,7 @@ import { useCanPlay } from '@/bindings/use-can-play'
 import { useSelected } from '@/bindings/use-value'
 import { chapterIndexAt } from '@/core/model/chapters'
 import type { Playable } from '@/core/model/item'
-import { wantsSound } from '@/core/player/contract'
+import { wantsSound } from '@/core/playback/contract'
 import { useTranslation } from '@/i18n'
 
 export function useLoadedItem(): Playable | null {

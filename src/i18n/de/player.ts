@@ -24,6 +24,7 @@ export default {
   showEpisode: 'Zur Folge',
   history: 'Verlauf',
   jumped: 'Von {{from}} zu {{to}} gesprungen',
+  skipFile: 'Datei überspringen',
   speed: {
     title: 'Tempo',
     button: 'Tempo {{speed}}',
@@ -52,6 +53,8 @@ export default {
     extendChapter: 'Ein Kapitel länger',
     turnOff: 'Ausschalten',
     stopped: 'Der Schlaftimer hat die Wiedergabe gestoppt.',
+    stoppedLater: 'Der Schlaftimer hat die Wiedergabe gestoppt. Gestellt hast du ihn in „{{title}}“.',
+    goBackIn: 'Zurück zu {{time}} in „{{title}}“',
     goBack: 'Zurück zu {{time}}',
   },
   queue: {
@@ -69,11 +72,25 @@ export default {
     emptyHint:
       'Wähle bei einem Buch oder einer Folge „Als Nächstes abspielen“ oder „Zur Warteschlange hinzufügen“.',
     autoplay: 'Danach Reihe oder Podcast fortsetzen',
+    passedOver: {
+      finished: '„{{title}}“ übersprungen: schon beendet.',
+      gone: '„{{title}}“ übersprungen: nicht mehr auf dem Server.',
+      unplayable: '„{{title}}“ übersprungen: ließ sich nicht abspielen.',
+      more: 'Und {{number}} weitere.',
+    },
     unknown: 'Nicht verfügbarer Titel',
   },
   failure: {
     'not-downloaded': 'Nicht heruntergeladen. Verbinde dich zum Abspielen mit deinem Server.',
     'no-audio': 'Der Server hat dafür keine Audiodatei mehr.',
+    'cannot-seek':
+      'Die Audiodatei lässt sich nicht an deiner Stelle starten. Vielleicht verwirft ein Proxy Byte-Bereiche. Deine Stelle bleibt erhalten.',
+    format: 'Datei {{number}} dieses Buchs lässt sich weder hier abspielen noch umwandeln.',
+    'ends-before-place':
+      'Die Aufnahme endet vor deiner Stelle. Vielleicht fehlt eine Datei. Deine Stelle bleibt erhalten.',
+    'audio-missing': 'Ein Teil dieses Buchs fehlt auf dem Server. Deine Stelle bleibt erhalten.',
+    'download-outdated':
+      'Dein Download endet hier, das Buch geht aber weiter. Verbinde dich für den Rest mit deinem Server.',
     unplayable: 'Die Audiodatei ließ sich nicht abspielen. Deine Stelle bleibt erhalten.',
   },
 }

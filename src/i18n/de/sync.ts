@@ -66,6 +66,8 @@ export default {
     replaced: 'Vor dem Wechsel zu {{time}}',
     elsewhere: 'Auf einem anderen Gerät',
     finished: 'Als beendet markiert',
+    ended: 'Zu Ende gehört',
+    reopened: 'Beendet, dann ab {{time}} gespielt',
     unfinished: 'Als nicht beendet markiert',
   },
   bookmarks: {

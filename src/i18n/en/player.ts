@@ -24,6 +24,7 @@ export default {
   showEpisode: 'Go to episode',
   history: 'History',
   jumped: 'Jumped from {{from}} to {{to}}',
+  skipFile: 'Skip this file',
   speed: {
     title: 'Speed',
     button: 'Speed {{speed}}',
@@ -52,6 +53,8 @@ export default {
     extendChapter: 'One more chapter',
     turnOff: 'Turn off',
     stopped: 'The sleep timer stopped playback.',
+    stoppedLater: 'The sleep timer stopped playback. You set it in “{{title}}”.',
+    goBackIn: 'Go back to {{time}} in “{{title}}”',
     goBack: 'Go back to {{time}}',
   },
   queue: {
@@ -68,11 +71,24 @@ export default {
     empty: 'Nothing is queued',
     emptyHint: 'Choose “Play next” or “Add to Up Next” on a book or an episode.',
     autoplay: 'Then continue the series or podcast',
+    passedOver: {
+      finished: 'Passed over “{{title}}”, which is finished.',
+      gone: 'Passed over “{{title}}”, which the server no longer has.',
+      unplayable: 'Passed over “{{title}}”, which could not be played.',
+      more: 'And {{number}} more.',
+    },
     unknown: 'Unavailable item',
   },
   failure: {
     'not-downloaded': 'Not downloaded. Connect to your server to play it.',
     'no-audio': 'The server has no audio for this any more.',
+    'cannot-seek':
+      'This audio cannot be started at your place. A proxy may be dropping byte ranges. Your place is kept.',
+    format: 'File {{number}} of this book is in a format that can be neither played here nor converted.',
+    'ends-before-place': 'This audio ends before your place. A file may be missing. Your place is kept.',
+    'audio-missing': 'Part of this book is missing on the server. Your place is kept.',
+    'download-outdated':
+      'Your download ends here, but the book goes on. Connect to your server for the rest.',
     unplayable: 'This audio could not be played. Your place is kept.',
   },
 }

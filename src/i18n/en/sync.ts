@@ -65,6 +65,8 @@ export default {
     replaced: 'Before moving to {{time}}',
     elsewhere: 'On another device',
     finished: 'Marked finished',
+    ended: 'Heard to the end',
+    reopened: 'Finished, until played from {{time}}',
     unfinished: 'Marked unfinished',
   },
   bookmarks: {

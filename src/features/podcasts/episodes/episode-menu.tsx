@@ -10,7 +10,7 @@ import { useTranslation } from '@/i18n'
 import type { MenuAction } from '@/ui'
 import { showHref } from '../links'
 import { useEpisodeWords } from '../use-episode-words'
-import { useMarkAction } from './use-mark-action'
+import { useMarkActions } from './use-mark-actions'
 
 /** One menu for a whole screen, since the rows of a list are reused. */
 export function useEpisodeMenu({ linksToShow }: { linksToShow: boolean }) {
@@ -63,7 +63,7 @@ function EpisodeMenu({ entry, part, onPart, linksToShow }: Props) {
       chapters={episode.chapters}
       shown={part}
       onShow={onPart}
-      first={[useMarkAction(entry), useDownloadAction(entry)]}
+      first={[...useMarkActions(entry).all, useDownloadAction(entry)]}
       last={linksToShow ? [openShow] : []}
     />
   )

@@ -12,7 +12,7 @@ import type { ShowEpisode } from '@/core/model/playable'
 import { useFormat, useTranslation } from '@/i18n'
 import { dotted, Icon, IconButton, Row, rowHeight, space, Text, useLayout } from '@/ui'
 import { useEpisodeWords } from '../use-episode-words'
-import { useMarkAction } from './use-mark-action'
+import { useMarkActions } from './use-mark-actions'
 
 const COVER_SIZE = 56
 
@@ -39,7 +39,7 @@ export function EpisodeRow({ entry, withShow = false, onMore }: Props) {
   const { ref, show, episode } = entry
   const key = keyOf(ref)
   const title = words.title(episode)
-  const mark = useMarkAction(entry)
+  const mark = useMarkActions(entry).toggle
   const played = useIsFinished(ref)
   const isLoaded = useIsLoaded(ref)
   const speed = useSelected(player.speed, () => player.speedOf(ref))

@@ -35,7 +35,7 @@ import { showHref } from '../links'
 import { CoverWithHeading, Heading } from '../masthead'
 import { useEpisodeWords } from '../use-episode-words'
 import { useEpisodeMenu } from './episode-menu'
-import { useMarkAction } from './use-mark-action'
+import { useMarkActions } from './use-mark-actions'
 
 export function EpisodeScreen() {
   const accountId = useValue(useCore().accounts.activeId)
@@ -94,7 +94,9 @@ function KnownEpisode({ entry }: { entry: ShowEpisode }) {
         <ResumeOffer playableRef={ref} chapters={chapters} onChosen={playFrom} />
         <PlayControl underOffer playableRef={ref} durationSec={durationSec} title={title} />
         <DownloadControl playableRef={ref} title={title} />
-        <Button variant="quiet" {...useMarkAction(entry)} />
+        {useMarkActions(entry).all.map((action) => (
+          <Button key={action.icon} variant="quiet" {...action} />
+        ))}
       </View>
     </>
   )

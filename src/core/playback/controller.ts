@@ -1,0 +1,93 @@
+import { atom, type ReadableAtom } from 'nanostores'
+import type { Foundation } from '../foundation'
+import { keyOf, type PlayableRef } from '../model/refs'
+import { createSignal, type Signal } from '../model/signal'
+import { createEffectRunner, type PlaybackParts } from './effect-runner'
+import type { Facts, Notice, PlaybackEvent } from './events'
+import { reduce } from './reduce'
+import { IDLE, type PlaybackState, type PlayRequest } from './state'
+
+export interface Controller {
+  state: ReadableAtom<PlaybackState>
+  notices: Pick<Signal<Notice>, 'listen'>
+  /** An event that an effect or a listener causes waits until the one before it is done. */
+  dispatch(event: PlaybackEvent): void
+  /** Resolves once the item has been opened, refused or overtaken by a later request. */
+  play(request: PlayRequest): Promise<void>
+  until(holds: (state: PlaybackState) => boolean): Promise<PlaybackState>
+}
+
+function subjectOf(event: PlaybackEvent, { item }: PlaybackState): PlayableRef | undefined {
+  return 'found' in event ? event.found.playable.ref : item?.stated.ref
+}
+
+function factsAbout(
+  { ports, settings }: Foundation,
+  parts: PlaybackParts,
+  ref: PlayableRef | undefined,
+): Facts {
+  const connection = ref && parts.accounts.scope(ref.accountId)?.connection
+  return {
+    nowMs: ports.clock.monotonicMs(),
+    serverNowMs: connection?.serverNowMs() ?? ports.clock.nowMs(),
+    row: ref && parts.progress.rows.get(keyOf(ref)),
+    queueIndex: ref ? parts.upNext.entries.get().findIndex((entry) => keyOf(entry.ref) === keyOf(ref)) : -1,
+    isOnline: connection?.status.get() === 'online',
+    hasNetwork: ports.device.connection.get() !== 'none',
+    inForeground: ports.device.inForeground.get(),
+    settings: settings.values.get(),
+    platform: ports.device.platform,
+    canDecode: ports.audio.canDecode,
+  }
+}
+
+/** The only owner of playback's state: it feeds events to the reducer, and has the effects carried out. */
+export function createController(base: Foundation, parts: PlaybackParts): Controller {
+  const state = atom(IDLE)
+  const notices = createSignal<Notice>()
+  const run = createEffectRunner(base, parts, dispatch)
+  const waiting: PlaybackEvent[] = []
+  let isReducing = false
+
+  function take(event: PlaybackEvent) {
+    const [next, effects] = reduce(state.get(), event, factsAbout(base, parts, subjectOf(event, state.get())))
+    for (const effect of effects) if (effect.type !== 'notify') run(effect)
+    state.set(next)
+    for (const effect of effects) if (effect.type === 'notify') notices.emit(effect.notice)
+  }
+
+  function dispatch(event: PlaybackEvent) {
+    waiting.push(event)
+    if (isReducing) return
+    isReducing = true
+    try {
+      for (let next = waiting.shift(); next; next = waiting.shift()) take(next)
+    } finally {
+      isReducing = false
+    }
+  }
+
+  async function until(holds: (state: PlaybackState) => boolean): Promise<PlaybackState> {
+    // The caller's own event may still be waiting.
+    await Promise.resolve()
+    if (holds(state.get())) return state.get()
+    return new Promise((resolve) => {
+      const stop = state.listen((now) => {
+        if (!holds(now)) return
+        stop()
+        resolve(now)
+      })
+    })
+  }
+
+  return {
+    state,
+    notices,
+    dispatch,
+    until,
+    async play(request) {
+      dispatch({ type: 'play-requested', request })
+      await until(({ opening }) => opening !== request)
+    },
+  }
+}

@@ -1,0 +1,85 @@
+import { computed } from 'nanostores'
+import type { Foundation } from '../foundation'
+import type { Playable } from '../model/item'
+import { isMarkedFinished } from '../model/progress'
+import { keyOf, type PlayableRef } from '../model/refs'
+import { createController } from './controller'
+import { createPlayer } from './create-player'
+import { describeItem } from './effect-runner'
+import { describeToLockScreen, obey } from './lock-screen'
+import { openSavedPlayback } from './saved-playback'
+import type { PlaybackServices } from './services'
+import { createSleepTimer } from './sleep/create-sleep-timer'
+import { holds, isPlayIntended } from './state'
+import { createMoveOn } from './up-next/move-on'
+import { createQueue } from './up-next/queue'
+
+/** Wires the controller to the sleep timer, Up Next, the audio port and the accounts. */
+export function createPlayback(base: Foundation, services: PlaybackServices) {
+  const { accounts, progress } = services
+  const { audio } = base.ports
+  const saved = openSavedPlayback(base)
+  const queue = createQueue(base.store, services)
+  const parts = { ...services, saved, upNext: queue }
+  const controller = createController(base, parts)
+  const { state, dispatch } = controller
+  const player = createPlayer(base, parts, controller)
+  const { sleep, volumeShare, stopsAtEnd } = createSleepTimer(base, parts, controller)
+  const { moveOn, passedOver } = createMoveOn(base, parts, controller)
+
+  function restoreLastItem(accountId: string | null) {
+    const last = accountId === null || state.get().item ? undefined : saved.lastItemOf(accountId)
+    if (!last || isMarkedFinished(progress.rows.get(keyOf(last.ref)))) return
+    dispatch({ type: 'item-restored', found: describeItem(parts, last), wantsSound: false })
+  }
+
+  async function leave(accountId: string) {
+    const { item, opening } = state.get()
+    if (accountId === accounts.activeId.get() || item?.stated.ref.accountId === accountId)
+      dispatch({ type: 'closed' })
+    else if (opening?.ref.accountId === accountId) dispatch({ type: 'opening-cancelled' })
+  }
+
+  async function afterEnd(ended: PlayableRef) {
+    try {
+      if (!stopsAtEnd()) await moveOn(ended)
+    } catch (error) {
+      base.log.note('player', 'could not move on', error)
+    }
+    if (!isPlayIntended(state.get().item)) audio.pause()
+  }
+
+  /** For an item that has a new id. Its progress must have been moved already. */
+  function carryOver(from: PlayableRef, to: Playable) {
+    const { item } = state.get()
+    const last = saved.lastItemOf(from.accountId)
+    saved.copySpeed(from, to.ref)
+    queue.replace(from, to.ref)
+    if (last && keyOf(last.ref) === keyOf(from)) {
+      saved.forgetLastItem(from.accountId)
+      saved.saveLastItem(to)
+    }
+    if (!holds(item, from)) return
+    dispatch({ type: 'item-restored', found: describeItem(parts, to), wantsSound: isPlayIntended(item) })
+  }
+
+  // An engine that is being replaced may be playing from the wrong place.
+  const isMuted = computed(state, ({ item }) => isPlayIntended(item) && !item?.loaded)
+  computed([base.settings.values, volumeShare, isMuted], ({ volume }, share, muted) =>
+    muted ? 0 : volume * share,
+  ).subscribe((volume) => audio.setVolume(volume))
+  computed(state, ({ item }) => isPlayIntended(item)).listen((isListening) =>
+    accounts.setListening(isListening),
+  )
+  audio.listen((event) => {
+    if (event.type === 'command') obey(event.command, player, controller)
+    else dispatch({ type: 'engine-reported', report: event })
+  })
+  controller.notices.listen((notice) => notice.type === 'ended' && void afterEnd(notice.ref))
+  describeToLockScreen(base, services, player)
+  accounts.beforeLeaving(leave)
+  accounts.beforeRemoving(leave)
+  accounts.activeId.subscribe(restoreLastItem)
+
+  return { player, upNext: { ...queue, passedOver }, sleep, carryOver }
+}

@@ -1,0 +1,19 @@
+import type { Accounts } from '../accounts/contract'
+import type { Downloads } from '../downloads/contract'
+import type { Items } from '../items/create-items'
+import type { Libraries } from '../library/contract'
+import type { ShowPreferences } from '../library/show-preferences'
+import type { EpisodeIndex } from '../podcasts/episode-index'
+import type { ProgressKeeper } from '../progress/contract'
+import type { Sync } from '../sync/contract'
+
+export interface PlaybackServices {
+  accounts: Accounts
+  sync: Pick<Sync, 'push'>
+  progress: ProgressKeeper
+  libraries: Libraries
+  downloads: Downloads
+  items: Pick<Items, 'label'>
+  shows: ShowPreferences
+  episodes: Pick<EpisodeIndex, 'find'>
+}

@@ -1,0 +1,23 @@
+import type { ReadableAtom } from 'nanostores'
+import type { PlayableRef } from '../../model/refs'
+
+export const SLEEP_CHOICES_MIN = [5, 15, 30, 45, 60, 90] as const
+export const SLEEP_EXTENSION_MIN = 10
+
+export interface SleepTimer {
+  mode: ReadableAtom<'off' | 'minutes' | 'chapter'>
+  /** Whole seconds of real time, at the present speed. It runs only while there is sound. */
+  remainingSec: ReadableAtom<number>
+  /** Where the timer was set, once it has stopped playback. It outlasts a restart. */
+  wayBack: ReadableAtom<{ ref: PlayableRef; positionSec: number; title?: string } | null>
+  startMinutes(minutes: number): void
+  /** To the end of the item when it has no chapters. */
+  startUntilChapterEnd(): void
+  /** By ten minutes, or by one more chapter. */
+  extend(): void
+  /** The nightly schedule then rests until the next night. */
+  cancel(): void
+  /** Also puts back the places, marks and queue entries of the items that were slept through. */
+  goBack(): Promise<void>
+  dismissWayBack(): void
+}

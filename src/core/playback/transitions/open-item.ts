@@ -1,0 +1,132 @@
+import type { PlaybackFailure } from '../contract'
+import { timelinesOf, toRealSec } from '../engine/timeline'
+import type { FoundItem } from '../events'
+import { placeFor, withVersion } from '../file-memory'
+import { conflictAnswer, isPastEnd, restingSec } from '../resume-policy'
+import { snapshotOf } from '../snapshot'
+import { holds, isPlayIntended, UNTROUBLED, type LoadedItem, type PlayRequest } from '../state'
+import type { Draft, ItemDraft } from './draft'
+import { pause, resume, startSound } from './intent'
+import { adoptVersion } from './item-changes'
+import { jumpTo, playerBefore, withdrawUndo } from './jumps'
+import { moveTo } from './load-sources'
+import { remember } from './record'
+
+function newItem({ playable, versions, memory, speed }: FoundItem, { facts }: Draft): LoadedItem {
+  const item: LoadedItem = {
+    ...timelinesOf(playable, memory.lengths),
+    versions,
+    memory: withVersion({ ...memory, place: placeFor(memory, facts.row?.positionSec ?? 0) }, playable),
+    positionSec: 0,
+    positionAtMs: facts.nowMs,
+    isPlaceChosen: false,
+    speed,
+    intent: { kind: 'paused' },
+    unconfirmedSinceMs: null,
+    cue: null,
+    loaded: null,
+    isRouteOutdated: false,
+    isSounding: false,
+    hasSounded: { ever: false, sinceLoad: false, sincePlay: false },
+    meter: null,
+    task: null,
+    recovery: UNTROUBLED,
+  }
+  return { ...item, positionSec: restingSec(item) }
+}
+
+function unload(draft: Draft) {
+  const { item } = draft.state
+  if (!item) return
+  pause({ ...draft, item })
+  draft.state.item = null
+  draft.emit({ type: 'detach-item' })
+}
+
+export function close(draft: Draft) {
+  unload(draft)
+  withdrawUndo(draft)
+  Object.assign(draft.state, { opening: null, question: null, failure: null })
+  draft.emit({ type: 'unload-audio' })
+}
+
+function load(draft: Draft, found: FoundItem, byQueue: boolean): ItemDraft {
+  const { state, facts, emit } = draft
+  unload(draft)
+  const item = (state.item = newItem(found, draft))
+  const snapshot = snapshotOf(item.stated.ref, item.memory.place, facts)
+  if (byQueue && state.undo) state.undo = { ...state.undo, snapshots: [...state.undo.snapshots, snapshot] }
+  else withdrawUndo(draft)
+  emit({ type: 'attach-item', found }, { type: 'save-last-item', playable: item.stated })
+  emit({ type: 'notify', notice: { type: 'loaded', snapshot, byQueue } })
+  return { ...draft, item }
+}
+
+export function itemRestored(draft: Draft, found: FoundItem, wantsSound: boolean) {
+  const loaded = load(draft, found, false)
+  if (wantsSound) startSound(loaded, 'screen')
+}
+
+/** A place is only worth choosing if there can be sound there. */
+function reasonToRefuse(
+  item: LoadedItem,
+  { fromSec }: PlayRequest,
+  { facts }: Draft,
+): PlaybackFailure | null {
+  if (fromSec === undefined) return null
+  if (!facts.isOnline && !item.versions.download && !item.isSounding) return { kind: 'not-downloaded' }
+  const isSavedPlace = placeFor(item.memory, fromSec) === item.memory.place
+  return !isSavedPlace && isPastEnd(item, toRealSec(item, fromSec)) ? { kind: 'ends-before-place' } : null
+}
+
+/** What is playing goes on until the next item is ready to start. `found` is null for the loaded item. */
+export function play(draft: Draft, request: PlayRequest, found: FoundItem | null) {
+  const { state, facts } = draft
+  const { ref, by, fromSec } = request
+  const target = found ? newItem(found, draft) : state.item
+  if (!target) return
+  const refusal = reasonToRefuse(target, request, draft)
+  const mustAsk = fromSec === undefined && conflictAnswer(by, facts) === 'ask'
+  state.opening = null
+  state.failure = refusal && { ref, cause: refusal }
+  state.question = mustAsk ? target.stated : null
+  if (refusal || mustAsk) return
+
+  const before = playerBefore(state.item)
+  const loaded = found ? load(draft, found, by === 'queue') : { ...draft, item: target }
+  const { item } = loaded
+  adoptVersion(loaded)
+  remember(loaded)
+  if (fromSec === undefined || Number.isNaN(fromSec)) return resume(loaded, by)
+  const isSavedPlace = placeFor(item.memory, fromSec) === item.memory.place
+  jumpTo(loaded, isSavedPlace ? restingSec(item) : Math.max(toRealSec(item, fromSec), 0), before)
+  item.isPlaceChosen = !isSavedPlace
+  startSound(loaded, by)
+}
+
+/** Puts back every row and queue entry that the jump has changed, and then what the player held. */
+export function undo(draft: Draft) {
+  const { state, emit } = draft
+  const { undo: offer, item } = state
+  if (!offer || !item) return
+  const { snapshots, before } = offer
+  const own = snapshots.find(({ ref }) => holds(item, ref))
+  const loaded = { ...draft, item }
+  withdrawUndo(draft)
+  state.failure = state.opening = null
+  if (!before || !own || !holds(item, before.stated.ref)) {
+    if (before) unload(draft)
+    else close(draft)
+    emit({ type: 'restore-snapshots', snapshots })
+    if (before) emit({ type: 'restore-item', playable: before.stated, wantsSound: before.wantedSound })
+    else emit({ type: 'forget-last-item', accountId: item.stated.ref.accountId })
+    return
+  }
+  if (!before.wantedSound) pause(loaded)
+  item.meter = null
+  item.memory = { ...item.memory, place: own.place }
+  item.isPlaceChosen = false
+  emit({ type: 'restore-snapshots', snapshots })
+  moveTo(loaded, restingSec(item))
+  if (before.wantedSound && !isPlayIntended(item)) startSound(loaded, 'screen')
+}

@@ -1,0 +1,73 @@
+import { atom } from 'nanostores'
+import type { Foundation } from '../../foundation'
+import { showsAsFinished } from '../../model/progress'
+import { keyOf, type PlayableRef } from '../../model/refs'
+import { canPlayNow } from '../can-play'
+import type { Controller } from '../controller'
+import type { PlaybackParts } from '../effect-runner'
+import { ANSWER_WITHIN_MS } from '../sources/source-runner'
+import { holds, isPlayIntended } from '../state'
+import type { QueueEntry } from './queue'
+import { sequelOf } from './what-follows'
+
+export interface PassedOver {
+  ref: PlayableRef
+  title: string | undefined
+  reason: 'finished' | 'gone' | 'unplayable'
+}
+
+/** At the true end: the queue, then the sequel if that is switched on. What cannot play now stays queued. */
+export function createMoveOn(
+  { settings, scheduler }: Foundation,
+  parts: PlaybackParts,
+  controller: Controller,
+) {
+  const { accounts, progress, sync, upNext } = parts
+  const passedOver = atom<readonly PassedOver[]>([])
+
+  /** It may have been finished on another device a moment ago. */
+  async function isFinished(ref: PlayableRef): Promise<boolean> {
+    if (accounts.connection(ref.accountId).status.get() === 'online') {
+      progress.check(ref)
+      await Promise.race([sync.push(ref.accountId), scheduler.sleep(ANSWER_WITHIN_MS)])
+    }
+    return showsAsFinished(progress.rows.get(keyOf(ref)))
+  }
+
+  /** Null once there is sound, or the listener has taken over. */
+  async function reasonItFails(ref: PlayableRef): Promise<PassedOver['reason'] | null> {
+    await controller.play({ ref, by: 'queue' })
+    const { failure } = await controller.until(
+      ({ item }) => !holds(item, ref) || !isPlayIntended(item) || item.hasSounded.sincePlay,
+    )
+    if (!failure || keyOf(failure.ref) !== keyOf(ref)) return null
+    return failure.cause.kind === 'no-audio' ? 'gone' : 'unplayable'
+  }
+
+  async function moveOn(ended: PlayableRef): Promise<void> {
+    const passed: PassedOver[] = []
+    const { commands } = controller.state.get()
+    const hasListenerActed = () => controller.state.get().commands !== commands
+
+    async function isSettledBy({ ref, title, wasFinished }: QueueEntry): Promise<boolean> {
+      if (!canPlayNow(parts, ref)) return false
+      const isOver = !wasFinished && (await isFinished(ref))
+      if (hasListenerActed()) return true
+      const reason = isOver ? 'finished' : await reasonItFails(ref)
+      if (!reason) return true
+      passed.push({ ref, title, reason })
+      if (reason !== 'unplayable') upNext.remove(ref)
+      return false
+    }
+
+    try {
+      for (const entry of upNext.entries.get()) if (await isSettledBy(entry)) return
+      const sequel = settings.values.get().autoplayNext ? await sequelOf(parts, ended) : undefined
+      if (sequel) await isSettledBy({ ref: sequel, wasFinished: false })
+    } finally {
+      if (passed.length > 0) passedOver.set(passed)
+    }
+  }
+
+  return { moveOn, passedOver }
+}

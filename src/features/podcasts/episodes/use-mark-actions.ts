@@ -1,0 +1,24 @@
+import { useCore } from '@/bindings/core-context'
+import { useIsFinished, useIsMarkedFinished } from '@/bindings/use-standing'
+import type { ShowEpisode } from '@/core/model/playable'
+import { useTranslation } from '@/i18n'
+
+/** `toggle` reverses what is shown. An episode in its credits shows as played, and is offered both. */
+export function useMarkActions({ ref, episode }: ShowEpisode) {
+  const { progress } = useCore()
+  const { t } = useTranslation('podcasts')
+  const played = useIsFinished(ref)
+  const marked = useIsMarkedFinished(ref)
+  const mark = {
+    title: t('markPlayed'),
+    icon: 'check' as const,
+    onPress: () => progress.markFinished(ref, episode.durationSec),
+  }
+  const unmark = {
+    title: t('markUnplayed'),
+    icon: 'undo' as const,
+    onPress: () => progress.markUnfinished(ref),
+  }
+  const toggle = played ? unmark : mark
+  return { toggle, all: played && !marked ? [mark, unmark] : [toggle] }
+}
