@@ -1,7 +1,7 @@
 import type { Foundation } from '../foundation'
 import { cleanName, entryKey, nameProblem, type PlaylistEntry } from '../model/playlist'
 import type { Sync } from '../sync/contract'
-import { applyChanges, holds, NO_CHANGES, without, type Changes } from './changes'
+import { applyEdits, holds, NO_EDITS, without, type PlaylistEdits } from './edits'
 import type { Playlists } from './contract'
 import { trackLostPlaylists } from './lost-playlists'
 import { blankRow, playlistRowSchema, type PlaylistRow } from './playlist-row'
@@ -27,15 +27,18 @@ export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Pla
   const { part, failures, isKnown } = createPlaylistSync(base, rows, followServer)
   sync.add(part)
 
-  function save(row: PlaylistRow, unsent: Changes) {
-    const beforeChanges = row.unsent || row.serverId === null ? row.beforeChanges : row
-    rows.set(row.id, { ...row, ...applyChanges(row, unsent), unsent, beforeChanges })
+  function save(row: PlaylistRow, unsent: PlaylistEdits) {
+    const beforeEdits = row.unsent || row.serverId === null ? row.beforeEdits : row
+    rows.set(row.id, { ...row, ...applyEdits(row, unsent), unsent, beforeEdits })
     void sync.push(row.accountId)
   }
 
-  function edit(id: string, change: (unsent: Changes, entries: PlaylistEntry[]) => Partial<Changes> | null) {
+  function edit(
+    id: string,
+    change: (unsent: PlaylistEdits, entries: PlaylistEntry[]) => Partial<PlaylistEdits> | null,
+  ) {
     const row = rows.get(id)
-    const unsent = row?.unsent ?? NO_CHANGES
+    const unsent = row?.unsent ?? NO_EDITS
     const more = row && change(unsent, row.entries)
     if (more) save(row, { ...unsent, ...more })
   }
@@ -46,13 +49,13 @@ export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Pla
     isKnown,
     create(accountId, libraryId, name, entries = []) {
       const row = blankRow(accountId, libraryId, base.ports.device.newId())
-      save(row, { ...NO_CHANGES, name: checkedName(name), added: entries })
+      save(row, { ...NO_EDITS, name: checkedName(name), added: entries })
       return row.id
     },
     recreate(accountId, libraryId, name, entries) {
       const row = { ...blankRow(accountId, libraryId, base.ports.device.newId()), offeredName: name }
       watchForTwin(row.id)
-      save(row, { ...NO_CHANGES, name, added: entries })
+      save(row, { ...NO_EDITS, name, added: entries })
     },
     rename: (id, name) => edit(id, () => ({ name: checkedName(name) })),
     add: (id, entry, atIndex) =>

@@ -2,7 +2,7 @@ import { playlistLossId, type LossOf, type Outcome } from '../model/loss'
 import { entryKey, type PlaylistEntry, type ServerPlaylist } from '../model/playlist'
 import type { Table } from '../store/table'
 import type { Losses } from '../sync/losses'
-import { applyChanges, holds, inOrder, NO_CHANGES } from './changes'
+import { applyEdits, holds, inOrder, NO_EDITS } from './edits'
 import { orphaned, rebased, type PlaylistRow } from './playlist-row'
 import { isNamesake } from './twins'
 
@@ -31,7 +31,7 @@ function isRearranged(before: PlaylistRow, after: PlaylistRow): boolean {
 
 /** A deleted one offers its name, so that it takes over a playlist that another device has put back. */
 function putBack(row: PlaylistRow, loss: PlaylistLoss): PlaylistRow {
-  const earlier = row.unsent ?? NO_CHANGES
+  const earlier = row.unsent ?? NO_EDITS
   const unsent = {
     ...earlier,
     name: earlier.name ?? loss.name,
@@ -39,8 +39,8 @@ function putBack(row: PlaylistRow, loss: PlaylistLoss): PlaylistRow {
     orderedKeys: loss.entries.map(entryKey),
   }
   const standing = loss.isDeleted && { serverId: null, offeredName: unsent.name }
-  const beforeChanges = loss.isDeleted ? null : (row.beforeChanges ?? withoutMissing(row, loss))
-  return { ...row, ...applyChanges(withoutMissing(row, loss), unsent), unsent, beforeChanges, ...standing }
+  const beforeEdits = loss.isDeleted ? null : (row.beforeEdits ?? withoutMissing(row, loss))
+  return { ...row, ...applyEdits(withoutMissing(row, loss), unsent), unsent, beforeEdits, ...standing }
 }
 
 function withoutMissing(row: PlaylistRow, loss: PlaylistLoss): PlaylistRow {

@@ -1,21 +1,21 @@
 import * as v from 'valibot'
 import { playlistEntrySchema, type ServerPlaylist } from '../model/playlist'
-import { applyChanges, changesSchema, NO_CHANGES } from './changes'
+import { applyEdits, editsSchema, NO_EDITS } from './edits'
 
 export const playlistRowSchema = v.object({
   id: v.string(),
   accountId: v.string(),
   libraryId: v.string(),
-  /** With `entries` and `gone`: the server's version with the unsent changes applied. */
+  /** With `entries` and `gone`: the server's version with the unsent edits applied. */
   name: v.string(),
   entries: v.array(playlistEntrySchema),
   gone: v.boolean(),
   serverId: v.nullable(v.string()),
   /** The name under which the server was asked to create it, until its id is known. */
   offeredName: v.nullable(v.string()),
-  unsent: v.nullable(changesSchema),
-  /** The server's version, kept while there are unsent changes so that they can be discarded. */
-  beforeChanges: v.optional(
+  unsent: v.nullable(editsSchema),
+  /** The server's version, kept while there are unsent edits so that they can be discarded. */
+  beforeEdits: v.optional(
     v.nullable(v.object({ name: v.string(), entries: v.array(playlistEntrySchema) })),
     null,
   ),
@@ -25,18 +25,18 @@ export type PlaylistRow = v.InferOutput<typeof playlistRowSchema>
 
 export function blankRow(accountId: string, libraryId: string, ownId: string): PlaylistRow {
   const content = { name: '', entries: [], gone: false }
-  const standing = { serverId: null, offeredName: null, unsent: null, beforeChanges: null }
+  const standing = { serverId: null, offeredName: null, unsent: null, beforeEdits: null }
   return { id: `${accountId}/${ownId}`, accountId, libraryId, ...content, ...standing }
 }
 
 export function rebased(row: PlaylistRow, server: ServerPlaylist): PlaylistRow {
-  const shown = applyChanges(server, row.unsent ?? NO_CHANGES)
+  const shown = applyEdits(server, row.unsent ?? NO_EDITS)
   return {
     ...row,
     ...shown,
     serverId: server.serverId,
     offeredName: null,
-    beforeChanges: row.unsent && server,
+    beforeEdits: row.unsent && server,
   }
 }
 
@@ -46,9 +46,9 @@ export function orphaned(row: PlaylistRow): PlaylistRow | null {
   const unsent = { ...row.unsent, name: row.name }
   return {
     ...row,
-    ...applyChanges({ name: row.name, entries: [] }, unsent),
+    ...applyEdits({ name: row.name, entries: [] }, unsent),
     unsent,
     serverId: null,
-    beforeChanges: null,
+    beforeEdits: null,
   }
 }

@@ -9,7 +9,7 @@ import type { SyncPart, UnsentChange } from '../sync/contract'
 import { openEtags } from '../sync/etags'
 import type { FollowServer } from './lost-playlists'
 import { blankRow, orphaned, rebased, type PlaylistRow } from './playlist-row'
-import { sendChanges } from './send-changes'
+import { sendEdits } from './send-edits'
 import { isNamesake } from './twins'
 
 export function createPlaylistSync(
@@ -86,16 +86,16 @@ export function createPlaylistSync(
     if (!row?.unsent) return
     const found = playlists.find(({ serverId }) => serverId === row.serverId)
     if (!found && row.gone) return rows.remove(id)
-    const server = await sendChanges(api, found ?? (await createOnServer(api, row)), row.unsent)
+    const server = await sendEdits(api, found ?? (await createOnServer(api, row)), row.unsent)
     const latest = rows.get(id)
     if (!latest) return
     const editedMeanwhile = JSON.stringify(latest.unsent) !== JSON.stringify(row.unsent)
     settle({ ...latest, unsent: editedMeanwhile ? latest.unsent : null }, server)
   }
 
-  function discard({ id, accountId, beforeChanges }: PlaylistRow) {
+  function discard({ id, accountId, beforeEdits }: PlaylistRow) {
     store.transaction(() => {
-      if (beforeChanges) rows.update(id, { ...beforeChanges, gone: false, unsent: null, beforeChanges: null })
+      if (beforeEdits) rows.update(id, { ...beforeEdits, gone: false, unsent: null, beforeEdits: null })
       else rows.remove(id)
       etags.set(accountId, null)
     })

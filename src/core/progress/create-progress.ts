@@ -6,7 +6,7 @@ import type { Sync } from '../sync/contract'
 import { createProgressCarrier } from './carry-over'
 import type { ProgressKeeper } from './contract'
 import { openLedger } from './ledger'
-import { createOutbox } from './outbox'
+import { createProgressSync } from './progress-sync'
 import { changedHere, type ProgressRow } from './progress-row'
 import { createRecorder } from './recorder'
 
@@ -15,7 +15,7 @@ export function createProgress(
   { accounts, sync }: { accounts: Accounts; sync: Sync },
 ): ProgressKeeper {
   const ledger = openLedger(base, accounts)
-  const outbox = createOutbox(base, accounts, sync, ledger)
+  const outbox = createProgressSync(base, accounts, sync, ledger)
   base.ports.device.inForeground.listen(() => ledger.change())
 
   function edit(ref: PlayableRef, apply: (row: ProgressRow, atMs: number) => void) {

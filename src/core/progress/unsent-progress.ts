@@ -1,6 +1,15 @@
+import { keyOf, type PlayableRef } from '../model/refs'
 import type { ProgressEdit } from '../sync/contract'
 import { mayBeFinishedByRule } from './finish-rules'
+import type { Ledger } from './ledger'
 import type { ProgressRow } from './progress-row'
+
+/** Those with a change or with listening time to send, oldest first. */
+export function unsentRows(ledger: Ledger, accountId: string): ProgressRow[] {
+  const refs = [...ledger.unsentRows(accountId), ...ledger.sessions.unsent(accountId)]
+  const rows = new Map(refs.map((ref) => [keyOf(ref), ledger.rowOf(ref)]))
+  return [...rows.values()].sort((a, b) => a.updatedAtMs - b.updatedAtMs)
+}
 
 /** The weightiest thing that waits to be sent. A row that is in step can still have listening time to send. */
 export function unsentEditOf(row: ProgressRow): ProgressEdit {
@@ -16,7 +25,7 @@ function lastServerPlace({ seen, durationSec }: ProgressRow): Partial<ProgressRo
   return { ...seen, finishedAtMs: null, finishedFromSec: seen.positionSec - 1 }
 }
 
-export function withoutUnsent(row: ProgressRow): ProgressRow {
+function withoutUnsent(row: ProgressRow): ProgressRow {
   return {
     ...row,
     ...(row.dirty && { ...lastServerPlace(row), conflict: null }),
@@ -28,4 +37,14 @@ export function withoutUnsent(row: ProgressRow): ProgressRow {
     // An upload that is under way may still land, and must then be followed like anyone's.
     sent: [],
   }
+}
+
+export function discardUnsent(ledger: Ledger, ref: PlayableRef) {
+  ledger.change(() => {
+    const row = ledger.rowOf(ref)
+    const reverted = withoutUnsent(row)
+    const left = { positionSec: row.positionSec, toSec: reverted.positionSec, atMs: row.updatedAtMs }
+    ledger.put(reverted, row.dirty ? { kind: 'replaced', ...left } : null)
+    ledger.sessions.discardUnsent(ref)
+  })
 }

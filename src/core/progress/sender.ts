@@ -11,12 +11,12 @@ import type { ProgressRow } from './progress-row'
 import type { ListeningSession } from './sessions'
 
 const SESSIONS_PER_REQUEST = 5
-const SENT_PLACES_KEPT = 8
+const MOST_SENT_PLACES = 8
 
 const itemIsGone = () => new ServerError({ kind: 'status', status: 404, text: 'Media item not found' })
 
 /** Sends one item's unsent work. Its record must have been pulled just before. Resolves false on losing a race. */
-export function createPusher(
+export function createSender(
   { store }: Foundation,
   accounts: Accounts,
   ledger: Ledger,
@@ -48,7 +48,7 @@ export function createPusher(
     const reported = reports.slice(0, 1).map(({ positionSec }) => ({ positionSec, atMs: newestMs }))
     const sent = [...(row.dirty ? [place] : []), ...reported, ...row.sent]
       .filter((entry, index, all) => index === all.findIndex(({ atMs }) => atMs === entry.atMs))
-      .slice(0, SENT_PLACES_KEPT)
+      .slice(0, MOST_SENT_PLACES)
     ledger.change(() => {
       sessions.forEach(ledger.sessions.sending)
       ledger.put({ ...row, sent })
@@ -85,10 +85,14 @@ export function createPusher(
     return movedPosition
   }
 
-  return async function push(connection: Connection, ref: PlayableRef, hurried: boolean): Promise<boolean> {
+  return async function send(
+    connection: Connection,
+    ref: PlayableRef,
+    isLastChance: boolean,
+  ): Promise<boolean> {
     const { row, place, sessions, reports, overwrite } = prepare(ref)
     // On a full disk this fails, and the server is then the only safe place for the work.
-    if (!hurried) await store.flush()
+    if (!isLastChance) await store.flush()
 
     if (overwrite) {
       await overwriteProgress(connection, { ...row, updatedAtMs: place.atMs }, row.seen)

@@ -2,7 +2,7 @@ import * as v from 'valibot'
 import { entryKey, playlistEntrySchema, type PlaylistContent, type PlaylistEntry } from '../model/playlist'
 
 /** What was done to a playlist here. Applying it twice is the same as once, so a lost reply does no harm. */
-export const changesSchema = v.object({
+export const editsSchema = v.object({
   name: v.nullable(v.string()),
   added: v.array(playlistEntrySchema),
   removedKeys: v.array(v.string()),
@@ -10,9 +10,15 @@ export const changesSchema = v.object({
   deleted: v.boolean(),
 })
 
-export type Changes = v.InferOutput<typeof changesSchema>
+export type PlaylistEdits = v.InferOutput<typeof editsSchema>
 
-export const NO_CHANGES: Changes = { name: null, added: [], removedKeys: [], orderedKeys: [], deleted: false }
+export const NO_EDITS: PlaylistEdits = {
+  name: null,
+  added: [],
+  removedKeys: [],
+  orderedKeys: [],
+  deleted: false,
+}
 
 export const holds = (entries: readonly PlaylistEntry[], entry: PlaylistEntry) =>
   entries.some((other) => entryKey(other) === entryKey(entry))
@@ -28,12 +34,12 @@ export function inOrder(entries: PlaylistEntry[], orderedKeys: string[]): Playli
   return entries.map((entry) => (rankOf(entry) >= 0 ? (named.shift() ?? entry) : entry))
 }
 
-export function applyChanges(base: PlaylistContent, changes: Changes): PlaylistContent & { gone: boolean } {
-  const kept = base.entries.filter((entry) => !changes.removedKeys.includes(entryKey(entry)))
-  const entries = [...kept, ...changes.added.filter((entry) => !holds(kept, entry))]
+export function applyEdits(base: PlaylistContent, edits: PlaylistEdits): PlaylistContent & { gone: boolean } {
+  const remaining = base.entries.filter((entry) => !edits.removedKeys.includes(entryKey(entry)))
+  const entries = [...remaining, ...edits.added.filter((entry) => !holds(remaining, entry))]
   return {
-    name: changes.name ?? base.name,
-    entries: inOrder(entries, changes.orderedKeys),
-    gone: changes.deleted || (entries.length === 0 && changes.removedKeys.length > 0),
+    name: edits.name ?? base.name,
+    entries: inOrder(entries, edits.orderedKeys),
+    gone: edits.deleted || (entries.length === 0 && edits.removedKeys.length > 0),
   }
 }

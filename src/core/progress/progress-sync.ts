@@ -1,0 +1,96 @@
+import type { Accounts } from '../accounts/contract'
+import type { Connection } from '../api/connection'
+import type { Foundation } from '../foundation'
+import { keyOf, refOf, type PlayableRef } from '../model/refs'
+import type { Sync, UnsentChange } from '../sync/contract'
+import { isRefusal } from '../sync/outbox'
+import { createItemChecks } from './item-checks'
+import type { Ledger } from './ledger'
+import { watchLiveProgress } from './live-progress'
+import type { ProgressRow } from './progress-row'
+import { createPuller } from './puller'
+import { createSender } from './sender'
+import { discardUnsent, unsentEditOf, unsentRows } from './unsent-progress'
+
+/** Beyond this many, one request for all records is cheaper than one for each. */
+const MOST_SINGLE_CHECKS = 5
+const IDLE_AFTER_MS = 6_000
+
+/** Progress as a part of the sync: each item is pulled, merged and then sent, oldest first. */
+export function createProgressSync(base: Foundation, accounts: Accounts, sync: Sync, ledger: Ledger) {
+  const puller = createPuller(base, ledger, sync.losses)
+  const sendUnsent = createSender(base, accounts, ledger, sync)
+  const checks = createItemChecks(base.ports, puller.pullOne)
+  const hasUnsent = (ref: PlayableRef) =>
+    unsentRows(ledger, ref.accountId).some((row) => keyOf(row) === keyOf(ref))
+
+  function check(ref: PlayableRef) {
+    checks.request(ref)
+    void sync.push(ref.accountId)
+  }
+
+  const liveWatches = accounts.perAccount(({ accountId, connection }) =>
+    watchLiveProgress(connection, ledger.rows, (refs) =>
+      refs.length > MOST_SINGLE_CHECKS ? void sync.refresh(accountId) : refs.forEach(check),
+    ),
+  )
+
+  /** The reply to a session does not say whether the library's rule has finished the item. */
+  function checkOnceIdle(ref: PlayableRef) {
+    const { revision, finishedAtMs } = ledger.rowOf(ref)
+    if (finishedAtMs !== null) return
+    base.scheduler.after(IDLE_AFTER_MS, () => ledger.rowOf(ref).revision === revision && check(ref))
+  }
+
+  async function send(connection: Connection, ref: PlayableRef) {
+    const isLastChance = checks.isLastChance(ref)
+    if (!isLastChance) await checks.run(connection, ref)
+    if (!hasUnsent(ref)) return
+    if (await sendUnsent(connection, ref, isLastChance)) checkOnceIdle(ref)
+    else check(ref)
+  }
+
+  function changeOf(row: ProgressRow): UnsentChange {
+    const ref = refOf(row)
+    return {
+      id: `progress/${keyOf(ref)}`,
+      version: `${row.revision} ${row.hidden}`,
+      subject: { kind: 'progress', ref, edit: unsentEditOf(row) },
+      send: (connection) => send(connection, ref),
+      discard() {
+        discardUnsent(ledger, ref)
+        check(ref)
+      },
+    }
+  }
+
+  sync.add({
+    unsent(accountId) {
+      ledger.change()
+      return unsentRows(ledger, accountId).map(changeOf)
+    },
+    pull(connection) {
+      liveWatches.get(connection.accountId)
+      return puller.pullAll(connection)
+    },
+    async afterSending(connection) {
+      for (const ref of checks.dueFor(connection.accountId)) {
+        const wasUnsent = hasUnsent(ref)
+        await checks.run(connection, ref).catch((error: unknown) => isRefusal(error) || Promise.reject(error))
+        // The merge may have found something to repair.
+        if (hasUnsent(ref) && !wasUnsent) void sync.push(ref.accountId)
+      }
+    },
+  })
+
+  return {
+    check,
+    hasUnsent,
+    insist: puller.ignoreAnswer,
+    verify(ref: PlayableRef) {
+      ledger.change()
+      if (accounts.connection(ref.accountId).status.get() === 'online') puller.expectAnswer(ref)
+      check(ref)
+    },
+  }
+}

@@ -1,0 +1,55 @@
+import type { FinishRule } from '../api/finish-rules'
+import type { ServerProgress } from '../api/progress'
+import { finishThresholdSec, mayBeFinishedByRule } from './finish-rules'
+import type { ProgressRow } from './progress-row'
+
+// The server's record does not say who or what wrote it. These work that out from what this device knows.
+
+export function isOwnWrite(row: ProgressRow, record: ServerProgress): boolean {
+  return row.sent.some(
+    ({ atMs, positionSec }) => atMs === record.updatedAtMs && positionSec === record.positionSec,
+  )
+}
+
+/** One of our earlier writes, or a mark that we have since undone, has landed on top of a newer one. */
+export function cameLate(row: ProgressRow, record: ServerProgress): boolean {
+  const markIsUndone = row.finishedAtMs === null && row.sent.some(({ atMs }) => atMs === record.finishedAtMs)
+  return isOwnWrite(row, record) && (markIsUndone || record.updatedAtMs < (row.seen?.updatedAtMs ?? 0))
+}
+
+/** Hiding an item, or an idle client repeating itself, moves the record's time although nobody listened. */
+export function movedElsewhere(row: ProgressRow, record: ServerProgress): boolean {
+  if (isOwnWrite(row, record)) return false
+  return row.seen?.positionSec !== record.positionSec || row.seen.finishedAtMs !== record.finishedAtMs
+}
+
+/** Opening an ebook, or hiding an item, makes a record at zero although nobody listened. */
+export function isUnheard(row: ProgressRow, record: ServerProgress): boolean {
+  if (record.positionSec > 0 || record.finishedAtMs !== null) return false
+  return row.seen === null || (row.dirty && record.durationSec === 0)
+}
+
+/** Null unless it was the server's own rule that finished the record, and neither a mark nor the true end. */
+export function ruleThresholdSec(row: ProgressRow, record: ServerProgress, rules: readonly FinishRule[]) {
+  if (record.finishedAtMs === null) return null
+  if (record.finishedAtMs === row.finishedAtMs && record.positionSec === row.positionSec) return null
+  const { seen } = row
+  if (seen?.finishedAtMs === record.finishedAtMs && !movedElsewhere(row, record)) return row.finishedFromSec
+  const weOnlyListened = isOwnWrite(row, record) && row.finishedAtMs === null
+  if (record.durationSec === 0 || !(weOnlyListened || mayBeFinishedByRule(record))) return null
+  const thresholdSec = finishThresholdSec(rules, record.episodeId !== null, record.durationSec)
+  return record.positionSec > thresholdSec ? thresholdSec : null
+}
+
+/** The server measures a session against the stated length, which the audio heard here may have outrun. */
+export function finishedTooSoon(
+  row: ProgressRow,
+  record: ServerProgress,
+  rules: readonly FinishRule[],
+): boolean {
+  return (
+    isOwnWrite(row, record) &&
+    row.durationSec > record.durationSec &&
+    row.positionSec <= finishThresholdSec(rules, record.episodeId !== null, row.durationSec)
+  )
+}
