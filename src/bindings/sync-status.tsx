@@ -17,6 +17,13 @@ interface Props {
   accountId: string
 }
 
+function useNeedsAnswer(accountId: string): boolean {
+  return useSelected(
+    useCore().restore.question,
+    (question) => question?.accountId === accountId && question.kind !== 'unmatched',
+  )
+}
+
 /** Null when there is nothing true to say. */
 function useSyncSummary(accountId: string): { icon: IconName; words: string } | null {
   const { t } = useTranslation('sync')
@@ -28,9 +35,11 @@ function useSyncSummary(accountId: string): { icon: IconName; words: string } | 
     player.state,
     (state) => wantsSound(state) && state.playable?.ref.accountId === accountId,
   )
+  const needsAnswer = useNeedsAnswer(accountId)
   const isWorking = status === 'online' && lastRun.outcome !== 'failed'
   const waitingWords = waiting > 0 && t('waiting', { count: waiting })
 
+  if (needsAnswer) return { icon: 'info', words: t('needsAnswer', { ns: 'restore' }) }
   if (refused > 0) return { icon: 'warning', words: dotted(waitingWords, t('refused', { count: refused })) }
   // What is playing always has a few seconds to send, which is no backlog.
   if (isWorking && isPlaying && waiting <= 1) return { icon: 'cloudUpload', words: t('syncing') }
@@ -60,7 +69,10 @@ export function SyncStatus({ accountId }: Props) {
 /** The status, which opens the list of unsent changes. */
 export function SyncStatusLink({ accountId }: Props) {
   const styles = useStyles()
+  const needsAnswer = useNeedsAnswer(accountId)
   if (!useSyncSummary(accountId)) return null
+  // The question is on the same screen, and not in the list.
+  if (needsAnswer) return <SyncStatus accountId={accountId} />
   return (
     <Tap role="link" style={styles.link} onPress={() => openChanges(accountId)}>
       <SyncStatus accountId={accountId} />

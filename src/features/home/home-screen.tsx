@@ -13,6 +13,7 @@ import { EmptyState, Screen } from '@/ui'
 import { ContinueListening } from './continue-listening'
 import { DownloadedShelf, SeriesAndRecent } from './shelves'
 import { LibraryChips } from './library-chips'
+import { RestoreQuestion } from './restore-question'
 
 interface Props {
   /** Draws the shelves of episodes that open a podcast library's Home. */
@@ -42,6 +43,7 @@ export function HomeScreen({ episodeShelves }: Props) {
     >
       <LibraryChips />
       {catalogue ? <LibraryBanner catalogue={catalogue} /> : <NoLibrary />}
+      <RestoreQuestion />
       {catalogue && !shelves && <AwaitingCopy catalogue={catalogue} />}
       {library && shelves && (
         <>

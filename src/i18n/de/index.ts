@@ -5,6 +5,7 @@ import library from './library'
 import player from './player'
 import playlists from './playlists'
 import podcasts from './podcasts'
+import restore from './restore'
 import servers from './servers'
 import settings from './settings'
 import shell from './shell'
@@ -20,6 +21,7 @@ export const de = {
   player,
   playlists,
   podcasts,
+  restore,
   servers,
   settings,
   shell,

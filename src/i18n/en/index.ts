@@ -5,6 +5,7 @@ import library from './library'
 import player from './player'
 import playlists from './playlists'
 import podcasts from './podcasts'
+import restore from './restore'
 import servers from './servers'
 import settings from './settings'
 import shell from './shell'
@@ -19,6 +20,7 @@ export const en = {
   player,
   playlists,
   podcasts,
+  restore,
   servers,
   settings,
   shell,
