@@ -32,7 +32,7 @@ export type RemoteCommand =
   | { name: 'play' | 'pause' | 'skip-back' | 'skip-forward' | 'previous' | 'next' }
   | { name: 'seek'; to: AudioPlace }
 
-/** `seek`: the engine cannot reach the asked place in this source, and has played nothing from elsewhere. */
+/** `seek`: the engine cannot reach the asked place in this source, and has fallen silent. */
 export type AudioFailureReason = 'network' | 'decode' | 'seek' | 'unknown'
 
 export type AudioEvent =

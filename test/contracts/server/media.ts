@@ -1,4 +1,5 @@
 import { expect, it, vi } from 'vitest'
+import { firstStampSec } from '../../../src/platform/transcode/segment-lead'
 import { NO_DOWNLOAD } from './target'
 
 export function mediaContract(server) {
@@ -88,6 +89,7 @@ export function mediaContract(server) {
     await vi.waitFor(async () => {
       const segment = await server.call('GET', `/hls/${session.id}/output-0.ts`)
       expect([segment.status, segment.bytes[0], segment.bytes.length % 188]).toEqual([200, 0x47, 0])
+      expect(firstStampSec(segment.bytes)).toBeCloseTo(10, 0)
     }, 20_000)
     await server.me.post(`/api/session/${session.id}/close`)
     expect((await server.call('GET', contentUrl)).status).toBe(404)

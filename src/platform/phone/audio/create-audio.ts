@@ -6,6 +6,7 @@ import { withItemTime } from '../../transcode/with-item-time'
 import { fetchDirectly } from '../network'
 import { canDecode } from './can-decode'
 import { createLockScreen } from './lock-screen'
+import { NativePlayer } from './native-player'
 import { PlaylistDriver } from './playlist-driver'
 
 /** iOS counts this in the audio's time, so at half speed it is still twice a second. */
@@ -23,12 +24,13 @@ export async function createAudio(clock: Clock): Promise<Audio> {
   const playlist = createAudioPlaylist({ updateInterval: Platform.OS === 'ios' ? TICK_MS : WAITING_TICK_MS })
   const events = createSignal<AudioEvent>()
   const lockScreen = createLockScreen(playlist)
+  const player = new NativePlayer(playlist, clock)
   let cancelTick = () => {}
 
-  const driver = new PlaylistDriver(playlist, clock, (event) => {
+  const driver = new PlaylistDriver(player, (event) => {
     // iOS is silent while it waits for data, but unlike Android it leaves timers running.
     cancelTick()
-    if (Platform.OS === 'ios' && driver.intent === 'play') {
+    if (Platform.OS === 'ios' && player.intent === 'play') {
       cancelTick = clock.setTimer(WAITING_TICK_MS, () => driver.refresh())
     }
     events.emit(event)
@@ -41,7 +43,7 @@ export async function createAudio(clock: Clock): Promise<Audio> {
     seek: (cue, to) => driver.seek(cue, to),
     play: () => driver.play(),
     pause: () => driver.pause(),
-    setRate: (rate) => driver.setRate(rate),
+    setRate: (rate) => player.setRate(rate),
     setVolume(volume) {
       playlist.volume = volume
     },
