@@ -27,7 +27,7 @@ function frameAt(bytes: Uint8Array, at: number): Mp3Frame | null {
   return { at, sizeBytes, lengthSec: samples / sampleRate, kbps }
 }
 
-/** The whole frames in a piece of a file. After tags or damage, a header counts only if another follows it. */
+/** The whole frames in a piece of a file. After a tag or damage, a header counts only if another follows it. */
 export function findFrames(bytes: Uint8Array): Mp3Frame[] {
   const frames: Mp3Frame[] = []
   for (let at = 0, isInStep = false; at < bytes.length;) {
@@ -36,14 +36,15 @@ export function findFrames(bytes: Uint8Array): Mp3Frame[] {
     if (isInStep && end > bytes.length) break
     isInStep = frame !== null && (isInStep || end === bytes.length || frameAt(bytes, end) !== null)
     if (frame && isInStep) frames.push(frame)
-    at = isInStep ? end : at + 1
+    at = isInStep ? end : at + (tagSizeBytes(bytes.subarray(at, at + 10)) || 1)
   }
   return frames
 }
 
 /** The size of the ID3 tag that these bytes begin with, which may hold a picture; zero without one. */
 export function tagSizeBytes(bytes: Uint8Array): number {
-  if (textOf(bytes.subarray(0, 3)) !== 'ID3') return 0
+  const isTag = bytes[0] === 0x49 && textOf(bytes.subarray(0, 3)) === 'ID3' && (bytes[3] ?? 0) <= 4
+  if (!isTag) return 0
   return 10 + bytes.subarray(6, 10).reduce((size, byte) => size * 128 + byte, 0)
 }
 
