@@ -104,3 +104,56 @@ test('an older place that another client wrote is repaired by the check that fin
   await world.wait(2)
   expect(Math.round(control.progress('tide').currentTime)).toBe(placeSec)
 })
+
+test("a library's own finish neither pauses the player nor starts the queue", async () => {
+  const { world, control, device } = await setUp(NINETY_PERCENT, { live: true })
+  const { player, upNext } = device.core
+  control.addBook({ id: 'weir', title: 'Weir', durationSec: 60 })
+  upNext.add([device.ref('weir')])
+  await world.until(player.play(device.ref('tide'), { fromSec: 2690 }))
+  await world.wait(90)
+  expect(control.progress('tide').isFinished).toBe(true)
+  expect(player.state.get()).toMatchObject({ phase: 'playing', playable: { title: 'Tide' } })
+  expect(rowOn(device).positionSec).toBeGreaterThan(2770)
+})
+
+test("Mark unfinished undoes a library's own finish, and keeps the place", async () => {
+  const { world, control, device, listen } = await setUp(NINETY_PERCENT)
+  const resumeSec = await listen(2720, 20)
+  device.core.progress.markUnfinished(device.ref('tide'))
+  await world.wait(30)
+  expect(shownOn(device)).toEqual({ status: 'in-progress', isMarked: false, resumeSec })
+  expect(control.progress('tide').isFinished).toBe(false)
+})
+
+test.each([299, 301, 400])('a pause at %i s of a book stated as 300 s is no finish', async (atSec) => {
+  const books = [{ id: 'tide', title: 'Tide', files: [{ durationSec: 300, trueDurationSec: 600 }] }]
+  const world = createWorld({ library: { books } })
+  const device = await world.device()
+  await world.until(device.core.player.play(device.ref('tide'), { fromSec: 270 }))
+  await world.wait(atSec - 270)
+  device.core.player.pause()
+  await world.wait(20)
+  const second = await world.device()
+  await world.wait(2)
+  expect(shownOn(device)).toMatchObject({ isMarked: false, resumeSec: expect.closeTo(atSec, -0.5) })
+  expect(shownOn(second)).toEqual(shownOn(device))
+  expect(world.control.progress('tide').isFinished).toBe(false)
+})
+
+test('playing on past the stated length leaves the record unfinished, at the usual rate of writes', async () => {
+  const books = [{ id: 'tide', title: 'Tide', files: [{ durationSec: 300, trueDurationSec: 900 }] }]
+  const { control, device: signedIn, until, wait } = createWorld({ library: { books } })
+  const device = await signedIn({ live: true })
+  await until(device.core.player.play(device.ref('tide'), { fromSec: 270 }))
+  await wait(90)
+  const seen = control.requests.length
+  for (let step = 0; step < 60; step++) {
+    await wait(2)
+    expect(control.progress('tide').isFinished).toBe(false)
+  }
+  const writes = control.requests.slice(seen).filter(({ method }) => method !== 'GET')
+  expect(writes.length).toBeLessThanOrEqual(2 * 9)
+  expect(control.progress('tide').currentTime).toBeGreaterThan(460)
+  expect(control.stats().totalTime).toBeGreaterThan(190)
+})

@@ -231,6 +231,15 @@ test('tapping a later entry leaves only what follows it, and the rest of the que
   expect([phone.core.player.state.get().playable.ref.itemId, queueOf(phone)]).toEqual(['c', 'de'])
 })
 
+test('a playlist that is all finished plays through again', async () => {
+  const { world, phone } = await setUp('ab')
+  for (const id of 'ab') phone.core.progress.markFinished(phone.ref(id), 30)
+  await world.wait(60)
+  await world.until(playPlaylist(phone.core, listsOf(phone)[0]))
+  await world.wait(40)
+  expect(phone.core.player.state.get()).toMatchObject({ phase: 'playing', playable: { title: 'Book b' } })
+})
+
 test('playing passes over entries that only show as finished', async () => {
   const { world, phone } = await setUp('abcd')
   for (const id of 'ac') world.control.setProgress(id, { currentTime: 29.7 })

@@ -44,6 +44,9 @@ const allRecordsSchema = v.pipe(
   v.transform((reply) => reply.mediaProgress),
 )
 
+/** Less than any time remaining, which is negative once the audio has outrun its stated length. */
+const NEVER_BY_RULE_SEC = -1e9
+
 const recordPath = ({ itemId, episodeId }: PlayableRef) =>
   pathUnder('/api/me/progress', itemId, episodeId || null)
 
@@ -91,7 +94,7 @@ export async function overwriteProgress(
     episodeId: wanted.episodeId,
     lastUpdate: wanted.updatedAtMs,
     hideFromContinueListening: wanted.hidden,
-    markAsFinishedTimeRemaining: 0,
+    markAsFinishedTimeRemaining: NEVER_BY_RULE_SEC,
   }
   const place = {
     ...shared,
@@ -113,6 +116,10 @@ export async function sendHidden(connection: Connection, ref: PlayableRef, hidde
   await connection.request({
     method: 'PATCH',
     path: recordPath(ref),
-    body: { hideFromContinueListening: hidden, lastUpdate: atMs, markAsFinishedTimeRemaining: 0 },
+    body: {
+      hideFromContinueListening: hidden,
+      lastUpdate: atMs,
+      markAsFinishedTimeRemaining: NEVER_BY_RULE_SEC,
+    },
   })
 }

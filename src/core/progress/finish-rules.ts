@@ -5,7 +5,7 @@ import type { ServerProgress } from '../api/progress'
 /** What the server applies where a library says nothing, and to every write that is not a session. */
 const DEFAULT_REMAINING_SEC = 10
 /** Players disagree by this much about where the audio ends. */
-const AT_END_WITHIN_SEC = 2
+export const AT_END_WITHIN_SEC = 2
 
 type Finish = Pick<ServerProgress, 'positionSec' | 'durationSec' | 'finishedAtMs' | 'updatedAtMs'>
 

@@ -36,8 +36,10 @@ export function merge(local: ProgressRow, record: ServerProgress, moment: MergeM
     seen: { positionSec, finishedAtMs, updatedAtMs },
   }
   const isNewFinish = thresholdSec !== null && local.seen?.finishedAtMs !== finishedAtMs
-  if (cameLate(local, record) || (isNewFinish && finishedTooSoon(local, record, moment.finishRules))) {
-    return { row: { ...row, finishedFromSec: null, dirty: true, needsOverwrite: true }, history: null }
+  const toRepair = { ...row, finishedFromSec: null, dirty: true, needsOverwrite: true }
+  if (cameLate(local, record)) return { row: toRepair, history: null }
+  if (isNewFinish && finishedTooSoon(local, record, moment.finishRules)) {
+    return { row: { ...toRepair, overwriteFromSec: thresholdSec }, history: null }
   }
   if (!movedElsewhere(local, record)) return { row, history: null }
 

@@ -19,6 +19,8 @@ export const progressRowSchema = v.object({
   revision: v.number(),
   /** The unsent change is one that a session cannot carry, such as a mark. */
   needsOverwrite: v.boolean(),
+  /** Past this place a session would finish the item too soon, so the place is sent by itself. */
+  overwriteFromSec: v.optional(v.nullable(v.number()), null),
   hiddenUnsent: v.boolean(),
   /** The server's record when we last knew it. */
   seen: v.nullable(
@@ -43,6 +45,7 @@ export function blankRow(ref: PlayableRef): ProgressRow {
     conflict: null,
     revision: 0,
     needsOverwrite: false,
+    overwriteFromSec: null,
     hiddenUnsent: false,
     seen: null,
     sent: [],

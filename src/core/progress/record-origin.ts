@@ -1,6 +1,6 @@
 import type { FinishRule } from '../api/finish-rules'
 import type { ServerProgress } from '../api/progress'
-import { finishThresholdSec, mayBeFinishedByRule } from './finish-rules'
+import { AT_END_WITHIN_SEC, finishThresholdSec, mayBeFinishedByRule } from './finish-rules'
 import type { ProgressRow } from './progress-row'
 
 // The server's record does not say who or what wrote it. These work that out from what this device knows.
@@ -41,15 +41,17 @@ export function ruleThresholdSec(row: ProgressRow, record: ServerProgress, rules
   return record.positionSec > thresholdSec ? thresholdSec : null
 }
 
-/** The server measures a session against the stated length, which the audio heard here may have outrun. */
+/**
+ * The server measures a session against the stated length, which the audio heard here may outrun.
+ * Other devices would take a finish at that length for the true end.
+ */
 export function finishedTooSoon(
   row: ProgressRow,
   record: ServerProgress,
   rules: readonly FinishRule[],
 ): boolean {
-  return (
-    isOwnWrite(row, record) &&
-    row.durationSec > record.durationSec &&
-    row.positionSec <= finishThresholdSec(rules, record.episodeId !== null, row.durationSec)
-  )
+  if (!isOwnWrite(row, record)) return false
+  if (record.positionSec >= record.durationSec - AT_END_WITHIN_SEC) return true
+  const thresholdSec = finishThresholdSec(rules, record.episodeId !== null, row.durationSec)
+  return row.durationSec > record.durationSec && row.positionSec <= thresholdSec
 }

@@ -15,6 +15,10 @@ const MOST_SENT_PLACES = 8
 
 const itemIsGone = () => new ServerError({ kind: 'status', status: 404, text: 'Media item not found' })
 
+/** Its sessions are then dated just before the place, so that the server counts only their time. */
+const sessionWouldFinish = ({ finishedAtMs, positionSec, overwriteFromSec }: ProgressRow) =>
+  finishedAtMs === null && positionSec > (overwriteFromSec ?? Infinity)
+
 /** Sends one item's unsent work. Its record must have been pulled just before. Resolves false on losing a race. */
 export function createSender(
   { store }: Foundation,
@@ -27,7 +31,8 @@ export function createSender(
 
   /** A session never carries a place over the one that stands, nor a time that is yet to come. */
   function reportOf(session: ListeningSession, row: ProgressRow, nowMs: number): SessionReport {
-    const updatedAtMs = Math.min(session.updatedAtMs, nowMs)
+    const latestMs = sessionWouldFinish(row) ? Math.min(row.updatedAtMs, nowMs) - 1 : nowMs
+    const updatedAtMs = Math.min(session.updatedAtMs, latestMs)
     const couldStand = updatedAtMs >= Math.min(row.updatedAtMs, nowMs)
     const positionSec = couldStand ? row.positionSec : session.positionSec
     return { ...session, updatedAtMs, positionSec, name: itemNames.get(session) }
