@@ -2,7 +2,7 @@ import { placeLossId } from '../model/loss'
 import { statusOf } from '../model/progress'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
-import type { Ledger } from './ledger'
+import type { ProgressTables } from './progress-tables'
 import { blankRow, sentAgain, type ProgressRow } from './progress-row'
 
 export interface ProgressCarrier {
@@ -30,41 +30,41 @@ function leftBehind(source: ProgressRow, to: PlayableRef): ProgressRow {
   return { ...source, dirty: false, needsOverwrite: false, conflict: null, hidden: true, hiddenUnsent: true }
 }
 
-export function createProgressCarrier(ledger: Ledger, sync: Sync): ProgressCarrier {
+export function createProgressCarrier(tables: ProgressTables, sync: Sync): ProgressCarrier {
   function carry(from: PlayableRef, to: PlayableRef, durationSec: number) {
-    const [source, target] = [ledger.rowOf(from), ledger.rowOf(to)]
-    for (const entry of ledger.history.rows.get(keyOf(from))?.entries ?? [])
-      ledger.history.add(keyOf(to), entry)
-    ledger.history.rows.remove(keyOf(from))
-    ledger.sessions.moveUnsent(from, refOf(to))
+    const [source, target] = [tables.rowOf(from), tables.rowOf(to)]
+    for (const entry of tables.history.rows.get(keyOf(from))?.entries ?? [])
+      tables.history.add(keyOf(to), entry)
+    tables.history.rows.remove(keyOf(from))
+    tables.sessions.moveUnsent(from, refOf(to))
     sync.losses.drop(placeLossId(from))
-    if (!isStarted(source)) return source.dirty && ledger.put(leftBehind(source, to))
+    if (!isStarted(source)) return source.dirty && tables.put(leftBehind(source, to))
 
     const sourceStands = !isStarted(target) || source.updatedAtMs >= target.updatedAtMs
     const [newer, older] = sourceStands ? [source, target] : [target, source]
     const isWorthKeeping = older.positionSec > 0 && older.positionSec !== newer.positionSec
     const olderPlace = { positionSec: older.positionSec, toSec: newer.positionSec, atMs: older.updatedAtMs }
-    ledger.put(leftBehind(source, to))
-    ledger.put(
+    tables.put(leftBehind(source, to))
+    tables.put(
       sourceStands ? withPlaceOf(target, source, durationSec) : target,
       isWorthKeeping ? { kind: 'replaced', ...olderPlace } : null,
     )
   }
 
   function isOnlyHere(ref: PlayableRef) {
-    const row = ledger.rows.get(keyOf(ref))
+    const row = tables.rows.get(keyOf(ref))
     return !!row && !row.seen && !row.dirty && isStarted(row) && !sync.losses.rows.get(placeLossId(ref))
   }
 
   return {
     isOnlyHere,
     carryOver(from, to, durationSec) {
-      ledger.change(() => carry(from, to, durationSec))
+      tables.change(() => carry(from, to, durationSec))
       sync.recount(from.accountId)
       void sync.push(to.accountId)
     },
     sendAgain(ref) {
-      ledger.change(() => isOnlyHere(ref) && ledger.put(sentAgain(ledger.rowOf(ref))))
+      tables.change(() => isOnlyHere(ref) && tables.put(sentAgain(tables.rowOf(ref))))
       void sync.push(ref.accountId)
     },
   }

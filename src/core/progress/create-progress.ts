@@ -5,7 +5,7 @@ import { keyOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
 import { createProgressCarrier } from './carry-over'
 import type { ProgressKeeper } from './contract'
-import { openLedger } from './ledger'
+import { openProgressTables } from './progress-tables'
 import { createProgressSync } from './progress-sync'
 import { changedHere, type ProgressRow } from './progress-row'
 import { createRecorder } from './recorder'
@@ -14,39 +14,39 @@ export function createProgress(
   base: Foundation,
   { accounts, sync }: { accounts: Accounts; sync: Sync },
 ): ProgressKeeper {
-  const ledger = openLedger(base, accounts)
-  const outbox = createProgressSync(base, accounts, sync, ledger)
-  base.ports.device.inForeground.listen(() => ledger.change())
+  const tables = openProgressTables(base, accounts)
+  const progressSync = createProgressSync(base, accounts, sync, tables)
+  base.ports.device.inForeground.listen(() => tables.change())
 
   function edit(ref: PlayableRef, apply: (row: ProgressRow, atMs: number) => void) {
-    ledger.change(() => apply(ledger.rowOf(ref), ledger.nowMs(ref.accountId)))
+    tables.change(() => apply(tables.rowOf(ref), tables.nowMs(ref.accountId)))
     void sync.push(ref.accountId)
   }
 
   function mark(row: ProgressRow, atMs: number, change: Partial<ProgressRow>) {
-    outbox.insist(row)
+    progressSync.insist(row)
     const marked = changedHere(row, atMs, { ...change, needsOverwrite: true, conflict: null })
     const kind = marked.finishedAtMs === null ? 'unfinished' : 'finished'
-    ledger.put(marked, { kind, positionSec: row.positionSec, toSec: null, atMs })
+    tables.put(marked, { kind, positionSec: row.positionSec, toSec: null, atMs })
   }
 
   return {
-    ...createProgressCarrier(ledger, sync),
-    rows: ledger.rows,
-    outline: ledger.outline,
-    history: ledger.history.rows,
-    onPlaceChanged: ledger.onPlaceChanged,
-    check: outbox.check,
-    hasUnsent: outbox.hasUnsent,
+    ...createProgressCarrier(tables, sync),
+    rows: tables.rows,
+    outline: tables.outline,
+    history: tables.history.rows,
+    onPlaceChanged: tables.onPlaceChanged,
+    check: progressSync.check,
+    hasUnsent: progressSync.hasUnsent,
 
     record(ref, durationSec) {
       const forItem = {
         send: () => void sync.push(ref.accountId),
         recount: () => sync.recount(ref.accountId),
-        verify: () => outbox.verify(ref),
-        insist: () => outbox.insist(ref),
+        verify: () => progressSync.verify(ref),
+        insist: () => progressSync.insist(ref),
       }
-      return createRecorder(ledger, forItem, ref, durationSec)
+      return createRecorder(tables, forItem, ref, durationSec)
     },
 
     markFinished: (ref, durationSec) =>
@@ -62,18 +62,18 @@ export function createProgress(
         mark(row, atMs, { finishedAtMs: null, finishedFromSec: null, positionSec })
       }),
 
-    setHidden: (ref, hidden) => edit(ref, (row) => ledger.put({ ...row, hidden, hiddenUnsent: true })),
+    setHidden: (ref, hidden) => edit(ref, (row) => tables.put({ ...row, hidden, hiddenUnsent: true })),
 
     choose: (ref, side) =>
       edit(ref, (row, atMs) => {
         if (!row.conflict) return
         const { here, there, newer } = row.conflict
         const chosen = side === 'here' && here ? here : there
-        if (chosen === here) ledger.history.add(keyOf(ref), { kind: 'elsewhere', ...there, toSec: null })
-        else if (here) ledger.history.add(keyOf(ref), { kind: 'replaced', ...here, toSec: there.positionSec })
+        if (chosen === here) tables.history.add(keyOf(ref), { kind: 'elsewhere', ...there, toSec: null })
+        else if (here) tables.history.add(keyOf(ref), { kind: 'replaced', ...here, toSec: there.positionSec })
         const alreadyStands = chosen === row.conflict[newer]
         const settled = { ...row, conflict: null }
-        ledger.put(alreadyStands ? settled : changedHere(settled, atMs, { positionSec: chosen.positionSec }))
+        tables.put(alreadyStands ? settled : changedHere(settled, atMs, { positionSec: chosen.positionSec }))
       }),
   }
 }

@@ -2,7 +2,7 @@ import type { ServerProgress } from '../api/progress'
 import { placeLossId, type LossOf, type Outcome } from '../model/loss'
 import { refOf } from '../model/refs'
 import type { Losses } from '../sync/losses'
-import type { Ledger } from './ledger'
+import type { ProgressTables } from './progress-tables'
 import { blankRow, sentAgain, type ProgressRow } from './progress-row'
 
 const lossOf = (row: ProgressRow, isRemoved: boolean) => ({
@@ -18,25 +18,25 @@ const wentBack = (row: ProgressRow, record: ServerProgress) =>
   row.seen !== null && record.updatedAtMs < row.seen.updatedAtMs
 
 /** Places and marks whose record on the server is gone, or older than it was. */
-export function trackLostPlaces(ledger: Ledger, losses: Losses) {
+export function trackLostPlaces(tables: ProgressTables, losses: Losses) {
   function startOver(row: ProgressRow) {
     const { positionSec, updatedAtMs } = row
     const oldPlace = { kind: 'replaced', positionSec, toSec: 0, atMs: updatedAtMs } as const
-    ledger.put(blankRow(row), positionSec > 0 ? oldPlace : null)
+    tables.put(blankRow(row), positionSec > 0 ? oldPlace : null)
   }
 
   function settle({ ref, isRemoved }: LossOf<'place'>, outcome: Outcome) {
-    const row = ledger.rowOf(ref)
+    const row = tables.rowOf(ref)
     if (!isRemoved) {
       // The merge has repaired the record, and took the backup's place for another device's.
-      if (outcome === 'put-back' && row.conflict?.newer === 'here') ledger.put({ ...row, conflict: null })
+      if (outcome === 'put-back' && row.conflict?.newer === 'here') tables.put({ ...row, conflict: null })
     } else if (!row.dirty && !row.seen) {
-      if (outcome === 'put-back') ledger.put(sentAgain(row))
+      if (outcome === 'put-back') tables.put(sentAgain(row))
       else startOver(row)
     }
   }
 
-  losses.onSettled(({ loss, outcome }) => loss.kind === 'place' && ledger.change(() => settle(loss, outcome)))
+  losses.onSettled(({ loss, outcome }) => loss.kind === 'place' && tables.change(() => settle(loss, outcome)))
 
   return {
     /** Before the record is merged into the row. */
@@ -49,7 +49,7 @@ export function trackLostPlaces(ledger: Ledger, losses: Losses) {
     recordMissing(row: ProgressRow, isItemOnServer: boolean) {
       if (row.seen && isItemOnServer && !row.dirty) losses.note(lossOf(row, true))
       if (row.dirty) losses.drop(placeLossId(row))
-      if (row.seen) ledger.put({ ...row, seen: null, hiddenUnsent: false })
+      if (row.seen) tables.put({ ...row, seen: null, hiddenUnsent: false })
     },
   }
 }

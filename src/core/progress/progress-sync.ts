@@ -5,7 +5,7 @@ import { keyOf, refOf, type PlayableRef } from '../model/refs'
 import type { Sync, UnsentChange } from '../sync/contract'
 import { isRefusal } from '../sync/outbox'
 import { createItemChecks } from './item-checks'
-import type { Ledger } from './ledger'
+import type { ProgressTables } from './progress-tables'
 import { watchLiveProgress } from './live-progress'
 import type { ProgressRow } from './progress-row'
 import { createPuller } from './puller'
@@ -17,12 +17,12 @@ const MOST_SINGLE_CHECKS = 5
 const IDLE_AFTER_MS = 6_000
 
 /** Progress as a part of the sync: each item is pulled, merged and then sent, oldest first. */
-export function createProgressSync(base: Foundation, accounts: Accounts, sync: Sync, ledger: Ledger) {
-  const puller = createPuller(base, ledger, sync.losses)
-  const sendUnsent = createSender(base, accounts, ledger, sync)
+export function createProgressSync(base: Foundation, accounts: Accounts, sync: Sync, tables: ProgressTables) {
+  const puller = createPuller(base, tables, sync.losses)
+  const sendUnsent = createSender(base, accounts, tables, sync)
   const checks = createItemChecks(base.ports, puller.pullOne)
   const hasUnsent = (ref: PlayableRef) =>
-    unsentRows(ledger, ref.accountId).some((row) => keyOf(row) === keyOf(ref))
+    unsentRows(tables, ref.accountId).some((row) => keyOf(row) === keyOf(ref))
 
   function check(ref: PlayableRef) {
     checks.request(ref)
@@ -30,16 +30,16 @@ export function createProgressSync(base: Foundation, accounts: Accounts, sync: S
   }
 
   const liveWatches = accounts.perAccount(({ accountId, connection }) =>
-    watchLiveProgress(connection, ledger.rows, (refs) =>
+    watchLiveProgress(connection, tables.rows, (refs) =>
       refs.length > MOST_SINGLE_CHECKS ? void sync.refresh(accountId) : refs.forEach(check),
     ),
   )
 
   /** The reply to a session does not say whether the library's rule has finished the item. */
   function checkOnceIdle(ref: PlayableRef) {
-    const { revision, finishedAtMs } = ledger.rowOf(ref)
+    const { revision, finishedAtMs } = tables.rowOf(ref)
     if (finishedAtMs !== null) return
-    base.scheduler.after(IDLE_AFTER_MS, () => ledger.rowOf(ref).revision === revision && check(ref))
+    base.scheduler.after(IDLE_AFTER_MS, () => tables.rowOf(ref).revision === revision && check(ref))
   }
 
   async function send(connection: Connection, ref: PlayableRef) {
@@ -58,7 +58,7 @@ export function createProgressSync(base: Foundation, accounts: Accounts, sync: S
       subject: { kind: 'progress', ref, edit: unsentEditOf(row) },
       send: (connection) => send(connection, ref),
       discard() {
-        discardUnsent(ledger, ref)
+        discardUnsent(tables, ref)
         check(ref)
       },
     }
@@ -66,8 +66,8 @@ export function createProgressSync(base: Foundation, accounts: Accounts, sync: S
 
   sync.add({
     unsent(accountId) {
-      ledger.change()
-      return unsentRows(ledger, accountId).map(changeOf)
+      tables.change()
+      return unsentRows(tables, accountId).map(changeOf)
     },
     pull(connection) {
       liveWatches.get(connection.accountId)
@@ -88,7 +88,7 @@ export function createProgressSync(base: Foundation, accounts: Accounts, sync: S
     hasUnsent,
     insist: puller.ignoreAnswer,
     verify(ref: PlayableRef) {
-      ledger.change()
+      tables.change()
       if (accounts.connection(ref.accountId).status.get() === 'online') puller.expectAnswer(ref)
       check(ref)
     },

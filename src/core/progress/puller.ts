@@ -14,7 +14,7 @@ import { openEtags } from '../sync/etags'
 import type { Losses } from '../sync/losses'
 import { createUrgentSlicer } from '../time/slicer'
 import { finishRulesFor } from './finish-rules'
-import type { Ledger } from './ledger'
+import type { ProgressTables } from './progress-tables'
 import { trackLostPlaces } from './lost-places'
 import { merge } from './merge'
 import type { ProgressRow } from './progress-row'
@@ -44,16 +44,16 @@ function* keepNewest(accountId: string, records: ServerProgress[]): Work<Map<str
 export const newestByKey = (accountId: string, records: ServerProgress[]) =>
   atOnce(keepNewest(accountId, records))
 
-/** Brings the server's records into the ledger. */
-export function createPuller(base: Foundation, ledger: Ledger, losses: Losses) {
+/** Brings the server's records into the tables. */
+export function createPuller(base: Foundation, tables: ProgressTables, losses: Losses) {
   const inSlices = createUrgentSlicer(base)
   const etags = openEtags(base.store, 'progress')
-  const lostPlaces = trackLostPlaces(ledger, losses)
+  const lostPlaces = trackLostPlaces(tables, losses)
   const unanswered = new Map<string, { sinceMs: number; askedAtMs: number }>()
 
   function uninformedSinceMs(ref: PlayableRef): number | undefined {
     const asked = unanswered.get(keyOf(ref))
-    return asked && ledger.nowMs(ref.accountId) - asked.askedAtMs < ANSWER_WITHIN_MS
+    return asked && tables.nowMs(ref.accountId) - asked.askedAtMs < ANSWER_WITHIN_MS
       ? asked.sinceMs
       : undefined
   }
@@ -62,19 +62,19 @@ export function createPuller(base: Foundation, ledger: Ledger, losses: Losses) {
     accountId: string,
     record: ServerProgress,
     finishRules: FinishRule[],
-    nowMs = ledger.nowMs(accountId),
+    nowMs = tables.nowMs(accountId),
   ) {
     const ref = refOf({ accountId, ...record })
     const moment = { nowMs, finishRules, uninformedSinceMs: uninformedSinceMs(ref) }
-    lostPlaces.recordFound(ledger.rowOf(ref), record)
-    const { row, history } = merge(ledger.rowOf(ref), record, moment)
-    ledger.put(row, history)
+    lostPlaces.recordFound(tables.rowOf(ref), record)
+    const { row, history } = merge(tables.rowOf(ref), record, moment)
+    tables.put(row, history)
   }
 
   function* readAll(accountId: string, inputs: unknown[]) {
     const records = yield* keepNewest(accountId, yield* collect(inputs, readProgress))
     const news = yield* collect(records, ([key, record]) =>
-      isNews(ledger.rows.get(key), record) ? record : null,
+      isNews(tables.rows.get(key), record) ? record : null,
     )
     // Newest first, so that Continue listening is right after the first slice.
     return { records, news: news.reverse() }
@@ -89,27 +89,27 @@ export function createPuller(base: Foundation, ledger: Ledger, losses: Losses) {
   ): Work<ProgressRow[]> {
     for (let start = 0; start < news.length; start += MERGED_AT_ONCE) {
       const slice = news.slice(start, start + MERGED_AT_ONCE)
-      const nowMs = ledger.nowMs(accountId)
-      ledger.change(() => slice.forEach((record) => take(accountId, record, finishRules, nowMs)))
+      const nowMs = tables.nowMs(accountId)
+      tables.change(() => slice.forEach((record) => take(accountId, record, finishRules, nowMs)))
       yield
     }
     const isAbsent = (row: ProgressRow) => row.accountId === accountId && !records.has(keyOf(row))
-    return yield* collect(ledger.rows.all(), (row) => (isAbsent(row) ? row : null))
+    return yield* collect(tables.rows.all(), (row) => (isAbsent(row) ? row : null))
   }
 
   async function takeAbsence(connection: Connection, ref: PlayableRef) {
-    const { seen, dirty } = ledger.rowOf(ref)
+    const { seen, dirty } = tables.rowOf(ref)
     if (!seen && !dirty) return
     const isItemOnServer = seen !== null && (await isOnServer(connection, ref))
-    ledger.change(() => lostPlaces.recordMissing(ledger.rowOf(ref), isItemOnServer))
+    tables.change(() => lostPlaces.recordMissing(tables.rowOf(ref), isItemOnServer))
   }
 
   return {
     /** What is heard from now until the next pull does not make this device's place the newer one. */
     expectAnswer(ref: PlayableRef) {
-      const sinceMs = ledger.rowOf(ref).updatedAtMs
+      const sinceMs = tables.rowOf(ref).updatedAtMs
       if (uninformedSinceMs(ref) !== undefined) return
-      unanswered.set(keyOf(ref), { sinceMs, askedAtMs: ledger.nowMs(ref.accountId) })
+      unanswered.set(keyOf(ref), { sinceMs, askedAtMs: tables.nowMs(ref.accountId) })
     },
 
     /** A mark, or the true end, stands whatever the answer is. */
@@ -119,12 +119,12 @@ export function createPuller(base: Foundation, ledger: Ledger, losses: Losses) {
       const record = await fetchProgress(connection, ref)
       const finishRules = await finishRulesFor(
         connection,
-        record && isNews(ledger.rowOf(ref), record) ? [record] : [],
+        record && isNews(tables.rowOf(ref), record) ? [record] : [],
       )
       // The list may yet return to the state that its tag stands for, while our rows have moved on.
-      const row = ledger.rowOf(ref)
+      const row = tables.rowOf(ref)
       if (row.dirty || (record ? isNews(row, record) : row.seen)) etags.set(ref.accountId, null)
-      if (record) ledger.change(() => take(ref.accountId, record, finishRules))
+      if (record) tables.change(() => take(ref.accountId, record, finishRules))
       else await takeAbsence(connection, ref)
       unanswered.delete(keyOf(ref))
     },

@@ -1,13 +1,13 @@
 import { overtakingConflict } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { HistoryEntry, Recorder } from './contract'
-import type { Ledger } from './ledger'
+import type { ProgressTables } from './progress-tables'
 import { changedHere, type ProgressRow } from './progress-row'
 
 const SAVE_EVERY_SEC = 1
 const SEND_EVERY_SEC = 15
 
-interface Outbox {
+interface ItemSync {
   send(): void
   recount(): void
   /** The listener is acting on what this device knows, which may be out of date. */
@@ -17,8 +17,8 @@ interface Outbox {
 }
 
 export function createRecorder(
-  ledger: Ledger,
-  outbox: Outbox,
+  tables: ProgressTables,
+  sync: ItemSync,
   ref: PlayableRef,
   firstDurationSec: number,
 ): Recorder {
@@ -28,25 +28,25 @@ export function createRecorder(
   let unsavedSec = 0
   let unsentSec = 0
 
-  const nowMs = () => ledger.nowMs(ref.accountId)
+  const nowMs = () => tables.nowMs(ref.accountId)
 
   function hear(positionSec: number, listenedSec: number) {
-    ledger.hear({ ref, durationSec, positionSec: Math.max(positionSec, 0), listenedSec, atMs: nowMs() })
+    tables.hear({ ref, durationSec, positionSec: Math.max(positionSec, 0), listenedSec, atMs: nowMs() })
   }
 
   function send() {
     unsentSec = 0
-    outbox.send()
+    sync.send()
   }
 
   /** The listener has chosen a third place, so both of the others go to History. */
   function withoutConflict(toSec: number): ProgressRow {
-    const row = ledger.rowOf(ref)
+    const row = tables.rowOf(ref)
     const conflict = overtakingConflict(row)
     if (!conflict) return row
-    if (conflict.here) ledger.history.add(keyOf(ref), { kind: 'replaced', ...conflict.here, toSec })
-    ledger.put({ ...row, conflict: null }, { kind: 'elsewhere', ...conflict.there, toSec: null }, 'player')
-    return ledger.rowOf(ref)
+    if (conflict.here) tables.history.add(keyOf(ref), { kind: 'replaced', ...conflict.here, toSec })
+    tables.put({ ...row, conflict: null }, { kind: 'elsewhere', ...conflict.there, toSec: null }, 'player')
+    return tables.rowOf(ref)
   }
 
   function overwrite(
@@ -54,18 +54,18 @@ export function createRecorder(
     entryOf: (before: ProgressRow) => HistoryEntry,
     atMs: number,
   ) {
-    outbox.insist()
+    sync.insist()
     lastHeardSec = null
-    ledger.change(() => {
+    tables.change(() => {
       const row = withoutConflict(change.positionSec)
       const changed = changedHere(row, atMs, { ...change, needsOverwrite: true, conflict: null })
-      ledger.put(changed, entryOf(row), 'player')
+      tables.put(changed, entryOf(row), 'player')
     })
     send()
   }
 
   return {
-    started: outbox.verify,
+    started: sync.verify,
 
     advanced(positionSec, listenedSec) {
       hear(positionSec, listenedSec)
@@ -75,19 +75,19 @@ export function createRecorder(
       if (unsavedSec >= SAVE_EVERY_SEC || Math.abs(positionSec - savedPositionSec) >= SAVE_EVERY_SEC) {
         unsavedSec = 0
         savedPositionSec = positionSec
-        const wasDirty = ledger.rowOf(ref).dirty
-        ledger.change()
-        if (!wasDirty) outbox.recount()
+        const wasDirty = tables.rowOf(ref).dirty
+        tables.change()
+        if (!wasDirty) sync.recount()
       }
       if (unsentSec >= SEND_EVERY_SEC) send()
     },
 
     moved(_fromSec, toSec) {
-      outbox.verify()
-      ledger.change(() => {
+      sync.verify()
+      tables.change(() => {
         withoutConflict(toSec)
         hear(toSec, 0)
-        ledger.change()
+        tables.change()
       })
       if (lastHeardSec !== null) lastHeardSec = toSec
       send()
@@ -97,8 +97,8 @@ export function createRecorder(
       const positionSec = lastHeardSec
       if (positionSec === null) return
       lastHeardSec = null
-      ledger.change(() =>
-        ledger.history.add(keyOf(ref), { kind: 'paused', positionSec, toSec: null, atMs: nowMs() }),
+      tables.change(() =>
+        tables.history.add(keyOf(ref), { kind: 'paused', positionSec, toSec: null, atMs: nowMs() }),
       )
       send()
     },

@@ -6,7 +6,7 @@ import { fetchProgress, overwriteProgress, sendHidden } from '../api/progress'
 import type { Foundation } from '../foundation'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
-import type { Ledger } from './ledger'
+import type { ProgressTables } from './progress-tables'
 import type { ProgressRow } from './progress-row'
 import type { ListeningSession } from './sessions'
 
@@ -23,11 +23,11 @@ const sessionWouldFinish = ({ finishedAtMs, positionSec, overwriteFromSec }: Pro
 export function createSender(
   { store }: Foundation,
   accounts: Accounts,
-  ledger: Ledger,
+  tables: ProgressTables,
   { itemNames, receipts }: Sync,
 ) {
   const amend = (ref: PlayableRef, change: (row: ProgressRow) => Partial<ProgressRow>) =>
-    ledger.change(() => ledger.put({ ...ledger.rowOf(ref), ...change(ledger.rowOf(ref)) }))
+    tables.change(() => tables.put({ ...tables.rowOf(ref), ...change(tables.rowOf(ref)) }))
 
   /** A session never carries a place over the one that stands, nor a time that is yet to come. */
   function reportOf(session: ListeningSession, row: ProgressRow, nowMs: number): SessionReport {
@@ -39,12 +39,12 @@ export function createSender(
   }
 
   function prepare(ref: PlayableRef) {
-    ledger.change(() => ledger.sessions.sealDoubtful(ref.accountId))
-    const nowMs = ledger.nowMs(ref.accountId)
-    const row = ledger.rowOf(ref)
+    tables.change(() => tables.sessions.sealDoubtful(ref.accountId))
+    const nowMs = tables.nowMs(ref.accountId)
+    const row = tables.rowOf(ref)
     const place = { positionSec: row.positionSec, atMs: Math.min(row.updatedAtMs, nowMs) }
     // Newest first: the server then refuses the older positions and still counts their time.
-    const sessions = ledger.sessions
+    const sessions = tables.sessions
       .unsent(ref.accountId)
       .filter((session) => keyOf(session) === keyOf(ref))
       .sort((a, b) => b.updatedAtMs - a.updatedAtMs)
@@ -54,9 +54,9 @@ export function createSender(
     const sent = [...(row.dirty ? [place] : []), ...reported, ...row.sent]
       .filter((entry, index, all) => index === all.findIndex(({ atMs }) => atMs === entry.atMs))
       .slice(0, MOST_SENT_PLACES)
-    ledger.change(() => {
-      sessions.forEach(ledger.sessions.sending)
-      ledger.put({ ...row, sent })
+    tables.change(() => {
+      sessions.forEach(tables.sessions.sending)
+      tables.put({ ...row, sent })
     })
     const sessionWillStand = row.seen !== null && row.seen.updatedAtMs <= place.atMs && newestMs >= place.atMs
     return {
@@ -78,8 +78,8 @@ export function createSender(
       const batch = reports.slice(start, start + SESSIONS_PER_REQUEST)
       const results = await reportSessions(connection, accounts.deviceInfo, batch)
       const accepted = new Set(results.filter((result) => result.accepted).map(({ id }) => id))
-      ledger.change(() => {
-        sessions.filter(({ id }) => accepted.has(id)).forEach(ledger.sessions.accepted)
+      tables.change(() => {
+        sessions.filter(({ id }) => accepted.has(id)).forEach(tables.sessions.accepted)
         batch
           .filter(({ id }) => accepted.has(id))
           .forEach((report) => receipts.add(connection.accountId, report))
@@ -107,7 +107,7 @@ export function createSender(
     const stands = (await sendSessions(connection, sessions, reports)) || overwrite
     if (row.dirty && !stands) return false
     // A change that was discarded meanwhile is left for the next pull to find.
-    if (row.dirty && ledger.rowOf(ref).sent.length > 0) {
+    if (row.dirty && tables.rowOf(ref).sent.length > 0) {
       const seen = { positionSec: place.positionSec, finishedAtMs: row.finishedAtMs, updatedAtMs: place.atMs }
       amend(ref, (latest) =>
         latest.revision === row.revision
@@ -117,7 +117,7 @@ export function createSender(
     }
 
     if (row.hiddenUnsent) {
-      const { seen } = ledger.rowOf(ref)
+      const { seen } = tables.rowOf(ref)
       if (seen && !overwrite) await sendHidden(connection, ref, row.hidden, seen.updatedAtMs)
       amend(ref, (latest) => ({ hiddenUnsent: latest.hidden !== row.hidden }))
     }

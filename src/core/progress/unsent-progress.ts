@@ -1,13 +1,13 @@
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { ProgressEdit } from '../sync/contract'
 import { mayBeFinishedByRule } from './finish-rules'
-import type { Ledger } from './ledger'
+import type { ProgressTables } from './progress-tables'
 import type { ProgressRow } from './progress-row'
 
 /** Those with a change or with listening time to send, oldest first. */
-export function unsentRows(ledger: Ledger, accountId: string): ProgressRow[] {
-  const refs = [...ledger.unsentRows(accountId), ...ledger.sessions.unsent(accountId)]
-  const rows = new Map(refs.map((ref) => [keyOf(ref), ledger.rowOf(ref)]))
+export function unsentRows(tables: ProgressTables, accountId: string): ProgressRow[] {
+  const refs = [...tables.unsentRows(accountId), ...tables.sessions.unsent(accountId)]
+  const rows = new Map(refs.map((ref) => [keyOf(ref), tables.rowOf(ref)]))
   return [...rows.values()].sort((a, b) => a.updatedAtMs - b.updatedAtMs)
 }
 
@@ -39,12 +39,12 @@ function withoutUnsent(row: ProgressRow): ProgressRow {
   }
 }
 
-export function discardUnsent(ledger: Ledger, ref: PlayableRef) {
-  ledger.change(() => {
-    const row = ledger.rowOf(ref)
+export function discardUnsent(tables: ProgressTables, ref: PlayableRef) {
+  tables.change(() => {
+    const row = tables.rowOf(ref)
     const reverted = withoutUnsent(row)
     const left = { positionSec: row.positionSec, toSec: reverted.positionSec, atMs: row.updatedAtMs }
-    ledger.put(reverted, row.dirty ? { kind: 'replaced', ...left } : null)
-    ledger.sessions.discardUnsent(ref)
+    tables.put(reverted, row.dirty ? { kind: 'replaced', ...left } : null)
+    tables.sessions.discardUnsent(ref)
   })
 }

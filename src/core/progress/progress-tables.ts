@@ -33,10 +33,10 @@ function entryForLeaving(row: ProgressRow, to: Place): HistoryEntry | null {
   return isLargeJump(row.positionSec, to.positionSec) ? { kind: 'jumped', ...move } : null
 }
 
-export type Ledger = ReturnType<typeof openLedger>
+export type ProgressTables = ReturnType<typeof openProgressTables>
 
 /** The tables of progress, and the single path by which they change. */
-export function openLedger(base: Foundation, accounts: Accounts) {
+export function openProgressTables(base: Foundation, accounts: Accounts) {
   const { store } = base
   const rows = store.table('progress', progressRowSchema)
   const history = openHistory(store)
@@ -68,7 +68,6 @@ export function openLedger(base: Foundation, accounts: Accounts) {
 
   function put(row: ProgressRow, entry: HistoryEntry | null = null, origin: Origin = 'outside') {
     const key = keyOf(row)
-    if (!accounts.rows.get(row.accountId)) return
     const before = rows.get(key)
     const reordered = row.updatedAtMs !== before?.updatedAtMs && key !== lastChangedKey
     if (reordered) lastChangedKey = key
@@ -85,7 +84,7 @@ export function openLedger(base: Foundation, accounts: Accounts) {
   function saveHeard() {
     const heard = unsaved
     unsaved = null
-    if (!heard || !accounts.rows.get(heard.ref.accountId)) return
+    if (!heard) return
     const { ref, durationSec, listenedSec, atMs } = heard
     const positionSec = roundedSec(heard.positionSec)
     const row = rowOf(ref)
