@@ -15,6 +15,10 @@ export interface AudioFileListeners {
 const CHANGES = ['playing', 'waiting', 'pause', 'ended', 'timeupdate']
 /** A clock that falls back this far by itself has started the file again. */
 const RESTART_SEC = 2
+/** A server that has gone quiet must not hold up a seek in what is buffered. */
+const SAMPLING_LIMIT_MS = 3000
+/** How far the server's and the browser's figures for one file may differ. */
+const LENGTH_SLACK_SEC = 2
 
 /** One source in one audio element. Its clock is believed only once a seek is seen to have landed. */
 export class AudioFile {
@@ -93,9 +97,9 @@ export class AudioFile {
     if (element.readyState === element.HAVE_NOTHING) element.pause()
     if (!this.counting) {
       // The file's start is looked at while the element seeks, so that an ordinary file loses no time.
-      this.needsCounting ??= mp3?.needsCounting(this.released.signal).catch(() => false)
+      this.needsCounting ??= mp3?.needsCounting(AbortSignal.timeout(SAMPLING_LIMIT_MS)).catch(() => false)
       await whenOpen(element, signal)
-      const isPastEstimate = element.duration > 0 && toSec > element.duration + RESTART_SEC
+      const isPastEstimate = element.duration > 0 && toSec > element.duration + LENGTH_SLACK_SEC
       if (!mp3 || !isPastEstimate) {
         const hasLanded = await seekChecked(element, toSec, signal)
         if (!(await this.needsCounting)) return hasLanded
