@@ -10,6 +10,7 @@ import type {
   RemoteCommand,
 } from '../../src/core/ports'
 import { type OpenedSource, openLocal, openRemote, type SourceAccess } from './audio-sources'
+import { defaultTraits } from './audio-traits'
 import type { ManualClock } from './clock'
 
 /** An unbroken stretch of sound, in one source's own time. */
@@ -19,23 +20,6 @@ export interface HeardSpan {
   fromSec: number
   toSec: number
 }
-
-const defaultTraits = () => ({
-  statusIntervalMs: 500,
-  bufferSec: 20,
-  undecodable: ['alac', 'wmav2'],
-  /** Claims to decode everything, and fails on loading what this names. */
-  failsToDecode: (_source: AudioSource) => false,
-  /**
-   * `refused` fails with `seek`, as the port asks. The other two break that promise without a word: `ignored`
-   * plays on from where it was (from zero after a load), and `restarts` plays from zero.
-   */
-  seekOutcome: (_source: AudioSource): 'lands' | 'refused' | 'ignored' | 'restarts' => 'lands',
-  /** Takes this place for the source's end, as a player does whose connection was closed cleanly. */
-  endsEarlyAtSec: (_source: AudioSource) => Infinity,
-  /** iOS only falls silent. */
-  reportsErrors: true,
-})
 
 /** A native player on the manual clock. It goes on when JavaScript timers are frozen. */
 export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
