@@ -1,3 +1,4 @@
+export type { Backup } from './control/database'
 export type { Fault } from './faults/fault'
 export type { DirectoryEntry, Feed, FeedEpisode } from './library/directory'
 export type { BookSpec, EpisodeSpec, FileSpec, LibrarySpec, ShowSpec } from './library/specs'

@@ -1,4 +1,6 @@
 import { accountControl } from './control/accounts'
+import { databaseControl } from './control/database'
+import { fileControl } from './control/files'
 import { libraryControl } from './control/library'
 import { loadDemo } from './demo/load'
 import { createLink } from './faults/link'
@@ -70,22 +72,26 @@ export function assemble(options: StandInOptions) {
     return response
   }
 
+  /** Loses open sessions, connections and the episode queue. Tokens survive. */
+  function restart(): void {
+    state.memory = freshMemory()
+    for (const user of state.users) {
+      user.sessions = user.sessions.filter(({ timeListening }) => timeListening > SHORTEST_KEPT_SESSION_SEC)
+    }
+    link.resetConnections()
+  }
+
   const standIn = {
     /** Answers for any host, and never follows a redirect. */
     fetch: (input: Request | URL | string, init?: RequestInit) =>
       receive(input instanceof Request && !init ? input : new Request(input, init)),
 
-    /** Loses open sessions, connections and the episode queue. Tokens survive. */
-    restart() {
-      state.memory = freshMemory()
-      for (const user of state.users) {
-        user.sessions = user.sessions.filter(({ timeListening }) => timeListening > SHORTEST_KEPT_SESSION_SEC)
-      }
-      link.resetConnections()
-    },
+    restart,
 
     control: {
       ...libraryControl(state),
+      ...fileControl(state),
+      ...databaseControl(state, restart),
       ...accountControl(state),
       requests,
       fault: link.addFault,

@@ -1,4 +1,4 @@
-import { durationOf } from '../state/catalogue'
+import { durationOf, itemNamed } from '../state/catalogue'
 import { fractionOf, progressOf, type ProgressWrite, writeProgress } from '../state/progress'
 import { reportSession } from '../state/sessions'
 import { nextId, type State } from '../state/state'
@@ -52,6 +52,36 @@ export function accountControl(state: State) {
         updatedAt: atMs,
       }
       reportSession(state, user, report, OTHER_DEVICE)
+    },
+
+    /** What the web client writes when a page of the ebook is turned: no place, but a newer record. */
+    readEbook(item: string, whose?: Whose) {
+      const user = userNamed(state, whose)
+      writeProgress(state, user, mediaNamed(state, item).ref, {
+        ebookLocation: `epubcfi(/6/${++state.serial})`,
+        ebookProgress: 0.1,
+      })
+      announceUser(state, user)
+    },
+
+    /** "Reset progress" in the web client, which deletes the record and leaves the sessions. */
+    resetProgress(item: string, which: Which = {}) {
+      const user = userNamed(state, which)
+      const record = progressOf(user, mediaNamed(state, item, which.episode).ref)
+      user.progress = user.progress.filter((other) => other !== record)
+      announceUser(state, user)
+    },
+
+    /** As by a forbidden tag: it answers 403 and leaves the lists, but not playlists. Gives the way back. */
+    hideItem(item: string, whose?: Whose): () => void {
+      const user = userNamed(state, whose)
+      const { id } = itemNamed(state, item)
+      const setHidden = (ids: string[]) => {
+        user.hiddenItemIds = ids
+        state.memory.sortedLists.clear()
+      }
+      setHidden([...(user.hiddenItemIds ?? []), id])
+      return () => setHidden(user.hiddenItemIds?.filter((other) => other !== id) ?? [])
     },
 
     addBookmark(item: string, bookmark: { time: number; title: string } & Whose) {

@@ -1,46 +1,20 @@
-import type { BookDetails, BookSpec, ChaptersSpec, EpisodeSpec, FileSpec, ShowSpec } from '../library/specs'
-import { audioBytes } from '../media/audio'
-import {
-  addBook,
-  addEpisode,
-  addShow,
-  allBooks,
-  createFile,
-  filesOf,
-  itemNamed,
-  removeItem,
-  touch,
-} from '../state/catalogue'
+import type { BookDetails, BookSpec, ChaptersSpec, EpisodeSpec, ShowSpec } from '../library/specs'
+import { addBook, addEpisode, addShow, allBooks, itemNamed, removeItem, touch } from '../state/catalogue'
 import type { Item } from '../state/model'
-import { emit, type State } from '../state/state'
+import type { State } from '../state/state'
 import { expandedJson } from '../wire/item'
+import { announceItems, announceRemoval } from './announce'
 import { bookNamed, episodeNamed, showNamed } from './names'
 
 /** The catalogue, read directly or changed as an admin or a scan would. Items are named by id or title. */
 export function libraryControl(state: State) {
-  function announce(event: string, ...items: Item[]): void {
-    const payloads = () => items.map((item) => expandedJson(state, item))
-    state.memory.sortedLists.clear()
-    emit(state, event, () => (event.startsWith('items_') ? payloads() : payloads()[0]))
-  }
-
-  function fileAt(item: Item, index: number) {
-    const file = filesOf(item)[index]
-    if (!file) throw new Error(`"${item.title}" has no file at index ${index}`)
-    return file
-  }
+  const announce = (event: string, ...items: Item[]) => announceItems(state, event, ...items)
 
   return {
     libraryIds: state.libraryIds,
     item: (name: string) => expandedJson(state, itemNamed(state, name)),
     itemId: (name: string) => itemNamed(state, name).id,
     episodeId: (show: string, episode: string) => episodeNamed(state, show, episode).id,
-
-    /** Files count from 0. */
-    fileBytes(name: string, index = 0): Buffer {
-      const bytes = audioBytes(fileAt(itemNamed(state, name), index))
-      return bytes.read(0, bytes.size)
-    },
 
     addBook(spec: BookSpec): string {
       const book = addBook(state, spec)
@@ -69,6 +43,10 @@ export function libraryControl(state: State) {
       announce('item_updated', book)
     },
 
+    renameCollection(from: string, to: string) {
+      for (const collection of state.collections) if (collection.name === from) collection.name = to
+    },
+
     /** Leaves `updatedAt` as it was. */
     renameNarrator(from: string, to: string) {
       const books = allBooks(state).filter(({ narrators }) => narrators?.includes(from))
@@ -76,24 +54,10 @@ export function libraryControl(state: State) {
       announce('items_updated', ...books)
     },
 
-    /** The new file has other bytes and another address. Unless told otherwise, it has the same size. */
-    replaceFile(name: string, index = 0, spec: FileSpec = {}) {
-      const item = itemNamed(state, name)
-      const old = fileAt(item, index)
-      const { durationSec, codec, kbps } = old
-      const modifiedAtMs = Math.max(state.now(), old.modifiedAtMs + 1000)
-      const file = createFile(state, { name: old.name, durationSec, codec, kbps, ...spec }, '', modifiedAtMs)
-      for (const playable of item.mediaType === 'book' ? [item] : item.episodes) {
-        playable.files = playable.files.map((other) => (other === old ? file : other))
-      }
-      touch(state, item)
-      announce('items_updated', item)
-    },
-
     removeItem(name: string) {
       const item = itemNamed(state, name)
       removeItem(state, item)
-      emit(state, 'item_removed', () => ({ id: item.id, libraryId: state.libraryIds[item.mediaType] }))
+      announceRemoval(state, item)
     },
   }
 }

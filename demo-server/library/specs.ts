@@ -35,6 +35,8 @@ export interface BookDetails {
   publishedYear?: string
   publisher?: string
   language?: string
+  asin?: string
+  isbn?: string
   explicit?: boolean
   missing?: boolean
   /** `false` for none, or an image on disk. Otherwise one is drawn. */

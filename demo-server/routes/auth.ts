@@ -88,7 +88,7 @@ export const authRoutes = router()
     const fromHeader = c.req.header('x-refresh-token')
     const token = fromHeader || getCookie(c, 'refresh_token')
     if (!token) return json(c, { error: 'No refresh token provided' }, 401)
-    const rotated = rotate(state, token)
+    const rotated = !state.databaseLocked && rotate(state, token)
     if (!rotated) return json(c, { error: 'Invalid refresh token' }, 401)
     const { user, refreshToken } = rotated
     setRefreshCookie(c, refreshToken)

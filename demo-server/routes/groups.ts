@@ -1,4 +1,4 @@
-import { allBooks } from '../state/catalogue'
+import { allBooks, canOpen } from '../state/catalogue'
 import type { Book } from '../state/model'
 import type { State } from '../state/state'
 import { expandedJson, rowJson } from '../wire/item'
@@ -115,7 +115,10 @@ export const groupRoutes = router()
       .map(({ bookIds, ...collection }) => ({
         ...collection,
         libraryId: state.libraryIds.book,
-        books: bookIds.flatMap((id) => state.items.get(id) ?? []).map((book) => expandedJson(state, book)),
+        books: bookIds
+          .flatMap((id) => state.items.get(id) ?? [])
+          .filter((book) => canOpen(c.var.user, book))
+          .map((book) => expandedJson(state, book)),
         lastUpdate: state.createdAtMs,
         createdAt: state.createdAtMs,
       }))

@@ -9,6 +9,8 @@ interface ItemQuery {
   sort?: string
   desc?: boolean
   filter?: string
+  /** The real server caches by address, so another one gives a fresh list. */
+  url?: string
 }
 
 /** SQLite ignores the case of ASCII letters only, so É comes after Z. */
@@ -93,7 +95,15 @@ function sortKey(user: User, item: Item, sort: string | undefined): string | num
 
 /** Kept until the catalogue changes. So, as on the real server, a list filtered by progress goes stale. */
 export function queryItems(state: State, user: User, type: MediaType, query: ItemQuery = {}): Item[] {
-  const cacheKey = JSON.stringify([user.id, type, query.sort, query.desc, query.filter])
+  const byProgress = query.sort === 'progress' || query.filter?.startsWith('progress.')
+  const cacheKey = JSON.stringify([
+    user.id,
+    type,
+    query.sort,
+    query.desc,
+    query.filter,
+    byProgress && query.url,
+  ])
   const cached = state.memory.sortedLists.get(cacheKey)
   if (cached) return cached
   const filter = parseFilter(query.filter)

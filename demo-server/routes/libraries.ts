@@ -60,7 +60,12 @@ export const libraryRoutes = router()
     const { limit, page, cutOrAll } = paging(c)
     const { sort, filter, include = '' } = c.req.query()
     const desc = c.req.query('desc') === '1'
-    const all = queryItems(state, c.var.user, mediaType, { sort, desc, filter })
+    const all = queryItems(state, c.var.user, mediaType, {
+      sort,
+      desc,
+      filter,
+      url: new URL(c.req.url).search,
+    })
     const { group, value } = parseFilter(filter)
     return json(c, {
       results: cutOrAll(all).map((item) => listedRow(state, item, group === 'series' ? value : undefined)),

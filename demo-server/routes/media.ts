@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs'
 import { posix } from 'node:path'
 import { getMimeType } from 'hono/utils/mime'
-import { audioBytes } from '../media/audio'
 import { inMemory } from '../media/bytes'
 import { drawCover } from '../media/drawn-cover'
+import { fileBytes } from '../media/file-bytes'
 import { FORMATS } from '../media/formats'
 import { hlsPlaylist, SEGMENT_SEC } from '../media/hls'
 import { transcodeSegment } from '../media/transcoder'
@@ -16,9 +16,9 @@ import { type Call, itemOf, refuse, router, text } from './http'
 import { sendFile } from './send-file'
 
 function sendAudio(c: Call, item: Item, file: AudioFile | undefined, asDownload = false): Response {
-  const gone = !c.env.state.items.has(item.id) || (item.mediaType === 'book' && item.missing)
+  const gone = !c.env.state.items.has(item.id) || item.missing
   if (!file || gone || !filesOf(item).includes(file)) refuse(404)
-  return sendFile(c, audioBytes(file), {
+  return sendFile(c, fileBytes(file), {
     type: FORMATS[file.codec].mimeType,
     modifiedAtMs: file.modifiedAtMs,
     downloadName: asDownload ? posix.basename(file.name) : undefined,

@@ -14,6 +14,8 @@ const Write = v.object({
   hideFromContinueListening: v.optional(v.boolean()),
   finishedAt: v.nullish(v.number()),
   lastUpdate: v.nullish(v.number()),
+  ebookLocation: v.optional(v.string()),
+  ebookProgress: v.optional(anyNumber),
   markAsFinishedTimeRemaining: v.fallback(v.optional(v.number()), undefined),
   markAsFinishedPercentComplete: v.optional(anyNumber),
 })

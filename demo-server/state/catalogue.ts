@@ -6,7 +6,7 @@ import { nextId, type State } from './state'
 
 export const FOLDERS: Record<MediaType, string> = { book: '/audiobooks', podcast: '/podcasts' }
 
-const nextIno = (state: State) => String(1_000_000 + ++state.serial)
+export const nextIno = (state: State) => String(1_000_000 + ++state.serial)
 
 export function createFile(state: State, spec: FileSpec, stem: string, modifiedAtMs: number): AudioFile {
   const { codec = 'mp3', sizeBytes, clips, kbps = sizeBytes ? 160 : 16 } = spec
@@ -119,15 +119,17 @@ export function removeItem(state: State, item: Item): void {
   }
 }
 
+/** Of two items with one title, the one that is not missing. */
 export function itemNamed(state: State, idOrTitle: string): Item {
-  const item =
-    state.items.get(idOrTitle) ?? [...state.items.values()].find(({ title }) => title === idOrTitle)
+  const titled = (wanted: (item: Item) => boolean) =>
+    [...state.items.values()].find((item) => item.title === idOrTitle && wanted(item))
+  const item = state.items.get(idOrTitle) ?? titled(({ missing }) => !missing) ?? titled(() => true)
   if (!item) throw new Error(`The stand-in has no item "${idOrTitle}"`)
   return item
 }
 
 export const canOpen = (user: User, item: Item) =>
-  user.explicit || item.mediaType !== 'book' || !item.explicit
+  !user.hiddenItemIds?.includes(item.id) && (user.explicit || item.mediaType !== 'book' || !item.explicit)
 
 export const allBooks = (state: State) =>
   [...state.items.values()].filter((item) => item.mediaType === 'book')
@@ -138,10 +140,15 @@ export const episodeOf = (item: Item, episodeId: string | null | undefined) =>
 export const playableOf = (item: Item, episodeId: string | null | undefined) =>
   item.mediaType === 'book' ? item : episodeOf(item, episodeId)
 
-export const filesOf = (item: Item) =>
-  item.mediaType === 'book' ? item.files : item.episodes.flatMap(({ files }) => files)
+const withExcluded = ({ files, excludedFiles }: Playable) =>
+  excludedFiles ? [...files, ...excludedFiles] : files
 
-export const durationOf = ({ files }: Playable) => files.reduce((sum, file) => sum + file.durationSec, 0)
+export const filesOf = (item: Item) =>
+  item.mediaType === 'book' ? withExcluded(item) : item.episodes.flatMap(({ files }) => files)
+
+/** Excluded files count, as on the real server. */
+export const durationOf = (playable: Playable) =>
+  withExcluded(playable).reduce((sum, file) => sum + file.durationSec, 0)
 
 export const sameMedia = (a: MediaRef, b: MediaRef) =>
   a.libraryItemId === b.libraryItemId && a.episodeId === b.episodeId

@@ -12,10 +12,17 @@ export interface AudioFile {
   kbps: number
   modifiedAtMs: number
   clips?: Clip[]
+  /** The file whose bytes this one has. */
+  copiedFromIno?: string
+  tagBytes?: number
+  /** What the server still states, when the file has changed since it was scanned. */
+  lastScan?: { sizeBytes: number; modifiedAtMs: number }
 }
 
 export interface Playable {
+  /** In playing order. */
   files: AudioFile[]
+  excludedFiles?: AudioFile[]
   chapters: ChaptersSpec
 }
 
@@ -23,6 +30,7 @@ interface ItemBase {
   id: string
   ino: string
   path: string
+  missing?: boolean
   addedAtMs: number
   updatedAtMs: number
 }
@@ -72,6 +80,8 @@ export interface Progress extends MediaRef {
   lastUpdate: number
   startedAt: number
   finishedAt: number | null
+  ebookLocation?: string
+  ebookProgress?: number
 }
 
 export interface Bookmark {
@@ -127,6 +137,7 @@ export interface SignIn {
 /** Plain data throughout, so that the demo can keep it in a file. */
 export interface User extends Required<UserSpec> {
   id: string
+  hiddenItemIds?: string[]
   signIns: SignIn[]
   progress: Progress[]
   bookmarks: Bookmark[]

@@ -11,6 +11,8 @@ export interface ProgressWrite {
   hideFromContinueListening?: boolean
   finishedAt?: number | null
   lastUpdate?: number | null
+  ebookLocation?: string
+  ebookProgress?: number
   markAsFinishedTimeRemaining?: number
   markAsFinishedPercentComplete?: number
 }
@@ -37,6 +39,8 @@ function create(state: State, ref: MediaRef, write: ProgressWrite): Progress {
     hideFromContinueListening: write.hideFromContinueListening ?? false,
     lastUpdate: state.now(),
     startedAt: state.now(),
+    ebookLocation: write.ebookLocation,
+    ebookProgress: write.ebookProgress,
     finishedAt: isFinished ? write.finishedAt || state.now() : null,
   }
 }
@@ -51,6 +55,8 @@ function meetsFinishedRule({ currentTime, duration }: Progress, write: ProgressW
 function updated(state: State, old: Progress, write: ProgressWrite): Progress {
   const next = {
     ...old,
+    ebookLocation: write.ebookLocation ?? old.ebookLocation,
+    ebookProgress: write.ebookProgress ?? old.ebookProgress,
     duration: write.duration ?? old.duration,
     currentTime: write.currentTime ?? old.currentTime,
     isFinished: write.isFinished ?? old.isFinished,

@@ -29,6 +29,7 @@ export interface State {
   serial: number
   createdAtMs: number
   tokenSecret: string
+  databaseLocked: boolean
   /** Access tokens with a lower serial count as expired. */
   oldestAccessSerial: number
   libraryIds: Record<MediaType, string>
@@ -44,6 +45,11 @@ export function stableId(seed: number, name: string): string {
   const hex = createHash('md5').update(`${seed}/${name}`).digest('hex')
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-4${hex.slice(13, 16)}-a${hex.slice(17, 20)}-${hex.slice(20)}`
 }
+
+export const libraryIdsFor = (seed: number) => ({
+  book: stableId(seed, 'books'),
+  podcast: stableId(seed, 'podcasts'),
+})
 
 export const nextId = (state: State) => stableId(state.seed, String(++state.serial))
 
@@ -95,8 +101,9 @@ export function createState(options: StandInOptions): State {
     serial: 0,
     createdAtMs: Math.floor(now()),
     tokenSecret: randomUUID(),
+    databaseLocked: false,
     oldestAccessSerial: 0,
-    libraryIds: { book: stableId(seed, 'books'), podcast: stableId(seed, 'podcasts') },
+    libraryIds: libraryIdsFor(seed),
     items: new Map(),
     collections: [],
     users: [...byName.values()].map((user) => createUser(seed, user)),

@@ -1,11 +1,12 @@
 import { posix } from 'node:path'
 import type { ChaptersSpec } from '../library/specs'
-import { audioBytes } from '../media/audio'
+import { fileBytes } from '../media/file-bytes'
 import { FORMATS } from '../media/formats'
 import { durationOf, filesOf } from '../state/catalogue'
 import type { AudioFile, Item, Playable } from '../state/model'
 
-export const sizeOf = (files: AudioFile[]) => files.reduce((sum, file) => sum + audioBytes(file).size, 0)
+export const sizeOf = (files: AudioFile[]) =>
+  files.reduce((sum, file) => sum + (file.lastScan?.sizeBytes ?? fileBytes(file).size), 0)
 
 function fileMetadata(item: Item, name: string, size: number, atMs: number) {
   return {
@@ -20,12 +21,15 @@ function fileMetadata(item: Item, name: string, size: number, atMs: number) {
   }
 }
 
-const fileJson = (item: Item, file: AudioFile) => ({
-  ino: file.ino,
-  metadata: fileMetadata(item, file.name, sizeOf([file]), file.modifiedAtMs),
-  addedAt: file.modifiedAtMs,
-  updatedAt: file.modifiedAtMs,
-})
+function fileJson(item: Item, file: AudioFile) {
+  const atMs = (file.lastScan ?? file).modifiedAtMs
+  return {
+    ino: file.ino,
+    metadata: fileMetadata(item, file.name, sizeOf([file]), atMs),
+    addedAt: atMs,
+    updatedAt: atMs,
+  }
+}
 
 export const libraryFilesJson = (item: Item) =>
   filesOf(item).map((file) => ({ ...fileJson(item, file), isSupplementary: null, fileType: 'audio' }))
@@ -40,16 +44,16 @@ export const ebookJson = (item: Item) => ({
   ebookFormat: 'epub',
 })
 
-export function audioFilesJson(item: Item, { files }: Playable) {
-  return files.map((file, index) => ({
-    index: index + 1,
+export function audioFilesJson(item: Item, { files, excludedFiles = [] }: Playable) {
+  return [...excludedFiles, ...files].map((file) => ({
+    index: files.indexOf(file) + 1 || -1,
     ...fileJson(item, file),
     trackNumFromMeta: null,
     discNumFromMeta: null,
     trackNumFromFilename: null,
     discNumFromFilename: null,
     manuallyVerified: false,
-    exclude: false,
+    exclude: excludedFiles.includes(file),
     error: null,
     format: FORMATS[file.codec].format,
     duration: file.durationSec,
@@ -68,16 +72,18 @@ export function audioFilesJson(item: Item, { files }: Playable) {
 
 export function tracksJson(item: Item, playable: Playable) {
   let reachedSec = 0
-  return audioFilesJson(item, playable).map((file) => {
-    const startOffset = reachedSec
-    reachedSec += file.duration
-    return {
-      ...file,
-      title: file.metadata.filename,
-      startOffset,
-      contentUrl: `/api/items/${item.id}/file/${file.ino}`,
-    }
-  })
+  return audioFilesJson(item, playable)
+    .filter(({ exclude }) => !exclude)
+    .map((file) => {
+      const startOffset = reachedSec
+      reachedSec += file.duration
+      return {
+        ...file,
+        title: file.metadata.filename,
+        startOffset,
+        contentUrl: `/api/items/${item.id}/file/${file.ino}`,
+      }
+    })
 }
 
 export function chaptersJson(playable: Playable) {

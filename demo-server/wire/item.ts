@@ -22,7 +22,7 @@ const itemFacts = (state: State, item: Item) => ({
   birthtimeMs: item.addedAtMs,
   addedAt: item.addedAtMs,
   updatedAt: item.updatedAtMs,
-  isMissing: item.mediaType === 'book' && item.missing === true,
+  isMissing: item.missing === true,
   isInvalid: false,
   mediaType: item.mediaType,
 })
@@ -47,7 +47,7 @@ export function rowJson(state: State, item: Item) {
     item.mediaType === 'podcast'
       ? { numEpisodes: item.episodes.length }
       : {
-          numTracks: files.length,
+          numTracks: item.files.length,
           numAudioFiles: files.length,
           numChapters: typeof item.chapters === 'number' ? item.chapters : item.chapters.length,
           duration: durationOf(item),

@@ -9,8 +9,8 @@ export const progressJson = (state: State, user: User, record: Progress) => ({
   userId: user.id,
   mediaItemId: record.episodeId ?? mediaId(state, record.libraryItemId),
   mediaItemType: record.episodeId ? 'podcastEpisode' : 'book',
-  ebookLocation: null,
-  ebookProgress: 0,
+  ebookLocation: record.ebookLocation ?? null,
+  ebookProgress: record.ebookProgress ?? 0,
 })
 
 export const userJson = (state: State, user: User) => ({
