@@ -1,7 +1,7 @@
 import * as v from 'valibot'
 import type { Connection } from './connection'
 import { hasStatus } from './errors'
-import { listOf } from './fields'
+import { listOf, readAs } from './fields'
 import { fetchOwnList } from './own-lists'
 import { pathUnder } from './paths'
 
@@ -16,6 +16,8 @@ const bookmarksSchema = v.pipe(
 
 export const fetchBookmarks = (connection: Connection, etag: string | null) =>
   fetchOwnList(connection, 'bookmarks', bookmarksSchema, etag)
+
+export const bookmarksInUserEvent = (payload: unknown) => readAs(bookmarksSchema, payload)
 
 /** Safe to repeat: posting a time again renames it, and a null title deletes. */
 export async function sendBookmark(

@@ -23,7 +23,7 @@ export function carryOver(
 
   progress.carryOver(from, to, playable.durationSec)
   bookmarks.carryOver(from, to)
-  services.carryOver?.(from, playable)
+  services.carryOver(from, playable)
   downloads.handOver(from, to, item)
 
   const preference = shows.rows.get(itemKeyOf(from))

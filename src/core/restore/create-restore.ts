@@ -78,6 +78,8 @@ export function createRestore(
     rows.watchAll(followSoon)
   for (const state of [services.progress.outline, services.upNext.entries, libraries.catalogues])
     state.listen(followSoon)
+  // In a store from before identities were saved, the library's copy must be read before a refresh prunes it.
+  libraries.catalogues.listen(() => tables.identities.hasNone() && following.runNow())
   libraries.details.onRefreshed(({ item }) => item.mediaType === 'podcast' && followSoon())
   onRestored(() => libraries.list.get().forEach(({ id }) => void libraries.refresh(id)))
   base.scheduler.after(SHOWS_AFTER_START_MS, () => {

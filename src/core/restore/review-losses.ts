@@ -27,7 +27,7 @@ function createLossReview(
   const restoreId = singleRowId(accountId)
   const server = watchServer(base, services, scope)
   const unasked = () => losses.of(accountId).filter(({ isAsked }) => !isAsked)
-  const isAnnounced = () => tables.restores.get(restoreId)?.isReviewed === false
+  const isBackupUnreviewed = () => tables.restores.get(restoreId)?.isReviewed === false
 
   scope.own(
     connection.onLive('backup_applied', () =>
@@ -47,7 +47,7 @@ function createLossReview(
     const restore = tables.restores.get(restoreId)
     const isRecent = restore && connection.serverNowMs() - restore.atMs < LOSSES_SHOW_WITHIN_MS
     return {
-      backupWasApplied: isAnnounced(),
+      backupWasApplied: isBackupUnreviewed(),
       earlierRestoreAtMs: isRecent ? restore.atMs : null,
       wasSignedOut: server.wasSignedOut(),
       receipts: receiptsBefore,
@@ -84,11 +84,11 @@ function createLossReview(
   }
 
   return async function review() {
-    if (connection.status.get() !== 'online' || (unasked().length === 0 && !isAnnounced())) return
-    if (server.hasJustSeenChange() && !isAnnounced()) {
-      const witnessed = unasked()
+    if (connection.status.get() !== 'online' || (unasked().length === 0 && !isBackupUnreviewed())) return
+    const found = unasked()
+    if (!isBackupUnreviewed() && found.every(server.wasAnnounced)) {
       await excuseDeletedItems(losses, tables, connection)
-      return losses.settle(witnessed, 'accept')
+      return losses.settle(found, 'accept')
     }
     const evidence = await gatherEvidence()
     await excuseDeletedItems(losses, tables, connection)

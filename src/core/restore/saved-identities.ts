@@ -35,6 +35,7 @@ export function openSavedIdentities(store: UserStore) {
 
   return {
     get,
+    hasNone: () => rows.all().length === 0,
     /** In memory, until `save`. */
     set(ref: PlayableRef, identity: Identity) {
       const before = get(ref)

@@ -30,5 +30,5 @@ export interface RestoreServices extends SyncServices {
   player: Player
   upNext: UpNext
   /** Moves an item's speed, its turn in Up Next and its being loaded. */
-  carryOver?(from: PlayableRef, to: Playable): void
+  carryOver(from: PlayableRef, to: Playable): void
 }
