@@ -19,6 +19,7 @@ export const callSchemas = {
   removeFiles: path,
   listFolders: v.null(),
   freeBytes: v.null(),
+  networkId: v.null(),
   startDemo: v.null(),
   openSignIn: v.object({ url: v.string() }),
 }
@@ -33,6 +34,7 @@ interface Results {
   inspectFile: { sizeBytes: number; head: number[] } | null
   listFolders: string[]
   freeBytes: number
+  networkId: string
   startDemo: { address: string; username: string; password: string }
 }
 
@@ -51,6 +53,7 @@ export interface Welcome {
   turn: string
   version: string
   system: string
+  networkId: string
   lanes: Lanes
   hasKeychain: boolean
   signInRedirectUri: string

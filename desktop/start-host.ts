@@ -19,6 +19,7 @@ import { createDataDir, keepToken, newToken } from './storage/data-folder'
 import { createDiskCache } from './storage/disk-cache'
 import { claimDataDir } from './storage/instance'
 import { openRowLog } from './storage/row-log'
+import { readNetworkId } from './system/network-id'
 
 export interface HostOptions {
   dataDir: string
@@ -100,6 +101,7 @@ async function serve(main: Listener, launchToken: string, options: HostOptions, 
         lanes,
         version: VERSION,
         system: SYSTEMS[process.platform] ?? process.platform,
+        networkId: readNetworkId(),
         signInRedirectUri: `${SCHEME}://oauth`,
         hasKeychain: await secrets.hasKeychain(),
         stored: await rows.load(),

@@ -8,6 +8,7 @@ import type { MediaFailures } from '../relay/media-failures'
 import type { Upstream } from '../relay/upstream'
 import type { HostSecrets } from '../secrets/secrets'
 import type { RowLog } from '../storage/row-log'
+import { readNetworkId } from '../system/network-id'
 import { createTurns } from '../turns'
 
 export interface Services {
@@ -46,6 +47,7 @@ export function createCalls(services: Services) {
     inspectFile: ({ path }) => inTurn(() => folder.inspect(path)),
     listFolders: () => inTurn(folder.list),
     freeBytes: () => folder.freeBytes(),
+    networkId: readNetworkId,
     startDemo: () => demo.start(),
     openSignIn({ url }) {
       // The address comes from a server, and the system would start any program that a scheme names.

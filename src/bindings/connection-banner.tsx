@@ -4,7 +4,8 @@ import { useTranslation } from '@/i18n'
 import { Banner, useLayout } from '@/ui'
 import { useCore } from './core-context'
 import { useFailureWords } from './failure-text'
-import { signInAgainHref, useConnectionStatus } from './use-account'
+import { UnprovenAddressBanner } from './unproven-address-banner'
+import { signInAgainHref, useConnectionStatus, useUnprovenAddress } from './use-account'
 import { useValue } from './use-value'
 
 interface Props {
@@ -19,6 +20,7 @@ export function ConnectionBanner({ failure, onRetry }: Props) {
   const { accounts } = useCore()
   const accountId = useValue(accounts.activeId)
   const status = useConnectionStatus()
+  const unprovenAddress = useUnprovenAddress()
   const wordsFor = useFailureWords()
   // The banner stays in view, and in large text this would take a third of a phone.
   const reassurance = useLayout().cramped ? undefined : t('keptForLater')
@@ -39,6 +41,9 @@ export function ConnectionBanner({ failure, onRetry }: Props) {
   }
   if (status === 'offline')
     return <Banner icon="offline" message={t('status.offline')} detail={reassurance} />
+
+  if (status === 'unreachable' && unprovenAddress)
+    return <UnprovenAddressBanner accountId={accountId} address={unprovenAddress} />
 
   const isWorthTelling = failure && !['cancelled', 'offline', 'signed-out'].includes(failure.kind)
   const words = isWorthTelling ? wordsFor(failure) : null

@@ -5,6 +5,7 @@ import { useCore } from './core-context'
 import { useRow, useValue } from './use-value'
 
 const NO_ACCOUNT = atom<ConnectionStatus>('signed-out')
+const NO_ADDRESS = atom(null)
 
 export function useActiveAccount(): Account | undefined {
   const { accounts } = useCore()
@@ -17,6 +18,13 @@ export function useConnectionStatus(accountId?: string): ConnectionStatus {
   const activeId = useValue(accounts.activeId)
   const id = accountId ?? activeId
   return useValue(id !== null && accounts.rows.get(id) ? accounts.connection(id).status : NO_ACCOUNT)
+}
+
+/** Of the active account. */
+export function useUnprovenAddress(): string | null {
+  const { accounts } = useCore()
+  const id = useValue(accounts.activeId)
+  return useValue(id === null ? NO_ADDRESS : accounts.unprovenAddress(id))
 }
 
 export const signInAgainHref = (accountId: string) =>

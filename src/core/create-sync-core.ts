@@ -6,6 +6,7 @@ import type { Ports } from './ports'
 import { createProgress } from './progress/create-progress'
 import { startLossReviews } from './restore/review-losses'
 import { createSettings } from './settings/settings'
+import { createSigningIn } from './sign-in/create-signing-in'
 import { openUserStore } from './store/user-store'
 import { createSync } from './sync/create-sync'
 import { createScheduler } from './time/scheduler'
@@ -17,7 +18,8 @@ export async function createSyncCore(ports: Ports) {
   const store = await openUserStore(ports.storage, scheduler, log)
   const base: Foundation = { ports, scheduler, log, store, settings: createSettings(store) }
 
-  const accounts = await createAccounts(base)
+  const saved = await createAccounts(base)
+  const accounts = { ...saved.accounts, ...createSigningIn(base, saved) }
   const sync = createSync(base, { accounts })
   const progress = createProgress(base, { accounts, sync })
   const bookmarks = createBookmarks(base, { sync })

@@ -37,6 +37,7 @@ export async function createDevice(
 ) {
   const disk = createDisk()
   let connectionType = 'unmetered'
+  let networkId = 'home'
 
   async function launch() {
     let alive = true
@@ -62,6 +63,7 @@ export async function createDevice(
         appVersion: '0.0.0',
         model: 'Test device',
         connection: atom(connectionType),
+        networkId: atom(networkId),
         inForeground: atom(true),
         newId: randomUUID,
       },
@@ -88,6 +90,11 @@ export async function createDevice(
     setConnection(type: 'none' | 'cellular' | 'unmetered') {
       connectionType = type
       device.ports.device.connection.set(type)
+    },
+    /** Moves to another network of the same kind. The first is 'home'. */
+    setNetwork(id: string) {
+      networkId = id
+      device.ports.device.networkId.set(id)
     },
     /** As on Android: the app leaves the foreground and its timers stop. */
     setLocked(locked: boolean) {

@@ -78,6 +78,7 @@ test('an SSO user behind a header-checking proxy is offered SSO again when the s
   control.expireAccessTokens()
   control.revokeRefreshTokens()
   await phone.restart()
+  await phone.wait(35)
   await phone.until(() => phone.pathname() === '/add-server')
   expect(screen.queryByLabelText('Password')).toBeNull()
   await press(phone, /OpenId|SSO/i)
@@ -95,4 +96,20 @@ test('going back from an edit asks before the typed text is lost', async () => {
   await press(phone, 'Save')
   expect(phone.pathname()).toBe('/servers')
   expect(screen.getByText('Attic')).toBeTruthy()
+})
+
+test('an open edit follows what a sign-in has saved, and saves only what was changed', async () => {
+  const phone = await launchPhone({ library, url: '/servers' })
+  const id = phone.core.accounts.activeId.get()
+  const headers = [{ name: 'X-Gate', value: 'open-sesame' }]
+  await press(phone, /^Edit/)
+  const request = { address: SERVER_ADDRESS, username: 'listener', password: 'password', accountId: id }
+  await phone.run((core) => core.accounts.signIn({ ...request, label: 'Attic', headers }))
+  expect(screen.getByLabelText('Label').props.value).toBe('Attic')
+  expect(screen.getByLabelText('Header 1 name').props.value).toBe('X-Gate')
+  await press(phone, 'Save')
+  expect([phone.core.accounts.rows.get(id).label, await phone.core.accounts.headersOf(id)]).toEqual([
+    'Attic',
+    headers,
+  ])
 })

@@ -39,8 +39,7 @@ export async function setUp(serverOptions = {}, deviceOptions = {}) {
     account: () => accounts().rows.get(id()),
     status: () => connection().status.get(),
     signIn: (request = {}) => run(accounts().signIn({ address: ADDRESS, ...ACCOUNTS.listener, ...request })),
-    edit: (change) =>
-      run(accounts().edit(id(), { label: '', address: ADDRESS, secondAddress: '', headers: [], ...change })),
+    edit: (change) => run(accounts().edit(id(), change)),
     /** 'ok', or why an ordinary request failed. */
     ask: (request = {}) =>
       run(

@@ -52,13 +52,15 @@ test('a token is refreshed ahead of its expiry, by the server’s clock, and the
   expect(control.requests.filter((request) => request.status === 401)).toEqual([])
 })
 
-test('a 401 brings one refresh, and only a refused refresh signs out', async () => {
-  const { control, ask, status, device } = await signedIn()
+test('a 401 brings one refresh, and only a refresh that stays refused signs out', async () => {
+  const { control, ask, status, world } = await signedIn()
   control.expireAccessTokens()
   expect(await ask()).toBe('ok')
   control.expireAccessTokens()
   control.revokeRefreshTokens()
-  expect([await ask(), status(), device.disk.secrets.size]).toEqual([{ kind: 'signed-out' }, 'signed-out', 0])
+  expect([await ask(), status()]).toEqual([{ kind: 'unreachable', cause: 'busy' }, 'unreachable'])
+  await world.wait(35)
+  expect([await ask(), status()]).toEqual([{ kind: 'signed-out' }, 'signed-out'])
 })
 
 test('neither a rate limit nor a 401 that no token cures is answered with more refreshes', async () => {

@@ -53,7 +53,7 @@ test('a silent server holds up a switch for seconds only, and gets its progress 
 test.each([
   ['editing', (context) => context.edit({ address: OTHER })],
   ['adding a second address', (context) => context.edit({ secondAddress: OTHER })],
-  ['Add Server', (context) => context.signIn({ address: OTHER })],
+  ['Add Server', async (context) => context.run((await context.signIn({ address: OTHER })).join())],
 ])(
   'a server reached anew by %s keeps its one entry and its download, and progress syncs',
   async (_way, point) => {
@@ -154,9 +154,9 @@ test('beside an https address, plain http never gets the password or the refresh
 })
 
 test.each([
-  ['web page gets no token', (world) => world.addServer(HOME).control.fault({ kind: 'html' }), false],
-  ['server signs nobody out', (world) => world.addServer(HOME, { seed: 9 }), true],
-])('at the home address on another network, a stranger’s %s', async (_name, moveIn, sawToken) => {
+  ['web page gets no token', (world) => world.addServer(HOME).control.fault({ kind: 'html' })],
+  ['server gets none either', (world) => world.addServer(HOME, { seed: 9 })],
+])('at the home address on another network, a stranger’s %s', async (_name, moveIn) => {
   const { world, device, edit, ask, sent, status } = await signedIn()
   world.addAddress(HOME)
   await edit({ address: HOME, secondAddress: ADDRESS, allowHttp: true })
@@ -165,7 +165,7 @@ test.each([
   sent.length = 0
   await device.restart()
   expect([await ask(), status()]).toEqual(['ok', 'online'])
-  expect(sent.some(({ url, headers }) => url.origin === HOME && headers.authorization)).toBe(sawToken)
+  expect(sent.some(({ url, headers }) => url.origin === HOME && headers.authorization)).toBe(false)
 })
 
 test('a stranger at the home address gets no token while the other address is down too', async () => {

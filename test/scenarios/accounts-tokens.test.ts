@@ -62,6 +62,8 @@ test('with two addresses, a sign-in that the server has ended still signs out', 
   await edit({ address: HOME, secondAddress: AWAY, allowHttp: true })
   control.revokeRefreshTokens()
   control.expireAccessTokens()
+  await ask()
+  await world.wait(35)
   expect([await ask(), status()]).toEqual([{ kind: 'signed-out' }, 'signed-out'])
 })
 

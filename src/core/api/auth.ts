@@ -86,13 +86,26 @@ export async function authorize(send: Send, token: string): Promise<Grant> {
   return readGrant(await send({ method: 'POST', path: '/api/authorize', headers: bearer(token) }), token)
 }
 
-/** Null when the token is refused. The server says so in JSON; any other 401 is a proxy's. */
-export async function refresh(send: Send, refreshToken: string, timeoutMs?: number): Promise<Grant | null> {
+/** `uncertain` is also what the server answers when it could not read or write its database. */
+export type Refusal = 'expired' | 'certain' | 'uncertain'
+
+const REFUSALS = new Map<string, Refusal>([
+  ['Refresh token expired', 'expired'],
+  ['User not found or inactive', 'certain'],
+])
+
+/** The server refuses a token in JSON; any other 401 is a proxy's. */
+export async function refresh(
+  send: Send,
+  refreshToken: string,
+  timeoutMs?: number,
+): Promise<Grant | Refusal> {
   const headers = { 'x-refresh-token': refreshToken }
   const reply = await send({ method: 'POST', path: '/auth/refresh', headers, timeoutMs })
   if (reply.status !== 401 || asksForBasic(reply)) return readGrant(reply)
-  if (jsonReasonOf(reply) === null) throw new ServerError({ kind: 'bad-reply', cause: 'web-page' })
-  return null
+  const reason = jsonReasonOf(reply)
+  if (reason === null) throw new ServerError({ kind: 'bad-reply', cause: 'web-page' })
+  return REFUSALS.get(reason) ?? 'uncertain'
 }
 
 export async function logOut(send: Send, refreshToken: string): Promise<void> {

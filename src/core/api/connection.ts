@@ -18,7 +18,7 @@ export interface ServerRequest<Reply> {
 
 export type ConnectionStatus = 'online' | 'offline' | 'unreachable' | 'signed-out'
 
-/** One account's line to its server. It refreshes tokens and picks the address; it never repeats a write. */
+/** One account's way to its server. It refreshes tokens and picks the address; it never repeats a write. */
 export interface Connection {
   /** Also the id of its network route. */
   accountId: string

@@ -1,6 +1,15 @@
 export const MAX_REPLY_BYTES = 64_000_000
 
-export type UnreachableCause = 'name-not-found' | 'refused' | 'timed-out' | 'certificate' | 'other'
+export type UnreachableCause =
+  | 'name-not-found'
+  | 'refused'
+  | 'timed-out'
+  | 'certificate'
+  /** A plain-http address answers, but has not shown that it is the server. */
+  | 'unproven'
+  /** The server refused a refresh, as it also does while its database is locked. */
+  | 'busy'
+  | 'other'
 
 export type ServerFailure =
   | { kind: 'offline' }

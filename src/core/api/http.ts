@@ -25,6 +25,8 @@ export interface HttpReply {
 export type Send = (request: HttpRequest) => Promise<HttpReply>
 
 export interface Http {
+  /** Everything that takes the route, media and the socket included, names the app. */
+  setRoute(routeId: string, route: Route): Promise<void>
   /** Rejects with a ServerError when no whole reply comes. */
   send(routeId: string, request: HttpRequest): Promise<HttpReply>
   /** Sends over a route that lasts for this request alone. */
@@ -57,6 +59,15 @@ export function createHttp(
       ignoreResponseError: true,
       retry: false,
     })
+  }
+
+  function setRoute(routeId: string, { baseUrl, headers }: Route) {
+    const {
+      'user-agent': userAgent = `AudiobookClient/${device.appVersion} (${device.platform})`,
+      ...others
+    } = headers
+    // In any other spelling, Android's image loader would send its own as well.
+    return network.setRoute(routeId, { baseUrl, headers: { 'User-Agent': userAgent, ...others } })
   }
 
   function explain(error: unknown): ServerFailure {
@@ -92,11 +103,12 @@ export function createHttp(
   }
 
   return {
+    setRoute,
     send,
     to: (route) => async (request) => {
       const routeId = device.newId()
       try {
-        await network.setRoute(routeId, route)
+        await setRoute(routeId, route)
         return await send(routeId, request)
       } catch (error) {
         throw new ServerError(explain(error))

@@ -1,64 +1,63 @@
 import { atom, type ReadableAtom } from 'nanostores'
-import { bearer, type Tokens } from '../api/auth'
+import type { Tokens } from '../api/auth'
 import { failureOf, ServerError } from '../api/errors'
 import type { Foundation } from '../foundation'
-import { singleFlight } from '../model/turns'
 import { SIGNED_IN, type AccountRecord } from '../model/account'
-import { headerRecord, type CustomHeader } from './custom-headers'
+import { singleFlight } from '../model/turns'
+import { headerSummary, type CustomHeader } from './custom-headers'
 import type { SecretStorage } from './secret-storage'
 
-export interface Keys {
+export interface AccountSecrets {
+  /** They stay after the server has refused them, in case it changes its mind. */
   tokens: Tokens | null
   headers: CustomHeader[]
 }
 
-/** An account's secrets in memory, kept in step with its secretStorage and its `signedOut`. */
+/** An account's secrets in memory, kept in step with the keychain and with its `signedOut`. */
 export interface Credentials {
   /** Null until loaded. */
-  keys: ReadableAtom<Keys | null>
+  secrets: ReadableAtom<AccountSecrets | null>
   /** A locked keychain rejects as an outage does, and signs nobody out. */
-  load(): Promise<Keys>
+  load(): Promise<AccountSecrets>
   /** Rejects, having changed nothing in memory, when the keychain refuses. */
-  replace(keys: Keys): Promise<void>
+  replace(secrets: AccountSecrets): Promise<void>
   replaceHeaders(headers: CustomHeader[]): Promise<void>
   /** Uses the tokens at once, and keeps trying to save them, since the old ones are spent. */
-  rotate(tokens: Tokens): Promise<void>
-  /** Signs out, unless the secretStorage has other tokens, as it does after the demo server has started anew. */
-  refuse(tokens: Tokens): Promise<void>
-  signOut(): Promise<void>
+  setTokens(tokens: Tokens | null): Promise<void>
+  /** Takes up stored tokens other than the refused ones, as there are after the demo server has started anew. */
+  takeUpOthersThan(refused: Tokens): Promise<boolean>
 }
 
 const SAVE_AGAIN_MS = 5_000
 
-export function routeHeaders(keys: Keys | null): Record<string, string> {
-  return { ...headerRecord(keys?.headers ?? []), ...(keys?.tokens && bearer(keys.tokens.accessToken)) }
-}
-
 export function createCredentials(
   { scheduler, log }: Foundation,
   account: AccountRecord,
-  secretStorage: SecretStorage,
+  storage: SecretStorage,
 ): Credentials {
-  const keys = atom<Keys | null>(null)
+  const secrets = atom<AccountSecrets | null>(null)
   let cancelSave = () => {}
 
-  function hold(next: Keys): Keys {
-    log.hide(next.headers.map((header) => header.value))
-    keys.set(next)
+  function hold(next: AccountSecrets): AccountSecrets {
+    log.hide(next.headers.map((header) => header.value).filter(Boolean))
+    secrets.set(next)
     return next
   }
 
   const read = singleFlight(async () => {
-    const { hasHeaders, signedOutBy } = account.get()
-    const expectsTokens = signedOutBy === null || signedOutBy === 'keychain'
+    const { hasHeaders, headerNames, signedOutBy } = account.get()
     try {
-      const [tokens, headers] = await Promise.all([
-        expectsTokens ? secretStorage.readTokens() : null,
-        hasHeaders ? secretStorage.readHeaders() : [],
+      const [tokens, stored] = await Promise.all([
+        signedOutBy === 'listener' ? null : storage.readTokens(),
+        hasHeaders ? storage.readHeaders() : [],
       ])
-      const newer = keys.get()
+      const newer = secrets.get()
       if (newer) return newer
-      if (expectsTokens) account.update(tokens ? SIGNED_IN : { signedOut: true, signedOutBy: 'keychain' })
+      if (signedOutBy === null || signedOutBy === 'keychain')
+        account.update(tokens ? SIGNED_IN : { signedOut: true, signedOutBy: 'keychain' })
+      // Format 1 saved no names.
+      if (stored.length > 0) account.update(headerSummary(stored))
+      const headers = stored.length > 0 ? stored : headerNames.map((header) => ({ ...header, value: '' }))
       return hold({ tokens, headers })
     } catch (error) {
       log.note('accounts', 'could not read the keychain', error)
@@ -66,44 +65,36 @@ export function createCredentials(
     }
   })
 
-  const load = async () => keys.get() ?? read()
+  const load = async () => secrets.get() ?? read()
 
-  async function adopt(tokens: Tokens | null) {
+  async function setTokens(tokens: Tokens | null) {
     cancelSave()
-    hold({ headers: keys.get()?.headers ?? [], tokens })
-    await secretStorage.writeTokens(tokens).catch((error) => {
+    hold({ headers: secrets.get()?.headers ?? [], tokens })
+    await storage.writeTokens(tokens).catch((error) => {
       log.note('accounts', 'could not write to the keychain', error)
-      cancelSave = scheduler.after(SAVE_AGAIN_MS, () => void adopt(keys.get()?.tokens ?? null))
+      cancelSave = scheduler.after(SAVE_AGAIN_MS, () => void setTokens(secrets.get()?.tokens ?? null))
     })
   }
 
-  function signOut(by: 'listener' | 'server') {
-    account.update({ signedOut: true, signedOutBy: by })
-    return adopt(null)
-  }
-
   return {
-    keys,
+    secrets,
     load,
+    setTokens,
     async replace(next) {
-      if (next.headers.length > 0 || account.get().hasHeaders) await secretStorage.writeHeaders(next.headers)
-      await secretStorage.writeTokens(next.tokens)
+      if (next.headers.length > 0 || account.get().hasHeaders) await storage.writeHeaders(next.headers)
+      await storage.writeTokens(next.tokens)
       hold(next)
     },
     async replaceHeaders(headers) {
-      const before = await load()
-      if (JSON.stringify(headers) === JSON.stringify(before.headers)) return
-      await secretStorage.writeHeaders(headers)
-      hold({ tokens: keys.get()?.tokens ?? null, headers })
+      await storage.writeHeaders(headers)
+      hold({ tokens: secrets.get()?.tokens ?? null, headers })
     },
-    rotate: adopt,
-    async refuse(refused) {
-      const others = await secretStorage.readTokens().catch(() => null)
-      if (keys.get()?.tokens !== refused) return
-      if (others && others.accessToken !== refused.accessToken) return adopt(others)
-      log.note('accounts', 'the server ended the sign-in')
-      return signOut('server')
+    async takeUpOthersThan(refused) {
+      const others = await storage.readTokens().catch(() => null)
+      if (secrets.get()?.tokens !== refused) return true
+      if (!others || others.accessToken === refused.accessToken) return false
+      await setTokens(others)
+      return true
     },
-    signOut: () => signOut('listener'),
   }
 }

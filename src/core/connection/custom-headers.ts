@@ -1,41 +1,42 @@
-import { ProblemError } from '../sign-in/problem'
+import { addressesOf, isSecure, type Account } from '../model/account'
 
 export interface CustomHeader {
   name: string
+  /** Empty when it was lost with the keychain. Such a header is not sent. */
   value: string
+  /** The one address that it was entered for. Without this it is shared by those that need it. */
+  address?: string
 }
 
-export const MAX_HEADERS = 10
-export const MAX_HEADER_LENGTH = 2_000
-
-// Set by the app or by the transport. `authorization` carries the server's own token.
-const RESERVED = new Set([
-  ...['authorization', 'x-refresh-token', 'x-return-tokens', 'accept', 'content-type', 'if-none-match'],
-  ...['host', 'connection', 'content-length', 'transfer-encoding', 'upgrade', 'range', 'if-range'],
-])
-
-/** Trims the headers and drops empty rows. Throws for one that could not be sent as it is. */
-export function checkHeaders(typed: CustomHeader[] = []): CustomHeader[] {
-  const headers = typed
-    .map(({ name, value }) => ({ name: name.trim().replace(/\s*:$/, ''), value: value.trim() }))
-    .filter(({ name, value }) => name !== '' || value !== '')
-  const seen = new Set<string>()
-  for (const { name, value } of headers) {
-    const cause = faultOf(name.toLowerCase(), value, seen)
-    if (cause) throw new ProblemError({ kind: 'bad-header', cause, name })
-    seen.add(name.toLowerCase())
-  }
-  return headers
+/** Every header that could go to an address. One entered for it wins over a shared one of the same name. */
+export function allHeadersFor(address: string | null, headers: CustomHeader[]): Record<string, string> {
+  const enteredFor = (wanted?: string | null) =>
+    headers.filter((each) => each.address === wanted && each.value)
+  return Object.fromEntries(
+    [...enteredFor(undefined), ...enteredFor(address)].map(({ name, value }) => [name.toLowerCase(), value]),
+  )
 }
 
-function faultOf(name: string, value: string, seen: Set<string>) {
-  if (seen.size === MAX_HEADERS) return 'too-many'
-  if (!/^[\w!#$%&'*+.^`|~-]{1,100}$/.test(name)) return 'name'
-  if (RESERVED.has(name)) return 'reserved'
-  if (seen.has(name)) return 'repeated'
-  return /^[ -~]+$/.test(value) && value.length <= MAX_HEADER_LENGTH ? null : 'value'
+/** Of two addresses, the first https one takes the shared headers, and another only once it proves to need them. */
+export function takesSharedHeaders(account: Account, address: string): boolean {
+  const addresses = addressesOf(account)
+  const needing = addresses.filter((each) => account.addressesNeedingHeaders.includes(each))
+  const usual = addresses.find(isSecure) ?? needing[0] ?? account.baseUrl
+  return address === usual || needing.includes(address)
 }
 
-export function headerRecord(headers: CustomHeader[]): Record<string, string> {
-  return Object.fromEntries(headers.map(({ name, value }) => [name.toLowerCase(), value]))
+/** The headers that an address is sent. */
+export function headersFor(account: Account, address: string, headers: CustomHeader[]) {
+  const isShared = takesSharedHeaders(account, address)
+  return allHeadersFor(address, isShared ? headers : headers.filter((each) => each.address))
 }
+
+export const needingHeadersAt = (account: Account, address: string) => ({
+  addressesNeedingHeaders: [...new Set([...account.addressesNeedingHeaders, address])],
+})
+
+/** What an account's row says about its headers. */
+export const headerSummary = (headers: CustomHeader[]): Pick<Account, 'hasHeaders' | 'headerNames'> => ({
+  hasHeaders: headers.length > 0,
+  headerNames: headers.map(({ name, address }) => ({ name, ...(address && { address }) })),
+})

@@ -6,8 +6,10 @@ import { createBackoff } from '../time/backoff'
 interface SocketSource {
   routeId: string
   hasSocket(): boolean
-  /** A token with life in it. `renew` follows a refusal. */
-  token(renew: boolean): Promise<string>
+  /** Resolves once the route may be used, since the handshake carries its secrets. */
+  prepare(): Promise<void>
+  /** A token with life in it. */
+  token(wasRefused: boolean): Promise<string>
   /** A socket that worked has broken, which is often the first sign of an outage. */
   onBroken(): void
 }
@@ -30,8 +32,10 @@ export function createLiveEvents({ ports, scheduler, log }: Foundation, source: 
   let cancelPoll: (() => void) | null = null
   const backoff = createBackoff(FIRST_RETRY_MS, LONGEST_RETRY_MS)
   let refusals = 0
+  let closings = 0
 
   function close() {
+    closings += 1
     cancelRetry()
     socket?.close()
     socket = null
@@ -58,6 +62,14 @@ export function createLiveEvents({ ports, scheduler, log }: Foundation, source: 
   }
 
   function open() {
+    const closingsBefore = closings
+    source.prepare().then(
+      () => closings === closingsBefore && connect(),
+      (error) => closings === closingsBefore && retry(String(error)),
+    )
+  }
+
+  function connect() {
     let wasAccepted = false
     const attempt = ports.network.openSocket(source.routeId, {
       opened() {

@@ -6,6 +6,7 @@ import type { Foundation } from '../foundation'
 import { createUrgentSlicer } from '../time/slicer'
 import type { AccountRecord } from '../model/account'
 import { sendPastProxy } from './proxy-refusals'
+import { isTurnedAway } from './check-address'
 import type { AccountRoute } from './route'
 import type { Reachability } from './reachability'
 import type { TokenRefresh } from './token-refresh'
@@ -23,18 +24,18 @@ interface Parts {
   signal: AbortSignal
 }
 
-const FUTILE_RENEWAL_GAP_MS = 30_000
+const FUTILE_REFRESH_GAP_MS = 30_000
 
 export function createRequests(
   { log, ports, scheduler }: Foundation,
   { account, http, route, tokenRefresh, reachability, clock, located, signal }: Parts,
 ): Pick<Connection, 'request' | 'requestIfChanged' | 'ready'> {
   const inSlices = createUrgentSlicer({ ports, scheduler })
-  let nextRenewalMs = 0
+  let nextRefreshMs = 0
   const hasTwoAddresses = () => account.get().secondUrl !== null
 
   async function sendOnce(request: HttpRequest): Promise<HttpReply> {
-    await route.apply()
+    await route.prepare()
     const reply = await sendPastProxy((each) => http.send(account.get().id, each), request)
     const failure = failureIn(reply)
     if (failure) log.note('http', `${request.method ?? 'GET'} ${request.path} answered ${reply.status}`)
@@ -47,14 +48,14 @@ export function createRequests(
   async function sendSignedIn(request: HttpRequest): Promise<HttpReply> {
     const token = await tokenRefresh.token()
     let reply = await sendOnce(request)
-    if (reply.status === 401 && ports.clock.monotonicMs() >= nextRenewalMs) {
+    if (reply.status === 401 && ports.clock.monotonicMs() >= nextRefreshMs) {
       await tokenRefresh.replace(token)
       reply = await sendOnce(request)
       // A new token did not help, and more of them would use up the server's allowance for signing in.
-      if (reply.status === 401) nextRenewalMs = ports.clock.monotonicMs() + FUTILE_RENEWAL_GAP_MS
+      if (reply.status === 401) nextRefreshMs = ports.clock.monotonicMs() + FUTILE_REFRESH_GAP_MS
     }
     if (reply.status === 401 && hasTwoAddresses()) {
-      route.shun()
+      route.makeLastResort()
       throw new ServerError({ kind: 'unreachable', cause: 'other' })
     }
     reachability.answered()
@@ -72,9 +73,16 @@ export function createRequests(
       return await sendSignedIn(request)
     } catch (error) {
       if (!isOutage(error)) throw error
-      if (route.address() === address) reachability.missed(error)
+      if (route.address() === address) {
+        if (isTurnedAway(error)) route.noteTurnedAway()
+        route.doubt()
+        reachability.missed(error)
+      }
       if (!hasTwoAddresses()) throw error
-      await route.locate()
+      await route.locate().catch((nowhere) => {
+        reachability.missed(nowhere)
+        throw nowhere
+      })
       // Turning online at the same address would wake every waiting caller into the same failure, endlessly.
       if (route.address() === address) throw error
       reachability.found()
@@ -107,6 +115,7 @@ export function createRequests(
       if (account.get().signedOutBy === 'listener') throw new ServerError({ kind: 'signed-out' })
       if (hasTwoAddresses() || reachability.state.get() !== 'online') await reachability.check()
       try {
+        await route.prepare()
         const before = route.version.get()
         const token = await tokenRefresh.token('wait')
         if (renew && route.version.get() === before) await tokenRefresh.replace(token)

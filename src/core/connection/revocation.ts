@@ -1,10 +1,12 @@
-import { logOut, readStatus, STATUS_PATH } from '../api/auth'
-import type { Http } from '../api/http'
+import type { ReadableAtom } from 'nanostores'
+import { logOut } from '../api/auth'
+import { createHttp } from '../api/http'
 import type { Foundation } from '../foundation'
 import { singleFlight } from '../model/turns'
 import { createBackoff } from '../time/backoff'
 import { addressesForSecrets, type AccountRecord } from '../model/account'
-import { headerRecord } from './custom-headers'
+import { checkAddress } from './check-address'
+import { headersFor } from './custom-headers'
 import type { Credentials } from './credentials'
 import type { Unrevoked, SecretStorage } from './secret-storage'
 
@@ -18,17 +20,19 @@ export interface Revocation {
 
 interface Parts {
   account: AccountRecord
-  http: Http
   credentials: Credentials
-  secretStorage: SecretStorage
-  isResting(): boolean
+  storage: SecretStorage
+  isResting: ReadableAtom<boolean>
 }
 
 const FIRST_RETRY_MS = 15_000
 const LONGEST_RETRY_MS = 10 * 60_000
 
-export function createRevocation({ scheduler, log }: Foundation, parts: Parts): Revocation {
-  const { account, http, credentials, secretStorage, isResting } = parts
+export function createRevocation(base: Foundation, parts: Parts): Revocation {
+  const { scheduler, log, ports } = base
+  const { account, credentials, storage, isResting } = parts
+  // Not the connection's own, because the try that a removal begins must outlive the account.
+  const http = createHttp(base)
   let owed: Unrevoked | null | 'unread' = account.get().signedOutBy === 'listener' ? 'unread' : null
   const backoff = createBackoff(FIRST_RETRY_MS, LONGEST_RETRY_MS)
   let cancelRetry = () => {}
@@ -37,19 +41,20 @@ export function createRevocation({ scheduler, log }: Foundation, parts: Parts): 
     cancelRetry()
     owed = next
     backoff.reset()
-    return secretStorage
+    return storage
       .writeUnrevoked(next)
       .catch((error) => log.note('accounts', 'could not write to the keychain', error))
   }
 
   async function revokeAt(baseUrl: string, refreshToken: string) {
-    const send = http.to({ baseUrl, headers: headerRecord((await credentials.load()).headers) })
-    readStatus(await send({ path: STATUS_PATH }))
-    await logOut(send, refreshToken)
+    const { headers } = await credentials.load()
+    const found = await checkAddress({ http, device: ports.device, account, headers }, baseUrl)
+    if (found.baseUrl !== baseUrl) throw new Error('The address redirects')
+    await logOut(http.to({ baseUrl, headers: headersFor(account.get(), baseUrl, headers) }), refreshToken)
   }
 
   async function attempt() {
-    const kept = owed === 'unread' ? await secretStorage.readUnrevoked() : null
+    const kept = owed === 'unread' ? await storage.readUnrevoked() : null
     if (owed === 'unread') owed = kept
     const debt = owed
     if (!debt) return
@@ -64,7 +69,7 @@ export function createRevocation({ scheduler, log }: Foundation, parts: Parts): 
   const settle = singleFlight(async () => {
     cancelRetry()
     await attempt().catch(() => log.note('accounts', 'could not revoke a sign-in'))
-    if (owed !== null && !isResting()) {
+    if (owed !== null && !isResting.get()) {
       cancelRetry = scheduler.after(backoff.nextMs(), () => void settle())
     }
     return owed === null

@@ -1,136 +1,109 @@
-import { atom, type ReadableAtom } from 'nanostores'
-import { failureOf, ServerError } from '../api/errors'
+import { atom } from 'nanostores'
+import { bearer } from '../api/auth'
+import { ServerError } from '../api/errors'
 import type { Http, Send } from '../api/http'
 import type { Foundation } from '../foundation'
+import { addressesForSecrets, addressForSecrets, needsProof, type AccountRecord } from '../model/account'
 import { singleFlight } from '../model/turns'
-import { addressesForSecrets, addressesOf, addressForSecrets, type AccountRecord } from '../model/account'
-import { isSecure } from '../sign-in/typed-address'
-import { headerRecord } from './custom-headers'
-import { findAt, type Found } from '../sign-in/discover'
-import { routeHeaders, type Credentials } from './credentials'
+import { createAddressChoice } from './address-choice'
+import { checkAddress } from './check-address'
+import type { Credentials } from './credentials'
+import { headersFor, needingHeadersAt, takesSharedHeaders } from './custom-headers'
 
-/** The account's network route: which address it points at, and what it carries. */
-export interface AccountRoute {
-  address(): string
-  version: ReadableAtom<number>
-  /** Brings the route up to date with the address and the secrets. */
-  apply(): Promise<void>
-  /** Points the route at an address that answers as the server. Rejects when none does. */
-  locate(): Promise<Found>
-  /** On another network, the first address gets another chance. */
-  reconsider(): void
-  /** Makes the present address the last resort until then, because a different server answers there. */
-  shun(): void
-  /** For the refresh token, which may have to go to the other address. Adds no bearer. */
-  sendSecret: Send
-  /** The same for the address that `sendSecret` does not use now, if that may have secrets too. */
-  otherSecretSend(): Send | null
-}
+export type AccountRoute = ReturnType<typeof createRoute>
 
-/** How long the preferred address may take before the other is tried too. */
-const HEAD_START_MS = 500
-
-export function createRoute(
-  base: Foundation,
-  http: Http,
-  account: AccountRecord,
-  credentials: Credentials,
-): AccountRoute {
+/** The account's network route: which address it points at, and what it carries. No secret leaves another way. */
+export function createRoute(base: Foundation, http: Http, account: AccountRecord, credentials: Credentials) {
   const version = atom(0)
-  let chosen: string | null = null
-  let shunned: string | null = null
-  let prefersChosen = false
+  /** The address that the route points at while it carries the token. */
+  const signedInAt = atom<string | null>(null)
   let applied = { json: '', done: Promise.resolve() }
+  let isInDoubt = false
 
-  const customHeaders = () => headerRecord(credentials.keys.get()?.headers ?? [])
-
-  function address() {
-    const row = account.get()
-    // Plain http gets nothing but the question "are you the server?" while https is an option.
-    return addressesOf(row).find((each) => each === chosen) ?? addressForSecrets(row, row.baseUrl)
+  async function check(address: string, isTrusted = false) {
+    const { headers } = await credentials.load()
+    return checkAddress({ http, device: base.ports.device, account, headers, isTrusted }, address)
   }
 
+  const choice = createAddressChoice(base.scheduler, account, check)
+  const { address } = choice
+  const savedHeaders = () => credentials.secrets.get()?.headers ?? []
+  const headersAt = (each: string) => headersFor(account.get(), each, savedHeaders())
+  const sendTo = (baseUrl: string) => http.to({ baseUrl, headers: headersAt(baseUrl) })
+
+  function secretHeaders() {
+    const tokens = account.get().signedOut ? null : credentials.secrets.get()?.tokens
+    return { ...headersAt(address()), ...(tokens && bearer(tokens.accessToken)) }
+  }
+
+  /** Brings the route up to date with the address and the secrets. */
   function apply() {
-    const route = { baseUrl: address(), headers: routeHeaders(credentials.keys.get()) }
+    const route = { baseUrl: address(), headers: choice.mayHaveSecrets() ? secretHeaders() : {} }
     const json = JSON.stringify(route)
     if (json === applied.json) return applied.done
     const set = async () => {
       try {
-        await base.ports.network.setRoute(account.get().id, route)
+        await http.setRoute(account.get().id, route)
       } catch (error) {
         applied = { json: '', done: Promise.resolve() }
         base.log.note('accounts', 'could not set the route', error)
         throw new ServerError({ kind: 'unreachable', cause: 'other' })
       }
+      signedInAt.set('authorization' in route.headers ? route.baseUrl : null)
       version.set(version.get() + 1)
     }
     applied = { json, done: applied.done.then(set, set) }
     return applied.done
   }
 
-  async function ask(saved: string): Promise<Found> {
-    const found = await findAt({ http, headers: customHeaders() }, saved).catch((error) => {
-      throw new ServerError(failureOf(error) ?? { kind: 'bad-reply', cause: 'web-page' })
-    })
-    if (found.baseUrl === saved) return found
-    const { baseUrl, secondUrl } = account.get()
-    // Beside an https address, an http one may be a stranger's, whose redirect must not earn it trust.
-    if (secondUrl !== null || !isSecure(found.baseUrl) || baseUrl !== saved) {
-      throw new ServerError({ kind: 'bad-reply', cause: 'redirect' })
-    }
-    account.update({ baseUrl: found.baseUrl })
-    return found
-  }
-
-  function race(first: string, second: string): Promise<Found> {
-    return new Promise((resolve, reject) => {
-      const askSecond = () => (secondAnswer ??= ask(second))
-      let secondAnswer: Promise<Found> | undefined
-      const cancel = base.scheduler.after(HEAD_START_MS, () => void askSecond().then(resolve, () => {}))
-      ask(first)
-        .finally(cancel)
-        .then(resolve, (error) => askSecond().then(resolve, () => reject(error)))
-    })
-  }
-
-  function search(): Promise<Found> {
-    const { baseUrl, secondUrl } = account.get()
-    if (secondUrl === null) return ask(baseUrl)
-    const isSwapped = shunned === null ? prefersChosen && chosen === secondUrl : shunned === baseUrl
-    const [first, second] = isSwapped ? [secondUrl, baseUrl] : [baseUrl, secondUrl]
-    return second === shunned ? ask(first).catch(() => ask(second)) : race(first, second)
-  }
-
+  /** Points the route at an address that answers as the server. Rejects when none does. */
   const locate = singleFlight(async () => {
-    await credentials.load()
-    const found = await search().catch(async (error) => {
-      // Whoever is at a plain-http address now is not the server, and must stop getting the token.
-      if (!isSecure(address())) chosen = null
+    try {
+      const found = await choice.choose()
+      isInDoubt = false
+      return found
+    } finally {
       await apply()
-      throw error
-    })
-    chosen = found.baseUrl
-    prefersChosen = true
-    await apply()
-    return found
+    }
   })
 
+  /** Resolves once the route points at an address that may be sent secrets, and carries them. */
+  async function prepare() {
+    const isDue = () => !choice.mayHaveSecrets() || (isInDoubt && needsProof(account.get(), address()))
+    do await (isDue() ? locate() : apply())
+    while (isDue())
+  }
+
+  const addressForRefresh = () => addressForSecrets(account.get(), address())
+
   return {
-    address,
+    ...choice,
     version,
+    signedInAt,
     apply,
     locate,
-    reconsider() {
-      prefersChosen = false
-      shunned = null
+    prepare,
+    check,
+    /** The network may have changed unnoticed, so plain http is checked again before the next request. */
+    doubt: () => void (isInDoubt = true),
+    /** A proxy that lets the status through may still want the headers for everything else. */
+    noteTurnedAway() {
+      const isWithheld = savedHeaders().length > 0 && !takesSharedHeaders(account.get(), address())
+      if (isWithheld && choice.mayHaveSecrets()) account.update(needingHeadersAt(account.get(), address()))
     },
-    shun: () => void (shunned ??= address()),
-    sendSecret: (request) =>
-      http.to({ baseUrl: addressForSecrets(account.get(), address()), headers: customHeaders() })(request),
-    otherSecretSend() {
-      const used = addressForSecrets(account.get(), address())
-      const baseUrl = addressesForSecrets(account.get()).find((each) => each !== used)
-      return baseUrl ? http.to({ baseUrl, headers: customHeaders() }) : null
+    sendWithoutToken: (async (request) => {
+      await prepare()
+      return sendTo(address())(request)
+    }) satisfies Send,
+    /** The refresh token may have to go to the other address. Adds no bearer. */
+    async senderOfRefresh(): Promise<Send> {
+      if (needsProof(account.get(), addressForRefresh())) await prepare()
+      return sendTo(addressForRefresh())
+    },
+    /** The same for the account's other address, if that may have a refresh token too. */
+    async otherSenderOfRefresh(): Promise<Send | null> {
+      const other = addressesForSecrets(account.get()).find((each) => each !== addressForRefresh())
+      return other && (await check(other)).baseUrl === other ? sendTo(other) : null
     },
   }
 }

@@ -19,7 +19,9 @@ export interface SecretStorage {
 
 const tokensSchema = v.object({ accessToken: v.string(), refreshToken: v.nullable(v.string()) })
 const unrevokedSchema = v.object({ refreshToken: v.string(), addresses: v.array(v.string()) })
-const headersSchema = v.array(v.object({ name: v.string(), value: v.string() }))
+const headersSchema = v.array(
+  v.object({ name: v.string(), value: v.string(), address: v.optional(v.string()) }),
+)
 
 export function createSecretStorage({ ports: { secrets } }: Foundation, accountId: string): SecretStorage {
   const inTurn = createTurns()

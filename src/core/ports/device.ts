@@ -16,6 +16,8 @@ export interface Device {
   /** A name for the server's list of sessions, such as "iPhone" or "Linux". */
   model: string
   connection: ReadableAtom<ConnectionType>
+  /** Tells one network from another as well as the system allows, by the device's own address on it. */
+  networkId: ReadableAtom<string>
   inForeground: ReadableAtom<boolean>
   /** A random UUID from a secure source. */
   newId(): string

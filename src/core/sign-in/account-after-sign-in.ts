@@ -1,75 +1,88 @@
-import { addressesOf, SIGNED_IN, type Account } from '../model/account'
-import { hostOf, isSecure } from './typed-address'
-import { checkHeaders, headerRecord, type CustomHeader } from '../connection/custom-headers'
-import type { Authenticated } from './authenticate'
+import * as v from 'valibot'
+import type { Grant } from '../api/auth'
+import type { CustomHeader } from '../connection/custom-headers'
+import { accountSchema, addressesOf, SIGNED_IN, type Account } from '../model/account'
+import { isSameHeader } from './check-headers'
 
-interface Saved {
-  accounts: readonly Account[]
+/** A sign-in that the server has accepted and that is yet to be saved. */
+export interface Accepted {
+  baseUrl: string
+  method: Account['method']
+  grant: Grant
+  headers: CustomHeader[]
+  label?: string
   /** The account that the listener is signing in to again. */
   intendedId?: string
-  stillAnswers(account: Account): Promise<boolean>
 }
+
+export type Match =
+  | { kind: 'new' }
+  | { kind: 'same' | 'same-at-another-address'; saved: Account }
+  /** Another user id in a saved account's place, as after a reinstall of the server. */
+  | { kind: 'replaces'; saved: Account }
 
 // A server answers both at its root and under its base path.
 const isSameOrigin = (a: string, b: string) => new URL(a).origin === new URL(b).origin
 const hasOrigin = (account: Account, url: string) =>
-  addressesOf(account).some((saved) => isSameOrigin(saved, url))
+  addressesOf(account).some((each) => isSameOrigin(each, url))
 
-/**
- * `renews` is the saved account that a sign-in is for, and `resembles` one that it may be for.
- * User ids are UUIDs, so they also identify the server.
- */
-export async function findSameAccount(
-  { baseUrl, method, grant }: Authenticated,
-  saved: Saved,
-): Promise<{ renews?: Account; resembles?: Account }> {
-  const ofKind = saved.accounts.filter((account) => (account.method === 'demo') === (method === 'demo'))
-  if (method === 'demo') return { renews: ofKind[0] }
-  const sameUser = ofKind.filter((account) => account.userId === grant.profile.userId)
-  const certain =
-    sameUser.find((account) => hasOrigin(account, baseUrl)) ??
-    sameUser.find((account) => account.id === saved.intendedId)
-  if (certain) return { renews: certain }
-  // A server restored from another's backup has the same ids, so only one that is gone has moved.
-  for (const account of sameUser) if (!(await saved.stillAnswers(account))) return { renews: account }
-  return { resembles: sameUser[0] }
+/** User ids are UUIDs, so they also identify the server, or a copy restored from its backup. */
+export function matchAccount(accepted: Accepted, accounts: readonly Account[]): Match {
+  const { baseUrl, method, intendedId, grant } = accepted
+  const ofKind = accounts.filter((account) => (account.method === 'demo') === (method === 'demo'))
+  const isIntended = ({ id }: Account) => id === intendedId
+  const sameUser = ofKind.filter(({ userId }) => method === 'demo' || userId === grant.profile.userId)
+  const same = sameUser.find((account) => method === 'demo' || hasOrigin(account, baseUrl))
+  if (same) return { kind: 'same', saved: same }
+  const elsewhere = sameUser.find(isIntended) ?? sameUser[0]
+  if (elsewhere) return { kind: 'same-at-another-address', saved: elsewhere }
+
+  const hasName = ({ username }: Account) => username.toLowerCase() === grant.profile.username.toLowerCase()
+  const replaced =
+    ofKind.find((account) => isIntended(account) && (hasName(account) || hasOrigin(account, baseUrl))) ??
+    ofKind.find((account) => hasName(account) && account.baseUrl === baseUrl)
+  return replaced ? { kind: 'replaces', saved: replaced } : { kind: 'new' }
 }
 
-export function accountFrom(
-  { baseUrl, method, headers, grant }: Authenticated,
-  details: { id: string; label?: string; nowMs: number; before?: Account },
+/** The host, with the path where another server on that host is saved. */
+export function defaultLabel(baseUrl: string, others: readonly Account[]): string {
+  const { host, pathname } = new URL(baseUrl)
+  const isTaken = others.some((other) => other.label === host && other.baseUrl !== baseUrl)
+  return isTaken ? host + pathname : host
+}
+
+/** The row to save. Whatever the sign-in does not bring anew stays as it was `before`. */
+export function accountAfter(
+  { baseUrl, method, grant, label }: Accepted,
+  details: { id: string; nowMs: number; before?: Account; others: readonly Account[] },
 ): Account {
-  const { before } = details
-  return {
-    id: details.id,
-    label: details.label?.trim() || (before?.label ?? hostOf(baseUrl)),
+  const { id, before } = details
+  return v.parse(accountSchema, {
+    hasHeaders: false,
+    serverVersion: '',
+    ...before,
+    ...(before && before.id !== id && { replacesId: before.id, knownCovers: [], knownCoversReadAtMs: 0 }),
+    id,
+    label: label?.trim() || (before?.label ?? defaultLabel(baseUrl, details.others)),
     ...addressesAfter(baseUrl, before),
-    hasHeaders: headers.length > 0,
     method,
-    serverVersion: before?.serverVersion ?? '',
     ...grant.profile,
     profileReadAtMs: details.nowMs,
     ...SIGNED_IN,
-  }
+  })
 }
 
 function addressesAfter(baseUrl: string, before?: Account) {
-  if (!before) return { baseUrl, secondUrl: null }
-  const renewed = (saved: string) => (isSameOrigin(saved, baseUrl) ? baseUrl : saved)
-  if (hasOrigin(before, baseUrl)) {
-    return { baseUrl: renewed(before.baseUrl), secondUrl: before.secondUrl && renewed(before.secondUrl) }
-  }
-  // Nobody has been warned about a new pair, so it may not include plain http.
-  const kept = isSecure(baseUrl) ? addressesOf(before).reverse().find(isSecure) : undefined
-  return { baseUrl, secondUrl: before.secondUrl === null ? null : (kept ?? null) }
+  if (!before || !hasOrigin(before, baseUrl)) return { baseUrl, secondUrl: null }
+  if (addressesOf(before).includes(baseUrl)) return {}
+  return isSameOrigin(before.baseUrl, baseUrl) ? { baseUrl } : { secondUrl: baseUrl }
 }
 
-/** The sign-in as one for `saved`, which gains its address and its headers. */
-export function joinedTo(saved: Account, savedHeaders: CustomHeader[], authenticated: Authenticated) {
-  const named = headerRecord(authenticated.headers)
-  const kept = savedHeaders.filter(({ name }) => !(name.toLowerCase() in named))
-  return {
-    authenticated: { ...authenticated, headers: checkHeaders([...kept, ...authenticated.headers]) },
-    before: { ...saved, secondUrl: authenticated.baseUrl },
-  }
+/** Adds what was typed for one address to what is saved. In a pair, the other address keeps what it had. */
+export function mergeHeaders(saved: CustomHeader[], typed: CustomHeader[], address?: string): CustomHeader[] {
+  const isLost = (header: CustomHeader) => saved.some((each) => isSameHeader(each, header) && !each.value)
+  const added = typed
+    .filter((header) => !saved.some((each) => isSameHeader(each, header) && each.value === header.value))
+    .map((header) => (address && !isLost(header) ? { ...header, address } : header))
+  return [...saved.filter((header) => !added.some((each) => isSameHeader(each, header))), ...added]
 }

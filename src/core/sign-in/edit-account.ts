@@ -1,66 +1,79 @@
-import { authorize } from '../api/auth'
-import { hasStatus, isOutage } from '../api/errors'
-import type { Http } from '../api/http'
-import type { Foundation } from '../foundation'
-import { addressesOf } from '../model/account'
-import { hostOf, isSecure, likeliestUrl } from './typed-address'
-import type { AccountEdit, EditResult } from '../accounts/contract'
-import { checkHeaders, headerRecord } from '../connection/custom-headers'
-import { discover } from './discover'
+import { isOutage } from '../api/errors'
+import { isTurnedAway } from '../connection/check-address'
+import { headerSummary, type CustomHeader } from '../connection/custom-headers'
+import { addressesOf, draftOf, isSecure, type Account } from '../model/account'
+import { defaultLabel } from './account-after-sign-in'
+import { checkNewAddress, checkNewHeaders, discoverNew, type EditContext } from './check-edit'
+import { checkHeaders } from './check-headers'
+import type { AccountEdit, EditResult } from './contract'
 import { ProblemError, problemOf } from './problem'
-import type { ManagedConnection } from '../connection/create-connection'
-import { tokenLife } from '../connection/token-life'
+import { likeliestUrl } from './typed-address'
 
-/** Checks the new addresses, then changes the account in place, so that all its rows and files stay. */
-export async function editAccount(
-  base: Foundation,
-  http: Http,
-  session: ManagedConnection,
-  edit: AccountEdit,
-): Promise<EditResult> {
-  const account = session.account.get()
+const isUnreachable = (error: unknown) => isOutage(error) && !isTurnedAway(error)
+
+/** Checks what is new, then changes the account in place, so that all its rows and files stay. */
+export async function editAccount(context: EditContext, edit: AccountEdit): Promise<EditResult> {
+  const { account, credentials, restart } = context.managed
+  const before = account.get()
   let field: 'address' | 'secondAddress' = 'address'
 
-  async function resolve(typed: string): Promise<string> {
-    if (addressesOf(account).includes(likeliestUrl(typed))) return likeliestUrl(typed)
-    try {
-      const { baseUrl } = await discover(base, http, { ...edit, address: typed })
-      await confirmSameUser(baseUrl)
-      return baseUrl
-    } catch (error) {
-      if (edit.allowUnreachable && isOutage(error)) return likeliestUrl(typed)
-      throw error
-    }
-  }
-
-  // With no live token there is nothing to ask with. A wrong server then ends in a new sign-in, and loses nothing.
-  async function confirmSameUser(baseUrl: string) {
-    const token = (await session.credentials.load()).tokens?.accessToken
-    if (!token || tokenLife(token, session.connection.serverNowMs()) === 'spent') return
-    const send = http.to({ baseUrl, headers: headerRecord(checkHeaders(edit.headers)) })
-    const grant = await authorize(send, token).catch((error) =>
-      hasStatus(error, 401) ? null : Promise.reject(error),
-    )
-    if (grant?.profile.userId !== account.userId) throw new ProblemError({ kind: 'other-server' })
+  function unlessAllowed(error: unknown) {
+    if (!edit.allowUnreachable || !isUnreachable(error)) throw error
   }
 
   try {
-    const headers = checkHeaders(edit.headers)
-    const baseUrl = await resolve(edit.address)
+    const savedHeaders = (await credentials.load()).headers
+    const typedHeaders = edit.headers ? checkHeaders(edit.headers) : savedHeaders
+    const answering = new Set<string>()
+    async function resolve(typed: string): Promise<string> {
+      if (addressesOf(before).includes(likeliestUrl(typed))) return likeliestUrl(typed)
+      const found = await discoverNew(context, edit, typed, typedHeaders).catch(unlessAllowed)
+      if (found && !addressesOf(before).includes(found)) answering.add(found)
+      return found ?? likeliestUrl(typed)
+    }
+
+    const baseUrl = await resolve(edit.address ?? before.baseUrl)
     field = 'secondAddress'
-    const second = edit.secondAddress.trim() === '' ? baseUrl : await resolve(edit.secondAddress)
-    const next = { baseUrl, secondUrl: second === baseUrl ? null : second }
+    const typedSecond = (edit.secondAddress ?? before.secondUrl ?? '').trim()
+    const second = typedSecond === '' ? baseUrl : await resolve(typedSecond)
+    const addresses = { baseUrl, secondUrl: second === baseUrl ? null : second }
+    const toWarnOf = plainAddressToWarnOf(before, addresses)
+    if (toWarnOf && !edit.allowHttp) throw new ProblemError({ kind: 'plain-http', address: toWarnOf })
 
-    // An http address that was the only one has not been allowed as a fallback yet.
-    const allowed = account.secondUrl === null && next.secondUrl !== null ? [] : addressesOf(account)
-    const unallowed = addressesOf(next).find((url) => !isSecure(url) && !allowed.includes(url))
-    if (unallowed && !edit.allowHttp) throw new ProblemError({ kind: 'plain-http', address: unallowed })
+    const headers = typedHeaders.flatMap((header) => afterMove(header, before, addresses))
+    const proposal = { account: draftOf({ ...before, ...addresses }), headers }
+    for (const address of answering) {
+      field = address === baseUrl ? 'address' : 'secondAddress'
+      await checkNewAddress(context, proposal, address)
+    }
+    field = 'address'
+    if (JSON.stringify(typedHeaders) !== JSON.stringify(savedHeaders))
+      await checkNewHeaders(context, proposal, edit.allowHttp && !toWarnOf).catch(unlessAllowed)
+    if (JSON.stringify(headers) !== JSON.stringify(savedHeaders)) await credentials.replaceHeaders(headers)
 
-    await session.credentials.replaceHeaders(headers)
-    const label = edit.label.trim() || hostOf(baseUrl)
-    await session.restart({ ...session.account.get(), ...next, label, hasHeaders: headers.length > 0 })
+    // A refresh or a sign-in may have changed the rest of the row meanwhile.
+    const { addressesNeedingHeaders, trustedNetworks, knownCovers, knownCoversReadAtMs } =
+      proposal.account.get()
+    const learned = { addressesNeedingHeaders, trustedNetworks, knownCovers, knownCoversReadAtMs }
+    const label = (edit.label ?? account.get().label).trim() || defaultLabel(baseUrl, context.others)
+    await restart({ ...account.get(), ...addresses, ...learned, ...headerSummary(headers), label })
     return { outcome: 'saved' }
   } catch (error) {
-    return { outcome: 'failed', problem: problemOf(error), field, isUnreachable: isOutage(error) }
+    return { outcome: 'failed', problem: problemOf(error), field, isUnreachable: isUnreachable(error) }
   }
+}
+
+type Addresses = Pick<Account, 'baseUrl' | 'secondUrl'>
+
+function plainAddressToWarnOf(before: Addresses, after: Addresses): string | undefined {
+  // An http address that was the only one has not been allowed as a fallback yet.
+  const allowed = before.secondUrl === null && after.secondUrl !== null ? [] : addressesOf(before)
+  return addressesOf(after).find((url) => !isSecure(url) && !allowed.includes(url))
+}
+
+/** A header for one address follows it when it is changed, and goes when it is removed. */
+function afterMove(header: CustomHeader, before: Addresses, after: Addresses): CustomHeader[] {
+  if (!header.address || addressesOf(after).includes(header.address)) return [header]
+  const successor = addressesOf(after).find((address) => !addressesOf(before).includes(address))
+  return successor ? [{ ...header, address: successor }] : []
 }

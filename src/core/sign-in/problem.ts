@@ -1,4 +1,5 @@
 import { failureOf, type ServerFailure } from '../api/errors'
+import { NotAServerError, type NotAServer } from '../connection/find-server'
 
 /** What a server offers to someone who is not signed in. */
 export interface ServerInfo {
@@ -15,12 +16,13 @@ export type Problem =
   | { kind: 'bad-header'; cause: 'name' | 'reserved' | 'repeated' | 'value' | 'too-many'; name: string }
   /** Ask the listener, then repeat with `allowHttp`. */
   | { kind: 'plain-http'; address: string }
-  /** Another origin, to which nothing is sent until the listener enters it. */
-  | { kind: 'moved'; address: string }
+  /** The same, for a saved address that has not shown that it is still the server. */
+  | { kind: 'unproven'; address: string }
+  | { kind: 'headers-refused'; address: string }
+  | NotAServer
   /** The address is the plain half of a saved pair, and the https half does not answer. */
   | { kind: 'https-needed'; address: string }
   | { kind: 'request-failed'; failure: ServerFailure }
-  | { kind: 'not-a-server'; cause: 'sign-in-page' | 'redirect-to-http' | 'other' }
   | { kind: 'too-old'; version: string | null }
   | { kind: 'not-set-up' }
   | { kind: 'method-not-offered'; server: ServerInfo }
@@ -46,6 +48,7 @@ export class ProblemError extends Error {
 /** Whatever is neither a refusal nor a failed request came from the keychain or the store. */
 export function problemOf(error: unknown): Problem {
   if (error instanceof ProblemError) return error.problem
+  if (error instanceof NotAServerError) return error.reason
   const failure = failureOf(error)
   if (!failure) return { kind: 'not-saved' }
   return failure.kind === 'cancelled' ? failure : { kind: 'request-failed', failure }

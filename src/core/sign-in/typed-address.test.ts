@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { likeliestUrl, parseAddress } from './typed-address'
-import { checkHeaders } from '../connection/custom-headers'
+import { checkHeaders } from './check-headers'
 import { problemOf } from './problem'
 
 function refusal(check: () => unknown) {

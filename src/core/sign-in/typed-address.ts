@@ -15,10 +15,6 @@ const PAGES = new Set(
   ),
 )
 
-export const isSecure = (url: string) => url.startsWith('https:')
-
-export const hostOf = (url: string) => new URL(url).host
-
 function refuse(cause: 'empty' | 'malformed' | 'has-credentials'): never {
   throw new ProblemError({ kind: 'bad-address', cause })
 }

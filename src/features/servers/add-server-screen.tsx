@@ -15,10 +15,12 @@ export function AddServerScreen() {
   const [account] = useState(() => accounts.rows.get(params.account ?? ''))
   const [isFirst] = useState(() => accounts.rows.all().length === 0)
 
-  const form = (
-    <SavedHeaders account={account}>
+  const form = account ? (
+    <SavedHeaders accountId={account.id}>
       {(headers) => <SignInForm account={account} headers={headers} />}
     </SavedHeaders>
+  ) : (
+    <SignInForm account={undefined} headers={[]} />
   )
   if (isFirst) return <WelcomeFrame>{form}</WelcomeFrame>
   return (

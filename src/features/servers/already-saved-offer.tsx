@@ -1,4 +1,4 @@
-import type { AlreadySaved } from '@/core/accounts/contract'
+import type { AlreadySaved } from '@/core/sign-in/contract'
 import { useTranslation } from '@/i18n'
 import { Banner, Button } from '@/ui'
 

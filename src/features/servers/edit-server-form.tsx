@@ -1,25 +1,27 @@
 import { useEffect, useState } from 'react'
 import { useCore } from '@/bindings/core-context'
 import { MAX_LABEL_LENGTH } from '@/core/model/account'
-import type { Account, CustomHeader, EditResult } from '@/core/accounts/contract'
+import type { Account, CustomHeader } from '@/core/accounts/contract'
+import type { EditResult } from '@/core/sign-in/contract'
 import { useTranslation } from '@/i18n'
 import { Button, Inset, TextField, goBack, useToast } from '@/ui'
 import { HeaderFields } from './header-fields'
 import { ProblemNotice } from './problem-notice'
+import { useChanges } from './use-changes'
 import { useDiscardGuard } from './use-discard-guard'
-import { errorAt, useProblemWords } from './use-problem-words'
+import { errorAt, isHttpWarning, useProblemWords } from './use-problem-words'
 
 export function EditServerForm({ account, headers }: { account: Account; headers: CustomHeader[] }) {
   const { t } = useTranslation('servers')
   const { accounts } = useCore()
   const toast = useToast()
-  const [initial] = useState({
+  const form = useChanges({
     label: account.label,
     address: account.baseUrl,
     secondAddress: account.secondUrl ?? '',
     headers,
   })
-  const [values, setValues] = useState(initial)
+  const { values } = form
   const [allowed, setAllowed] = useState({})
   const [result, setResult] = useState<EditResult | { outcome: 'busy' } | null>(null)
   const failed = result?.outcome === 'failed' ? result : null
@@ -27,13 +29,13 @@ export function EditServerForm({ account, headers }: { account: Account; headers
   const words = useProblemWords(problem)
   const isSaved = result?.outcome === 'saved'
 
-  useDiscardGuard(!isSaved && JSON.stringify(values) !== JSON.stringify(initial))
+  useDiscardGuard(!isSaved && form.isDirty)
   useEffect(() => {
     if (isSaved) goBack()
   }, [isSaved])
 
   function change(part: Partial<typeof values>) {
-    setValues({ ...values, ...part })
+    form.change(part)
     setAllowed({})
     setResult(null)
   }
@@ -41,17 +43,16 @@ export function EditServerForm({ account, headers }: { account: Account; headers
   async function save(consent = {}) {
     setAllowed({ ...allowed, ...consent })
     setResult({ outcome: 'busy' })
-    const next = await accounts.edit(account.id, { ...values, ...allowed, ...consent })
+    const next = await accounts.edit(account.id, { ...form.changes, ...allowed, ...consent })
     setResult(next)
     if (next.outcome === 'saved') toast({ message: t('edit.saved') })
   }
 
-  const consent =
-    problem?.kind === 'plain-http'
-      ? { allowHttp: true }
-      : failed?.isUnreachable
-        ? { allowUnreachable: true }
-        : null
+  const consent = isHttpWarning(problem)
+    ? { allowHttp: true }
+    : failed?.isUnreachable
+      ? { allowUnreachable: true }
+      : null
   const isFallback = problem?.kind === 'plain-http' && values.secondAddress.trim() !== ''
   const unreachableDetail =
     failed?.isUnreachable && words?.place === 'notice'

@@ -16,7 +16,7 @@ export function EditServerScreen() {
     <Screen title={t('edit.title')} back narrow>
       {account ? (
         <>
-          <SavedHeaders key={account.id} account={account}>
+          <SavedHeaders key={account.id} accountId={account.id}>
             {(headers) => <EditServerForm account={account} headers={headers} />}
           </SavedHeaders>
           <AccountSection account={account} />

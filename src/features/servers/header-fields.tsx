@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import type { CustomHeader } from '@/core/accounts/contract'
-import { MAX_HEADERS } from '@/core/connection/custom-headers'
+import { MAX_HEADERS } from '@/core/sign-in/check-headers'
 import { useTranslation } from '@/i18n'
 import { Button, IconButton, Text, TextField, space } from '@/ui'
 
@@ -30,6 +30,7 @@ export function HeaderFields({ headers, onChange, error }: Props) {
               kind="code"
               label={t('headers.name', { number: index + 1 })}
               value={header.name}
+              hint={header.address && t('headers.onlyFor', { address: header.address })}
               onChangeText={(name) => change(index, { name })}
               style={styles.field}
             />

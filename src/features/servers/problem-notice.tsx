@@ -1,7 +1,7 @@
 import type { Problem } from '@/core/sign-in/problem'
 import { useTranslation } from '@/i18n'
 import { Banner, Reveal } from '@/ui'
-import { useProblemWords } from './use-problem-words'
+import { isHttpWarning, useProblemWords } from './use-problem-words'
 
 interface Props {
   problem: Problem | null
@@ -18,7 +18,7 @@ export function ProblemNotice({ problem, detail, onUseAddress }: Props) {
     <Reveal key={problem?.kind}>
       <Banner
         tone="error"
-        icon={problem?.kind === 'plain-http' ? 'warning' : 'error'}
+        icon={isHttpWarning(problem) ? 'warning' : 'error'}
         message={words.title}
         detail={detail ?? words.detail}
         action={

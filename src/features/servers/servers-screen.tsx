@@ -1,8 +1,8 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
+import { Fragment, useState } from 'react'
 import { ActivityIndicator } from 'react-native'
 import { useCore } from '@/bindings/core-context'
-import { SyncStatus } from '@/bindings/sync-status'
+import { SyncStatus, UnsentChangesRow } from '@/bindings/sync-status'
 import { useConnectionStatus } from '@/bindings/use-account'
 import { useRows, useValue } from '@/bindings/use-value'
 import type { Account } from '@/core/accounts/contract'
@@ -27,7 +27,10 @@ export function ServersScreen() {
   return (
     <Screen title={t('list.title')} back narrow actions={add}>
       {saved.map((account) => (
-        <ServerRow key={account.id} account={account} />
+        <Fragment key={account.id}>
+          <ServerRow account={account} />
+          <UnsentChangesRow accountId={account.id} />
+        </Fragment>
       ))}
       <KeychainNotice />
     </Screen>
@@ -42,9 +45,13 @@ function ServerRow({ account }: { account: Account }) {
   const label = useAccountName()(account)
   const isActive = useValue(accounts.activeId) === id
   const status = useConnectionStatus(id)
+  const inUse = useValue(accounts.addressInUse(id))
   const removeServer = useRemoveServer()
   const [isSwitching, setSwitching] = useState(false)
   const facts = [account.username, isActive && t('list.active'), status !== 'online' && t(`status.${status}`)]
+
+  const showsInUse = isActive && status === 'online' && account.secondUrl !== null
+  const addressText = (address: string) => dotted(address, showsInUse && address === inUse && t('list.inUse'))
 
   async function switchHere() {
     setSwitching(true)
@@ -59,7 +66,7 @@ function ServerRow({ account }: { account: Account }) {
       divider
       current={isActive}
       title={account.label}
-      subtitle={account.method === 'demo' ? t('list.demo') : account.baseUrl}
+      subtitle={account.method === 'demo' ? t('list.demo') : addressText(account.baseUrl)}
       leading={
         isSwitching ? (
           <ActivityIndicator aria-label={t('list.switching', { label })} color={colors.accent} />
@@ -85,6 +92,11 @@ function ServerRow({ account }: { account: Account }) {
         )
       }
     >
+      {account.secondUrl && (
+        <Text variant="small" tone="soft">
+          {addressText(account.secondUrl)}
+        </Text>
+      )}
       <Text variant="small" tone="soft">
         {dotted(...facts)}
       </Text>

@@ -11,7 +11,7 @@ import { KeychainNotice } from './keychain-notice'
 import { ProblemNotice } from './problem-notice'
 import { SignInFields } from './sign-in-fields'
 import { useDiscardGuard } from './use-discard-guard'
-import { errorAt, useProblemWords } from './use-problem-words'
+import { errorAt, isHttpWarning, useProblemWords } from './use-problem-words'
 import { useSignIn, type SignIn } from './use-sign-in'
 
 export function SignInForm({ account, headers }: { account: Account | undefined; headers: CustomHeader[] }) {
@@ -72,8 +72,7 @@ export function SignInForm({ account, headers }: { account: Account | undefined;
 function SignInButtons({ form }: { form: SignIn }) {
   const { t } = useTranslation('servers')
   if (form.alreadySaved) return <AlreadySavedOffer saved={form.alreadySaved} onAnswer={form.answer} />
-  if (form.problem?.kind === 'plain-http')
-    return <Button title={t('connectAnyway')} onPress={form.acceptHttp} />
+  if (isHttpWarning(form.problem)) return <Button title={t('connectAnyway')} onPress={form.acceptHttp} />
 
   const showsOpenId = form.offersOpenId && !form.values.usesApiKey
   const showsConnect = form.offersPassword || !showsOpenId

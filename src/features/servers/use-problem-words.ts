@@ -1,5 +1,5 @@
 import { useFailureWords } from '@/bindings/failure-text'
-import { MAX_HEADER_LENGTH, MAX_HEADERS } from '@/core/connection/custom-headers'
+import { MAX_HEADER_LENGTH, MAX_HEADERS } from '@/core/sign-in/check-headers'
 import { OLDEST_SERVER } from '@/core/sign-in/discover'
 import type { Problem } from '@/core/sign-in/problem'
 import { useTranslation } from '@/i18n'
@@ -32,6 +32,10 @@ export function useProblemWords(problem: Problem | null): ProblemWords | null {
       return { place: 'apiKey', title: t('problem.wrongApiKey') }
     case 'plain-http':
       return notice(t('plainHttp.title'), t('plainHttp.detail', { address: problem.address }))
+    case 'unproven':
+      return notice(t('unproven.title'), t('unproven.detail', { address: problem.address }))
+    case 'headers-refused':
+      return { place: 'headers', title: t('problem.headersRefused', { address: problem.address }) }
     case 'moved':
       return notice(t('problem.moved.title'), t('problem.moved.detail', { address: problem.address }))
     case 'https-needed':
@@ -65,6 +69,10 @@ export function useProblemWords(problem: Problem | null): ProblemWords | null {
       return plain('notSaved')
   }
 }
+
+/** The listener may go on in spite of these, with `allowHttp`. */
+export const isHttpWarning = (problem: Problem | null) =>
+  problem?.kind === 'plain-http' || problem?.kind === 'unproven'
 
 export const errorAt = (words: ProblemWords | null, place: ProblemWords['place']) =>
   words?.place === place ? words.title : null

@@ -13,7 +13,7 @@ export function useRemoveServer() {
 
   return async (account: Account) => {
     const { id } = account
-    const count = sync.state(id).get().waiting
+    const count = sync.changes(id).get().length
     const agreed = await confirm({
       title: t('remove.title', { label: nameOf(account) }),
       message: count > 0 ? `${t('remove.warning')} ${t('remove.unsent', { count })}` : t('remove.warning'),

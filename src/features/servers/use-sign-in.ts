@@ -1,9 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useCore } from '@/bindings/core-context'
-import type { Account, AlreadySaved, Credentials, CustomHeader, SignInResult } from '@/core/accounts/contract'
+import { useRowPart } from '@/bindings/use-value'
+import type { Account, CustomHeader } from '@/core/accounts/contract'
+import type { AlreadySaved, SignInMethod, SignInResult } from '@/core/sign-in/contract'
 import type { Problem, ServerInfo } from '@/core/sign-in/problem'
 import { host } from '@/ui'
+import { useChanges } from './use-changes'
 
 type Way = 'form' | 'openid' | 'demo'
 
@@ -12,7 +15,7 @@ export type SignIn = ReturnType<typeof useSignIn>
 /** The state of the Add Server form. `account` is the one that is signing in again. */
 export function useSignIn(account: Account | undefined, savedHeaders: CustomHeader[]) {
   const { accounts } = useCore()
-  const [initial] = useState({
+  const form = useChanges({
     address: account?.baseUrl ?? '',
     label: account?.label ?? '',
     username: account?.username ?? '',
@@ -21,11 +24,12 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
     usesApiKey: account?.method === 'api-key',
     headers: savedHeaders,
   })
-  const [values, setValues] = useState(initial)
+  const { values, changes } = form
+  // The sign-in that the server refused may turn out to work while this form is open.
+  const isSignedOut = useRowPart(accounts.rows, account?.id ?? null, (row) => row?.signedOut)
+  const hasRecovered = account?.signedOut === true && isSignedOut === false
   // These two hold for one address only.
-  const [httpAllowedFor, setHttpAllowedFor] = useState(
-    account?.baseUrl.startsWith('http:') && account.baseUrl,
-  )
+  const [httpAllowedFor, setHttpAllowedFor] = useState<string | null>(null)
   const [found, setFound] = useState<{ address: string; server: ServerInfo } | null>(null)
   const [problem, setProblem] = useState<Problem | null>(null)
   const [alreadySaved, setAlreadySaved] = useState<AlreadySaved | null>(null)
@@ -34,30 +38,23 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
   const [state, setState] = useState<'editing' | 'busy' | 'signed-in'>('editing')
   const attempt = useRef<AbortController>(null)
 
-  const { address, headers } = values
+  const { address } = values
+  const target = { address, headers: changes.headers, accountId: account?.id }
   const server = found?.address === address ? found.server : null
   // Until the server answers, someone who used single sign-on is not shown a password field.
-  const presumesOpenId = !server && account?.method === 'openid' && address === initial.address
+  const presumesOpenId = !server && account?.method === 'openid' && changes.address === undefined
   const offersOpenId = presumesOpenId || Boolean(server?.openId)
   const offersPassword = !presumesOpenId && (server?.hasPassword ?? true)
 
   const inspect = (allowHttp = httpAllowedFor === address, signal?: AbortSignal) =>
-    accounts.inspect({ address, headers, allowHttp, signal }).then((result) => {
+    accounts.inspect({ ...target, allowHttp, signal }).then((result) => {
       if (result.outcome === 'found') setFound({ address, server: result.server })
       return result
     })
 
   async function run(next: Way, allowHttp: boolean, signal: AbortSignal): Promise<SignInResult | null> {
-    const signIn = (credentials: Credentials) =>
-      accounts.signIn({
-        ...credentials,
-        address,
-        label: values.label,
-        headers,
-        allowHttp,
-        signal,
-        accountId: account?.id,
-      })
+    const signIn = (method: SignInMethod) =>
+      accounts.signIn({ ...target, ...method, label: changes.label, allowHttp, signal })
     if (next === 'demo') return accounts.tryDemo?.() ?? null
     if (next === 'openid') return signIn({ method: 'openid' })
     if (values.usesApiKey) return signIn({ method: 'api-key', apiKey: values.apiKey })
@@ -107,12 +104,12 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
     offersPassword,
     openIdText: server?.openId?.buttonText ?? null,
     busyWith: state === 'editing' ? null : way,
-    isSignedIn: state === 'signed-in',
-    isDirty: JSON.stringify(values) !== JSON.stringify(initial),
+    isSignedIn: state === 'signed-in' || (hasRecovered && state === 'editing'),
+    isDirty: form.isDirty,
     change(change: Partial<typeof values>) {
       // A warning about the old address must not be accepted for the new one.
       if (change.address !== undefined) attempt.current?.abort()
-      setValues((before) => ({ ...before, ...change }))
+      form.change(change)
       setProblem(null)
       setAlreadySaved(null)
       setLacksUsername(false)

@@ -40,6 +40,7 @@ export default {
     value: 'Wert von Header {{number}}',
     remove: 'Header {{number}} entfernen',
     add: 'Header hinzufügen',
+    onlyFor: 'Nur für {{address}}',
     unreadable:
       'Die Header ließen sich nicht aus dem Schlüsselbund lesen. Entsperre ihn und versuche es erneut.',
   },
@@ -52,7 +53,13 @@ export default {
     detail:
       '{{address}} nutzt einfaches http. Andere im Netz könnten dein Passwort mitlesen. Fahre nur in einem Netz fort, dem du vertraust.',
     fallback:
-      '{{address}} nutzt einfaches http, und die App probiert die Adresse in jedem Netz von selbst. Anderswo kann dort ein fremder Rechner stehen, der dann dein Zugriffstoken oder deinen API-Schlüssel und deine Header erhielte. Ist die andere Adresse https, gehen Passwort und dauerhafte Anmeldung nur dorthin.',
+      '{{address}} nutzt einfaches http, und die App probiert die Adresse in jedem Netz von selbst. Anderswo kann dort ein fremder Rechner stehen. Geheimes geht deshalb erst dorthin, wenn er sich als dein Server ausgewiesen hat. Andere im Netz können trotzdem mitlesen. Ist die andere Adresse https, gehen Passwort und dauerhafte Anmeldung nur dorthin.',
+  },
+  unproven: {
+    title: 'Ist das dein Server?',
+    short: '{{address}} hat das nicht gezeigt. Es wurde nichts Geheimes gesendet.',
+    detail:
+      '{{address}} nutzt einfaches http und konnte keines deiner Cover zeigen. Das kommt nach einer Neuinstallation oder einem Update dieser App vor, bei einem Server ohne Cover oder hinter einem Proxy. Unterwegs kann es ein fremder Rechner sein, der deine Anmeldung erhielte. Verbinde dich nur im Netz deines Servers.',
   },
   alreadySaved: {
     title: 'Das sieht aus wie {{label}}, und der ist schon gespeichert',
@@ -66,6 +73,7 @@ export default {
   list: {
     title: 'Server',
     active: 'Aktiv',
+    inUse: 'In Gebrauch',
     demo: 'Demo-Bibliothek auf diesem Computer',
     edit: '{{label}} bearbeiten',
     delete: '{{label}} löschen',
@@ -128,6 +136,8 @@ export default {
     'timed-out': 'Die Verbindung hat zu lange gedauert.',
     certificate:
       'Dieses Gerät vertraut dem Zertifikat des Servers nicht. Prüfe, ob es für diesen Namen gültig ist, oder füge seine Zertifizierungsstelle im System hinzu.',
+    unproven: 'Unter seiner http-Adresse antwortet etwas, das sich nicht als dein Server ausgewiesen hat.',
+    busy: 'Der Server hat die Anmeldung nicht erneuert. Das kommt vor, wenn er beschäftigt ist. Neuer Versuch läuft.',
     other: 'Die Verbindung ist fehlgeschlagen.',
     gateway: 'Ein Proxy hat mit Fehler {{status}} geantwortet. Der Server dahinter läuft vielleicht nicht.',
     'web-page': 'Stattdessen hat eine Webseite geantwortet, etwa die Anmeldeseite eines Proxys.',
@@ -171,6 +181,7 @@ export default {
     },
     httpsNeeded:
       'Zum Schutz deines Passworts läuft die Anmeldung nur über {{address}}, und diese Adresse antwortet gerade nicht.',
+    headersRefused: '{{address}} weist die App mit diesen Headern ab. Prüfe Namen und Werte.',
     notOffered: 'Diese Art der Anmeldung bietet der Server nicht an.',
     wrongPassword: 'Benutzername oder Passwort falsch',
     wrongApiKey: 'Der Server nimmt diesen API-Schlüssel nicht an.',

@@ -40,6 +40,7 @@ export default {
     value: 'Header {{number}} value',
     remove: 'Remove header {{number}}',
     add: 'Add header',
+    onlyFor: 'Only for {{address}}',
     unreadable: 'The saved headers could not be read from the keychain. Unlock it and try again.',
   },
   noKeychain: {
@@ -51,7 +52,13 @@ export default {
     detail:
       '{{address}} uses plain http. Others on the network could read your password. Go on only on a network that you trust.',
     fallback:
-      '{{address}} uses plain http, and the app will try it by itself on any network. Elsewhere that address can be a stranger’s machine, which would receive your access token or API key and your custom headers. If the other address is https, your password and lasting sign-in go only there.',
+      '{{address}} uses plain http, and the app will try it by itself on any network. Elsewhere that address can be a stranger’s machine, so it gets nothing secret until it has shown that it is your server. Others on the network can still read what is sent. If the other address is https, your password and lasting sign-in go only there.',
+  },
+  unproven: {
+    title: 'Is this your server?',
+    short: '{{address}} has not shown that it is, so nothing secret was sent.',
+    detail:
+      '{{address}} uses plain http and could not show one of your covers. That happens after a reinstall or an update of this app, with a server that has no covers, or behind a proxy. Away from home it can be a stranger’s machine, which would get your sign-in. Connect only on your server’s own network.',
   },
   alreadySaved: {
     title: 'This looks like {{label}}, which is already saved',
@@ -65,6 +72,7 @@ export default {
   list: {
     title: 'Servers',
     active: 'Active',
+    inUse: 'In use',
     demo: 'Demo library on this computer',
     edit: 'Edit {{label}}',
     delete: 'Delete {{label}}',
@@ -124,6 +132,8 @@ export default {
     'timed-out': 'The connection timed out.',
     certificate:
       'This device does not trust the server’s certificate. Check that it is valid for this name, or add its authority to the system’s trusted ones.',
+    unproven: 'Something answers at its plain-http address, but has not shown that it is your server.',
+    busy: 'The server did not renew the sign-in, as happens while it is busy. Trying again.',
     other: 'The connection failed.',
     gateway: 'A proxy answered with error {{status}}. The server behind it may be down.',
     'web-page': 'A web page answered in its place, such as a proxy’s sign-in page.',
@@ -167,6 +177,7 @@ export default {
     },
     httpsNeeded:
       'To keep your password safe, this server is signed in to only at {{address}}, which does not answer now.',
+    headersRefused: '{{address}} turns the app away with these headers. Check their names and values.',
     notOffered: 'This server does not offer that way to sign in.',
     wrongPassword: 'Wrong username or password',
     wrongApiKey: 'The server does not accept this API key.',

@@ -2,6 +2,7 @@ import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
 import {
   addNetworkStateListener,
+  getIpAddressAsync,
   getNetworkStateAsync,
   NetworkStateType,
   type NetworkState,
@@ -22,17 +23,28 @@ function model(): string {
 }
 
 export async function createDevice(): Promise<Device> {
-  const connection = atom(connectionOf(await getNetworkStateAsync()))
-  addNetworkStateListener((state) => connection.set(connectionOf(state)))
+  const readOwnAddress = () => getIpAddressAsync().catch(() => '')
+  const [firstState, ownAddress] = await Promise.all([getNetworkStateAsync(), readOwnAddress()])
+  const connection = atom(connectionOf(firstState))
+  const networkId = atom(ownAddress)
+  const noteNetwork = () => void readOwnAddress().then(networkId.set)
+  addNetworkStateListener((state) => {
+    connection.set(connectionOf(state))
+    noteNetwork()
+  })
 
   const inForeground = atom(AppState.currentState !== 'background')
-  AppState.addEventListener('change', (state) => inForeground.set(state !== 'background'))
+  AppState.addEventListener('change', (state) => {
+    inForeground.set(state !== 'background')
+    noteNetwork()
+  })
 
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     model: model(),
     connection,
+    networkId,
     inForeground,
     newId: randomUUID,
   }

@@ -26,12 +26,12 @@ async function seedCache({ uri, headers, cacheKey = uri }: CoverSource, signal: 
 }
 
 /**
- * A phone's image view follows redirects, so it is never given headers. A picture that needs them is put in
- * its cache first, and the result is null until then.
+ * A phone's image view follows redirects, so it is given no header but the app's name. A picture that needs
+ * others is put in its cache first, and the result is null until then.
  */
 export function useSafeSource(source: CoverSource, onError?: () => void) {
   const { uri, headers, cacheKey = uri } = source
-  const needsHeaders = headers !== undefined
+  const needsHeaders = Object.keys(headers ?? {}).some((name) => name !== 'User-Agent')
   const [seededKey, setSeededKey] = useState<string>()
   const seed = useEffectEvent((signal: AbortSignal) => seedCache(source, signal))
   const failed = useEffectEvent(() => onError?.())
@@ -46,5 +46,6 @@ export function useSafeSource(source: CoverSource, onError?: () => void) {
     return () => stopper.abort()
   }, [needsHeaders, uri, cacheKey])
 
-  return needsHeaders && seededKey !== cacheKey ? null : { uri, cacheKey }
+  if (!needsHeaders) return { uri, cacheKey, headers }
+  return seededKey === cacheKey ? { uri, cacheKey } : null
 }

@@ -6,6 +6,8 @@ const stateOf = (link) => ({ type: link.toUpperCase(), isConnected: link !== 'no
 
 export const getNetworkStateAsync = async () => stateOf(handset.link)
 
+export const getIpAddressAsync = async () => (handset.link === 'wifi' ? '192.168.1.23' : '0.0.0.0')
+
 export const addNetworkStateListener = (listener) => ({
   remove: handset.process.linkChanges.listen((link) => listener(stateOf(link))),
 })

@@ -1,0 +1,9 @@
+import type { Scheduler } from './scheduler'
+
+/** Waits for `work`, but no longer than `limitMs`. Resolves with whether it was done by then. */
+export function atMost(scheduler: Scheduler, limitMs: number, work: Promise<unknown>): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    const cancel = scheduler.after(limitMs, () => resolve(false))
+    work.finally(cancel).then(() => resolve(true), reject)
+  })
+}
