@@ -6,9 +6,10 @@ import { pause } from './transitions/intent'
 import { itemConfirmed, itemDescribed, progressChanged } from './transitions/item-changes'
 import { jumpRequested, withdrawUndo } from './transitions/jumps'
 import { sourcesOpened } from './transitions/load-sources'
-import { close, itemRestored, play, undo } from './transitions/open-item'
+import { close, itemRestored, play } from './transitions/open-item'
 import { recordUnread } from './transitions/record'
 import { meetTrouble, serverReturned, sourcesChecked, sourcesUnavailable } from './transitions/recovery'
+import { undo } from './transitions/undo'
 
 /** Every rule of playback. It reads no clock and calls no port: it is told the facts, and asks for effects. */
 export function reduce(before: PlaybackState, event: PlaybackEvent, facts: Facts): [PlaybackState, Effect[]] {

@@ -2,8 +2,8 @@ import { nextChapterSec, previousChapterSec } from '../../model/chapters'
 import { isMarkedFinished } from '../../model/progress'
 import { clampPosition, isLargeJump } from '../../model/timeline'
 import type { JumpTarget } from '../events'
-import { isPastEnd } from '../resume-policy'
-import { snapshotOf } from '../snapshot'
+import { isPastEnd, restingSec } from '../resume-policy'
+import { snapshotOf, type Snapshot } from '../snapshot'
 import { fromEnginePlace } from '../sources/delivery'
 import { isPlayIntended, type LoadedItem, type UndoOffer } from '../state'
 import type { Draft, ItemDraft } from './draft'
@@ -46,6 +46,17 @@ export function jumpTo(draft: ItemDraft, toSec: number, before = playerBefore(dr
   item.isPlaceChosen = true
   moveTo(draft, toSec)
   offerUndo(draft, fromSec, { snapshots, before })
+}
+
+/** Takes back a jump within the loaded item. `snapshots` includes its own. */
+export function goBackTo(draft: ItemDraft, own: Snapshot, snapshots: readonly Snapshot[]) {
+  const { item, emit } = draft
+  withdrawUndo(draft)
+  item.meter = null
+  item.memory = { ...item.memory, place: own.place }
+  item.isPlaceChosen = false
+  emit({ type: 'restore-snapshots', snapshots })
+  moveTo(draft, restingSec(item))
 }
 
 function targetSec({ item, facts }: ItemDraft, target: JumpTarget): number | null {

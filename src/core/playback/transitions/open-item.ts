@@ -4,12 +4,11 @@ import type { FoundItem } from '../events'
 import { placeFor, withVersion } from '../file-memory'
 import { conflictAnswer, isPastEnd, restingSec } from '../resume-policy'
 import { snapshotOf } from '../snapshot'
-import { holds, isPlayIntended, UNTROUBLED, type LoadedItem, type PlayRequest } from '../state'
+import { isPlayIntended, UNTROUBLED, type LoadedItem, type PlayRequest } from '../state'
 import type { Draft, ItemDraft } from './draft'
 import { pause, resume, startSound } from './intent'
 import { adoptVersion } from './item-changes'
 import { jumpTo, playerBefore, withdrawUndo } from './jumps'
-import { moveTo } from './load-sources'
 import { remember } from './record'
 
 function newItem({ playable, versions, memory, speed }: FoundItem, { facts }: Draft): LoadedItem {
@@ -35,7 +34,7 @@ function newItem({ playable, versions, memory, speed }: FoundItem, { facts }: Dr
   return { ...item, positionSec: restingSec(item) }
 }
 
-function unload(draft: Draft) {
+export function unload(draft: Draft) {
   const { item } = draft.state
   if (!item) return
   pause({ ...draft, item })
@@ -99,34 +98,9 @@ export function play(draft: Draft, request: PlayRequest, found: FoundItem | null
   remember(loaded)
   if (fromSec === undefined || Number.isNaN(fromSec)) return resume(loaded, by)
   const isSavedPlace = placeFor(item.memory, fromSec) === item.memory.place
+  const beforeJump = isPlayIntended(item) ? undefined : snapshotOf(ref, item.memory.place, facts)
   jumpTo(loaded, isSavedPlace ? restingSec(item) : Math.max(toRealSec(item, fromSec), 0), before)
   item.isPlaceChosen = !isSavedPlace
   startSound(loaded, by)
-}
-
-/** Puts back every row and queue entry that the jump has changed, and then what the player held. */
-export function undo(draft: Draft) {
-  const { state, emit } = draft
-  const { undo: offer, item } = state
-  if (!offer || !item) return
-  const { snapshots, before } = offer
-  const own = snapshots.find(({ ref }) => holds(item, ref))
-  const loaded = { ...draft, item }
-  withdrawUndo(draft)
-  state.failure = state.opening = null
-  if (!before || !own || !holds(item, before.stated.ref)) {
-    if (before) unload(draft)
-    else close(draft)
-    emit({ type: 'restore-snapshots', snapshots })
-    if (before) emit({ type: 'restore-item', playable: before.stated, wantsSound: before.wantedSound })
-    else emit({ type: 'forget-last-item', accountId: item.stated.ref.accountId })
-    return
-  }
-  if (!before.wantedSound) pause(loaded)
-  item.meter = null
-  item.memory = { ...item.memory, place: own.place }
-  item.isPlaceChosen = false
-  emit({ type: 'restore-snapshots', snapshots })
-  moveTo(loaded, restingSec(item))
-  if (before.wantedSound && !isPlayIntended(item)) startSound(loaded, 'screen')
+  item.intent = { kind: 'play', by, beforeJump }
 }

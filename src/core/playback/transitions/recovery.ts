@@ -2,6 +2,7 @@ import type { PlaybackFailure } from '../contract'
 import { isPlayIntended, type Delivery, type Trouble } from '../state'
 import type { ItemDraft } from './draft'
 import { fail } from './intent'
+import { goBackTo } from './jumps'
 import { cancelTask, openSources } from './load-sources'
 
 const OUTAGE_RETRY_MS = 3000
@@ -63,6 +64,12 @@ export function sourcesChecked(draft: ItemDraft) {
 export function sourcesUnavailable(draft: ItemDraft, cause: PlaybackFailure, mayPass: boolean) {
   const { item, facts } = draft
   if (!item.task) return
+  const beforeJump = item.intent.kind === 'play' && !item.hasSounded.sincePlay && item.intent.beforeJump
+  if (beforeJump) {
+    // The server turns out to be away, so the tap is refused as it would have been had we known.
+    fail(draft, cause)
+    return goBackTo(draft, beforeJump, [beforeJump])
+  }
   const outageSinceMs = item.recovery.outageSinceMs ?? facts.nowMs
   const patienceMs = item.hasSounded.ever ? PATIENCE_MS.afterSound : PATIENCE_MS.beforeSound
   const isHopeless = !mayPass || (cause.kind === 'not-downloaded' && !item.hasSounded.ever)
