@@ -1,5 +1,5 @@
 import * as v from 'valibot'
-import type { Storage, TransferEvent } from '../src/core/ports'
+import type { Storage, StoredFile, TransferEvent } from '../src/core/ports'
 
 const headers = v.record(v.string(), v.string())
 const path = v.object({ path: v.string() })
@@ -16,6 +16,10 @@ export const callSchemas = {
   pauseTransfer: path,
   listTransfers: v.null(),
   inspectFile: path,
+  readFile: v.object({ path: v.string(), startByte: v.number(), lengthBytes: v.number() }),
+  readText: path,
+  writeText: v.object({ path: v.string(), text: v.string() }),
+  listFiles: path,
   removeFiles: path,
   listFolders: v.null(),
   freeBytes: v.null(),
@@ -32,6 +36,9 @@ interface Results {
   takeMediaFailure: string | null
   listTransfers: string[]
   inspectFile: { sizeBytes: number; head: number[] } | null
+  readFile: number[]
+  readText: string | null
+  listFiles: StoredFile[]
   listFolders: string[]
   freeBytes: number
   networkId: string

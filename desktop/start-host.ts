@@ -71,13 +71,11 @@ async function serve(main: Listener, launchToken: string, options: HostOptions, 
   }
   const demo = createDemo(options.dataDir, options.demoAssetsDir)
   const upstream = createUpstream(demo.locate)
-  const departure = createDeparture(options.graceMs ?? 10_000, () => transfers.list().length > 0)
+  const departure = createDeparture(options.graceMs ?? 10_000, (withinMs) => transfers.isMoving(withinMs))
   const transfers = createTransfers({
     upstream,
     folder,
-    isUnattended: (): boolean => !windows.isOpen(),
     emit: (event): void => windows.tell({ type: 'transfer', event }),
-    onIdle: (): void => departure.check(),
   })
   const failures = createMediaFailures()
   const services = {

@@ -41,6 +41,7 @@ async function save(incoming: IncomingMessage, start: number, job: FileJob) {
       job.onProgress((receivedBytes += chunk.length))
     }
     await handle.sync()
+    return receivedBytes
   } finally {
     await handle.close()
   }
@@ -69,7 +70,10 @@ async function transfer(upstream: Upstream, job: FileJob): Promise<TransferFailu
     // Emptied before the new origin is noted, so that a kill between the two never splices versions.
     await (start > 0 ? truncate(partialOf(file), start) : writeFile(partialOf(file), ''))
     await writeFile(originOf(file), JSON.stringify({ sourcePath, validator: validatorOf(incoming) }))
-    await save(incoming, start, job)
+    const sizeBytes = await save(incoming, start, job)
+    // Node checks a reply against its own length, but a proxy may answer with less of the file than was asked for.
+    const totalBytes = continues ? Number(incoming.headers['content-range']?.split('/')[1]) : sizeBytes
+    if (sizeBytes < totalBytes) return { reason: 'network', detail: 'The reply ended before the file did.' }
     await rename(partialOf(file), file)
     await rm(originOf(file))
     return null

@@ -1,14 +1,17 @@
 import { createReadStream } from 'node:fs'
-import { mkdir, readdir, rm, stat, statfs, writeFile } from 'node:fs/promises'
-import { extname, join } from 'node:path'
+import { mkdir, readdir, readFile, rm, stat, statfs, writeFile } from 'node:fs/promises'
+import { dirname, extname, join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
+import type { StoredFile } from '../../src/core/ports'
 import { nullIfMissing, Refusal } from '../errors'
 import { parseRange, rangeHeaders } from '../http/byte-range'
 import { type HostContext, stream } from '../http/context'
+import { writeWhole } from '../storage/write-whole'
 
 export type DownloadFolder = Awaited<ReturnType<typeof openDownloadFolder>>
 
 const HEAD_BYTES = 64
+const CACHE_TAG = 'Signature: 8a477f597d28d172789f06886806bc55\n'
 const NAME = /^[\w%@=+-][\w.%@=+-]*$/
 const TYPES: Record<string, string> = {
   '.mp3': 'audio/mpeg',
@@ -22,13 +25,15 @@ const TYPES: Record<string, string> = {
 }
 
 /** No download's name holds a tilde, so these never collide with one. */
-export const partialOf = (file: string) => `${file}~part`
+const PARTIAL = '~part'
+export const partialOf = (file: string) => `${file}${PARTIAL}`
 export const originOf = (file: string) => `${file}~origin`
 
 export async function openDownloadFolder(root: string) {
+  // The mark by which backup tools know a folder that can be fetched again. A full or read-only disk does without.
   await mkdir(root, { recursive: true })
-  // The mark by which backup tools know a folder that can be fetched again.
-  await writeFile(join(root, 'CACHEDIR.TAG'), 'Signature: 8a477f597d28d172789f06886806bc55\n').catch(() => {})
+    .then(() => writeFile(join(root, 'CACHEDIR.TAG'), CACHE_TAG, { flag: 'wx' }))
+    .catch(() => {})
 
   function locate(path: string): string {
     const names = path.replace(/\/$/, '').split('/')
@@ -42,13 +47,24 @@ export async function openDownloadFolder(root: string) {
     return stats?.isFile() ? stats.size : null
   }
 
+  async function read(path: string, start: number, lengthBytes: number) {
+    return [...(await buffer(createReadStream(locate(path), { start, end: start + lengthBytes - 1 })))]
+  }
+
   return {
     locate,
+    read,
+    readText: (path: string) => readFile(locate(path), 'utf8').catch(nullIfMissing),
+
+    async writeText(path: string, text: string) {
+      await mkdir(dirname(locate(path)), { recursive: true })
+      await writeWhole(locate(path), text)
+    },
 
     async inspect(path: string) {
       const sizeBytes = await sizeOf(locate(path))
       if (sizeBytes === null) return null
-      return { sizeBytes, head: [...(await buffer(createReadStream(locate(path), { end: HEAD_BYTES - 1 })))] }
+      return { sizeBytes, head: await read(path, 0, HEAD_BYTES) }
     },
 
     async remove(path: string) {
@@ -58,7 +74,18 @@ export async function openDownloadFolder(root: string) {
       }
     },
 
-    async list() {
+    async listFiles(path: string) {
+      const files: StoredFile[] = []
+      for (const entry of (await readdir(locate(path)).catch(nullIfMissing)) ?? []) {
+        const isFinished = !entry.endsWith(PARTIAL)
+        const name = isFinished ? entry : entry.slice(0, -PARTIAL.length)
+        const sizeBytes = NAME.test(name) ? await sizeOf(join(locate(path), entry)) : null
+        if (sizeBytes !== null) files.push({ name, sizeBytes, isFinished })
+      }
+      return files
+    },
+
+    async listFolders() {
       const entries = await readdir(root, { withFileTypes: true }).catch(nullIfMissing)
       return (entries ?? []).filter((entry) => entry.isDirectory()).map(({ name }) => name)
     },

@@ -1,6 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises'
 import { dirname, sep } from 'node:path'
-import type { TransferEvent, TransferFailure } from '../../src/core/ports'
+import type { TransferEvent } from '../../src/core/ports'
 import type { CallInput } from '../protocol'
 import type { Upstream } from '../relay/upstream'
 import { fetchFile } from './fetch-file'
@@ -8,91 +7,57 @@ import type { DownloadFolder } from './folder'
 
 export type Transfers = ReturnType<typeof createTransfers>
 
-interface TransferTiming {
-  stallMs: number
-  /** Waits between tries while no window is there to decide. */
-  retryMs: number[]
-}
-
 interface Dependencies {
   upstream: Upstream
   folder: DownloadFolder
-  isUnattended(): boolean
   emit(event: TransferEvent): void
-  onIdle(): void
 }
 
 type Entry = CallInput<'startTransfer'> & {
   file: string
-  stop: AbortController
+  controller: AbortController
   running?: Promise<void>
 }
 
-const AT_ONCE = 2
 const REPORT_MS = 250
-const TIMING: TransferTiming = { stallMs: 30_000, retryMs: [2_000, 10_000, 30_000] }
 
-const isPicture = ({ path }: Entry) => path.endsWith('.jpg')
-
-/** The host's own queue, which goes on when the window has closed. */
-export function createTransfers(dependencies: Dependencies, timing = TIMING) {
-  const { upstream, folder, isUnattended, emit, onIdle } = dependencies
+/**
+ * Moves the files that the window names, once each, and goes on when it has closed. A folder's files go one after
+ * another, so that a book of a hundred can be handed over whole and still takes one connection.
+ */
+export function createTransfers({ upstream, folder, emit }: Dependencies) {
   const entries = new Map<string, Entry>()
-
-  async function tryOnce(entry: Entry): Promise<TransferFailure | null> {
-    const attempt = new AbortController()
-    const abort = () => attempt.abort()
-    const stall = setTimeout(abort, timing.stallMs)
-    entry.stop.signal.addEventListener('abort', abort)
-    let reportedAtMs = -Infinity
-    const failure = await fetchFile(upstream, {
-      ...entry,
-      signal: attempt.signal,
-      onProgress(receivedBytes) {
-        stall.refresh()
-        if (performance.now() - reportedAtMs < REPORT_MS) return
-        reportedAtMs = performance.now()
-        emit({ type: 'progressed', path: entry.path, receivedBytes })
-      },
-    })
-    clearTimeout(stall)
-    return failure && attempt.signal.aborted
-      ? { reason: 'network', detail: 'ETIMEDOUT no data came' }
-      : failure
-  }
+  let movedAtMs = -Infinity
 
   async function run(entry: Entry) {
-    const { path, stop } = entry
-    let failure = await tryOnce(entry)
-    for (const waitMs of timing.retryMs) {
-      if (failure?.reason !== 'network' || !isUnattended()) break
-      await sleep(waitMs, null, { signal: stop.signal }).catch(() => {})
-      if (!stop.signal.aborted) failure = await tryOnce(entry)
-    }
+    const { path, controller } = entry
+    let reportedAtMs = -Infinity
+    movedAtMs = performance.now()
+    const failure = await fetchFile(upstream, {
+      ...entry,
+      signal: controller.signal,
+      onProgress(receivedBytes) {
+        movedAtMs = performance.now()
+        if (movedAtMs - reportedAtMs < REPORT_MS) return
+        reportedAtMs = movedAtMs
+        emit({ type: 'progressed', path, receivedBytes })
+      },
+    })
     entries.delete(path)
     if (!failure) emit({ type: 'finished', path })
-    else if (!stop.signal.aborted) emit({ type: 'failed', path, ...failure })
-    advance()
+    else if (!controller.signal.aborted) emit({ type: 'failed', path, ...failure })
+    runFirstBeside(entry)
   }
 
-  /** Pictures are small and need no slot. A free slot goes first to a folder that has none. */
-  function nextToRun(): Entry | undefined {
-    const all = [...entries.values()]
-    const waiting = all.filter(({ running }) => !running)
-    const busy = all.filter((entry) => entry.running && !isPicture(entry)).map(({ file }) => dirname(file))
-    if (busy.length >= AT_ONCE) return waiting.find(isPicture)
-    return waiting.find(({ file }) => !busy.includes(dirname(file))) ?? waiting[0]
-  }
-
-  function advance() {
-    if (entries.size === 0) onIdle()
-    for (let entry; (entry = nextToRun());) entry.running = run(entry)
+  function runFirstBeside({ file }: Entry) {
+    const first = [...entries.values()].find((entry) => dirname(entry.file) === dirname(file))
+    if (first) first.running ??= run(first)
   }
 
   async function stopWhere(matches: (entry: Entry) => boolean) {
     const stopped = [...entries.values()].filter(matches)
     for (const entry of stopped) {
-      if (entry.running) entry.stop.abort()
+      if (entry.running) entry.controller.abort()
       else entries.delete(entry.path)
     }
     await Promise.all(stopped.map((entry) => entry.running))
@@ -101,12 +66,9 @@ export function createTransfers(dependencies: Dependencies, timing = TIMING) {
   return {
     start(transfer: CallInput<'startTransfer'>) {
       if (entries.has(transfer.path)) return
-      entries.set(transfer.path, {
-        ...transfer,
-        file: folder.locate(transfer.path),
-        stop: new AbortController(),
-      })
-      advance()
+      const entry = { ...transfer, file: folder.locate(transfer.path), controller: new AbortController() }
+      entries.set(transfer.path, entry)
+      runFirstBeside(entry)
     },
     pause: (path: string) => stopWhere((entry) => entry.path === path),
     async remove(path: string) {
@@ -115,6 +77,8 @@ export function createTransfers(dependencies: Dependencies, timing = TIMING) {
       await folder.remove(path)
     },
     list: () => [...entries.values()].map(({ path, routeId }) => ({ path, routeId })),
+    /** Whether one is under way, and any has brought something that recently. */
+    isMoving: (withinMs: number) => entries.size > 0 && performance.now() - movedAtMs < withinMs,
     stopAll: () => stopWhere(() => true),
   }
 }

@@ -1,35 +1,29 @@
 /** A page that is loading, or one whose computer has just woken, gets this many times as long. */
 const DOUBT = 6
+/** A dead connection must not keep the host for ever. What has arrived is continued at the next start. */
+const SILENCE_MS = 60_000
 
-/** Decides when nobody needs the host: a window has come and stayed away, and no download is running. */
-export function createDeparture(graceMs: number, isBusy: () => boolean) {
-  let state: 'needed' | 'waiting' | 'deserted' = 'needed'
+/** Decides when nobody needs the host: a window has come and stayed away, and no download is moving. */
+export function createDeparture(graceMs: number, isMoving: (withinMs: number) => boolean) {
+  let isNeeded = true
   let timer: NodeJS.Timeout | undefined
   let leave = () => {}
 
-  function check() {
-    if (state === 'deserted' && !isBusy()) leave()
-  }
-
   function wait(delayMs: number) {
     clearTimeout(timer)
-    state = 'waiting'
-    timer = setTimeout(() => {
-      state = 'deserted'
-      check()
-    }, delayMs).unref()
+    isNeeded = false
+    timer = setTimeout(() => (isMoving(SILENCE_MS) ? wait(graceMs) : leave()), delayMs).unref()
   }
 
   return {
     unneeded: new Promise<void>((resolve) => (leave = resolve)),
-    check,
     windowOpened() {
       clearTimeout(timer)
-      state = 'needed'
+      isNeeded = true
     },
     windowGone: (wasClosed: boolean) => wait(wasClosed ? graceMs : graceMs * DOUBT),
     windowExpected() {
-      if (state !== 'needed') wait(graceMs * DOUBT)
+      if (!isNeeded) wait(graceMs * DOUBT)
     },
   }
 }

@@ -104,6 +104,5 @@ export function createWindows({ welcome, answer, onOpened, onGone }: Dependencie
       if (turn?.socket) send(turn.socket, event)
       else if (!isPassing) turn?.missed.push(event)
     },
-    isOpen: () => Boolean(turn?.socket),
   }
 }

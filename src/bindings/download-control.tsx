@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import { useState, useSyncExternalStore } from 'react'
+import { useEffect, useState, useSyncExternalStore } from 'react'
 import type { Download } from '@/core/downloads/contract'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
@@ -27,6 +27,11 @@ export function DownloadControl({ playableRef, title, compact }: Props) {
   const status = useDownloadStatus(playableRef, download)
   // It holds a folder, because list rows are reused for other items.
   const [menuFor, setMenuFor] = useState<string | null>(null)
+  // An item's own page says that it is downloaded only while its files are there.
+  useEffect(() => {
+    const shown = compact ? undefined : downloads.rows.get(key)
+    if (shown) void downloads.verify(shown.ref)
+  }, [downloads, key, compact])
 
   function face(): Face {
     if (!download) {

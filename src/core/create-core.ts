@@ -1,6 +1,6 @@
 import { createSyncCore } from './create-sync-core'
-import { createAutomaticDownloads } from './downloads/automatic/create-automatic-downloads'
-import { createDownloadServices } from './downloads/create-download-services'
+import { createAutomaticDownloads } from './automatic-downloads/create-automatic-downloads'
+import { createDownloads } from './downloads/create-downloads'
 import { createItems } from './items/create-items'
 import { createBrowsing } from './library/create-browsing'
 import { createLibraries } from './library/create-libraries'
@@ -24,7 +24,7 @@ export async function createCore(ports: Ports) {
   const shows = createShowPreferences(store)
   const libraries = await createLibraries(base, { accounts, progress })
   const catalogue = { accounts, sync, progress, bookmarks, shows, libraries }
-  const offline = createDownloadServices(base, catalogue)
+  const offline = createDownloads(base, catalogue)
   const browsing = createBrowsing(base, { ...catalogue, ...offline })
   const episodes = createEpisodeIndex(base, { ...catalogue, ...offline })
   const items = createItems({ libraries, episodes, ...offline, ...browsing })

@@ -70,7 +70,6 @@ test('the host stays before its first window and through a slow reload, and leav
   const leftAfter = (ms: number) => vi.advanceTimersByTimeAsync(ms).then(() => hasLeft)
 
   departure.windowExpected()
-  departure.check()
   expect(await leftAfter(3_600_000)).toBe(false)
   departure.windowOpened()
   departure.windowGone(true)
@@ -95,4 +94,19 @@ test('a window is welcomed with the small cache entries that the last one read f
     home: 'shelves',
     absent: null,
   })
+})
+
+test('a host with no window stays while a download moves, and not for one that has fallen silent', async () => {
+  vi.useFakeTimers()
+  onTestFinished(() => void vi.useRealTimers())
+  let isMoving = true
+  const departure = createDeparture(10_000, () => isMoving)
+  let hasLeft = false
+  void departure.unneeded.then(() => (hasLeft = true))
+  departure.windowGone(true)
+  await vi.advanceTimersByTimeAsync(3_600_000)
+  expect(hasLeft).toBe(false)
+  isMoving = false
+  await vi.advanceTimersByTimeAsync(10_000)
+  expect(hasLeft).toBe(true)
 })

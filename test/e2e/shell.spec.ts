@@ -69,14 +69,17 @@ test('settings can be changed by keyboard on a small screen, and survive a resta
   await page.getByRole('radio', { name: '45 s' }).press('Space')
   await expect(button(page, 'Skip back 45 s')).toBeFocused()
 
-  const wifiOnly = page.getByRole('switch', { name: 'Download on Wi-Fi only' })
-  await wifiOnly.press('Space')
-  await expect(wifiOnly).not.toBeChecked()
+  await expect(page.getByRole('switch', { name: 'Download on Wi-Fi only' })).toBeHidden()
   await expectAccessible(page, 'Settings')
+  await button(page, /^Automatic downloads/).click()
+  const cleanUp = page.getByRole('switch', { name: /^Remove finished downloads/ })
+  await cleanUp.press('Space')
+  await expect(cleanUp).toBeChecked()
 
   await app.restart('/settings')
   await expect(button(page, 'Skip back 45 s')).toBeVisible()
-  await expect(wifiOnly).not.toBeChecked()
+  await button(page, /^Automatic downloads/).click()
+  await expect(cleanUp).toBeChecked()
 })
 
 test('shortcuts steer the player, and leave typing alone', async ({ app, page }) => {

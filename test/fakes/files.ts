@@ -15,19 +15,23 @@ function createVolume() {
   return {
     finished: new Map<string, Buffer>(),
     partial: new Map<string, Part>(),
+    texts: new Map<string, string>(),
+    isReadOnly: false,
     capacityBytes: 64e9,
     /** Paces transfers on the manual clock. */
     bytesPerSec: Infinity,
-    /** 2 as on Android and the desktop; iOS takes 100. */
+    /** 2 moves a download's files one by one; the phones take 100. */
     transferLimit: 2,
+    hasSystemQueue: true,
   }
 }
 
 /** Fetches through the network port, by range where it can, as the real adapters do. */
 export function createFakeFiles({ clock, network, disk }: { clock: ManualClock; network; disk }) {
   const volume: ReturnType<typeof createVolume> = (disk.volume ??= createVolume())
-  const running = new Map<string, { transfer: Transfer; stopper: AbortController }>()
+  const running = new Map<string, { transfer: Transfer; controller: AbortController }>()
   const events = createSignal<TransferEvent>()
+  /** Of audio and covers. */
   const paths = () => [...volume.finished.keys(), ...volume.partial.keys()]
   const usedBytes = () =>
     [...volume.finished.values()].reduce((sum, bytes) => sum + bytes.length, 0) +
@@ -65,13 +69,16 @@ export function createFakeFiles({ clock, network, disk }: { clock: ManualClock; 
       part.sizeBytes += chunk.length
       events.emit({ type: 'progressed', path, receivedBytes: part.sizeBytes })
     }
+    const { headers: announced } = response
+    const totalBytes = announced.get('content-range')?.split('/')[1] ?? announced.get('content-length')
+    if (part.sizeBytes < Number(totalBytes)) throw new Error('The reply ended before the file did.')
     volume.partial.delete(path)
     volume.finished.set(path, Buffer.concat(part.chunks))
     return { type: 'finished' } as const
   }
 
   function stop(path: string) {
-    running.get(path)?.stopper.abort()
+    running.get(path)?.controller.abort()
     running.delete(path)
   }
 
@@ -85,15 +92,19 @@ export function createFakeFiles({ clock, network, disk }: { clock: ManualClock; 
     get transferLimit() {
       return volume.transferLimit
     },
+    get hasSystemQueue() {
+      return volume.hasSystemQueue
+    },
+    canAvoidCellular: true,
     async start(transfer: Transfer) {
       const { path } = transfer
       if (running.has(path)) throw new Error(`${path} was started twice`)
-      const stopper = new AbortController()
-      running.set(path, { transfer, stopper })
-      void receive(transfer, stopper.signal)
+      const controller = new AbortController()
+      running.set(path, { transfer, controller })
+      void receive(transfer, controller.signal)
         .catch((error) => ({ type: 'failed', reason: 'network', detail: String(error) }) as const)
         .then((ending) => {
-          if (stopper.signal.aborted) return
+          if (controller.signal.aborted) return
           running.delete(path)
           events.emit({ ...ending, path })
         })
@@ -104,15 +115,43 @@ export function createFakeFiles({ clock, network, disk }: { clock: ManualClock; 
       const bytes = volume.finished.get(path)
       return bytes ? { sizeBytes: bytes.length, head: bytes.subarray(0, 64) } : null
     },
+    async readBytes(path: string, startByte: number, lengthBytes: number) {
+      if (!volume.finished.has(path)) throw new Error(`ENOENT: ${path}`)
+      return volume.finished.get(path).subarray(startByte, startByte + lengthBytes)
+    },
+    readText: async (path: string) => volume.texts.get(path) ?? null,
+    async writeText(path: string, text: string) {
+      if (volume.isReadOnly || freeBytes() <= 0) throw new Error(volume.isReadOnly ? 'EROFS' : 'ENOSPC')
+      volume.texts.set(path, text)
+    },
+    list: async (folder: string) =>
+      [
+        ...[...volume.finished, ...volume.texts].map(([path, content]) => [
+          path,
+          Buffer.byteLength(content),
+          true,
+        ]),
+        ...[...volume.partial].map(([path, { sizeBytes }]) => [path, sizeBytes, false]),
+      ]
+        .filter(([path]) => path.startsWith(`${folder}/`))
+        .map(([path, sizeBytes, isFinished]) => ({
+          name: path.slice(folder.length + 1),
+          sizeBytes,
+          isFinished,
+        })),
     async remove(target: string) {
-      for (const path of [...paths(), ...running.keys()]) {
+      if (volume.isReadOnly) throw new Error('EROFS')
+      for (const path of [...paths(), ...volume.texts.keys(), ...running.keys()]) {
         if (path !== target && !path.startsWith(`${target}/`)) continue
         stop(path)
         volume.finished.delete(path)
+        volume.texts.delete(path)
         volume.partial.delete(path)
       }
     },
-    folders: async () => [...new Set(paths().map((path) => path.slice(0, path.indexOf('/'))))],
+    folders: async () => [
+      ...new Set([...paths(), ...volume.texts.keys()].map((path) => path.slice(0, path.indexOf('/')))),
+    ],
     freeBytes: async () => freeBytes(),
     source: (path: string) => ({ uri: `file:///downloads/${path}` }),
     listen: events.listen,

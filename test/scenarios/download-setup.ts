@@ -63,3 +63,26 @@ export async function setUp(serverOptions = {}, deviceOptions = {}) {
     },
   }
 }
+
+/** A link behind which files change on the server's disk, while its records stay as the last scan left them. */
+export function unscannedDisk() {
+  let change: ((bytes: Buffer) => Buffer | null) | null = null
+
+  async function link(request: Request, send) {
+    if (!change || !request.url.endsWith('/download')) return send(request)
+    const [, from, to] = request.headers.get('range')?.match(/(\d+)-(\d*)/) ?? []
+    const headers = [...request.headers].filter(([name]) => name !== 'range')
+    const original = await send(new Request(request.url, { headers }))
+    if (!original.ok) return original
+    const bytes = change(Buffer.from(await original.arrayBuffer()))
+    if (!bytes) return new Response('Not found', { status: 404 })
+    if (!from) return new Response(bytes, { headers: { 'content-length': String(bytes.length) } })
+    const end = Math.min(to ? Number(to) + 1 : Infinity, bytes.length)
+    const range = { 'content-range': `bytes ${from}-${end - 1}/${bytes.length}` }
+    return new Response(bytes.subarray(Number(from), end), { status: 206, headers: range })
+  }
+
+  return { link, changeFiles: (next: typeof change) => void (change = next) }
+}
+
+export const withLongerTags = (bytes: Buffer) => Buffer.concat([Buffer.alloc(3000), bytes])

@@ -186,3 +186,28 @@ test('clean-up spares what is loaded, the only copy, and what was fetched to be 
   await passHours(1)
   expect(held()).toEqual(['ebb', 'fen'])
 })
+
+test('making a choice downloads what it asks for, even after all downloads were cleared', async () => {
+  const { world, device, download, listen, follow, held } = await setUp()
+  await download('tide')
+  device.core.downloads.add([device.ref('show', 'e3')])
+  await listen('tide')
+  await world.until(device.core.downloads.removeAll())
+  device.core.settings.change({ autoDownloadCurrent: true })
+  await world.wait(5)
+  expect(held()).toEqual(['tide'])
+  await follow(1)
+  expect(held()).toEqual(['e3', 'tide'])
+})
+
+test('what is left out because the listener removed it is named, and can be let in again', async () => {
+  const { world, device, listen, held } = await setUp({ autoDownloadCurrent: true })
+  const { downloads, automaticDownloads } = device.core
+  await listen('tide')
+  await world.until(downloads.removeAll())
+  await world.wait(5)
+  expect([held(), automaticDownloads.declined.get()]).toEqual([[], [device.ref('tide')]])
+  automaticDownloads.allowDeclined()
+  await world.wait(5)
+  expect([held(), automaticDownloads.declined.get()]).toEqual([['tide'], []])
+})

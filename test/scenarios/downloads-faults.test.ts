@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { ADDRESS } from '../fakes/world'
-import { setUp } from './download-setup'
+import { setUp, unscannedDisk, withLongerTags } from './download-setup'
 
 const stallInFourthFile = { kind: 'stall', route: '/download', skip: 3, times: 1 }
 
@@ -215,4 +215,31 @@ test('an item deleted on the server before it has arrived fails, and says so', a
   control.removeItem('tide')
   await world.wait(5)
   expect(row('tide')).toMatchObject({ state: 'failed', failure: 'gone' })
+})
+
+test.each([
+  ['larger', withLongerTags],
+  ['smaller', (bytes) => bytes.subarray(0, -128)],
+])(
+  'a file that retagging made %s than the server has stored downloads, and stays complete',
+  async (_, retag) => {
+    const { link, changeFiles } = unscannedDisk()
+    const { world, control, device, download, row } = await setUp({}, { link })
+    changeFiles(retag)
+    await download('fen')
+    await world.until(device.core.downloads.refresh(device.ref('fen').accountId))
+    device.setConnection('none')
+    await device.restart()
+    await world.wait(1)
+    const totalBytes = retag(control.fileBytes('fen')).length * 2
+    expect(row('fen')).toMatchObject({ state: 'complete', totalBytes, receivedBytes: totalBytes })
+  },
+)
+
+test('a reply with no length that ends early is not taken for the file', async () => {
+  const { world, control, download, row } = await setUp()
+  control.fault({ kind: 'end-early', route: '/download', afterBytes: 20_000 })
+  await download('fen')
+  await world.wait(5)
+  expect(row('fen')).toMatchObject({ state: 'failed', failure: 'bad-file' })
 })

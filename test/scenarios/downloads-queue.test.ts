@@ -235,3 +235,13 @@ test('a format that the device cannot decode is refused before any byte, and nev
   await download('lossless')
   expect(row('lossless').state).toBe('complete')
 })
+
+test('where the app never sleeps, two downloads run at a time in the background too', async () => {
+  const { world, device, download, pace, row } = await setUp()
+  Object.assign(device.files.volume, { transferLimit: 2000, hasSystemQueue: false })
+  pace(10)
+  await download('tide', 'moor', 'fen')
+  device.ports.device.inForeground.set(false)
+  await world.wait(1)
+  expect(['tide', 'moor', 'fen'].map((id) => row(id).state)).toEqual(['downloading', 'downloading', 'queued'])
+})

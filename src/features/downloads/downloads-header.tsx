@@ -14,10 +14,18 @@ export function DownloadsHeader({ firstQueued, otherAccountsBytes }: Props) {
   const { automaticDownloads } = useCore()
   const { t } = useTranslation('downloads')
   const overLimit = useValue(automaticDownloads.overLimit)
+  const declinedCount = useValue(automaticDownloads.declined).length
   return (
     <>
       <SpaceUsed otherAccountsBytes={otherAccountsBytes} />
       {firstQueued && <WifiNotice download={firstQueued} />}
+      {declinedCount > 0 && (
+        <Banner
+          icon="download"
+          message={t('declined', { count: declinedCount })}
+          action={{ title: t('download'), onPress: automaticDownloads.allowDeclined }}
+        />
+      )}
       {overLimit > 0 && (
         <Banner
           icon="storage"

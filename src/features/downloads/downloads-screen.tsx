@@ -1,39 +1,44 @@
-import { router } from 'expo-router'
-import { useMemo } from 'react'
+import { router, useFocusEffect } from 'expo-router'
+import { useCallback, useMemo } from 'react'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
 import { useRows, useValue } from '@/bindings/use-value'
-import type { Download } from '@/core/downloads/contract'
-import { inQueueOrder } from '@/core/downloads/slots'
+import type { Download, FoundFolder } from '@/core/downloads/contract'
+import { inQueueOrder } from '@/core/downloads/queue/concurrency'
 import { useFormat, useTranslation } from '@/i18n'
 import { EmptyState, List, Screen, Section } from '@/ui'
 import { DownloadRow } from './download-row'
 import { DownloadsHeader } from './downloads-header'
+import { FoundRow } from './found-row'
 
 interface Heading {
-  section: 'failed' | 'unfinished' | 'complete'
+  section: 'failed' | 'unfinished' | 'complete' | 'found'
   count: number
 }
 
-type Entry = Heading | Download
+type Entry = Heading | Download | FoundFolder
 
 const idOf = (entry: Entry) => ('section' in entry ? entry.section : entry.folder)
-const typeOf = (entry: Entry) => ('section' in entry ? 'heading' : 'download')
-const renderEntry = (entry: Entry) =>
-  'section' in entry ? <SectionHeading {...entry} /> : <DownloadRow download={entry} />
+const typeOf = (entry: Entry) => ('section' in entry ? 'heading' : 'ref' in entry ? 'download' : 'found')
 
-function arrange(rows: readonly Download[], accountId: string | null) {
+function renderEntry(entry: Entry) {
+  if ('section' in entry) return <SectionHeading {...entry} />
+  return 'ref' in entry ? <DownloadRow download={entry} /> : <FoundRow found={entry} />
+}
+
+function arrange(rows: readonly Download[], found: readonly FoundFolder[], accountId: string | null) {
   const own = rows.filter(({ ref }) => ref.accountId === accountId)
   const failed = own.filter(({ state }) => state === 'failed').sort(inQueueOrder)
   const unfinished = own.filter(({ state }) => state !== 'complete' && state !== 'failed').sort(inQueueOrder)
   const complete = own.filter(({ state }) => state === 'complete').sort((a, b) => b.serial - a.serial)
-  const headed = (section: Heading['section'], some: Download[]): Entry[] =>
+  const headed = (section: Heading['section'], some: readonly Entry[]): Entry[] =>
     some.length > 0 ? [{ section, count: some.length }, ...some] : []
   return {
     entries: [
       ...headed('failed', failed),
       ...headed('unfinished', unfinished),
       ...headed('complete', complete),
+      ...headed('found', found),
     ],
     firstQueued: unfinished.find(({ state }) => state === 'queued'),
     otherAccountsBytes: rows.reduce(
@@ -48,7 +53,14 @@ export function DownloadsScreen() {
   const { t } = useTranslation('downloads')
   const rows = useRows(downloads.rows)
   const accountId = useValue(accounts.activeId)
-  const { entries, ...header } = useMemo(() => arrange(rows, accountId), [rows, accountId])
+  const found = useValue(downloads.found)
+  const { entries, ...header } = useMemo(() => arrange(rows, found, accountId), [rows, found, accountId])
+  useFocusEffect(useCallback(() => void downloads.verifyAll(), [downloads]))
+
+  function refresh() {
+    void downloads.verifyAll()
+    if (accountId) void downloads.refresh(accountId)
+  }
 
   return (
     <Screen title={t('title')} scroll={false} narrow>
@@ -57,7 +69,7 @@ export function DownloadsScreen() {
         keyOf={idOf}
         typeOf={typeOf}
         renderItem={renderEntry}
-        onRefresh={() => accountId && void downloads.refresh(accountId)}
+        onRefresh={refresh}
         header={
           <>
             <DownloadsHeader {...header} />

@@ -4,7 +4,8 @@ import { useCore } from '@/bindings/core-context'
 import { useActiveAccount } from '@/bindings/use-account'
 import { SKIP_CHOICES_SEC, SPEED_CHOICES } from '@/core/settings/settings'
 import { useFormat, useTranslation } from '@/i18n'
-import { ChoiceRow, dotted, host, Row, Screen, Section, SwitchRow, useConfirm, useToast } from '@/ui'
+import { ChoiceRow, dotted, host, Row, Screen, Section, SwitchRow, useToast } from '@/ui'
+import { useClearDownloads } from './use-clear-downloads'
 import { useSettings } from './use-settings'
 
 export function SettingsScreen() {
@@ -13,29 +14,13 @@ export function SettingsScreen() {
   const { accounts, downloads, device } = useCore()
   const account = useActiveAccount()
   const setting = useSettings()
-  const confirm = useConfirm()
+  const clearing = useClearDownloads()
   const toast = useToast()
   const skips = SKIP_CHOICES_SEC.map((value) => ({
     value,
     label: t('short.seconds', { ns: 'common', count: value }),
   }))
   const speeds = SPEED_CHOICES.map((value) => ({ value, label: format.speed(value) }))
-
-  async function clearDownloads() {
-    const count = downloads.rows.all().length
-    if (count === 0) return toast({ message: t('clear.nothing') })
-    const question = {
-      title: t('clear.question'),
-      message: t('clear.warning', { count }),
-      confirm: t('clear.confirm'),
-    }
-    if (!(await confirm({ ...question, danger: true }))) return
-    const cleared = await downloads.removeAll().then(
-      () => true,
-      () => false,
-    )
-    toast({ message: t(cleared ? 'clear.done' : 'clear.failed') })
-  }
 
   async function copyDiagnostics() {
     const copied = await setStringAsync(accounts.diagnostics()).catch(() => false)
@@ -63,14 +48,19 @@ export function SettingsScreen() {
         />
       </Section>
       <Section title={t('tabs.downloads', { ns: 'common' })}>
-        <SwitchRow divider title={t('wifiOnly')} {...setting('wifiOnly')} />
+        {downloads.canAvoidCellular && <SwitchRow divider title={t('wifiOnly')} {...setting('wifiOnly')} />}
         <Row
           divider
           title={t('automatic.title')}
           chevron
           onPress={() => router.push('/settings/automatic-downloads')}
         />
-        <Row danger title={t('clear.title')} onPress={clearDownloads} />
+        <Row
+          danger
+          title={t('clear.title')}
+          value={clearing.isChecking ? t('checking', { ns: 'downloads' }) : undefined}
+          onPress={clearing.clear}
+        />
       </Section>
       <Section title={t('about')}>
         <Row

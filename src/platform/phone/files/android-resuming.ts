@@ -1,9 +1,10 @@
 import { createDownloadTask, type DownloadTask } from '@kesha-antonov/react-native-background-downloader'
 import { discard, fileAt, taskIdOf } from './locations'
 import type { Resuming } from './resuming'
+import { filesIn } from './stored-files'
 
 const partial = (path: string) => fileAt(`${path}.part`)
-const kept = (path: string) => fileAt(`${path}.kept`)
+const paused = (path: string) => fileAt(`${path}.kept`)
 const version = (path: string) => fileAt(`${path}.version`)
 const fullSize = (path: string) => fileAt(`${path}.size`)
 
@@ -13,16 +14,16 @@ const fullSize = (path: string) => fileAt(`${path}.size`)
  */
 async function pause(path: string, task: DownloadTask) {
   // Stopping deletes the task's file.
-  if (partial(path).exists) partial(path).moveSync(kept(path), { overwrite: true })
+  if (partial(path).exists) partial(path).moveSync(paused(path), { overwrite: true })
   await task.stop()
 }
 
 function restore(path: string) {
-  if (kept(path).exists) kept(path).moveSync(partial(path), { overwrite: true })
+  if (paused(path).exists) paused(path).moveSync(partial(path), { overwrite: true })
 }
 
 function discardPartial(path: string) {
-  for (const file of [partial, kept, version, fullSize]) discard(file(path))
+  for (const file of [partial, paused, version, fullSize]) discard(file(path))
 }
 
 export const androidResuming: Resuming = {
@@ -60,7 +61,16 @@ export const androidResuming: Resuming = {
     if (!partial(path).exists || !fullSize(path).exists) return false
     return partial(path).size === Number(fullSize(path).textSync())
   },
+  list: (folder) =>
+    filesIn(folder).flatMap((file) => {
+      if (/\.(version|size)$/.test(file.name)) return []
+      const name = file.name.replace(/\.(part|kept)$/, '')
+      return { ...file, name, isFinished: name === file.name }
+    }),
   finish(path) {
+    // The downloader calls any end of a reply complete, also that of a range which stops short.
+    if (fullSize(path).exists && partial(path).size < Number(fullSize(path).textSync()))
+      throw new Error('The reply ended before the file did.')
     partial(path).moveSync(fileAt(path), { overwrite: true })
     discardPartial(path)
   },

@@ -4,7 +4,6 @@ import {
   type DownloadTask,
   type ErrorHandlerParams,
 } from '@kesha-antonov/react-native-background-downloader'
-import { Directory, FileMode, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
 import { createSignal } from '@/core/model/signal'
 import { createTurns } from '@/core/model/turns'
@@ -12,8 +11,8 @@ import type { Clock, Files, Network, TransferEvent, TransferFailure } from '@/co
 import { androidResuming } from './android-resuming'
 import { createIosResuming } from './ios-resuming'
 import { discard, fileAt, folderAt, isWithin, pathOf } from './locations'
+import { storedFiles } from './stored-files'
 
-const HEAD_BYTES = 64
 /** Both systems queue transfers, and neither lets an app in the background begin once that queue has run dry. */
 const TRANSFER_LIMIT = 100
 /** POSIX's ENOSPC, Cocoa's, and NSURLErrorCannotWriteToFile. */
@@ -68,7 +67,10 @@ export function createFiles(network: Pick<Network, 'media'>, clock: Clock): File
   }
 
   return {
+    ...storedFiles,
     transferLimit: TRANSFER_LIMIT,
+    hasSystemQueue: true,
+    canAvoidCellular: true,
     async start(transfer) {
       const { path, routeId, sourcePath } = transfer
       const source = network.media(routeId, sourcePath)
@@ -91,16 +93,7 @@ export function createFiles(network: Pick<Network, 'media'>, clock: Clock): File
         for (const task of tasks) if (task.state === 'PAUSED') await resuming.adopt(pathOf(task.id), task)
         return [...running.keys()]
       }),
-    async inspect(path) {
-      const file = fileAt(path)
-      if (!file.exists) return null
-      const handle = file.open(FileMode.ReadOnly)
-      try {
-        return { sizeBytes: file.size, head: await handle.readBytes(HEAD_BYTES) }
-      } finally {
-        handle.close()
-      }
-    },
+    list: async (folder) => resuming.list(folder, running),
     remove: (folder) =>
       inTurn(async () => {
         for (const [path, task] of [...running]) {
@@ -110,12 +103,6 @@ export function createFiles(network: Pick<Network, 'media'>, clock: Clock): File
         const entry = folderAt(folder)
         discard(entry.exists ? entry : fileAt(folder))
       }),
-    async folders() {
-      const root = folderAt('')
-      return root.exists ? root.list().flatMap((entry) => (entry instanceof Directory ? entry.name : [])) : []
-    },
-    freeBytes: async () => Paths.availableDiskSpace,
-    source: (path) => ({ uri: fileAt(path).uri }),
     listen: events.listen,
   }
 }

@@ -8,6 +8,7 @@ import type { Clock, TransferFailure } from '@/core/ports'
 import { checkAddress } from '../check-address'
 import { fileAt, isWithin, taskIdOf } from './locations'
 import type { Resuming } from './resuming'
+import { filesIn } from './stored-files'
 
 /** iOS wakes the app for about 30 s when its transfers end, and puts it back to sleep once it says so. */
 const AWAKE_MS = 15_000
@@ -68,6 +69,16 @@ export function createIosResuming(clock: Clock): Resuming {
     },
     began() {},
     isWhole: () => false,
+    list(folder, running) {
+      const unfinished = [...paused, ...running]
+        .filter(([path]) => isWithin(folder, path) && !fileAt(path).exists)
+        .map(([path, task]) => ({
+          name: fileAt(path).name,
+          sizeBytes: task.bytesDownloaded,
+          isFinished: false,
+        }))
+      return [...filesIn(folder), ...unfinished]
+    },
     finish() {},
     ended(path) {
       cancelSleep()

@@ -1,5 +1,5 @@
 import type { BeginHandlerParams, DownloadTask } from '@kesha-antonov/react-native-background-downloader'
-import type { MediaSource, Transfer, TransferFailure } from '@/core/ports'
+import type { MediaSource, StoredFile, Transfer, TransferFailure } from '@/core/ports'
 
 /** How one system keeps and continues a partial file. */
 export interface Resuming {
@@ -13,7 +13,9 @@ export interface Resuming {
   began(path: string, reply: BeginHandlerParams): void
   /** Whether the last byte arrived while the app was not running. */
   isWhole(path: string): boolean
-  /** Puts the finished file in its place. */
+  /** A folder's files, with the unfinished ones wherever this system keeps them. */
+  list(folder: string, running: ReadonlyMap<string, DownloadTask>): StoredFile[]
+  /** Puts the finished file in its place. Throws when it is shorter than its reply announced. */
   finish(path: string): void
   /** A transfer has finished or failed. */
   ended(path: string): void

@@ -96,7 +96,13 @@ export class File extends Entry {
   }
   open() {
     const bytes = this.bytesSync()
-    return { readBytes: async (length) => Uint8Array.from(bytes.subarray(0, length)), close() {} }
+    return {
+      offset: 0,
+      async readBytes(length) {
+        return Uint8Array.from(bytes.subarray(this.offset, this.offset + length))
+      },
+      close() {},
+    }
   }
 }
 

@@ -1,0 +1,97 @@
+import { computed } from 'nanostores'
+import type { Accounts } from '../accounts/contract'
+import type { Foundation } from '../foundation'
+import type { Libraries } from '../library/contract'
+import { keyOf } from '../model/refs'
+import { singleFlight } from '../model/turns'
+import { createCommands } from './commands'
+import type { DownloadContext } from './context'
+import type { Downloads, DownloadUpkeep } from './contract'
+import { catchUpUnfinished, releaseAccountless, verifySettled } from './disk/launch'
+import { reconcile } from './disk/reconcile'
+import { sizeOfAll } from './disk/survey'
+import { createFound } from './found/create-found'
+import { createActivities } from './queue/activities'
+import { createAttempt } from './queue/attempt'
+import { createEnqueue } from './queue/enqueue'
+import { createQueue } from './queue/queue'
+import { createTransfers } from './queue/transfers'
+import { createWaitReasons } from './queue/wait-reasons'
+import { findOnlyCopies } from './removal/only-copy'
+import { createRemoveDownloads } from './removal/remove-downloads'
+import { createCovers } from './saved/covers'
+import { followServer } from './saved/follow-server'
+import { createHandOver } from './saved/hand-over'
+import { createSavedDetails } from './saved/saved-details'
+import { openTables } from './saved/tables'
+
+const UPKEEP_PATIENCE_MS = 60_000
+
+export function createDownloads(
+  base: Foundation,
+  { accounts, libraries }: { accounts: Accounts; libraries: Pick<Libraries, 'details' | 'summary'> },
+): { downloads: Downloads; downloadUpkeep: DownloadUpkeep } {
+  const { ports, store, log } = base
+  const tables = openTables(store)
+  const activities = createActivities(ports.clock)
+  const waitReasons = createWaitReasons(base, accounts)
+  const shared = { accounts, details: libraries.details, tables, activities, waitReasons }
+  const context: DownloadContext = { ...base, ...shared, transfers: createTransfers(base) }
+  const covers = createCovers(context)
+  const queue = createQueue(context, createAttempt(context, covers))
+  const enqueue = createEnqueue(context, libraries)
+  const removeDownloads = createRemoveDownloads(context, queue, covers)
+  const refreshDetails = followServer(context, covers)
+  const found = createFound(context, { covers, removeDownloads, refreshDetails })
+  const verifyAll = singleFlight(() => verifySettled(context))
+  const note = (error: unknown) => log.note('downloads', 'could not tidy the files', error)
+
+  async function launch() {
+    await catchUpUnfinished(context)
+    queue.open()
+    await verifyAll()
+    await releaseAccountless(context).catch(note)
+    await found.scan()
+  }
+  void launch()
+  ports.device.inForeground.listen((inForeground) => inForeground && void verifyAll())
+
+  accounts.beforeRemoving((accountId) =>
+    removeDownloads(tables.rows.all().filter(({ ref }) => ref.accountId === accountId)).catch(note),
+  )
+
+  const downloads: Downloads = {
+    ...createCommands(context, { queue, enqueue, removeDownloads, found }),
+    ...createSavedDetails(context),
+    rows: tables.rows,
+    activity: activities.activity,
+    usedBytes: computed(
+      [activities.usedBytes, found.folders],
+      (bytes, folders) => bytes + sizeOfAll(folders),
+    ),
+    canAvoidCellular: ports.files.canAvoidCellular,
+    cover: covers.source,
+    refresh: refreshDetails,
+    handOver: createHandOver(context, { covers, enqueue, removeDownloads }),
+    found: found.folders,
+    removeFound: found.remove,
+    recoveredCount: found.recoveredCount,
+    verifyAll,
+    async verify(ref) {
+      const row = tables.rows.get(keyOf(ref))
+      if (row?.state === 'complete') await reconcile(context, row)
+    },
+  }
+
+  const downloadUpkeep: DownloadUpkeep = {
+    add: (ref) => enqueue([ref], { automatic: true }),
+    isReplaceable: async (row) => (await findOnlyCopies(context, [row], UPKEEP_PATIENCE_MS)).length === 0,
+    evict: (row) => removeDownloads([row]),
+    isDeclined: (ref) => tables.declined.get(keyOf(ref)) !== undefined,
+    forgetDeclined: (refs) => refs.forEach((ref) => tables.declined.remove(keyOf(ref))),
+    waitReason: waitReasons.of,
+    onWaitReasonChanged: waitReasons.onChanged,
+  }
+
+  return { downloads, downloadUpkeep }
+}

@@ -1,0 +1,48 @@
+import type { Account } from '../../accounts/contract'
+import { playableOf } from '../../model/playable'
+import { keyOf, type PlayableRef } from '../../model/refs'
+import type { DownloadContext } from '../context'
+import { writeDescription, type Description } from '../disk/description'
+import { reconcile } from '../disk/reconcile'
+import type { RemoveDownloads } from '../removal/remove-downloads'
+import type { Manifest } from '../saved/manifest'
+import { newRow } from '../saved/new-row'
+
+/** Says whose and what a found folder is. */
+export interface Claim {
+  folder: string
+  ref: PlayableRef
+  manifest: Manifest
+}
+
+/** An account that is made anew has another id, but the server's id for its user is the same. */
+export function ownerOf({ ref, owner }: Description, accounts: readonly Account[]): Account | undefined {
+  const sameUser = accounts.filter(({ userId }) => userId === owner?.userId)
+  return (
+    accounts.find(({ id }) => id === ref.accountId) ??
+    sameUser.find(({ baseUrl, secondUrl }) => baseUrl === owner?.address || secondUrl === owner?.address) ??
+    sameUser[0]
+  )
+}
+
+/** Makes a download of a found folder, unless the item has one with files of its own. */
+export async function adopt(context: DownloadContext, removeDownloads: RemoveDownloads, claim: Claim) {
+  const { tables, activities } = context
+  const { folder, ref, manifest } = claim
+  const playable = playableOf(manifest.item, ref)
+  const rival = tables.rows.get(keyOf(ref))
+  if (!playable || (rival && Math.max(rival.receivedBytes, activities.activity(ref).get().receivedBytes) > 0))
+    return false
+  if (rival) await removeDownloads([rival])
+
+  // Paused, so that nothing is fetched unasked if it turns out to be unfinished.
+  const row = { ...newRow(context, ref, folder), state: 'paused' as const }
+  tables.transaction(() => {
+    tables.rows.set(keyOf(ref), row)
+    tables.manifests.set(keyOf(ref), manifest)
+    tables.label(playable)
+  })
+  await reconcile(context, row)
+  await writeDescription(context, row)
+  return true
+}

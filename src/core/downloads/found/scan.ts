@@ -1,0 +1,47 @@
+import { playableOf } from '../../model/playable'
+import type { StoredFile } from '../../ports'
+import type { DownloadContext } from '../context'
+import type { FoundFolder } from '../contract'
+import { DESCRIPTION_FILE, readDescription, type Description } from '../disk/description'
+import { sizeOfAll } from '../disk/survey'
+import { COVER_FILE, type Covers } from '../saved/covers'
+
+export interface ScannedFolder extends FoundFolder {
+  description: Description | null
+  audioFiles: StoredFile[]
+}
+
+async function readFolder({ ports: { files } }: DownloadContext, folder: string): Promise<ScannedFolder> {
+  const stored = await files.list(folder)
+  const audioFiles = stored.filter(({ name }) => name !== DESCRIPTION_FILE && name !== COVER_FILE)
+  const description = await readDescription(files, folder)
+  return {
+    folder,
+    description,
+    audioFiles,
+    sizeBytes: sizeOfAll(audioFiles),
+    fileCount: audioFiles.length,
+    title: (description && playableOf(description.manifest.item, description.ref)?.title) ?? null,
+    owner: description?.owner ?? null,
+  }
+}
+
+/** The folders that no row names and that hold audio. Those without any, such as old covers, are removed. */
+export async function scanForRowless(context: DownloadContext, covers: Covers): Promise<ScannedFolder[]> {
+  const { ports, tables, log } = context
+  const present = new Set(await ports.files.folders())
+  covers.prune((folder) => present.has(folder))
+  const named = new Set([...tables.rows.all().map(({ folder }) => folder), ...covers.folders()])
+  const found: ScannedFolder[] = []
+  for (const folder of present) {
+    if (named.has(folder)) continue
+    try {
+      const scanned = await readFolder(context, folder)
+      if (scanned.sizeBytes > 0) found.push(scanned)
+      else await ports.files.remove(folder)
+    } catch (error) {
+      log.note('downloads', 'a folder without a row was passed over', error)
+    }
+  }
+  return found
+}
