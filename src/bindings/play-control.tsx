@@ -1,4 +1,4 @@
-import { percentHeard, resumePositionSec } from '@/core/model/progress'
+import { percentHeard, resumePositionSec, timeLeftSec } from '@/core/model/progress'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { wantsSound } from '@/core/playback/contract'
 import { useFormat, useTranslation } from '@/i18n'
@@ -36,9 +36,7 @@ export function PlayControl({ playableRef, durationSec, title, compact, underOff
     resumePositionSec(row) > 0 ? percentHeard(row) : 0,
   )
   const timeLeft = useRowPart(progress.rows, compact ? null : key, (row) =>
-    resumePositionSec(row) > 0
-      ? format.duration(Math.max(durationSec - resumePositionSec(row), 0) / speed)
-      : null,
+    resumePositionSec(row) > 0 ? format.duration(timeLeftSec(row, durationSec) / speed) : null,
   )
   const offered = useRowPart(progress.rows, underOffer ? key : null, (row) => Boolean(row?.conflict))
 

@@ -113,6 +113,11 @@ test('the sleep timer extends, stops at the end of the chapter, and offers the w
   await expect(currentChapter(page)).toHaveText([/^Chapter 2/])
   await expect(scrubber(page)).toHaveAttribute('aria-valuenow', '0')
 
+  const notice = page.getByText('The sleep timer stopped playback.').last()
+  await expect(notice).toBeVisible()
+  await button(page, 'Play').last().click()
+  await expect(notice).toBeHidden()
+  await button(page, 'Pause').last().click()
   await button(page, /^Go back to 0:/).click()
   await expectSound(page)
   await expect(currentChapter(page)).toHaveText([/^Chapter 1/])

@@ -42,7 +42,8 @@ function shareHeard(progress: Extent | undefined): number {
 }
 
 /** Rounded up, so that an item which has been begun never reads 0%. */
-export const percentHeard = (progress: Extent | undefined) => Math.ceil(shareHeard(progress) * 100)
+export const percentHeard = (progress: Extent | undefined) =>
+  Math.ceil(Math.round(shareHeard(progress) * 1e9) / 1e7)
 
 export function isNearlyOver(progress: Extent): boolean {
   return shareHeard(progress) >= SHOWN_AS_FINISHED_FROM
@@ -67,6 +68,12 @@ export function statusOf(progress: Extent | undefined): ListeningStatus {
 
 export function resumePositionSec(progress: Extent | undefined): number {
   return !progress || isMarkedFinished(progress) ? 0 : progress.positionSec
+}
+
+/** A place past the stated length lies in audio that is longer than stated, or missing for now. */
+export function timeLeftSec(progress: Extent | undefined, statedSec: number): number {
+  const fromSec = resumePositionSec(progress)
+  return Math.max((fromSec > statedSec ? (progress?.durationSec ?? 0) : statedSec) - fromSec, 0)
 }
 
 /** The conflict, while another device's place is the newer one and the listener has yet to settle it. */

@@ -1,6 +1,6 @@
 import type { FinishRule } from '../api/finish-rules'
 import type { ServerProgress } from '../api/progress'
-import type { Place } from '../model/progress'
+import { overtakingConflict, type Place } from '../model/progress'
 import type { HistoryEntry } from './contract'
 import type { ProgressRow } from './progress-row'
 import { cameLate, finishedTooSoon, isUnheard, movedElsewhere, ruleThresholdSec } from './record-origin'
@@ -63,7 +63,7 @@ const placeOf = (row: ProgressRow): Place => ({ positionSec: row.positionSec, at
 
 function adopt(row: ProgressRow, record: ServerProgress, there: Place): Merged {
   const before = placeOf(row)
-  const following = row.conflict?.newer === 'there'
+  const following = overtakingConflict(row) !== null
   const started = row.positionSec > 0 && row.finishedAtMs === null
   const here = following ? (row.conflict?.here ?? null) : started ? before : null
   const worthOffering = record.finishedAtMs === null && (here ? differ(here, there) : there.positionSec > 0)
@@ -97,7 +97,7 @@ function keep(row: ProgressRow, record: ServerProgress, there: Place): Merged {
       ...row,
       dirty: true,
       needsOverwrite: row.needsOverwrite || !row.dirty,
-      conflict: row.conflict?.newer === 'there' ? row.conflict : conflict,
+      conflict: overtakingConflict(row) ?? conflict,
     },
     history: there.positionSec > 0 ? { kind: 'elsewhere', ...there, toSec: null } : null,
   }
