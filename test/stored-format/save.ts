@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { FORMAT_VERSION } from '@/core/store/user-store'
 import { openRowLog } from '../../desktop/storage/row-log'
 import { createWorld } from '../fakes/world'
+import { liveThroughLosses } from './losses-scene'
 import { addOtherListening, SERVER } from './scene'
 
 const folder = join(__dirname, '../fixtures', process.argv[2] ?? `store-${FORMAT_VERSION}`)
@@ -58,10 +59,11 @@ async function save() {
     throw new Error(`${folder} exists, and a saved store is never changed. Name another.`)
   const world = createWorld(SERVER)
   addOtherListening(world.control)
-  const device = await world.freshDevice()
+  const device = await world.freshDevice({ live: true })
   await world.wait(0)
   const batches = [[...device.disk.rows]]
   device.disk.beforeWrite = (changes) => batches.push(changes)
+  await liveThroughLosses(world, device)
   await world.signIn(device)
   await liveOnline(world, device)
   device.setConnection('none')

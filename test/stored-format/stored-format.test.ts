@@ -102,6 +102,21 @@ describe.each(STORES)('The saved %s', (store) => {
     expect(core.player.positionSec.get()).toBeCloseTo(215, -0.5)
   })
 
+  test('follows a book whose folder was moved before this version first ran', async () => {
+    const { world, device, core, control } = await startOn(store)
+    const { accountId } = device.ref('weir')
+    const movedId = control.moveFolder('weir', { oldItem: 'removed' })
+    device.setConnection('unmetered')
+    await world.until(core.accounts.signIn({ address: ADDRESS, ...ACCOUNTS.listener, accountId }))
+    await world.wait(30)
+
+    expect(control.progress(movedId).currentTime).toBe(200)
+    expect(control.bookmarks()).toContainEqual(expect.objectContaining({ libraryItemId: movedId, time: 95 }))
+    expect(control.playlists()[0].items.map((item) => item.libraryItemId)).toEqual([movedId, 'bells'])
+    expect(core.downloads.rows.get(keyOf(device.ref(movedId))).state).toBe('complete')
+    expect(core.sync.state(accountId).get()).toMatchObject({ waiting: 0, refused: 0 })
+  })
+
   test('sends all of its unsent work, once, after signing in', async () => {
     const { world, device, core, control } = await startOn(store)
     const { accountId } = device.ref('weir')

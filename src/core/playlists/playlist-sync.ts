@@ -23,8 +23,6 @@ export function createPlaylistSync(
 
   const replace = (row: PlaylistRow, next: PlaylistRow | null) =>
     next ? rows.set(row.id, next) : rows.remove(row.id)
-  const settle = (row: PlaylistRow, server: ServerPlaylist | null) =>
-    replace(row, server ? rebased(row, server) : orphaned(row))
 
   function absorb(accountId: string, playlists: ServerPlaylist[]) {
     const unclaimed = new Map(playlists.map((playlist) => [playlist.serverId, playlist]))
@@ -46,7 +44,8 @@ export function createPlaylistSync(
         ({ offeredName, libraryId }) =>
           offeredName !== null && isSentAs(offeredName, playlist.name) && libraryId === playlist.libraryId,
       )
-      settle(ours ?? blankRow(accountId, playlist.libraryId, playlist.serverId), playlist)
+      const row = ours ?? blankRow(accountId, playlist.libraryId, playlist.serverId)
+      rows.set(row.id, rebased(row, playlist))
     }
   }
 
@@ -90,7 +89,9 @@ export function createPlaylistSync(
     const latest = rows.get(id)
     if (!latest) return
     const editedMeanwhile = JSON.stringify(latest.unsent) !== JSON.stringify(row.unsent)
-    settle({ ...latest, unsent: editedMeanwhile ? latest.unsent : null }, server)
+    const sent = { ...latest, unsent: editedMeanwhile ? latest.unsent : null }
+    // An entry that the server would not take may be for an item that has a new id.
+    replace(sent, server ? followServer(sent, playlists, server, null) : orphaned(sent))
   }
 
   function discard({ id, accountId, beforeEdits }: PlaylistRow) {

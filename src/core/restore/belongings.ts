@@ -23,9 +23,10 @@ export function* belongingsOf(
     if (ref.accountId === accountId) byKey.set(keyOf(ref), { ref: refOf(ref), entry })
   }
 
+  // Up Next comes first, so that it is carried over in its order.
+  yield* each(upNext.entriesOf(accountId), ({ ref }) => add(ref))
   yield* each(progress.rows.all(), (row) => statusOf(row) !== 'not-started' && add(row))
   yield* each(bookmarks.rows.all(), (row) => add(row))
-  yield* each(upNext.entries.get(), ({ ref }) => add(ref))
   // Those with an entry come last, so that it is kept.
   yield* each(tables.displacedEntries.all(), (row) => add(entryRef(row.accountId, row.entry), row.entry))
   for (const playlist of playlists.rows.all().filter(({ gone }) => !gone))

@@ -1,7 +1,7 @@
 import { entryKey, type PlaylistEntry } from '../model/playlist'
 import { itemKeyOf, keyOf, type PlayableRef } from '../model/refs'
 import { displace } from './displaced-entries'
-import type { Target } from './find-match'
+import type { Target } from './item-lookup'
 import type { RestoreServices } from './services'
 import type { Move, RestoreTables } from './tables'
 

@@ -8,8 +8,8 @@ import { createMoveFollower } from './follow-moves'
 import { createIdentityLearner } from './learn-identities'
 import { applyAnswer, questionFor } from './question'
 import { agreedPreviousId, concludeReplacement } from './replacement'
-import type { LossReviews } from './review-losses'
 import type { RestoreServices } from './services'
+import type { LossReviews } from './start-loss-reviews'
 
 /** Changes come in bursts, and the first screen is drawn before any of this. */
 const AFTER_CHANGE_MS = 500
@@ -26,6 +26,7 @@ export function createRestore(
   const learner = createIdentityLearner(base, services, tables.identities, inSlices)
   const followMoves = createMoveFollower(base, services, tables, inSlices)
   const question = atom<RestoreQuestion | null>(null)
+  const seenShows = new WeakSet<object>()
   let mayLoadShows = false
 
   async function learnBelongings(accountId: string) {
@@ -80,7 +81,10 @@ export function createRestore(
     state.listen(followSoon)
   // In a store from before identities were saved, the library's copy must be read before a refresh prunes it.
   libraries.catalogues.listen(() => tables.identities.hasNone() && following.runNow())
-  libraries.details.onRefreshed(({ item }) => item.mediaType === 'podcast' && followSoon())
+  libraries.details.onRefreshed(({ item }) => {
+    if (item.mediaType === 'podcast' && !seenShows.has(item)) followSoon()
+    seenShows.add(item)
+  })
   onRestored(() => libraries.list.get().forEach(({ id }) => void libraries.refresh(id)))
   base.scheduler.after(SHOWS_AFTER_START_MS, () => {
     mayLoadShows = true

@@ -1,12 +1,13 @@
 import type { Foundation } from '../foundation'
-import { keyOf, type ItemRef, type PlayableRef } from '../model/refs'
+import { keyOf, type PlayableRef } from '../model/refs'
 import { collect } from '../model/work'
 import type { RunInSlices } from '../time/slicer'
 import type { Belonging } from './belongings'
 import { carryOver, moveOf } from './carry-over'
 import { placeDisplacedEntries } from './displaced-entries'
-import { createItemLookup, findMatch, indexCandidates, type ItemLookup } from './find-match'
+import { createCandidateIndex, findMatch } from './find-match'
 import type { Identity } from './identity'
+import { createItemLookup, type ItemLookup } from './item-lookup'
 import type { RestoreServices } from './services'
 import type { RestoreTables } from './tables'
 
@@ -24,11 +25,13 @@ export function createMoveFollower(
 ) {
   const { libraries, progress } = services
   const { moves, identities } = tables
+  const indexCandidates = createCandidateIndex()
 
   /** By what is in memory, which the server has yet to confirm. An episode's show may not be. */
   function presenceOf(ref: PlayableRef): 'present' | 'absent' | 'unknown' {
     const item = libraries.summary(ref)
     if (!item || item.unplayable === 'missing') return 'absent'
+    if (item.unplayable) return 'unknown'
     if (!ref.episodeId) return 'present'
     const episodes = libraries.details.inMemory(ref)?.episodes
     return !episodes ? 'unknown' : episodes.some(({ id }) => id === ref.episodeId) ? 'present' : 'absent'
@@ -45,9 +48,8 @@ export function createMoveFollower(
     const items = listings.filter(({ complete }) => complete).map((listing) => listing.items)
     const wanted = sought.map(({ identity }) => identity)
     const candidatesFor = await inSlices(indexCandidates(wanted, items))
-    const showOf = async (ref: ItemRef) => libraries.details.inMemory(ref) ?? lookup.item(ref)
     for (const { ref, identity } of sought) {
-      const match = await findMatch(identity, candidatesFor(identity), accountId, showOf)
+      const match = await findMatch(identity, candidatesFor(identity), accountId, libraries.details)
       if (!match || keyOf(match.found) === keyOf(ref)) continue
       if (ref.accountId === accountId && !(await lookup.hasLeft(ref))) continue
       const target = await lookup.target(match.found)

@@ -5,7 +5,7 @@ import { singleRowId, type RestoreTables } from './tables'
 
 /** The saved account that this one has taken the place of, as after a reinstall. */
 export const previousAccountOf = ({ accounts }: RestoreServices, accountId: string) =>
-  accounts.rows.get((accounts.rows.get(accountId) as { replacesId?: string })?.replacesId ?? '')
+  accounts.rows.get(accounts.rows.get(accountId)?.replacesId ?? '')
 
 export function agreedPreviousId(
   services: RestoreServices,

@@ -3,18 +3,16 @@ import { isOutage } from '../api/errors'
 import { fetchRecentSessions } from '../api/session-history'
 import type { Foundation } from '../foundation'
 import type { Loss } from '../model/loss'
-import { createSignal } from '../model/signal'
-import { createBackgroundJob } from './background-job'
 import { excuseDeletedItems } from './displaced-entries'
 import { checkReceipts, judgeLosses, wasRestored, type Evidence } from './judge-losses'
 import type { SyncServices } from './services'
-import { openRestoreTables, singleRowId, type RestoreTables } from './tables'
+import { singleRowId, type RestoreTables } from './tables'
 import { watchServer } from './watch-server'
 
 const LOSSES_SHOW_WITHIN_MS = 60 * 24 * 60 * 60_000
 
 /** Gathers the evidence on what one account's pulls have found missing, and settles what it can. */
-function createLossReview(
+export function createLossReview(
   base: Foundation,
   services: SyncServices,
   tables: RestoreTables,
@@ -94,25 +92,4 @@ function createLossReview(
     await excuseDeletedItems(losses, tables, connection)
     if (connection.status.get() === 'online') settle(evidence)
   }
-}
-
-export type LossReviews = ReturnType<typeof startLossReviews>
-
-/** Reviews the active account's losses as they are found. It needs no catalogue. */
-export function startLossReviews(base: Foundation, services: SyncServices) {
-  const { accounts, sync } = services
-  const tables = openRestoreTables(base.store)
-  const restored = createSignal<void>()
-  const reviews = accounts.perAccount((scope) => {
-    scope.own(scope.connection.status.listen(job.runNow))
-    return createLossReview(base, services, tables, scope, restored.emit)
-  })
-  const job = createBackgroundJob(base, async () => reviews.get(accounts.activeId.get() ?? '')?.())
-
-  accounts.activeId.listen(job.runNow)
-  sync.losses.rows.watchAll(job.runNow)
-  tables.restores.watchAll(job.runNow)
-  // Deferred, so that every part of the sync can take its outcomes.
-  base.scheduler.after(0, job.runNow)
-  return { tables, onRestored: restored.listen }
 }

@@ -19,6 +19,7 @@ type Entries = QueueEntry[]
 export interface UpNext {
   /** The active account's queue. */
   entries: ReadableAtom<Readonly<Entries>>
+  entriesOf(accountId: string): Readonly<Entries>
   playNext(refs: PlayableRef[]): void
   add(refs: PlayableRef[]): void
   move(ref: PlayableRef, toIndex: number): void
@@ -71,6 +72,7 @@ export function createQueue(
 
   return {
     entries,
+    entriesOf: queueOf,
     playNext: (refs) => insert(refs, 0),
     add: (refs) => insert(refs, Infinity),
     move(ref, toIndex) {
@@ -81,7 +83,8 @@ export function createQueue(
     replace(from, to) {
       const index = indexOf(from)
       if (index === -1) return
-      remove([from])
+      // Another account's queue stays whole, so that the indexes of the rest still hold.
+      if (from.accountId === to.accountId) remove([from])
       insert([to], index)
     },
     remove: (ref) => remove([ref]),

@@ -1,0 +1,34 @@
+import AxeBuilder from '@axe-core/playwright'
+import { expect, test } from './support'
+
+const books = ['Tide', 'Weir'].map((title) => ({ id: title.toLowerCase(), title, durationSec: 600 }))
+
+test.use({ serverOptions: { library: { books } } })
+
+test('Home asks before places that the server has lost are erased, and puts them back', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { control } = server
+  const backup = control.backup()
+  control.setProgress('tide', { currentTime: 100 })
+  control.setProgress('weir', { currentTime: 200 })
+  await app.signIn()
+  const synced = page.getByText('Synced', { exact: true })
+  await expect(synced).toBeVisible()
+
+  await app.goOffline()
+  control.restoreBackup(backup, { live: false })
+  await app.goOnline()
+  const card = page.getByRole('region', { name: 'Put back what the server is missing?' })
+  await expect(card).toContainText('Your place in 2 titles')
+  await app.restart()
+  await expect(card).toContainText('Weir')
+  await expect(synced).toBeHidden()
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([])
+
+  await card.getByRole('button', { name: 'Put back' }).click()
+  await expect.poll(() => books.map(({ id }) => control.progress(id)?.currentTime)).toEqual([100, 200])
+  await expect(synced).toBeVisible()
+})
