@@ -23,7 +23,7 @@ module.exports = {
       'The core knows no screen or platform.',
       { path: layer('core') },
       {
-        pathNot: [layer('core'), '^node_modules/(nanostores|valibot|ofetch)/'],
+        pathNot: [layer('core'), '^node_modules/(nanostores|valibot)/'],
       },
     ),
     forbid(
@@ -127,7 +127,7 @@ module.exports = {
       'Screens read local state.',
       { path: layer('(app|features|bindings)') },
       {
-        path: [layer('core/api'), '^node_modules/(ofetch|socket.io-client)/'],
+        path: [layer('core/api'), '^node_modules/socket.io-client/'],
         pathNot: '^src/core/api/errors',
         dependencyTypesNot: ['type-only'],
       },

@@ -1,4 +1,4 @@
-const esmPackages = 'ofetch|destr|ufo|nanostores|htmlparser2|entities|dom|@kesha-antonov|@legendapp|lucide'
+const esmPackages = 'nanostores|htmlparser2|entities|dom|@kesha-antonov|@legendapp|lucide'
 const doubles = '<rootDir>/test/phone/support/doubles'
 
 function project(platform) {

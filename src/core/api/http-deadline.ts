@@ -5,14 +5,15 @@ export interface Deadline {
   signal: AbortSignal
   /** Rejects when the request is given up, whether or not the platform honours the signal. */
   guard<Result>(work: Promise<Result>): Promise<Result>
+  cancel(): void
   end(): void
 }
 
-/** Gives a request up after `silenceMs` in which no guarded step finished, or when one of `cancels` fires. */
+/** Gives a request up after `silenceMs` in which no guarded step finished, or when it is cancelled. */
 export function startDeadline(
   { scheduler }: Pick<Foundation, 'scheduler'>,
   silenceMs: number,
-  cancels: AbortSignal[],
+  signal?: AbortSignal,
 ): Deadline {
   const controller = new AbortController()
   let rejectStep: (error: ServerError) => void = () => {}
@@ -23,8 +24,12 @@ export function startDeadline(
     controller.abort()
   }
 
-  const onCancel = () => giveUp({ kind: 'cancelled' })
-  for (const cancel of cancels) cancel.addEventListener('abort', onCancel)
+  let isCancelled = false
+  function cancel() {
+    isCancelled = true
+    giveUp({ kind: 'cancelled' })
+  }
+  signal?.addEventListener('abort', cancel)
 
   return {
     signal: controller.signal,
@@ -34,11 +39,12 @@ export function startDeadline(
         work.then(resolve, reject)
         stopTimer()
         stopTimer = scheduler.after(silenceMs, () => giveUp({ kind: 'unreachable', cause: 'timed-out' }))
-        if (cancels.some(({ aborted }) => aborted)) onCancel()
+        if (isCancelled) cancel()
       }),
+    cancel,
     end() {
       stopTimer()
-      for (const cancel of cancels) cancel.removeEventListener('abort', onCancel)
+      signal?.removeEventListener('abort', cancel)
     },
   }
 }

@@ -1,4 +1,3 @@
-import { createFetch, FetchError } from 'ofetch'
 import type { Foundation } from '../foundation'
 import type { Route } from '../ports'
 import type { ServerRequest } from './connection'
@@ -40,24 +39,24 @@ export function createHttp(
 ): Http {
   const { network, clock, device } = base.ports
 
-  function open(routeId: string, request: HttpRequest, signal: AbortSignal) {
-    const client = createFetch({
-      fetch(path, init) {
-        const headers: Record<string, string> = {}
-        new Headers(init?.headers).forEach((value, name) => (headers[name] = value))
-        const body = typeof init?.body === 'string' ? init.body : undefined
-        return network.fetch(routeId, String(path), { method: init?.method ?? 'GET', headers, body, signal })
+  // One listener for all, since Node takes more than ten on a signal for a leak.
+  const underWay = new Set<Deadline>()
+  lifetime?.addEventListener('abort', () => underWay.forEach((deadline) => deadline.cancel()))
+
+  function open(
+    routeId: string,
+    { method = 'GET', path, query, body, headers }: HttpRequest,
+    signal: AbortSignal,
+  ) {
+    return network.fetch(routeId, withQuery(path, query), {
+      method,
+      headers: {
+        accept: 'application/json',
+        ...(body && { 'content-type': 'application/json' }),
+        ...headers,
       },
-    })
-    // ofetch's own timeout and retry run on timers, which a locked Android phone stops.
-    return client.raw(request.path, {
-      method: request.method,
-      query: request.query,
-      body: request.body,
-      headers: { accept: 'application/json', ...request.headers },
-      responseType: 'stream',
-      ignoreResponseError: true,
-      retry: false,
+      body: body && JSON.stringify(body),
+      signal,
     })
   }
 
@@ -77,9 +76,9 @@ export function createHttp(
   }
 
   async function send(routeId: string, request: HttpRequest): Promise<HttpReply> {
-    const cancels = [request.signal, lifetime].filter((signal) => signal !== undefined)
-    if (cancels.some(({ aborted }) => aborted)) throw new ServerError({ kind: 'cancelled' })
-    const deadline = startDeadline(base, request.timeoutMs ?? SILENCE_MS, cancels)
+    if (request.signal?.aborted || lifetime?.aborted) throw new ServerError({ kind: 'cancelled' })
+    const deadline = startDeadline(base, request.timeoutMs ?? SILENCE_MS, request.signal)
+    underWay.add(deadline)
     try {
       const askedAtMs = clock.nowMs()
       const response = await deadline.guard(open(routeId, request, deadline.signal))
@@ -91,14 +90,13 @@ export function createHttp(
         answeredAtMs: clock.nowMs(),
         text: await readText(response, deadline),
       }
-    } catch (thrown) {
-      // ofetch's wrapper quotes the query, which may hold a sign-in code.
-      const error = thrown instanceof FetchError ? thrown.cause : thrown
+    } catch (error) {
       const failure = explain(error)
       if (failure.kind !== 'cancelled') base.log.note('http', `${request.path} failed`, describeCauses(error))
       throw new ServerError(failure)
     } finally {
       deadline.end()
+      underWay.delete(deadline)
     }
   }
 
@@ -117,6 +115,13 @@ export function createHttp(
       }
     },
   }
+}
+
+function withQuery(path: string, query: HttpRequest['query'] = {}): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : [`${name}=${encodeURIComponent(value)}`],
+  )
+  return pairs.length === 0 ? path : `${path}${path.includes('?') ? '&' : '?'}${pairs.join('&')}`
 }
 
 async function readText(response: Response, deadline: Deadline): Promise<string> {
