@@ -39,7 +39,6 @@ export function createHttp(
 ): Http {
   const { network, clock, device } = base.ports
 
-  // One listener for all, since Node takes more than ten on a signal for a leak.
   const underWay = new Set<Deadline>()
   lifetime?.addEventListener('abort', () => underWay.forEach((deadline) => deadline.cancel()))
 

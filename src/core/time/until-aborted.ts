@@ -1,9 +1,15 @@
 import type { Scheduler } from './scheduler'
 
+// One listener for each signal, since Node takes more than ten for a leak.
+const waiting = new WeakMap<AbortSignal, (() => void)[]>()
+
 /** Runs at once if the signal has fired already. */
 export function whenAborted(signal: AbortSignal, run: () => void): void {
-  if (signal.aborted) run()
-  else signal.addEventListener('abort', run)
+  if (signal.aborted) return run()
+  const runs = waiting.get(signal) ?? []
+  if (runs.push(run) > 1) return
+  waiting.set(signal, runs)
+  signal.addEventListener('abort', () => runs.splice(0).forEach((each) => each()))
 }
 
 /** The same scheduler, except that nothing scheduled through it runs once `signal` has fired. */
