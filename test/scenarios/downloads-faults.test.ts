@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest'
+import { ACCOUNTS } from '../../demo-server/options'
 import { ADDRESS } from '../fakes/world'
 import { setUp, unscannedDisk, withLongerTags } from './download-setup'
 
@@ -242,4 +243,18 @@ test('a reply with no length that ends early is not taken for the file', async (
   await download('fen')
   await world.wait(5)
   expect(row('fen')).toMatchObject({ state: 'failed', failure: 'bad-file' })
+})
+
+test('a transfer over plain http does not outlive the network on which its address was trusted', async () => {
+  const { world, device, download, pace } = await setUp()
+  await world.until(device.core.accounts.remove(device.ref('tide').accountId))
+  const leaveHome = world.addAddress('http://home.test')
+  await world.signIn(device, ACCOUNTS.listener, 'http://home.test')
+  pace(20)
+  await download('tide')
+  expect(device.files.running()).not.toEqual([])
+  leaveHome()
+  device.setNetwork('cafe')
+  await world.wait(1)
+  expect(device.files.running()).toEqual([])
 })

@@ -36,7 +36,7 @@ export function createDownloads(
   const activities = createActivities(ports.clock)
   const waitReasons = createWaitReasons(base, accounts)
   const shared = { accounts, details: libraries.details, tables, activities, waitReasons }
-  const context: DownloadContext = { ...base, ...shared, transfers: createTransfers(base) }
+  const context: DownloadContext = { ...base, ...shared, transfers: createTransfers(base, accounts) }
   const covers = createCovers(context)
   const queue = createQueue(context, createAttempt(context, covers))
   const enqueue = createEnqueue(context, libraries)

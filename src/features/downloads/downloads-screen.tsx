@@ -18,8 +18,9 @@ interface Heading {
 
 type Entry = Heading | Download | FoundFolder
 
-const idOf = (entry: Entry) => ('section' in entry ? entry.section : entry.folder)
 const typeOf = (entry: Entry) => ('section' in entry ? 'heading' : 'ref' in entry ? 'download' : 'found')
+// A folder that is being given back is a download and a found one for a moment.
+const idOf = (entry: Entry) => `${typeOf(entry)}/${'section' in entry ? entry.section : entry.folder}`
 
 function renderEntry(entry: Entry) {
   if ('section' in entry) return <SectionHeading {...entry} />

@@ -12,7 +12,7 @@ import { fetchFiles } from './fetch-files'
 import { tryFailureOfError, type TryFailure } from './retry-rule'
 import { createSpace } from './space'
 
-type Outcome = { type: 'completed'; sizeBytes: number } | { type: 'failed'; cause: TryFailure }
+export type Outcome = { type: 'completed'; sizeBytes: number } | { type: 'failed'; cause: TryFailure }
 
 export type Attempt = (row: Download, signal: AbortSignal, lastFailure: TryFailure | null) => Promise<Outcome>
 

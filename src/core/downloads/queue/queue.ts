@@ -1,9 +1,9 @@
 import { keyOf } from '../../model/refs'
 import type { DownloadContext } from '../context'
 import type { Download } from '../contract'
-import type { Attempt } from './attempt'
+import type { Attempt, Outcome } from './attempt'
 import { inQueueOrder, mayRunBeside } from './concurrency'
-import { decideRetry, NO_STREAK, type Streak, type TryFailure } from './retry-rule'
+import { createRetries } from './retries'
 
 interface Run {
   row: Download
@@ -11,19 +11,13 @@ interface Run {
   over: Promise<void>
 }
 
-interface Retry {
-  cause: TryFailure
-  streak: Streak
-  isDue: boolean
-}
-
 export type Queue = ReturnType<typeof createQueue>
 
-/** Keeps two downloads running. Runs and retries go by folder, which is new each time that an item is added. */
+/** Keeps two downloads running. Runs go by folder, which is new each time that an item is added. */
 export function createQueue(context: DownloadContext, attempt: Attempt) {
-  const { ports, tables, activities, waitReasons, transfers, scheduler } = context
+  const { ports, tables, activities, waitReasons, transfers } = context
   const runs = new Map<string, Run>()
-  const retries = new Map<string, Retry>()
+  const retries = createRetries(context, advance)
   let isOpen = false
   let isAdvancing = false
 
@@ -32,57 +26,37 @@ export function createQueue(context: DownloadContext, attempt: Attempt) {
     tables.rows.update(keyOf(row.ref), { receivedBytes, ...change })
   }
 
-  function retryOrFail(row: Download, cause: Exclude<TryFailure, 'stopped'>) {
-    const isExcused = cause === 'server' && waitReasons.of(row.ref.accountId) !== null
-    const streak = (!isExcused && retries.get(row.folder)?.streak) || NO_STREAK
-    const verdict = decideRetry(cause, streak, activities.activity(row.ref).get().receivedBytes)
-    if ('failure' in verdict) {
-      retries.delete(row.folder)
-      void transfers.pauseUnattended(row.folder)
-      return leaveRunning(row, { state: 'failed', failure: verdict.failure })
+  function conclude(row: Download, outcome: Outcome) {
+    if (outcome.type === 'completed') {
+      retries.forget(row)
+      const { sizeBytes } = outcome
+      return leaveRunning(row, { state: 'complete', receivedBytes: sizeBytes, totalBytes: sizeBytes })
     }
-    const retry = { cause, streak: verdict.streak, isDue: verdict.delayMs === 0 }
-    retries.set(row.folder, retry)
-    if (!retry.isDue) {
-      scheduler.after(verdict.delayMs, () => {
-        retry.isDue = true
-        advance()
-      })
-    }
-    leaveRunning(row, { state: 'queued' })
+    // One that was paused or sent back to the queue has its state already.
+    if (row.state !== 'downloading') return
+    const failure = outcome.cause === 'stopped' ? null : retries.noteFailure(row, outcome.cause)
+    if (failure) void transfers.pauseUnattended(row.folder)
+    leaveRunning(row, { state: failure ? 'failed' : 'queued', failure })
   }
 
   function begin(row: Download) {
     const controller = new AbortController()
     activities.showIdle(row, 'turn')
     tables.rows.update(keyOf(row.ref), { state: 'downloading' })
-    const over = attempt(row, controller.signal, retries.get(row.folder)?.cause ?? null).then((outcome) => {
+    const over = attempt(row, controller.signal, retries.lastFailure(row)).then((outcome) => {
       runs.delete(row.folder)
       const now = tables.current(row)
-      if (now && outcome.type === 'completed') {
-        retries.delete(row.folder)
-        leaveRunning(now, {
-          state: 'complete',
-          receivedBytes: outcome.sizeBytes,
-          totalBytes: outcome.sizeBytes,
-        })
-      } else if (
-        now &&
-        outcome.type === 'failed' &&
-        outcome.cause !== 'stopped' &&
-        !controller.signal.aborted
-      )
-        retryOrFail(now, outcome.cause)
+      if (now) conclude(now, outcome)
       advance()
     })
     runs.set(row.folder, { row, controller, over })
   }
 
-  async function stop({ folder }: Download) {
-    const run = runs.get(folder)
-    retries.delete(folder)
+  async function stop(row: Download) {
+    const run = runs.get(row.folder)
+    retries.forget(row)
     run?.controller.abort()
-    await Promise.all([run?.over, transfers.pauseUnattended(folder)])
+    await Promise.all([run?.over, transfers.pauseUnattended(row.folder)])
   }
 
   const fitsBeside = (others: Download[], row: Download) =>
@@ -97,7 +71,7 @@ export function createQueue(context: DownloadContext, attempt: Attempt) {
       void stop(row)
       return leaveRunning(row, { state: 'queued' })
     }
-    const awaitsRetry = retries.get(row.folder)?.isDue === false
+    const awaitsRetry = retries.isWaiting(row)
     const running = [...runs.values()].map((run) => tables.current(run.row) ?? run.row)
     if (isOpen && !waitReason && !awaitsRetry && !runs.has(row.folder) && fitsBeside(running, row)) begin(row)
     else activities.showIdle(row, waitReason ?? (awaitsRetry ? 'retry' : 'turn'))

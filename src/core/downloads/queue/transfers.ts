@@ -1,3 +1,4 @@
+import type { Accounts } from '../../accounts/contract'
 import type { Foundation } from '../../foundation'
 import type { Transfer, TransferEvent, TransferFailure } from '../../ports'
 
@@ -17,7 +18,10 @@ interface Watch {
 export type Transfers = ReturnType<typeof createTransfers>
 
 /** Turns the platform's transfers into promises that always end, even when the link falls silent. */
-export function createTransfers({ ports: { files }, scheduler, log }: Foundation) {
+export function createTransfers(
+  { ports: { files }, scheduler, log }: Foundation,
+  accounts: Pick<Accounts, 'addressInUse'>,
+) {
   const watches = new Map<string, Watch>()
   const unattended = new Set<string>()
   let cancelCheck: (() => void) | null = null
@@ -53,11 +57,14 @@ export function createTransfers({ ports: { files }, scheduler, log }: Foundation
   async function run(transfer: Transfer, signal: AbortSignal, onBytes: Watch['onBytes'] = () => {}) {
     const { path } = transfer
     if (signal.aborted) return { reason: 'stopped' } satisfies TransferOutcome
+    const addressInUse = accounts.addressInUse(transfer.routeId)
     const ending = new Promise<TransferOutcome>((end) =>
       watches.set(path, { receivedBytes: null, silentChecks: 0, onBytes, end }),
     )
     const stop = () => watches.get(path)?.end({ reason: 'stopped' })
     signal.addEventListener('abort', stop)
+    // A phone's transfer keeps its address and token, and on another network that address may be a stranger's.
+    const stopListening = addressInUse.listen((_, before) => before !== null && stop())
     cancelCheck ??= scheduler.after(CHECK_EVERY_MS, check)
     try {
       // Looked at only once the watch is set, since a transfer from before the launch can finish at any time.
@@ -69,6 +76,7 @@ export function createTransfers({ ports: { files }, scheduler, log }: Foundation
       return outcome
     } finally {
       signal.removeEventListener('abort', stop)
+      stopListening()
       watches.delete(path)
       if (watches.size === 0) {
         cancelCheck?.()
