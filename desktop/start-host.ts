@@ -15,10 +15,8 @@ import { createDeparture } from './session/departure'
 import { createEntrance } from './session/entrance'
 import { readHeadStart } from './session/head-start'
 import { createWindows } from './session/windows'
-import { createDataDir, keepToken, newToken } from './storage/data-folder'
-import { createDiskCache } from './storage/disk-cache'
-import { claimDataDir } from './storage/instance'
-import { openRowLog } from './storage/row-log'
+import { newToken } from './storage/data-folder'
+import { openDataFolder } from './storage/open-data-folder'
 import { readNetworkId } from './system/network-id'
 
 export interface HostOptions {
@@ -40,7 +38,6 @@ export interface Host extends Awaited<ReturnType<typeof serve>> {
   close(): Promise<void>
 }
 
-const MB = 1_000_000
 const SYSTEMS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'Windows',
   darwin: 'macOS',
@@ -49,8 +46,12 @@ const SYSTEMS: Partial<Record<NodeJS.Platform, string>> = {
 
 type OnClose = (step: () => Promise<unknown>) => void
 
-async function serve(main: Listener, launchToken: string, options: HostOptions, onClose: OnClose) {
+async function serve(main: Listener, options: HostOptions, onClose: OnClose) {
   const { origin } = main
+  const launchToken = newToken()
+  const data = await openDataFolder(options.dataDir, main.port, launchToken)
+  onClose(data.release)
+  const { rows, caches, windowKey: key } = data
   const inData = (...names: string[]) => join(options.dataDir, ...names)
   const openLane = async () => {
     const lane = await listen(0, origin)
@@ -60,15 +61,8 @@ async function serve(main: Listener, launchToken: string, options: HostOptions, 
   const [api, audio, covers] = [await openLane(), await openLane(), await openLane()]
   const lanes = { api: api.origin, audio: audio.origin, covers: covers.origin }
 
-  const key = await keepToken(inData('window-key'))
-  const secrets = createSecrets(options.openKeychain(), await keepToken(inData('id')))
-  const rows = await openRowLog(inData('rows.log'))
+  const secrets = createSecrets(options.openKeychain(), data.id)
   const folder = await openDownloadFolder(inData('downloads'))
-  const caches = {
-    catalogue: createDiskCache(inData('cache', 'catalogue'), 1_000 * MB),
-    covers: createDiskCache(inData('cache', 'covers'), 250 * MB),
-    audio: createDiskCache(inData('cache', 'audio'), 500 * MB),
-  }
   const demo = createDemo(options.dataDir, options.demoAssetsDir)
   const upstream = createUpstream(demo.locate)
   const departure = createDeparture(options.graceMs ?? 10_000, (withinMs) => transfers.isMoving(withinMs))
@@ -141,7 +135,6 @@ async function serve(main: Listener, launchToken: string, options: HostOptions, 
 /** Starts the host of the desktop app on loopback. It opens no window and ends no process. */
 export async function startHost(given: HostOptions): Promise<Host> {
   const options = { ...given, dataDir: resolve(given.dataDir) }
-  await createDataDir(options.dataDir)
   const main = await listen(options.port)
   const steps: (() => Promise<unknown>)[] = []
   const close = async () => {
@@ -149,9 +142,7 @@ export async function startHost(given: HostOptions): Promise<Host> {
     for (const step of steps.splice(0).reverse()) await step()
   }
   try {
-    const launchToken = newToken()
-    steps.push((await claimDataDir(options.dataDir, main.port, launchToken)).release)
-    const served = await serve(main, launchToken, options, (step) => steps.push(step))
+    const served = await serve(main, options, (step) => steps.push(step))
     return { ...served, port: main.port, close }
   } catch (error) {
     await close()

@@ -30,15 +30,19 @@ export function keepAccounts(state: State, path: string): () => void {
       for (const playlist of user.playlists) playlist.items = playlist.items.filter(exists)
     }
   }
-  mkdirSync(dirname(path), { recursive: true })
   let written = ''
   return () => {
     // No token reaches the file, so clients sign in again after each start.
     const users = state.users.map((user) => ({ ...user, signIns: [] }))
     const text = JSON.stringify({ format: FORMAT, serial: state.serial, users } satisfies Saved)
     if (text === written) return
-    writeFileSync(`${path}.new`, text, { mode: 0o600 })
-    renameSync(`${path}.new`, path)
-    written = text
+    try {
+      mkdirSync(dirname(path), { recursive: true })
+      writeFileSync(`${path}.new`, text, { mode: 0o600 })
+      renameSync(`${path}.new`, path)
+      written = text
+    } catch {
+      // On a full or read-only disk the demo goes on from memory, and the next request tries again.
+    }
   }
 }

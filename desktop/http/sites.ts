@@ -34,7 +34,7 @@ export function createSites(dependencies: Dependencies): Record<'main' | keyof L
   const cacheKey = (c: HostContext) => c.req.query('key') ?? ''
 
   const app = guarded()
-    .get('/host/:key/cover/*', covers.kept)
+    .get('/host/:key/cover/*', covers.fromCache)
     .get('/host/:key/file/downloads/*', (c) =>
       folder.serve(c, decodeURIComponent(mediaTargetOf(c).path.slice(1))),
     )
@@ -82,6 +82,6 @@ export function createSites(dependencies: Dependencies): Record<'main' | keyof L
     audio: {
       app: guarded().get('/host/:key/audio/*', (c) => relayAudio(c, upstream, caches.audio, failures)),
     },
-    covers: { app: guarded().get('/host/:key/cover/*', covers.fetched) },
+    covers: { app: guarded().get('/host/:key/cover/*', covers.fromServer) },
   }
 }

@@ -1,4 +1,4 @@
-import { createTurns } from '../turns'
+import { createSerialQueue } from '../serial-queue'
 import type { Keychain } from './keychain'
 
 export type HostSecrets = ReturnType<typeof createSecrets>
@@ -6,23 +6,23 @@ export type HostSecrets = ReturnType<typeof createSecrets>
 /** One data folder's secrets. Without a keychain they are only ever in this process's memory. */
 export function createSecrets(opening: Promise<Keychain | null>, folderId: string) {
   const known = new Map<string, string | null>()
-  const inTurn = createTurns()
+  const enqueue = createSerialQueue()
   const nameOf = (key: string) => `${folderId.slice(0, 12)}.${key}`
 
   return {
     hasKeychain: async () => (await opening) !== null,
     get: (key: string) =>
-      inTurn(async () => {
+      enqueue(async () => {
         if (!known.has(key)) known.set(key, (await (await opening)?.get(nameOf(key))) ?? null)
         return known.get(key) ?? null
       }),
     set: (key: string, value: string | null) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const keychain = await opening
         // Kept first: a rotated token that the keychain refuses is still the only one that works.
         known.set(key, value)
         await (value === null ? keychain?.remove(nameOf(key)) : keychain?.set(nameOf(key), value))
       }),
-    settle: () => inTurn(async () => {}),
+    settle: () => enqueue(async () => {}),
   }
 }

@@ -7,9 +7,9 @@ import { type CallInput, type CallName, type CallResult, callSchemas } from '../
 import type { MediaFailures } from '../relay/media-failures'
 import type { Upstream } from '../relay/upstream'
 import type { HostSecrets } from '../secrets/secrets'
+import { createSerialQueue } from '../serial-queue'
 import type { RowLog } from '../storage/row-log'
 import { readNetworkId } from '../system/network-id'
-import { createTurns } from '../turns'
 
 export interface Services {
   rows: RowLog
@@ -32,7 +32,7 @@ const isCallName = (name: string): name is CallName => Object.hasOwn(schemas, na
 export function createCalls(services: Services) {
   const { rows, secrets, upstream, failures, folder, transfers, demo } = services
   // A start that follows a pause or a removal must not overtake it.
-  const inTurn = createTurns()
+  const enqueue = createSerialQueue()
 
   const handlers: Handlers = {
     saveRows: ({ changes }) => rows.write(changes),
@@ -40,16 +40,16 @@ export function createCalls(services: Services) {
     setSecret: ({ key, value }) => secrets.set(key, value),
     setRoute: ({ routeId, route }) => upstream.setRoute(routeId, route),
     takeMediaFailure: ({ uri }) => failures.take(uri),
-    startTransfer: (transfer) => inTurn(async () => transfers.start(transfer)),
-    pauseTransfer: ({ path }) => inTurn(() => transfers.pause(path)),
-    removeFiles: ({ path }) => inTurn(() => transfers.remove(path)),
-    listTransfers: () => inTurn(async () => transfers.list().map(({ path }) => path)),
-    inspectFile: ({ path }) => inTurn(() => folder.inspect(path)),
+    startTransfer: (transfer) => enqueue(async () => transfers.start(transfer)),
+    pauseTransfer: ({ path }) => enqueue(() => transfers.pause(path)),
+    removeFiles: ({ path }) => enqueue(() => transfers.remove(path)),
+    listTransfers: () => enqueue(async () => transfers.list().map(({ path }) => path)),
+    inspectFile: ({ path }) => enqueue(() => folder.inspect(path)),
     readFile: ({ path, startByte, lengthBytes }) => folder.read(path, startByte, lengthBytes),
-    readText: ({ path }) => inTurn(() => folder.readText(path)),
-    writeText: ({ path, text }) => inTurn(() => folder.writeText(path, text)),
-    listFiles: ({ path }) => inTurn(() => folder.listFiles(path)),
-    listFolders: () => inTurn(folder.listFolders),
+    readText: ({ path }) => enqueue(() => folder.readText(path)),
+    writeText: ({ path, text }) => enqueue(() => folder.writeText(path, text)),
+    listFiles: ({ path }) => enqueue(() => folder.listFiles(path)),
+    listFolders: () => enqueue(folder.listFolders),
     freeBytes: () => folder.freeBytes(),
     networkId: readNetworkId,
     startDemo: () => demo.start(),

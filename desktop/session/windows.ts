@@ -4,7 +4,7 @@ import * as v from 'valibot'
 import type { WebSocket } from 'ws'
 import { describeError } from '../errors'
 import type { HostEvent, HostMessage, Welcome } from '../protocol'
-import { createTurns } from '../turns'
+import { createSerialQueue } from '../serial-queue'
 
 export type Windows = ReturnType<typeof createWindows>
 
@@ -35,7 +35,7 @@ const send = (socket: WebSocket, message: HostMessage) => socket.send(JSON.strin
 /** One window has the app at a time. The newest takes over, after the one before it has saved and stopped. */
 export function createWindows({ welcome, answer, onOpened, onGone }: Dependencies) {
   const runId = randomUUID()
-  const inTurn = createTurns()
+  const enqueue = createSerialQueue()
   let turn: Turn | null = null
 
   async function answerCall(socket: WebSocket, text: string) {
@@ -97,7 +97,7 @@ export function createWindows({ welcome, answer, onOpened, onGone }: Dependencie
     accept(socket: WebSocket, turnId: string | null) {
       socket.on('error', () => socket.terminate())
       if (turnId) resume(socket, turnId)
-      else inTurn(() => begin(socket)).catch(() => socket.terminate())
+      else enqueue(() => begin(socket)).catch(() => socket.terminate())
     },
     tell(event: HostEvent) {
       const isPassing = event.type === 'transfer' && event.event.type === 'progressed'

@@ -1,11 +1,19 @@
 import { createHash, randomUUID } from 'node:crypto'
-import { mkdir, readdir, readFile, rename, rm, stat, utimes, writeFile } from 'node:fs/promises'
+import { mkdir, readdir, readFile, rename, rm, stat, statfs, utimes, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
 export interface DiskCache {
   read(key: string): Promise<Buffer | null>
+  /** Rejects when it would eat into the reserve. */
   write(key: string, body: Buffer): Promise<void>
   remove(prefix: string): Promise<void>
+  clear(): Promise<void>
+}
+
+interface CacheLimits {
+  limitBytes: number
+  /** The free space that this cache leaves to saves and downloads. */
+  reserveBytes: number
 }
 
 const digest = (text: string) => createHash('sha256').update(text).digest('hex').slice(0, 24)
@@ -22,7 +30,7 @@ function unpack(file: Buffer): { key: string; body: Buffer } | null {
 }
 
 /** Files by key, within a size limit. What was used longest ago goes first. */
-export function createDiskCache(folder: string, limitBytes: number): DiskCache {
+export function createDiskCache(folder: string, { limitBytes, reserveBytes }: CacheLimits): DiskCache {
   const readEntry = (name: string) => readFile(join(folder, name)).then(unpack, () => null)
   const listNames = () => readdir(folder).catch(() => [])
   /** Oldest first. Measured at the first write, so that a start which only reads never lists the folder. */
@@ -75,16 +83,23 @@ export function createDiskCache(folder: string, limitBytes: number): DiskCache {
     async write(key, body) {
       const line = Buffer.from(`${Buffer.from(key).toString('base64')} ${body.length}\n`)
       const draft = randomUUID()
-      await mkdir(folder, { recursive: true })
       try {
+        await mkdir(folder, { recursive: true })
+        const { bavail, bsize } = await statfs(folder)
+        if (bavail * bsize - body.length < reserveBytes)
+          throw new Error('The disk is too full to cache more.')
         await writeFile(join(folder, draft), [line, body])
         await rename(join(folder, draft), join(folder, nameOf(key)))
       } catch (error) {
-        await drop(draft)
+        await drop(draft).catch(() => {})
         throw error
       }
       account(nameOf(key), line.length + body.length)
       trim().catch(() => {})
+    },
+
+    async clear() {
+      for (const name of await listNames()) await drop(name)
     },
 
     async remove(prefix) {

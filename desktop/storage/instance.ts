@@ -54,7 +54,11 @@ export async function claimDataDir(dataDir: string, port: number, token: string)
       await writeFile(file, JSON.stringify({ pid: process.pid, port, token }), { flag: 'wx', mode: 0o600 })
       return { release: () => rm(file, { force: true }) }
     } catch (error) {
-      if (codeOf(error) !== 'EEXIST') throw error
+      if (codeOf(error) !== 'EEXIST') {
+        // A full disk leaves an empty file.
+        if ((await readNote()) === '') await rm(file, { force: true })
+        throw error
+      }
     }
     const seen = await readNote()
     if (seen === '') await sleep(NOTE_WRITE_MS)

@@ -1,80 +1,82 @@
-import { constants, copyFile, open, readFile, stat } from 'node:fs/promises'
+import { readFile, rename } from 'node:fs/promises'
 import type { Storage } from '../../src/core/ports'
-import { nullIfMissing } from '../errors'
-import { createTurns } from '../turns'
-import { applyChanges, type Change, formatLine, formatLog, parseLog } from './log-format'
-import { writeWhole } from './write-whole'
+import { codeOf, nullIfMissing } from '../errors'
+import { createSerialQueue } from '../serial-queue'
+import { createLogFile } from './log-file'
+import { type Change, formatLog, formatSave, parseLog } from './log-format'
+import { recoverRows } from './recover-rows'
 
 const SLACK_BYTES = 256 * 1024
 
 export interface RowLog extends Storage {
-  /** Resolves once every save so far has been tried, and what was removed has left the file too. */
+  /** Resolves once every save so far has been tried, and what was removed has left the files too. */
   close(): Promise<void>
 }
 
-/** An append-only file: a save writes only its own rows, and the file is rewritten when it has doubled. */
-export async function openRowLog(file: string): Promise<RowLog> {
-  const text = await readFile(file, 'utf8').catch(nullIfMissing)
-  const { rows, state } = text === null ? { rows: new Map<string, string>(), state: 'new' } : parseLog(text)
-  const inTurn = createTurns()
-  let setAside: string | null = null
-  // Null while the file cannot be appended to, as after a failed save.
-  let sizeBytes = state === 'whole' ? (await stat(file)).size : null
+/** A bad sector is damage. Any other refusal to read says nothing about the content, and stands. */
+const readLog = (file: string) =>
+  readFile(file, 'utf8').catch((error) => (codeOf(error) === 'EIO' ? '' : nullIfMissing(error)))
+
+/** An append-only file and a copy of it: a save writes only its own rows, and both are rewritten when they have doubled. */
+export async function openRowLog(file: string, { wasUsedBefore = false } = {}): Promise<RowLog> {
+  const copyFile = `${file}.copy`
+  const [text, copyText] = await Promise.all([readLog(file), readLog(copyFile).catch(() => '')])
+  const parsed = parseLog(text)
+  const parsedCopy = copyText === text ? parsed : parseLog(copyText)
+  const { rows, damage } = recoverRows(parsed, parsedCopy, wasUsedBefore)
+  const main = createLogFile(file, parsed.state === 'whole' && !damage ? text : null)
+  const copy = createLogFile(copyFile, main.sizeBytes() !== null && copyText === text ? text : null)
+  const enqueue = createSerialQueue()
+  const setAside = damage && text ? `${file}.damaged-${new Date().toISOString().replaceAll(':', '-')}` : null
+  let unreported = { setAside, damage }
+  let pendingSetAside = setAside
+  let saveNumber = Math.max(parsed.saveNumber, parsedCopy.saveNumber)
   let holdsRemovedRows = false
   let compactAtBytes = SLACK_BYTES
   for (const [key, json] of rows) compactAtBytes += 2 * (key.length + json.length)
 
-  if (state === 'damaged') {
-    setAside = `${file}.damaged-${new Date().toISOString().replaceAll(':', '-')}`
-    await copyFile(file, setAside, constants.COPYFILE_EXCL)
-    await compact().catch(() => {})
-  }
-
-  async function compact(): Promise<number> {
-    const content = formatLog(rows)
-    await writeWhole(file, content)
+  async function compact() {
+    const content = formatLog(rows, saveNumber)
+    // The damaged file moves only once its successor is written: it may be the last home of these rows.
+    await main.replace(content, async () => {
+      if (pendingSetAside) await rename(file, pendingSetAside).catch(nullIfMissing)
+      pendingSetAside = null
+    })
     holdsRemovedRows = false
-    sizeBytes = Buffer.byteLength(content)
-    compactAtBytes = 2 * sizeBytes + SLACK_BYTES
-    return sizeBytes
-  }
-
-  async function append(line: string) {
-    const startBytes = sizeBytes ?? (await compact())
-    sizeBytes = null
-    const handle = await open(file, constants.O_WRONLY | constants.O_APPEND)
-    try {
-      await handle.appendFile(line)
-      await handle.datasync()
-      sizeBytes = startBytes + Buffer.byteLength(line)
-    } catch (error) {
-      await handle.truncate(startBytes)
-      sizeBytes = startBytes
-      throw error
-    } finally {
-      await handle.close()
-    }
+    compactAtBytes = 2 * Buffer.byteLength(content) + SLACK_BYTES
+    await copy.replace(content).catch(copy.distrust)
   }
 
   async function write(changes: Change[]) {
-    await append(formatLine(changes))
-    applyChanges(rows, changes)
-    holdsRemovedRows ||= changes.some(([, json]) => json === null)
-    if ((sizeBytes ?? 0) < compactAtBytes) return
-    // The save already stands, so a disk too full for the rewrite only puts the rewrite off.
-    await compact().catch(() => (compactAtBytes += SLACK_BYTES))
+    const line = formatSave(changes, saveNumber + 1)
+    if (!(await main.append(line, { isDurable: true }))) {
+      await compact()
+      if (!(await main.append(line, { isDurable: true }))) throw new Error(`${file} cannot be written to.`)
+    }
+    saveNumber++
+    for (const [key, json] of changes) {
+      if (json === null) rows.delete(key)
+      else rows.set(key, json)
+      holdsRemovedRows ||= json === null
+    }
+    // The save already stands, so a disk too full for the copy or the rewrite only puts those off.
+    const isCopied = await copy.append(line, { isDurable: false }).catch(() => false)
+    if (!isCopied) copy.distrust()
+    if (!isCopied || (main.sizeBytes() ?? 0) >= compactAtBytes) await compact().catch(() => {})
   }
 
+  if (damage || text === null) await compact().catch(() => {})
+
   return {
-    write: (changes) => inTurn(() => write(changes)),
+    write: (changes) => enqueue(() => write(changes)),
     close: () =>
-      inTurn(async () => {
-        if (holdsRemovedRows) await compact().catch(() => {})
+      enqueue(async () => {
+        if (holdsRemovedRows || copy.sizeBytes() === null) await compact().catch(() => {})
       }),
     load: () =>
-      inTurn(async () => {
-        const loaded = { entries: [...rows], setAside }
-        setAside = null
+      enqueue(async () => {
+        const loaded = { entries: [...rows], ...unreported }
+        unreported = { setAside: null, damage: undefined }
         return loaded
       }),
   }

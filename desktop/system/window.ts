@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs'
-import { mkdir, writeFile } from 'node:fs/promises'
-import { homedir } from 'node:os'
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises'
+import { homedir, tmpdir } from 'node:os'
 import { join, posix, win32 } from 'node:path'
 import { COMMAND } from '../product'
 import { browserCommand, launch } from './programs'
@@ -19,6 +19,7 @@ const WINDOWS = [
   'Google\\Chrome\\Application\\chrome.exe',
   'BraveSoftware\\Brave-Browser\\Application\\brave.exe',
 ]
+const PROFILE_TRIAL_BYTES = 256 * 1024
 /** Saved passwords belong in the keychain, not in this window's profile. */
 const PREFERENCES = { credentials_enable_service: false, translate: { enabled: false } }
 
@@ -41,15 +42,23 @@ export function browserCandidates(
   return LINUX.flatMap((name) => folders.map((folder) => posix.join(folder, name)))
 }
 
-async function profileFlags(browser: string, dataDir: string): Promise<string[]> {
-  // A snap may not use hidden folders, so its window shares the usual profile.
-  if (/chromium[^/]*$/.test(browser) && existsSync('/snap/bin/chromium')) return []
-  const profile = join(dataDir, 'window')
+/** A browser does not start on a profile that it cannot write to. */
+async function prepareProfile(profile: string): Promise<string[]> {
   await mkdir(join(profile, 'Default'), { recursive: true })
+  const trial = join(profile, 'trial')
+  await writeFile(trial, Buffer.alloc(PROFILE_TRIAL_BYTES)).finally(() => rm(trial, { force: true }))
   const preferences = join(profile, 'Default', 'Preferences')
   const isNew = !existsSync(preferences)
   if (isNew) await writeFile(preferences, JSON.stringify(PREFERENCES))
   return [`--user-data-dir=${profile}`, `--class=${COMMAND}`, ...(isNew ? ['--window-size=1200,820'] : [])]
+}
+
+async function profileFlags(browser: string, dataDir: string): Promise<string[]> {
+  // A snap may not use hidden folders, so its window shares the usual profile.
+  if (/chromium[^/]*$/.test(browser) && existsSync('/snap/bin/chromium')) return []
+  return prepareProfile(join(dataDir, 'window'))
+    .catch(async () => prepareProfile(await mkdtemp(join(tmpdir(), `${COMMAND}-window-`))))
+    .catch(() => [])
 }
 
 /** Opens the app in a window of its own, or else in the usual browser. Null when nothing could show it. */

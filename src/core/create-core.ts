@@ -58,6 +58,12 @@ export async function createCore(ports: Ports) {
     settings: base.settings,
     log,
     device: ports.device,
-    storage: { saveFailure: store.saveFailure, setAside: store.setAside, flush: store.flush },
+    storage: {
+      saveFailure: store.saveFailure,
+      damage: store.damage,
+      dismissDamage: store.dismissDamage,
+      setAside: store.setAside,
+      flush: store.flush,
+    },
   }
 }

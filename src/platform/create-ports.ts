@@ -11,12 +11,13 @@ import { systemClock } from './system-clock'
 
 export async function createPorts(): Promise<Ports> {
   const network = createNetwork()
+  const cache = createCache()
   const [device, audio] = await Promise.all([createDevice(), createAudio(systemClock)])
   return {
     clock: systemClock,
     device,
-    storage: createStorage(systemClock),
-    cache: createCache(),
+    storage: createStorage(systemClock, cache.clear),
+    cache,
     secrets,
     network,
     signInBrowser,

@@ -1,7 +1,18 @@
+/** `repaired` means that a second copy held everything. */
+export type StoreDamage = 'repaired' | 'partly-lost'
+
+interface LoadedStore {
+  entries: [key: string, json: string][]
+  damage?: StoreDamage
+  /** Where the damaged file was put, if there was one. */
+  setAside: string | null
+  /** Asks for a save at once: the adapter has a repair to finish, or doubts that it can write. */
+  needsSave?: boolean
+}
+
 /** What the user owns, as keys and JSON texts. */
 export interface Storage {
-  /** `setAside` names the place where a damaged store was kept, when one was found. */
-  load(): Promise<{ entries: [key: string, json: string][]; setAside: string | null }>
+  load(): Promise<LoadedStore>
   /** All or nothing, and durable once it resolves. Null deletes a key. Rejects when the save fails. */
   write(changes: [key: string, json: string | null][]): Promise<void>
 }

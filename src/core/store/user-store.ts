@@ -1,7 +1,7 @@
 import { atom, type ReadableAtom } from 'nanostores'
 import * as v from 'valibot'
 import type { Log } from '../log/log'
-import type { Storage } from '../ports'
+import type { Storage, StoreDamage } from '../ports'
 import type { Scheduler } from '../time/scheduler'
 import { createTable } from './create-table'
 import { createSaveQueue } from './save-queue'
@@ -28,6 +28,11 @@ export interface UserStore {
   /** Resolves, with whether it worked, once all changes so far have been written. */
   flush(): Promise<boolean>
   saveFailure: ReadableAtom<string | null>
+  /** What this start found wrong with the stored data. */
+  damage: ReadableAtom<StoreDamage | null>
+  dismissDamage(): void
+  /** The key and remains of each row that has ever been found unreadable. */
+  damagedTexts(): string[]
   /** Where unreadable data found at this start was kept. */
   setAside: ReadableAtom<string | null>
 }
@@ -37,13 +42,14 @@ export async function openUserStore(storage: Storage, scheduler: Scheduler, log:
   const unopened = new Map(loaded.entries)
   const saves = createSaveQueue(storage, scheduler, log)
   const setAside = atom(loaded.setAside)
+  const damage = atom(loaded.damage ?? null)
   const transactions = createTransactions()
   const removers: ((prefix: string) => void)[] = []
   const removedPrefixes: string[] = []
 
   const version = Number(unopened.get(FORMAT_KEY))
   if (version > FORMAT_VERSION) throw new StoreTooNewError(version)
-  if (version !== FORMAT_VERSION) saves.add(FORMAT_KEY, String(FORMAT_VERSION))
+  if (version !== FORMAT_VERSION || loaded.needsSave) saves.add(FORMAT_KEY, String(FORMAT_VERSION))
 
   function readRows<Row>(name: string, schema: v.GenericSchema<unknown, Row>) {
     const rows = new Map<string, Row>()
@@ -63,6 +69,8 @@ export async function openUserStore(storage: Storage, scheduler: Scheduler, log:
     while (unopened.has(copyKey)) copyKey += '+'
     saves.add(copyKey, JSON.stringify(json))
     saves.add(key, null)
+    unopened.set(copyKey, JSON.stringify(json))
+    damage.set('partly-lost')
     setAside.set(copyKey)
     log.note('store', `kept an unreadable row as ${copyKey}`)
   }
@@ -88,6 +96,10 @@ export async function openUserStore(storage: Storage, scheduler: Scheduler, log:
       }),
     flush: saves.flush,
     saveFailure: saves.failure,
+    damage,
+    dismissDamage: () => damage.set(null),
+    damagedTexts: () =>
+      [...unopened].filter(([key]) => key.startsWith('damaged:')).map((entry) => entry.join(' ')),
     setAside,
   }
 }

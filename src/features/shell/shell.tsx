@@ -54,8 +54,7 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
             <InShellContext value>
               <TabSlot style={styles.slot} />
             </InShellContext>
-            <StorageNotices />
-            <Toasts />
+            <Notices />
             <TabNote />
           </View>
         </View>
@@ -66,8 +65,14 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
   )
 }
 
-function Toasts() {
-  return useInShell() ? <ToastOutlet bottom={space.md} /> : null
+function Notices() {
+  if (!useInShell()) return null
+  return (
+    <>
+      <StorageNotices />
+      <ToastOutlet bottom={space.md} />
+    </>
+  )
 }
 
 function TabNote() {

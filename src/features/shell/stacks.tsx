@@ -3,6 +3,7 @@ import { useMemo } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { TARGET, ToastOutlet, space, useReducedMotion, useTheme } from '@/ui'
 import { ScreenCrash } from './failure-screens'
+import { StorageNotices } from './storage-notices'
 
 /** A covered screen keeps its state, and stops rendering until it is uncovered. */
 const SCREENS_ABOVE_TO_REST = 1
@@ -34,9 +35,15 @@ export function RootStack() {
           }}
         />
       </Stack>
+      <NoticesOutsideShell />
       <ToastsOutsideShell />
     </ThemeProvider>
   )
+}
+
+function NoticesOutsideShell() {
+  const { bottom } = useSafeAreaInsets()
+  return useInShell() ? null : <StorageNotices bottomInset={bottom} />
 }
 
 /** The shell has an outlet of its own, above its bars. Other screens have their controls at the bottom. */

@@ -1,34 +1,55 @@
-import { useState } from 'react'
+import { router } from 'expo-router'
+import { View } from 'react-native'
 import { useCore } from '@/bindings/core-context'
 import { useValue } from '@/bindings/use-value'
+import { saveProblemOf } from '@/core/store/save-problem'
 import { useTranslation } from '@/i18n'
-import { Banner } from '@/ui'
+import { Banner, useTheme } from '@/ui'
 
-export function StorageNotices() {
+export function StorageNotices({ bottomInset = 0 }: { bottomInset?: number }) {
+  const { storage } = useCore()
+  const { colors } = useTheme()
+  const cause = useValue(storage.saveFailure)
+  const damage = useValue(storage.damage)
+  if (cause === null && damage === null) return null
+  return (
+    <View style={{ backgroundColor: colors.ground, paddingBottom: bottomInset }}>
+      {cause !== null && <SaveFailure cause={cause} />}
+      <Damage />
+    </View>
+  )
+}
+
+function SaveFailure({ cause }: { cause: string }) {
+  const { t } = useTranslation('shell')
+  const { storage, accounts } = useCore()
+  const problem = saveProblemOf(cause)
+  const canFreeSpace = useValue(accounts.activeId) !== null && problem === 'full'
+  const freeSpace = { title: t('saveFailed.freeSpace'), onPress: () => router.navigate('/downloads') }
+  return (
+    <Banner
+      tone="error"
+      message={t('saveFailed.title')}
+      detail={t(`saveFailed.${problem}`, { cause })}
+      {...(canFreeSpace ? { action: freeSpace } : { onRetry: () => void storage.flush() })}
+    />
+  )
+}
+
+function Damage() {
   const { t } = useTranslation('shell')
   const { storage } = useCore()
-  const saveFailure = useValue(storage.saveFailure)
-  const setAside = useValue(storage.setAside)
-  const [seen, setSeen] = useState(false)
+  const damage = useValue(storage.damage)
+  const place = useValue(storage.setAside)
+  if (damage === null) return null
+  const outcome = t(`damaged.${damage}`)
   return (
-    <>
-      {saveFailure !== null && (
-        <Banner
-          tone="error"
-          message={t('saveFailed.title')}
-          detail={t('saveFailed.detail', { cause: saveFailure })}
-          onRetry={() => void storage.flush()}
-        />
-      )}
-      {setAside !== null && !seen && (
-        <Banner
-          tone="error"
-          icon="warning"
-          message={t('setAside.title')}
-          detail={t('setAside.detail', { place: setAside })}
-          onDismiss={() => setSeen(true)}
-        />
-      )}
-    </>
+    <Banner
+      tone="error"
+      icon="warning"
+      message={t('damaged.title')}
+      detail={place === null ? outcome : `${outcome} ${t('damaged.setAside', { place })}`}
+      onDismiss={storage.dismissDamage}
+    />
   )
 }

@@ -1,11 +1,18 @@
 export default {
   saveFailed: {
-    title: 'Änderungen ließen sich auf diesem Gerät nicht speichern',
-    detail: 'Sie bleiben erhalten, solange die App offen ist. Prüfe den freien Speicherplatz. ({{cause}})',
+    title: 'Änderungen konnten auf diesem Gerät nicht gespeichert werden',
+    full: 'Der Speicher ist voll. Downloads lassen sich weiter abspielen, und deine Änderungen werden gespeichert, sobald Platz frei ist und die App noch läuft.',
+    readOnly:
+      'Der Datenordner ist schreibgeschützt. Downloads lassen sich weiter abspielen, und deine Änderungen werden gespeichert, sobald er beschreibbar ist und die App noch läuft. ({{cause}})',
+    other: 'Sie bleiben erhalten, solange die App geöffnet ist. Prüfe, ob Speicher frei ist. ({{cause}})',
+    freeSpace: 'Platz schaffen',
   },
-  setAside: {
+  damaged: {
     title: 'Gespeicherte Daten waren beschädigt',
-    detail: 'Sie wurden als {{place}} beiseitegelegt. Synchronisierter Fortschritt kommt vom Server zurück.',
+    repaired: 'Alles wurde aus einer zweiten Kopie wiederhergestellt.',
+    'partly-lost':
+      'Was lesbar war, blieb erhalten, ebenso heruntergeladene Dateien. Synchronisierter Fortschritt kommt vom Server zurück.',
+    setAside: 'Die beschädigten Daten liegen unter {{place}}.',
   },
   tooNew: {
     title: 'Deine Daten stammen aus einer neueren Version',

@@ -1,11 +1,18 @@
 export default {
   saveFailed: {
     title: 'Changes could not be saved on this device',
-    detail: 'They are kept while the app stays open. Check that there is free space. ({{cause}})',
+    full: 'The disk is full. Downloads still play, and your changes are saved once there is space, if the app is still open.',
+    readOnly:
+      'The data folder is read-only. Downloads still play, and your changes are saved once it can be written to, if the app is still open. ({{cause}})',
+    other: 'They are kept while the app stays open. Check that there is free space. ({{cause}})',
+    freeSpace: 'Free up space',
   },
-  setAside: {
+  damaged: {
     title: 'Some stored data was damaged',
-    detail: 'It was set aside as {{place}}. Progress that had synced comes back from the server.',
+    repaired: 'Everything was restored from a second copy.',
+    'partly-lost':
+      'What could be read was kept, and so were downloaded files. Progress that had synced comes back from the server.',
+    setAside: 'The damaged data was set aside as {{place}}.',
   },
   tooNew: {
     title: 'Your data is from a newer version',

@@ -1,9 +1,13 @@
 import { Directory, Paths } from 'expo-file-system'
+import { Image } from 'expo-image'
 import type { SQLiteDatabase } from 'expo-sqlite'
 import type { Cache } from '@/core/ports'
 import { isDamage, openEntries } from './database'
 
-export function createCache(): Cache {
+/** The free space that the catalogue leaves to saves. */
+const RESERVE_BYTES = 20_000_000
+
+export function createCache(): Cache & { clear(): Promise<void> } {
   const folder = new Directory(Paths.cache, 'catalogue')
   let opening: Promise<SQLiteDatabase> | null = null
 
@@ -35,7 +39,17 @@ export function createCache(): Cache {
       return row?.value ?? null
     },
     async write(key, text) {
+      if (Paths.availableDiskSpace - text.length < RESERVE_BYTES)
+        throw new Error('The disk is too full to cache more.')
       await query((database) => database.runAsync('INSERT OR REPLACE INTO entries VALUES (?, ?)', key, text))
+    },
+    /** Deletes the files, covers included, since deleting rows needs space and frees none. */
+    async clear() {
+      const opened = opening
+      opening = null
+      await opened?.then((database) => database.closeAsync()).catch(() => {})
+      if (folder.exists) folder.delete()
+      await Image.clearDiskCache()
     },
     async remove(prefix) {
       await query((database) => database.runAsync('DELETE FROM entries WHERE instr(key, ?) = 1', prefix))
