@@ -12,9 +12,20 @@ declare module 'i18next' {
 const resources = { en, de }
 const languageOf = (tag: string) => tag.toLowerCase().split('-')[0] ?? ''
 
+/** A browser passes on what the system says, which may be `C`, `POSIX` or `en_US.UTF-8`, and Intl throws on those. */
+function toLanguageTags(deviceLocale: string): string[] {
+  const tag = deviceLocale.split(/[.@]/, 1).join('').replaceAll('_', '-')
+  try {
+    return /^posix$/i.test(tag) ? [] : Intl.getCanonicalLocales(tag)
+  } catch {
+    return []
+  }
+}
+
 /** Takes the device's locales, best first. `locale` is the one that numbers and dates follow. */
 export function createI18n(deviceLocales: readonly string[]) {
-  const spoken = deviceLocales.find((tag) => languageOf(tag) in resources)
+  const tags = deviceLocales.flatMap(toLanguageTags)
+  const spoken = tags.find((tag) => Object.keys(resources).includes(languageOf(tag)))
   const i18n = createInstance()
   // Hermes has no Intl.PluralRules. Given a bare language, i18next then uses one/other, which is
   // right for English and German. A language with other forms needs a polyfill.
@@ -26,5 +37,5 @@ export function createI18n(deviceLocales: readonly string[]) {
     initAsync: false,
     interpolation: { escapeValue: false },
   })
-  return { i18n, locale: spoken ?? deviceLocales[0] ?? 'en' }
+  return { i18n, locale: spoken ?? tags[0] ?? 'en' }
 }

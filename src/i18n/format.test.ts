@@ -44,3 +44,15 @@ test('how long ago goes from minutes to a date, and the future is now', () => {
     en.date(nowMs - 86_400_000 * 40),
   ])
 })
+
+test.each(['C', 'c', 'POSIX', 'C.UTF-8', 'en_US.UTF-8', 'en-US@posix', '', 'constructor'])(
+  'the system locale "%s" gives English numbers and dates',
+  (locale) => {
+    expect(formatFor(locale).number(1234)).toBe('1,234')
+    expect(formatFor(locale).day('2025-03-31')).toBe('Mar 31')
+  },
+)
+
+test('a German locale in the POSIX form is German', () => {
+  expect(formatFor('de_DE.UTF-8@euro').number(1234)).toBe('1.234')
+})

@@ -1,6 +1,7 @@
 export { Logo } from './brand/logo'
 export { Button } from './controls/button'
 export { Chip, ChipRow } from './controls/chip'
+export { ConfirmButton } from './controls/confirm-button'
 export { useDragToDismiss } from './controls/drag'
 export type { IconName } from './controls/glyphs'
 export { Icon } from './controls/icon'

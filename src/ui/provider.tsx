@@ -5,7 +5,8 @@ import { host } from './host'
 import { GutterContext, LayoutContext, useWindowLayout } from './layout/layout'
 import { ConfirmProvider } from './overlays/confirm-provider'
 import { ToastProvider } from './overlays/toast'
-import { SheetTurns } from './overlays/turns'
+import { SheetQueue } from './overlays/sheet-queue'
+import { DoubleTapGuard } from './taps/double-tap-guard'
 import { ReducedMotionContext, useSystemReducedMotion } from './theme/motion'
 import { themes } from './theme/palette'
 import { ThemeContext } from './theme/theme'
@@ -27,7 +28,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
           <ReducedMotionContext value={reducedMotion}>
             <ToastProvider>
               <ConfirmProvider>
-                <SheetTurns>{children}</SheetTurns>
+                <SheetQueue><DoubleTapGuard>{children}</DoubleTapGuard></SheetQueue>
               </ConfirmProvider>
             </ToastProvider>
           </ReducedMotionContext>

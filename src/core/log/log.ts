@@ -11,13 +11,15 @@ export interface Log {
 
 export const MAX_LINES = 500
 const MAX_LINE_LENGTH = 400
+/** An error may quote a server at any length, and redaction is not linear. */
+const MAX_CAUSE_LENGTH = 4_000
 
 export function createLog(clock: Clock): Log {
   const lines: { at: string; text: string; times: number }[] = []
   const secrets = new Set<string>()
   return {
     note(area, message, error) {
-      const cause = error === undefined ? '' : `: ${String(error)}`
+      const cause = error === undefined ? '' : `: ${String(error).slice(0, MAX_CAUSE_LENGTH)}`
       const clean = redact(`${area} ${message}${cause}`, secrets)
       const text = clean.replace(/\s+/g, ' ').slice(0, MAX_LINE_LENGTH)
       // An outage repeats a few lines for hours, which must not push out what led to it.

@@ -1,3 +1,5 @@
+import { trimEnd } from '../model/trim'
+
 export const SEARCH_LENGTH = { min: 2, max: 200 }
 
 export type Query =
@@ -53,6 +55,6 @@ export function feedKeyOf(feedUrl: string): string {
     .split('&')
     .filter((parameter) => parameter !== '' && !/^utm_/i.test(parameter))
     .sort()
-  const key = `${url.host.replace(/^www\./, '')}${url.pathname.replace(/\/+$/, '')}?${parameters.join('&')}`
+  const key = `${url.host.replace(/^www\./, '')}${trimEnd(url.pathname, /\//)}?${parameters.join('&')}`
   return (decoded(key) ?? key).toLowerCase()
 }

@@ -1,7 +1,7 @@
-import { useLocalSearchParams } from 'expo-router'
 import { useCore } from '@/bindings/core-context'
 import { AwaitingCopy, CopyProgress, LibraryBanner, NoLibrary } from '@/bindings/library-notices'
 import { useCatalogue, useListing } from '@/bindings/use-catalogue'
+import { useRouteParams } from '@/bindings/use-route-params'
 import { useSelected, useValue } from '@/bindings/use-value'
 import type { Catalogue } from '@/core/library/contract'
 import { NAMED_KINDS, type NamedKind } from '@/core/library/groups'
@@ -19,7 +19,7 @@ export function GroupScreen() {
     kind,
     name = '',
     id,
-  } = useLocalSearchParams<Partial<Record<'library' | 'kind' | 'name' | 'id', string>>>()
+  } = useRouteParams<Partial<Record<'library' | 'kind' | 'name' | 'id', string>>>()
   const accountId = useValue(accounts.activeId)
   const catalogue = useCatalogue(useSelected(libraries.selected, (selected) => library ?? selected?.id))
   const hasLibraries = useSelected(libraries.list, (list) => list.length > 0)

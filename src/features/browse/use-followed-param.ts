@@ -1,5 +1,6 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router'
+import { useNavigation } from 'expo-router'
 import { useEffect, useState } from 'react'
+import { useRouteParams } from '@/bindings/use-route-params'
 
 /**
  * A choice that a link can make. Later changes stay in the screen, since going through the router would draw
@@ -7,7 +8,7 @@ import { useEffect, useState } from 'react'
  */
 export function useFollowedParam<Value extends string>(name: string, values: readonly [Value, ...Value[]]) {
   const navigation = useNavigation<{ setParams(params: object): void }>()
-  const param = useLocalSearchParams()[name]
+  const param = useRouteParams()[name]
   const linked = values.find((value) => value === param)
   const [value, setValue] = useState(linked ?? values[0])
   if (linked && linked !== value) setValue(linked)

@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
+import { useRouteParams } from '@/bindings/use-route-params'
 import { useRow, useValue } from '@/bindings/use-value'
 import { useTranslation } from '@/i18n'
 import { EmptyState, Inset, List, Screen, space, Text } from '@/ui'
@@ -12,7 +12,7 @@ export function ChangesScreen() {
   const { accounts, sync } = useCore()
   const { t } = useTranslation('sync')
   const activeId = useValue(accounts.activeId)
-  const named = useLocalSearchParams<{ account?: string }>().account
+  const named = useRouteParams<{ account?: string }>().account
   const account = useRow(accounts.rows, named ?? activeId)
   const accountId = account?.id ?? ''
   const changes = useValue(sync.changes(accountId))

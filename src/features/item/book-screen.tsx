@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router'
+import { Redirect } from 'expo-router'
 import { memo, useEffect, useMemo } from 'react'
 import { ChapterList } from '@/bindings/chapter-list'
 import { ConnectionBanner } from '@/bindings/connection-banner'
@@ -7,6 +7,7 @@ import { useFailureText } from '@/bindings/failure-text'
 import { ItemCover, useCoverSource } from '@/bindings/item-cover'
 import { itemHref } from '@/bindings/links'
 import { useItemDetail, type ItemView } from '@/bindings/use-item-detail'
+import { useRouteParams } from '@/bindings/use-route-params'
 import { useValue } from '@/bindings/use-value'
 import type { ItemSummary } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
@@ -29,7 +30,7 @@ import { refusalOf } from './refusal'
 
 export function BookScreen() {
   const accountId = useValue(useCore().accounts.activeId)
-  const { itemId } = useLocalSearchParams<{ itemId: string }>()
+  const { itemId } = useRouteParams<{ itemId: string }>()
   return accountId === null ? null : <Book key={itemId} accountId={accountId} itemId={itemId} />
 }
 

@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router'
+import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
 import { DownloadAllButton } from '@/bindings/download-control'
+import { useRouteParams } from '@/bindings/use-route-params'
 import { useShownPlaylist } from '@/bindings/use-shown-playlist'
 import { useRow, useValue } from '@/bindings/use-value'
 import { entryKey, entryRef, type Playlist, type PlaylistEntry } from '@/core/model/playlist'
@@ -32,7 +33,7 @@ const PHONE_COVER_SIZE = 150
 export function PlaylistScreen() {
   const { accounts, playlists } = useCore()
   const { t } = useTranslation('playlists')
-  const { id } = useLocalSearchParams<{ id: string }>()
+  const { id } = useRouteParams<{ id: string }>()
   const accountId = useValue(accounts.activeId)
   const playlist = useRow(playlists.rows, accountId && playlistIdAt(accountId, id))
   const shown = useShownPlaylist()

@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useCore } from '@/bindings/core-context'
+import { useRouteParams } from '@/bindings/use-route-params'
 import { useTranslation } from '@/i18n'
 import { Inset, Screen, Text } from '@/ui'
 import { SavedHeaders } from './saved-headers'
@@ -10,7 +10,7 @@ import { WelcomeFrame } from './welcome-frame'
 export function AddServerScreen() {
   const { t } = useTranslation('servers')
   const { accounts } = useCore()
-  const params = useLocalSearchParams<{ account?: string }>()
+  const params = useRouteParams<{ account?: string }>()
   // Read once: a sign-in changes both, and the screen must not change shape as it leaves.
   const [account] = useState(() => accounts.rows.get(params.account ?? ''))
   const [isFirst] = useState(() => accounts.rows.all().length === 0)

@@ -1,6 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router'
+import { router } from 'expo-router'
 import { useCore } from '@/bindings/core-context'
 import { signInAgainHref, useConnectionStatus } from '@/bindings/use-account'
+import { useRouteParams } from '@/bindings/use-route-params'
 import { useRow } from '@/bindings/use-value'
 import type { Account } from '@/core/accounts/contract'
 import { useTranslation } from '@/i18n'
@@ -10,7 +11,7 @@ import { SavedHeaders } from './saved-headers'
 
 export function EditServerScreen() {
   const { t } = useTranslation('servers')
-  const { accountId } = useLocalSearchParams<{ accountId: string }>()
+  const { accountId } = useRouteParams<{ accountId: string }>()
   const account = useRow(useCore().accounts.rows, accountId)
   return (
     <Screen title={t('edit.title')} back narrow>

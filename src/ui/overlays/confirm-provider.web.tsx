@@ -1,6 +1,7 @@
-import { useCallback, useState, type ReactNode } from 'react'
+import { useCallback, useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from '@/i18n'
 import { Button } from '../controls/button'
+import { ConfirmButton } from '../controls/confirm-button'
 import { Inset } from '../layout/section'
 import { Text } from '../text/text'
 import { ConfirmContext, type Question } from './confirm'
@@ -8,10 +9,13 @@ import { Sheet } from './sheet'
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation()
-  const [waiting, setWaiting] = useState<(Question & { answer: (yes: boolean) => void })[]>([])
+  const [waiting, setWaiting] = useState<(Question & { id: number; answer: (yes: boolean) => void })[]>([])
+  const lastId = useRef(0)
   const ask = useCallback(
     (question: Question) =>
-      new Promise<boolean>((answer) => setWaiting((others) => [...others, { ...question, answer }])),
+      new Promise<boolean>((answer) => {
+const id = ++lastId.current
+setWaiting((others) => [...others, { ...question, id, answer }])}),
     [],
   )
   const [question] = waiting
@@ -26,6 +30,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
       {children}
       {question && (
         <Sheet
+          key={question.id}
           open
           title={question.title}
           onClose={() => reply(false)}
@@ -36,7 +41,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
                 title={question.cancel ?? t('cancel')}
                 onPress={() => reply(false)}
               />
-              <Button
+              <ConfirmButton
                 variant={question.danger ? 'danger' : 'primary'}
                 title={question.confirm}
                 onPress={() => reply(true)}

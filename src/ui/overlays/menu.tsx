@@ -4,7 +4,7 @@ import { Icon } from '../controls/icon'
 import { List } from '../lists/list'
 import { Row } from '../lists/row'
 import { Sheet, type SheetProps } from './sheet'
-import { LEAVING_MS } from './turns'
+import { LEAVING_MS } from './sheet-queue'
 
 type Shared = Pick<SheetProps, 'open' | 'onClose' | 'title'>
 

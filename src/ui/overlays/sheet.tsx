@@ -1,16 +1,18 @@
-import type { ReactNode } from 'react'
+import { useLayoutEffect, type ReactNode } from 'react'
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from '@/i18n'
 import { IconButton } from '../controls/icon-button'
 import { GutterContext, useLayout } from '../layout/layout'
+import { DoubleTapGuard } from '../taps/double-tap-guard'
+import { blockSecondTap } from '../taps/last-touch'
 import { Text } from '../text/text'
 import { useEntrance } from '../theme/motion'
 import { themes } from '../theme/palette'
 import { ThemeContext, makeStyles, useTheme } from '../theme/theme'
 import { RAISED, radius, space } from '../theme/tokens'
 import { useDragToDismiss } from '../controls/drag'
-import { InTurn, SheetTurns } from './turns'
+import { QueuedSheet, SheetQueue } from './sheet-queue'
 
 export interface SheetProps {
   open: boolean
@@ -60,9 +62,15 @@ const useStyles = makeStyles(({ colors }) => ({
 /** A bottom sheet on a phone and a dialog on a wide screen. Closed, it draws nothing. */
 export function Sheet(props: SheetProps) {
   const { dark } = useTheme()
+  // Opening and closing both put something new under the finger.
+  useLayoutEffect(() => {
+    if (!props.open) return
+    blockSecondTap()
+    return blockSecondTap
+  }, [props.open])
   if (!props.open) return null
   return (
-    <InTurn>
+    <QueuedSheet>
       <Modal
         transparent
         statusBarTranslucent
@@ -73,13 +81,13 @@ export function Sheet(props: SheetProps) {
       >
         <ThemeContext value={themes[dark ? 'dark' : 'light']}>
           <GutterContext value={space.xl}>
-            <SheetTurns>
-              <Panel {...props} />
-            </SheetTurns>
+            <SheetQueue>
+              <DoubleTapGuard><Panel {...props} /></DoubleTapGuard>
+            </SheetQueue>
           </GutterContext>
         </ThemeContext>
       </Modal>
-    </InTurn>
+    </QueuedSheet>
   )
 }
 

@@ -31,7 +31,9 @@ interface Scope {
 
 const HIDDEN = /^(script|style|head|title|template|iframe|object|svg|math|noscript|select|textarea)$/
 const BLOCK = /^(p|div|section|article|h[1-6]|ul|ol|li|dl|dt|dd|blockquote|pre|tr|hr|figure)$/
-const ADDRESS_OR_TIME = /https?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]']|[\d:]*\d:\d+/gi
+// Each run is taken whole and judged afterwards, so that no match can fail late and start over.
+const ADDRESS_OR_TIME = /https?:\/\/[^\s<>"]*|\d[\d:]*/gi
+const CLOSING_PUNCTUATION = /[.,;:!?)\]']/
 const TIME = /^(\d{1,2}:[0-5]\d|\d{1,3}):[0-5]\d$/
 
 function enter(scope: Scope, tag: string, href: string | undefined): Scope {
@@ -54,7 +56,10 @@ function linkify(text: string, marks: Marks): Span[] {
   if (marks.href) return [{ ...marks, text }]
   const spans: Span[] = []
   let from = 0
-  for (const { 0: found, index } of text.matchAll(ADDRESS_OR_TIME)) {
+  for (const { 0: run, index } of text.matchAll(ADDRESS_OR_TIME)) {
+    let length = run.length
+    while (CLOSING_PUNCTUATION.test(run.charAt(length - 1))) length--
+    const found = run.slice(0, length)
     const href = safeLink(found)
     if (!href && !TIME.test(found)) continue
     const target = href

@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router'
 import { useCallback, useMemo, useState } from 'react'
 import { ConnectionBanner } from '@/bindings/connection-banner'
 import { useCore } from '@/bindings/core-context'
 import { useItemDetail } from '@/bindings/use-item-detail'
+import { useRouteParams } from '@/bindings/use-route-params'
 import { useValue } from '@/bindings/use-value'
 import type { ItemDetail } from '@/core/model/item'
 import type { ItemRef } from '@/core/model/refs'
@@ -15,7 +15,7 @@ import { useOutcome } from './use-outcome'
 
 export function FetchScreen() {
   const accountId = useValue(useCore().accounts.activeId)
-  const { itemId } = useLocalSearchParams<{ itemId: string }>()
+  const { itemId } = useRouteParams<{ itemId: string }>()
   return accountId === null ? null : <Fetching key={itemId} accountId={accountId} itemId={itemId} />
 }
 

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router'
+import { router } from 'expo-router'
 import { View } from 'react-native'
 import { ChapterList } from '@/bindings/chapter-list'
 import { ConnectionBanner } from '@/bindings/connection-banner'
@@ -10,6 +10,7 @@ import { PlayControl } from '@/bindings/play-control'
 import { ProgressLine } from '@/bindings/progress-line'
 import { ResumeOffer } from '@/bindings/resume-offer'
 import { useEpisode } from '@/bindings/use-episode'
+import { useRouteParams } from '@/bindings/use-route-params'
 import { useValue } from '@/bindings/use-value'
 import type { PlayableRef } from '@/core/model/refs'
 import type { ShowEpisode } from '@/core/model/playable'
@@ -39,7 +40,7 @@ import { useMarkActions } from './use-mark-actions'
 
 export function EpisodeScreen() {
   const accountId = useValue(useCore().accounts.activeId)
-  const { itemId, episodeId } = useLocalSearchParams<{ itemId: string; episodeId: string }>()
+  const { itemId, episodeId } = useRouteParams<{ itemId: string; episodeId: string }>()
   return accountId === null ? null : <Lookup key={episodeId} episodeRef={{ accountId, itemId, episodeId }} />
 }
 

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router'
+import { Redirect } from 'expo-router'
 import { memo, useCallback, useMemo, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { ConnectionBanner } from '@/bindings/connection-banner'
@@ -8,6 +8,7 @@ import { itemHref } from '@/bindings/links'
 import { PlayControl } from '@/bindings/play-control'
 import { useActiveAccount } from '@/bindings/use-account'
 import { useItemDetail, type ItemView } from '@/bindings/use-item-detail'
+import { useRouteParams } from '@/bindings/use-route-params'
 import { useValue } from '@/bindings/use-value'
 import type { Episode, ItemSummary } from '@/core/model/item'
 import type { ItemRef } from '@/core/model/refs'
@@ -29,7 +30,7 @@ const idOf = ({ id }: Episode) => id
 
 export function ShowScreen() {
   const accountId = useValue(useCore().accounts.activeId)
-  const { itemId } = useLocalSearchParams<{ itemId: string }>()
+  const { itemId } = useRouteParams<{ itemId: string }>()
   return accountId === null ? null : <Show key={itemId} accountId={accountId} itemId={itemId} />
 }
 

@@ -3,7 +3,7 @@ import { Platform } from 'react-native'
 
 export const LEAVING_MS = 60
 
-function createTurns() {
+function createQueue() {
   const waiting = new Set<() => void>()
   let holder: (() => void) | undefined
 
@@ -22,16 +22,16 @@ function createTurns() {
   }
 }
 
-const TurnsContext = createContext<ReturnType<typeof createTurns> | null>(null)
+const QueueContext = createContext<ReturnType<typeof createQueue> | null>(null)
 
 /** iOS shows one sheet over a view, and drops for good any that comes before the last has left. So they queue. */
-export function SheetTurns({ children }: { children: ReactNode }) {
-  const [join] = useState(() => (Platform.OS === 'ios' ? createTurns() : null))
-  return <TurnsContext value={join}>{children}</TurnsContext>
+export function SheetQueue({ children }: { children: ReactNode }) {
+  const [join] = useState(() => (Platform.OS === 'ios' ? createQueue() : null))
+  return <QueueContext value={join}>{children}</QueueContext>
 }
 
-export function InTurn({ children }: { children: ReactNode }) {
-  const join = useContext(TurnsContext)
+export function QueuedSheet({ children }: { children: ReactNode }) {
+  const join = useContext(QueueContext)
   const [begun, setBegun] = useState(join === null)
   useLayoutEffect(() => join?.(() => setBegun(true)), [join])
   return begun ? children : null

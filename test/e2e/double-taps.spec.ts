@@ -1,0 +1,30 @@
+import { expect, test } from './support'
+
+const book = { id: 'tide', title: 'Tide', durationSec: 60 }
+
+test.use({ viewport: { width: 390, height: 844 }, serverOptions: { library: { books: [book] } } })
+
+test('a double tap neither answers a question nor falls through its closing sheet', async ({ app, page }) => {
+  await app.signIn()
+  await app.open('/servers')
+  await page.clock.install()
+  await page.getByRole('button', { name: /^Edit/ }).click()
+  const remove = page.getByRole('button', { name: /^Remove/ })
+  await remove.scrollIntoViewIfNeeded()
+  await page.clock.pauseAt(Date.now() + 600_000)
+
+  await remove.dblclick()
+  const question = page.getByRole('dialog')
+  const accept = question.getByRole('button', { name: /^Remove/ })
+  await expect(accept).toBeDisabled()
+  await page.clock.runFor(1_000)
+  await expect(accept).toBeEnabled()
+
+  const { x, y } = await question.getByRole('button', { name: 'Cancel' }).boundingBox()
+  await page.mouse.click(x + 10, y + 10)
+  await expect(question).toBeHidden()
+  const under = () => page.evaluate(([x, y]) => document.elementFromPoint(x, y).dataset.testid, [x + 10, y + 10])
+  expect(await under()).toBe('second-tap-cover')
+  await page.clock.runFor(1_000)
+  await expect.poll(under).not.toBe('second-tap-cover')
+})
