@@ -28,7 +28,9 @@ export function UiProvider({ children }: { children: ReactNode }) {
           <ReducedMotionContext value={reducedMotion}>
             <ToastProvider>
               <ConfirmProvider>
-                <SheetQueue><DoubleTapGuard>{children}</DoubleTapGuard></SheetQueue>
+                <SheetQueue>
+                  <DoubleTapGuard>{children}</DoubleTapGuard>
+                </SheetQueue>
               </ConfirmProvider>
             </ToastProvider>
           </ReducedMotionContext>

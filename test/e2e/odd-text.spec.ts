@@ -5,7 +5,11 @@ const book = { id: 'tide', title: 'Tide', durationSec: 60, series: [{ name: SERI
 
 test.use({ serverOptions: { library: { books: [book] } } })
 
-test('under the locale C, a series with a percent sign in its name opens, also after a reload', async ({ app, page, server }) => {
+test('under the locale C, a series with a percent sign in its name opens, also after a reload', async ({
+  app,
+  page,
+  server,
+}) => {
   await page.addInitScript(() => {
     Object.defineProperties(navigator, { language: { value: 'c' }, languages: { value: ['c'] } })
   })

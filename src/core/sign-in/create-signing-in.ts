@@ -1,4 +1,5 @@
 import type { SavedAccounts } from '../accounts/create-accounts'
+import { findLostAccountId } from '../accounts/lost-account'
 import { createHttp } from '../api/http'
 import { checkAddress } from '../connection/check-address'
 import { headerSummary } from '../connection/custom-headers'
@@ -60,7 +61,12 @@ export function createSigningIn(base: Foundation, { accounts, connectionFor }: S
 
   async function saveOrAsk(accepted: Accepted): Promise<SignInResult> {
     const match = matchAccount(accepted, accounts.rows.all())
-    if (match.kind === 'new') return save(accepted, ports.device.newId())
+    if (match.kind === 'new') {
+      const id = ports.device.newId()
+      const others = accounts.rows.all()
+      const row = accountAfter(accepted, { id, nowMs: ports.clock.nowMs(), others })
+      return save(accepted, findLostAccountId(store, others, row) ?? id)
+    }
     const { saved } = match
     if (match.kind === 'same') return save(accepted, saved.id, saved)
     if (match.kind === 'replaces') return save(accepted, ports.device.newId(), saved)

@@ -33,6 +33,8 @@ export interface UserStore {
   dismissDamage(): void
   /** The key and remains of each row that has ever been found unreadable. */
   damagedTexts(): string[]
+  /** The accounts that had rows at this start, and have not been removed since. */
+  loadedAccountIds(): string[]
   /** Where unreadable data found at this start was kept. */
   setAside: ReadableAtom<string | null>
 }
@@ -100,6 +102,12 @@ export async function openUserStore(storage: Storage, scheduler: Scheduler, log:
     dismissDamage: () => damage.set(null),
     damagedTexts: () =>
       [...unopened].filter(([key]) => key.startsWith('damaged:')).map((entry) => entry.join(' ')),
+    loadedAccountIds() {
+      const prefixes = new Set(loaded.entries.flatMap(([key]) => /^[^:]+:([^/]+\/)/.exec(key)?.[1] ?? []))
+      return [...prefixes]
+        .filter((prefix) => !removedPrefixes.includes(prefix))
+        .map((prefix) => prefix.slice(0, -1))
+    },
     setAside,
   }
 }

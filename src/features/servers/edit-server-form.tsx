@@ -4,7 +4,7 @@ import { MAX_LABEL_LENGTH } from '@/core/model/account'
 import type { Account, CustomHeader } from '@/core/accounts/contract'
 import type { EditResult } from '@/core/sign-in/contract'
 import { useTranslation } from '@/i18n'
-import { Button, Inset, TextField, goBack, useToast } from '@/ui'
+import { Button, ConfirmButton, Inset, TextField, goBack, useToast } from '@/ui'
 import { HeaderFields } from './header-fields'
 import { ProblemNotice } from './problem-notice'
 import { useChanges } from './use-changes'
@@ -88,11 +88,15 @@ export function EditServerForm({ account, headers }: { account: Account; headers
         detail={isFallback ? t('plainHttp.fallback', { address: problem.address }) : unreachableDetail}
         onUseAddress={(address) => failed && change({ [failed.field]: address })}
       />
-      <Button
-        title={consent ? t('edit.saveAnyway') : t('save', { ns: 'common' })}
-        busy={result?.outcome === 'busy'}
-        onPress={() => void save(consent ?? {})}
-      />
+      {consent ? (
+        <ConfirmButton title={t('edit.saveAnyway')} onPress={() => void save(consent)} />
+      ) : (
+        <Button
+          title={t('save', { ns: 'common' })}
+          busy={result?.outcome === 'busy'}
+          onPress={() => void save()}
+        />
+      )}
     </Inset>
   )
 }

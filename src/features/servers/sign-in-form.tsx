@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useCore } from '@/bindings/core-context'
 import type { Account, CustomHeader } from '@/core/accounts/contract'
 import { useTranslation } from '@/i18n'
-import { Button, SwitchRow, Text, space } from '@/ui'
+import { Button, ConfirmButton, SwitchRow, Text, space } from '@/ui'
 import { AlreadySavedOffer } from './already-saved-offer'
 import { HeaderFields } from './header-fields'
 import { KeychainNotice } from './keychain-notice'
@@ -72,7 +72,8 @@ export function SignInForm({ account, headers }: { account: Account | undefined;
 function SignInButtons({ form }: { form: SignIn }) {
   const { t } = useTranslation('servers')
   if (form.alreadySaved) return <AlreadySavedOffer saved={form.alreadySaved} onAnswer={form.answer} />
-  if (isHttpWarning(form.problem)) return <Button title={t('connectAnyway')} onPress={form.acceptHttp} />
+  if (isHttpWarning(form.problem))
+    return <ConfirmButton title={t('connectAnyway')} onPress={form.acceptHttp} />
 
   const showsOpenId = form.offersOpenId && !form.values.usesApiKey
   const showsConnect = form.offersPassword || !showsOpenId

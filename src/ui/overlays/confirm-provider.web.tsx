@@ -14,8 +14,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   const ask = useCallback(
     (question: Question) =>
       new Promise<boolean>((answer) => {
-const id = ++lastId.current
-setWaiting((others) => [...others, { ...question, id, answer }])}),
+        const id = ++lastId.current
+        setWaiting((others) => [...others, { ...question, id, answer }])
+      }),
     [],
   )
   const [question] = waiting

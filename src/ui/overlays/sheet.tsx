@@ -82,7 +82,9 @@ export function Sheet(props: SheetProps) {
         <ThemeContext value={themes[dark ? 'dark' : 'light']}>
           <GutterContext value={space.xl}>
             <SheetQueue>
-              <DoubleTapGuard><Panel {...props} /></DoubleTapGuard>
+              <DoubleTapGuard>
+                <Panel {...props} />
+              </DoubleTapGuard>
             </SheetQueue>
           </GutterContext>
         </ThemeContext>

@@ -39,6 +39,14 @@ function Cover() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  clip: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  clip: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   cover: { position: 'absolute', width: 2 * REACH_DP, height: 2 * REACH_DP },
 })

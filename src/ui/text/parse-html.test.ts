@@ -58,8 +58,11 @@ test.each([
   expect(spans(html).length).toBeLessThanOrEqual(LIMITS.spans)
 })
 
-test.each([':', '1', '1:', '.', 'http://'])('a long run of "%s" stays whole, and the time after it is found', (unit) => {
-  const text = `${unit.repeat(Math.floor(99_000 / unit.length))} see 12:34.`
-  expect(paragraphs(text)).toEqual([text])
-  expect(spans(text).filter((span) => span.timestampSec)).toEqual([{ text: '12:34', timestampSec: 754 }])
-})
+test.each([':', '1', '1:', '.', 'http://'])(
+  'a long run of "%s" stays whole, and the time after it is found',
+  (unit) => {
+    const text = `${unit.repeat(Math.floor(99_000 / unit.length))} see 12:34.`
+    expect(paragraphs(text)).toEqual([text])
+    expect(spans(text).filter((span) => span.timestampSec)).toEqual([{ text: '12:34', timestampSec: 754 }])
+  },
+)
