@@ -44,7 +44,7 @@ test('Acceptance 9, Episode download: only that episode is complete', async () =
   expect(downloads.rows.all()).toMatchObject([{ title: 'e2', byline: 'Show', state: 'complete' }])
   expect(fileRequests()).toHaveLength(1)
   expect(downloads.local(device.ref('show', 'e1'))).toBeNull()
-  expect(downloads.kept(device.ref('show')).episodes.map(({ id }) => id)).toEqual(['e2'])
+  expect(downloads.savedDetails(device.ref('show')).episodes.map(({ id }) => id)).toEqual(['e2'])
 })
 
 test('reconnecting keeps what was heard offline, even when the library refreshes first', async () => {
@@ -104,7 +104,7 @@ test('a book finished offline is finished on the server, dated when it happened'
 test('a download takes new chapters without fetching the audio again', async () => {
   const { world, control, device, download, fileRequests } = await setUp()
   await download('moor')
-  expect(device.core.downloads.kept(device.ref('moor')).chapters).toEqual([])
+  expect(device.core.downloads.savedDetails(device.ref('moor')).chapters).toEqual([])
   control.editBook('moor', { chapters: 5, description: 'Peat.' })
   await device.restart()
   await world.wait(10)
@@ -114,7 +114,7 @@ test('a download takes new chapters without fetching the audio again', async () 
   await device.restart()
   await world.until(device.core.player.play(device.ref('moor')))
   expect(device.core.player.state.get().playable.chapters).toHaveLength(5)
-  const kept = device.core.downloads.kept(device.ref('moor'))
+  const kept = device.core.downloads.savedDetails(device.ref('moor'))
   expect([kept.chapters.length, kept.descriptionHtml]).toEqual([5, 'Peat.'])
   expect(fileRequests()).toHaveLength(10)
 })

@@ -21,4 +21,4 @@ export const coverPath = (itemId: string, version: number, widthPx: number, form
   `${itemPath(itemId, 'cover')}?width=${widthPx}&format=${format}&ts=${version}`
 
 /** JPEG, because the lock screen shows it too. */
-export const keptCoverPath = (itemId: string, version: number) => coverPath(itemId, version, 800, 'jpeg')
+export const savedCoverPath = (itemId: string, version: number) => coverPath(itemId, version, 800, 'jpeg')

@@ -104,7 +104,7 @@ export interface Downloads {
   /** The same for all downloads. */
   verifyAll(): Promise<void>
   /** The details saved with an item's downloads; a show holds only its downloaded episodes. */
-  kept(ref: ItemRef): ItemDetail | null
+  savedDetails(ref: ItemRef): ItemDetail | null
   /** The cover saved with an item's downloads. */
   cover(ref: ItemRef): MediaSource | null
   /** Brings the saved details and covers of an account up to date. Never rejects. */

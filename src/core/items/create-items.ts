@@ -9,7 +9,7 @@ import type { EpisodeIndex } from '../podcasts/episode-index'
 interface Sources {
   libraries: Pick<Libraries, 'summary' | 'details' | 'catalogues'>
   home: { summary(ref: ItemRef): ItemSummary | undefined }
-  downloads: Pick<Downloads, 'kept' | 'rows'>
+  downloads: Pick<Downloads, 'savedDetails' | 'rows'>
   episodes: Pick<EpisodeIndex, 'known' | 'changes'>
 }
 
@@ -23,7 +23,7 @@ export type Items = ReturnType<typeof createItems>
 /** The one answer to "what is this item?", from what is in memory. Nothing here calls the server. */
 export function createItems({ libraries, home, downloads, episodes }: Sources) {
   const { details } = libraries
-  const detail = (ref: ItemRef) => details.inMemory(ref) ?? downloads.kept(ref)
+  const detail = (ref: ItemRef) => details.inMemory(ref) ?? downloads.savedDetails(ref)
 
   /** The library's copy comes first: it follows every edit, where details are as old as the last look. */
   const summary = (ref: ItemRef): ItemSummary | undefined =>

@@ -17,7 +17,7 @@ const CACHE_NAME = 'episodes'
 interface Services {
   accounts: Pick<Accounts, 'rows' | 'connection'>
   libraries: Pick<Libraries, 'details' | 'summary'>
-  downloads: Pick<Downloads, 'kept'>
+  downloads: Pick<Downloads, 'savedDetails'>
 }
 
 export type EpisodeIndex = ReturnType<typeof createEpisodeIndex>
@@ -114,7 +114,7 @@ export function createEpisodeIndex(base: Foundation, { accounts, libraries, down
       const found =
         known(ref) ??
         pick(details.state(ref).get().item, ref) ??
-        pick(downloads.kept(ref), ref) ??
+        pick(downloads.savedDetails(ref), ref) ??
         (await fetchAlone(ref))
       if (found) await remember(ref.accountId, [found])
       return found

@@ -31,7 +31,7 @@ export function createIdentityLearner(
     const episode = ref.episodeId
       ? (episodeIn(show, ref.episodeId) ??
         episodes.known(ref)?.episode ??
-        episodeIn(downloads.kept(ref), ref.episodeId))
+        episodeIn(downloads.savedDetails(ref), ref.episodeId))
       : null
     if (item && episode !== undefined) {
       // The server may empty an item whose files are missing.

@@ -1,4 +1,4 @@
-import { keptCoverPath } from '../../api/paths'
+import { savedCoverPath } from '../../api/paths'
 import { itemKeyOf, type ItemRef } from '../../model/refs'
 import type { DownloadContext } from '../context'
 import { looksLikeMedia } from '../disk/content'
@@ -23,7 +23,7 @@ export function createCovers({ ports: { files, device }, tables, transfers, log 
   async function fetchCover(ref: ItemRef, version: number) {
     const folder = device.newId()
     const path = pathIn(folder)
-    const sourcePath = keptCoverPath(ref.itemId, version)
+    const sourcePath = savedCoverPath(ref.itemId, version)
     arriving.add(folder)
     try {
       const transfer = { path, routeId: ref.accountId, sourcePath, allowCellular: true }

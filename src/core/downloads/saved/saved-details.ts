@@ -9,7 +9,7 @@ export function createSavedDetails({ ports, tables }: DownloadContext) {
 
   return {
     /** The same object for as long as nothing in it changes. */
-    kept(ref: ItemRef): ItemDetail | null {
+    savedDetails(ref: ItemRef): ItemDetail | null {
       const complete = tables.ofItem(ref).filter(({ state }) => state === 'complete')
       const items = complete.flatMap((row) => tables.manifests.get(keyOf(row.ref))?.item ?? [])
       const newest = items[items.length - 1]

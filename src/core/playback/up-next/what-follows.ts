@@ -14,7 +14,7 @@ export async function sequelOf(
     return book ? { ...ended, itemId: book.id } : undefined
   }
   const online = accounts.connection(ended.accountId).status.get() === 'online'
-  const show = online ? await libraries.details.get(ended) : downloads.kept(ended)
+  const show = online ? await libraries.details.get(ended) : downloads.savedDetails(ended)
   const episodes = inShowOrder(show?.episodes ?? [], shows.of(ended).order)
   const endedIndex = episodes.findIndex(({ id }) => id === ended.episodeId)
   return episodes
