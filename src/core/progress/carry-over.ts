@@ -2,17 +2,9 @@ import { placeLossId } from '../model/loss'
 import { statusOf } from '../model/progress'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
+import type { ProgressCarrier } from './contract'
 import type { ProgressTables } from './progress-tables'
 import { blankRow, sentAgain, type ProgressRow } from './progress-row'
-
-export interface ProgressCarrier {
-  /** Moves the place, mark, history and unsent listening time. A newer place in `to` stands. */
-  carryOver(from: PlayableRef, to: PlayableRef, durationSec: number): void
-  /** Whether the server's record went with its item, so that the place is on this device alone. */
-  isOnlyHere(ref: PlayableRef): boolean
-  /** Sends such a place, dated as it was. */
-  sendAgain(ref: PlayableRef): void
-}
 
 const isStarted = (row: ProgressRow) => statusOf(row) !== 'not-started'
 

@@ -3,7 +3,6 @@ import type { Progress } from '../model/progress'
 import type { PlayableRef } from '../model/refs'
 import type { Unsubscribe } from '../model/signal'
 import type { Rows } from '../store/table'
-import type { ProgressCarrier } from './carry-over'
 
 export const HISTORY_KINDS = [
   'paused',
@@ -59,6 +58,15 @@ export interface Recorder {
   resized(durationSec: number): void
   /** The listener took back what was done since the snapshot. */
   restored(snapshot: ProgressSnapshot): void
+}
+
+export interface ProgressCarrier {
+  /** Moves the place, mark, history and unsent listening time. A newer place in `to` stands. */
+  carryOver(from: PlayableRef, to: PlayableRef, durationSec: number): void
+  /** Whether the server's record went with its item, so that the place is on this device alone. */
+  isOnlyHere(ref: PlayableRef): boolean
+  /** Sends such a place, dated as it was. */
+  sendAgain(ref: PlayableRef): void
 }
 
 /** The only writer of positions and listening time. */
