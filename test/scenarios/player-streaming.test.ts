@@ -215,3 +215,22 @@ test('a finished download takes over mid-stream, and the stream does when it is 
   expect([heard().phase, heard().source.uri.startsWith('http')]).toEqual(['playing', true])
   expect(heard().positionSec).toBeCloseTo(heard().playedSec, 0)
 })
+
+test('a plain-http stream loses its token on another network, and goes on once the server is known again', async () => {
+  const { device, until, signIn, addAddress, play, wait, heard, phase } = await createListener()
+  const leaveHome = addAddress('http://192.168.1.5')
+  await until(device.core.accounts.remove(device.ref('long').accountId))
+  await signIn(device, undefined, 'http://192.168.1.5')
+  await wait(10)
+  await play('long', 10)
+  device.setLocked(true)
+  leaveHome()
+  device.setNetwork('cafe')
+  await wait(10)
+  expect([phase(), heard().source.headers]).toEqual(['waiting', {}])
+
+  addAddress('http://192.168.1.5')
+  device.setNetwork('home')
+  await wait(20)
+  expect([phase(), device.core.player.positionSec.get()]).toEqual(['playing', expect.closeTo(28, -1)])
+})

@@ -64,7 +64,7 @@ export function createEffectRunner(
     switch (effect.type) {
       case 'load-audio':
         audio.setRate(effect.speed)
-        return audio.load(effect.cue, effect.sources, effect.from, true)
+        return audio.load(effect.cue, effect.sources, effect.from, effect.playing)
       case 'seek-audio':
         return audio.seek(effect.cue, effect.to)
       case 'set-rate':

@@ -36,6 +36,8 @@ export type PlaybackEvent =
   | { type: 'progress-changed'; before: Progress | undefined }
   | { type: 'engine-reported'; report: Exclude<AudioEvent, { type: 'command' }> }
   | { type: 'sources-opened'; sources: AudioSource[] }
+  /** The engine holds a token for a plain-http address, where a stranger may answer on this network. */
+  | { type: 'network-changed'; harmless: AudioSource[] }
   | { type: 'sources-unavailable'; cause: PlaybackFailure; mayPass: boolean }
   | { type: 'sources-checked' | 'route-changed' | 'server-returned' | 'silence-lasted' }
 
@@ -62,7 +64,14 @@ export type Notice =
   | { type: 'ended'; ref: PlayableRef }
 
 type EngineEffect =
-  | { type: 'load-audio'; cue: number; sources: AudioSource[]; from: AudioPlace; speed: number }
+  | {
+      type: 'load-audio'
+      cue: number
+      sources: AudioSource[]
+      from: AudioPlace
+      speed: number
+      playing: boolean
+    }
   | { type: 'seek-audio'; cue: number; to: AudioPlace }
   | { type: 'set-rate'; speed: number }
   | { type: 'play-audio' | 'pause-audio' | 'unload-audio' }

@@ -5,7 +5,7 @@ import { engineReported } from './transitions/engine-reports'
 import { pause } from './transitions/intent'
 import { itemConfirmed, itemDescribed, progressChanged } from './transitions/item-changes'
 import { jumpRequested, withdrawUndo } from './transitions/jumps'
-import { sourcesOpened } from './transitions/load-sources'
+import { networkChanged, sourcesOpened } from './transitions/load-sources'
 import { close, itemRestored, play } from './transitions/open-item'
 import { recordUnread } from './transitions/record'
 import { meetTrouble, serverReturned, sourcesChecked, sourcesUnavailable } from './transitions/recovery'
@@ -82,6 +82,8 @@ function applyToItem(draft: ItemDraft, event: PlaybackEvent) {
       return meetTrouble(draft, 'stalled')
     case 'sources-opened':
       return sourcesOpened(draft, event.sources)
+    case 'network-changed':
+      return networkChanged(draft, event.harmless)
     case 'sources-checked':
       return sourcesChecked(draft)
     case 'sources-unavailable':

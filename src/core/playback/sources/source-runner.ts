@@ -16,7 +16,7 @@ export const ANSWER_WITHIN_MS = 3000
 
 /** Carries out one item's effects that wait for the server or the disk. A new task cancels the one before. */
 export function createSourceRunner(
-  { scheduler, log }: Foundation,
+  { ports: { device }, scheduler, log }: Foundation,
   { accounts, downloads, libraries }: PlaybackServices,
   ref: PlayableRef,
   dispatch: (event: PlaybackEvent) => void,
@@ -26,7 +26,7 @@ export function createSourceRunner(
   // An episode's details and its session each repeat the whole show, which can be megabytes.
   const isBook = ref.episodeId === null
   let task = new AbortController()
-  let opened: { json: string; current: () => AudioSource[] } | null = null
+  let opened: { sources: AudioSource[]; current: () => AudioSource[] } | null = null
 
   function start(work: () => Promise<PlaybackEvent>, delayMs = 0) {
     task.abort()
@@ -63,7 +63,7 @@ export function createSourceRunner(
     const { signal } = task
     const current = await sourcesFor(plan, stated, real)
     const sources = current()
-    if (!signal.aborted) opened = { json: JSON.stringify(sources), current }
+    if (!signal.aborted) opened = { sources, current }
     return { type: 'sources-opened', sources }
   }
 
@@ -95,10 +95,26 @@ export function createSourceRunner(
     stream.open('direct').catch((error: unknown) => log.note('player', 'no session opened', error))
   }
 
+  /** On desktop the engine talks only to the host. Without a network, what is buffered plays on. */
+  function withdrawToken() {
+    const [first] = opened?.sources ?? []
+    if (
+      !first?.uri.startsWith('http:') ||
+      device.platform === 'desktop' ||
+      device.connection.get() === 'none'
+    )
+      return
+    opened = null
+    dispatch({ type: 'network-changed', harmless: [{ ...first, headers: {} }] })
+  }
+
   const subscriptions = [
+    device.networkId.listen(withdrawToken),
+    device.connection.listen(withdrawToken),
     connection.status.listen((status) => status === 'online' && dispatch({ type: 'server-returned' })),
     connection.routeVersion.listen(() => {
-      if (opened && JSON.stringify(opened.current()) !== opened.json) dispatch({ type: 'route-changed' })
+      if (opened && JSON.stringify(opened.current()) !== JSON.stringify(opened.sources))
+        dispatch({ type: 'route-changed' })
     }),
   ]
 

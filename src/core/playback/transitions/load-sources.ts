@@ -81,7 +81,25 @@ export function sourcesOpened(draft: ItemDraft, sources: AudioSource[]) {
     plan.delivery === 'direct' ? largestIndexBytes(item.stated) / SLOW_LINK_BYTES_PER_MS : 0,
   )
   const from = toEnginePlace(item, plan, item.positionSec)
-  emit({ type: 'load-audio', cue: item.cue, sources, from, speed: item.speed })
+  emit({ type: 'load-audio', cue: item.cue, sources, from, speed: item.speed, playing: true })
+}
+
+/** Unloading would end the statuses that keep a locked phone awake, so the engine is given sources with no secrets. */
+export function networkChanged(draft: ItemDraft, harmless: AudioSource[]) {
+  const { state, item, facts, emit } = draft
+  item.cue = ++state.lastCue
+  item.unconfirmedSinceMs = facts.nowMs
+  const from = { index: 0, offsetSec: 0 }
+  emit({
+    type: 'load-audio',
+    cue: item.cue,
+    sources: harmless,
+    from,
+    speed: item.speed,
+    playing: isPlayIntended(item),
+  })
+  item.isSounding = false
+  reload(draft)
 }
 
 /** Without the server, what is buffered under an old token is all there is. */
