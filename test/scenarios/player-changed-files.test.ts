@@ -104,6 +104,15 @@ test('a place in a missing middle file is not traded for the same second of the 
   expect([cause(), row('tale').positionSec]).toEqual(['audio-missing', expect.closeTo(150, 0)])
 })
 
+test('a place follows its file after a kill in mid-play too', async () => {
+  const { device, play, resume, heard, control } = await withBook([100, 100])
+  await play('tale', 10, { fromSec: 120 })
+  await device.restart()
+  control.addFile('tale', 500, 0)
+  await resume(10)
+  expect([heard().index, heard().offsetSec]).toEqual([2, expect.closeTo(39, -0.6)])
+})
+
 test('a device that never saw the whole book keeps a place past its end', async () => {
   const { device, play, wait, row, cause, control } = await withBook([600])
   control.listen('tale', { toSec: 100 })

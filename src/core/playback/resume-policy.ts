@@ -1,9 +1,16 @@
 import { chapterAt } from '../model/chapters'
 import { isMarkedFinished, overtakingConflict, showsAsFinished } from '../model/progress'
 import type { PlaybackFailure } from './contract'
-import { fileIndexOf, positionOfPlace, toSavedSec } from './engine/timeline'
+import {
+  fileIndexOf,
+  filePlaceAt,
+  positionOfPlace,
+  toRealSec,
+  toSavedSec,
+  type Timelines,
+} from './engine/timeline'
 import type { Facts } from './events'
-import { hasLostAudio } from './file-memory'
+import { hasLostAudio, placeFor, type FileMemory, type FilePlace } from './file-memory'
 import type { LoadedItem, PlayRequest, Versions } from './state'
 
 const MINUTE_MS = 60_000
@@ -18,6 +25,18 @@ const SAME_LENGTH_SEC = 1
 
 /** Where a paused player stands. A marked item stands at the place that it was marked at. */
 export const restingSec = (item: LoadedItem) => positionOfPlace(item, item.memory.place)
+
+/**
+ * A kill in mid-play leaves a place whose file was not noted. It was heard among the files as last known here,
+ * unlike another device's, which may count on a newer set of them.
+ */
+export function placeOnLoading(timelines: Timelines, memory: FileMemory, { row }: Facts): FilePlace {
+  const place = placeFor(memory, row?.positionSec ?? 0)
+  const isOwn =
+    memory.fullest.fileCount > 0 && !overtakingConflict(row) && !hasLostAudio(memory, timelines.stated)
+  if (place.inFile || !isOwn || place.savedSec >= timelines.stated.durationSec) return place
+  return { ...filePlaceAt(timelines, toRealSec(timelines, place.savedSec)), savedSec: place.savedSec }
+}
 
 export const isPastEnd = (item: LoadedItem, positionSec = item.positionSec) =>
   positionSec > item.real.durationSec + SAME_LENGTH_SEC

@@ -55,7 +55,8 @@ export const toSavedSec = ({ stated, real }: Timelines, positionSec: number) =>
 export function filePlaceAt(timelines: Timelines, positionSec: number): FilePlace {
   const { index, offsetSec } = placeAt(timelines.real.tracks, positionSec)
   const fileId = timelines.real.tracks[index]?.fileId
-  const inFile = fileId === undefined ? null : { fileId, offsetSec }
+  // The start of an item stays its start, whichever file comes first.
+  const inFile = fileId === undefined || positionSec === 0 ? null : { fileId, offsetSec }
   return { savedSec: toSavedSec(timelines, positionSec), inFile }
 }
 

@@ -2,7 +2,7 @@ import type { PlaybackFailure } from '../contract'
 import { timelinesOf, toRealSec } from '../engine/timeline'
 import type { FoundItem } from '../events'
 import { placeFor, withVersion } from '../file-memory'
-import { conflictAnswer, isPastEnd, restingSec } from '../resume-policy'
+import { conflictAnswer, isPastEnd, placeOnLoading, restingSec } from '../resume-policy'
 import { snapshotOf } from '../snapshot'
 import { isPlayIntended, UNTROUBLED, type LoadedItem, type PlayRequest } from '../state'
 import type { Draft, ItemDraft } from './draft'
@@ -12,10 +12,11 @@ import { jumpTo, playerBefore, withdrawUndo } from './jumps'
 import { remember } from './record'
 
 function newItem({ playable, versions, memory, speed }: FoundItem, { facts }: Draft): LoadedItem {
+  const timelines = timelinesOf(playable, memory.lengths)
   const item: LoadedItem = {
-    ...timelinesOf(playable, memory.lengths),
+    ...timelines,
     versions,
-    memory: withVersion({ ...memory, place: placeFor(memory, facts.row?.positionSec ?? 0) }, playable),
+    memory: withVersion({ ...memory, place: placeOnLoading(timelines, memory, facts) }, playable),
     positionSec: 0,
     positionAtMs: facts.nowMs,
     isPlaceChosen: false,
