@@ -204,6 +204,7 @@ describe.each([
     const { positionSec } = phone.row('tide')
     await elsewhere(() => ['tide', 'moor'].forEach((id) => control.resetProgress(id)))
     expect([phone.row('tide').positionSec, phone.row('moor').positionSec]).toEqual([0, 0])
+    expect(phone.core.player.positionSec.get()).toBe(0)
     expect(phone.history('tide')).toContainEqual(expect.objectContaining({ kind: 'replaced', positionSec }))
     expect(control.progress('tide')).toBeUndefined()
     phone.expectSettled()

@@ -228,6 +228,20 @@ describe('After a reinstall, signing in again', () => {
     phone.expectSettled()
   })
 
+  test('takes up a match that was still in question before', async () => {
+    const { world, control, phone, positionSec } = await setUpWithTide()
+    control.removeItem('tide')
+    control.addBook({ ...TIDE, files: [700] })
+    await world.wait(20)
+    await phone.whileAway(control.reinstall)
+    await world.signIn(phone)
+    await phone.answer(true)
+    expect(phone.question()).toMatchObject({ kind: 'moved' })
+    await phone.answer(true)
+    expect(control.progress('Tide').currentTime).toBe(positionSec)
+    expect(phone.core.accounts.rows.all()).toHaveLength(1)
+  })
+
   test('moves nothing for a listener who keeps the accounts separate', async () => {
     const { world, control, phone } = await setUpReinstalled()
     await phone.answer(false)

@@ -37,9 +37,12 @@ export function createMoveFollower(
     return !episodes ? 'unknown' : episodes.some(({ id }) => id === ref.episodeId) ? 'present' : 'absent'
   }
 
-  function soughtOf({ ref }: Belonging): Sought | null {
+  function soughtOf(accountId: string, { ref }: Belonging): Sought | null {
     const identity = identities.get(ref)
-    return identity && !moves.get(keyOf(ref)) && presenceOf(ref) === 'absent' ? { ref, identity } : null
+    const move = moves.get(keyOf(ref))
+    // A question that a replaced account left open can no longer be answered.
+    const isDealtWith = move?.state === 'done' || move?.to.accountId === accountId
+    return identity && !isDealtWith && presenceOf(ref) === 'absent' ? { ref, identity } : null
   }
 
   async function seek(accountId: string, sought: Sought[], lookup: ItemLookup) {
@@ -84,7 +87,7 @@ export function createMoveFollower(
     const lookup = createItemLookup(libraries)
     await updateMoves(accountId, lookup)
     await resendForReturnedItems(belongings, lookup)
-    const sought = await inSlices(collect(belongings, soughtOf))
+    const sought = await inSlices(collect(belongings, (held) => soughtOf(accountId, held)))
     if (sought.length > 0) await seek(accountId, sought, lookup)
     store.transaction(() => placeDisplacedEntries(services.playlists, tables))
   }

@@ -1,7 +1,7 @@
 import { keyOf } from '../model/refs'
 import type { Belonging } from './belongings'
 import type { RestoreServices } from './services'
-import { singleRowId, type RestoreTables } from './tables'
+import { singleRowId, type Move, type RestoreTables } from './tables'
 
 /** The saved account that this one has taken the place of, as after a reinstall. */
 export const previousAccountOf = ({ accounts }: RestoreServices, accountId: string) =>
@@ -29,7 +29,9 @@ export async function concludeReplacement(
   const left = previousBelongings.filter(
     (held) => stateOf(held) !== 'done' || downloads.rows.get(keyOf(held.ref)),
   )
-  if (!row || left.some((held) => stateOf(held) === 'proposed' || stateOf(held) === 'accepted')) return
+  const isOpen = ({ to, state }: Move) =>
+    to.accountId === accountId && (state === 'proposed' || state === 'accepted')
+  if (!row || moves.all().some(isOpen)) return
   if (left.length > 0) {
     const state = row.state === 'accepted' ? 'partly-done' : row.state
     return replacements.update(rowId, { state, unmatchedCount: left.length })

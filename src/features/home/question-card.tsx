@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { Button, makeStyles, radius, READING_WIDTH, space, Text, useGutter } from '@/ui'
+import { ConfirmButton, makeStyles, radius, READING_WIDTH, space, Text, useGutter } from '@/ui'
 
 export interface Line {
   text: string
@@ -54,9 +54,10 @@ export function QuestionCard({ title, message, lines = [], yes, no }: Props) {
           ) : null}
         </View>
       ))}
-      <View style={styles.choices}>
-        <Button variant={no ? 'primary' : 'secondary'} {...yes} />
-        {no && <Button variant="quiet" {...no} />}
+      {/* Mounted anew for each question, so that a double tap cannot answer the next. */}
+      <View key={title} style={styles.choices}>
+        <ConfirmButton variant={no ? 'primary' : 'secondary'} {...yes} />
+        {no && <ConfirmButton variant="quiet" {...no} />}
       </View>
     </View>
   )
