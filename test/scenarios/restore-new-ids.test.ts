@@ -196,6 +196,7 @@ describe('After a reinstall, signing in again', () => {
       positionSec,
       true,
     ])
+    expect(phone.core.player.state.get().playable.ref.itemId).toBe(tide)
     expect(serverMarks(tide)).toEqual(['Gulls'])
     expect(serverPlaylists()).toContainEqual(['Evenings', moor, tide, fen])
     expect(phone.core.upNext.entries.get().map(({ ref }) => ref.itemId)).toEqual([

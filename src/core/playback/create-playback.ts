@@ -58,6 +58,7 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
     if (last && keyOf(last.ref) === keyOf(from)) {
       saved.forgetLastItem(from.accountId)
       saved.saveLastItem(to)
+      if (to.ref.accountId === accounts.activeId.get()) restoreLastItem(to.ref.accountId)
     }
     if (!holds(item, from)) return
     dispatch({ type: 'item-restored', found: describeItem(parts, to), wantsSound: isPlayIntended(item) })
