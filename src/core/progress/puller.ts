@@ -14,14 +14,13 @@ import { openEtags } from '../sync/etags'
 import type { Losses } from '../sync/losses'
 import { createUrgentSlicer } from '../time/slicer'
 import { finishRulesFor } from './finish-rules'
-import type { ProgressTables } from './progress-tables'
 import { trackLostPlaces } from './lost-places'
 import { merge } from './merge'
 import type { ProgressRow } from './progress-row'
+import type { ProgressTables } from './progress-tables'
+import { createUnansweredPlays } from './unanswered-plays'
 
 const MERGED_AT_ONCE = 25
-/** A Play or seek that the server has not answered for by then counts as the listener's newest place. */
-const ANSWER_WITHIN_MS = 45_000
 
 export function isNews(row: ProgressRow | undefined, record: ServerProgress): boolean {
   const seen = row?.seen
@@ -49,14 +48,7 @@ export function createPuller(base: Foundation, tables: ProgressTables, losses: L
   const inSlices = createUrgentSlicer(base)
   const etags = openEtags(base.store, 'progress')
   const lostPlaces = trackLostPlaces(tables, losses)
-  const unanswered = new Map<string, { sinceMs: number; askedAtMs: number }>()
-
-  function uninformedSinceMs(ref: PlayableRef): number | undefined {
-    const asked = unanswered.get(keyOf(ref))
-    return asked && tables.nowMs(ref.accountId) - asked.askedAtMs < ANSWER_WITHIN_MS
-      ? asked.sinceMs
-      : undefined
-  }
+  const unanswered = createUnansweredPlays(tables)
 
   function take(
     accountId: string,
@@ -65,7 +57,7 @@ export function createPuller(base: Foundation, tables: ProgressTables, losses: L
     nowMs = tables.nowMs(accountId),
   ) {
     const ref = refOf({ accountId, ...record })
-    const moment = { nowMs, finishRules, uninformedSinceMs: uninformedSinceMs(ref) }
+    const moment = { nowMs, finishRules, uninformedSinceMs: unanswered.uninformedSinceMs(ref) }
     lostPlaces.recordFound(tables.rowOf(ref), record)
     const { row, history } = merge(tables.rowOf(ref), record, moment)
     tables.put(row, history)
@@ -106,14 +98,10 @@ export function createPuller(base: Foundation, tables: ProgressTables, losses: L
 
   return {
     /** What is heard from now until the next pull does not make this device's place the newer one. */
-    expectAnswer(ref: PlayableRef) {
-      const sinceMs = tables.rowOf(ref).updatedAtMs
-      if (uninformedSinceMs(ref) !== undefined) return
-      unanswered.set(keyOf(ref), { sinceMs, askedAtMs: tables.nowMs(ref.accountId) })
-    },
+    expectAnswer: unanswered.add,
 
     /** A mark, or the true end, stands whatever the answer is. */
-    ignoreAnswer: (ref: PlayableRef) => void unanswered.delete(keyOf(ref)),
+    ignoreAnswer: unanswered.remove,
 
     async pullOne(connection: Connection, ref: PlayableRef) {
       const record = await fetchProgress(connection, ref)
@@ -126,7 +114,7 @@ export function createPuller(base: Foundation, tables: ProgressTables, losses: L
       if (row.dirty || (record ? isNews(row, record) : row.seen)) etags.set(ref.accountId, null)
       if (record) tables.change(() => take(ref.accountId, record, finishRules))
       else await takeAbsence(connection, ref)
-      unanswered.delete(keyOf(ref))
+      unanswered.remove(ref)
     },
 
     async pullAll(connection: Connection) {
