@@ -210,3 +210,12 @@ test.each([
   await world.wait(5)
   expect(await ask()).toBe('ok')
 })
+
+test('the only cover going with its book while the app is open brings no question', async () => {
+  const { control, world, device, ask, account } = await atHome()
+  expect(account().knownCovers).toHaveLength(1)
+  control.removeItem('b1')
+  await world.wait(1)
+  await device.restart()
+  expect(await ask()).toBe('ok')
+})
