@@ -3,7 +3,7 @@ import { deleteCookie, getCookie, setCookie } from 'hono/cookie'
 import * as v from 'valibot'
 import type { User } from '../state/model'
 import { since } from '../state/settings'
-import { issueAccessToken, readToken, rotate, signIn, signOut } from '../state/tokens'
+import { hasExpired, issueAccessToken, readToken, rotate, signIn, signOut } from '../state/tokens'
 import { loginJson } from '../wire/user'
 import { type Call, json, refuse, router, text } from './http'
 
@@ -88,6 +88,7 @@ export const authRoutes = router()
     const fromHeader = c.req.header('x-refresh-token')
     const token = fromHeader || getCookie(c, 'refresh_token')
     if (!token) return json(c, { error: 'No refresh token provided' }, 401)
+    if (hasExpired(state, token)) return json(c, { error: 'Refresh token expired' }, 401)
     const rotated = !state.databaseLocked && rotate(state, token)
     if (!rotated) return json(c, { error: 'Invalid refresh token' }, 401)
     const { user, refreshToken } = rotated

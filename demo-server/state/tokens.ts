@@ -36,12 +36,19 @@ export const issueAccessToken = (state: State, user: User) =>
 const issueRefreshToken = (state: State, user: User) =>
   issue(state, user, 'refresh', state.settings.refreshTokenSec)
 
-/** A token without a type is the legacy one, which never expires. */
-export function readToken(state: State, token: string) {
+function signedClaims(state: State, token: string) {
   const [header, body = '', signed] = token.split('.')
   if (signed !== signature(state, `${header}.${body}`)) return undefined
-  const claims = v.parse(Claims, JSON.parse(Buffer.from(body, 'base64url').toString()))
-  if (claims.exp !== undefined && state.now() >= claims.exp * 1000) return undefined
+  return v.parse(Claims, JSON.parse(Buffer.from(body, 'base64url').toString()))
+}
+
+export const hasExpired = (state: State, token: string) =>
+  state.now() >= (signedClaims(state, token)?.exp ?? Infinity) * 1000
+
+/** A token without a type is the legacy one, which never expires. */
+export function readToken(state: State, token: string) {
+  const claims = signedClaims(state, token)
+  if (!claims || hasExpired(state, token)) return undefined
   if (claims.type === 'access' && claims.serial < state.oldestAccessSerial) return undefined
   const user = state.users.find(({ id }) => id === claims.userId)
   return user && { user, type: claims.type }

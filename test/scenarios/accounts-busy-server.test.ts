@@ -5,10 +5,12 @@ const HOUR_MS = 3_600_000
 const RATE_LIMIT = { max: 40, windowSec: 600 }
 
 /** While locked, the refresh route answers as the real one does when it cannot write its database. */
-async function withLockedDatabase(reason = 'Invalid refresh token') {
+async function withLockedDatabase() {
   const context = await signedIn({ rateLimit: RATE_LIMIT })
   context.link.intercept = (url) =>
-    url.pathname === '/auth/refresh' ? Response.json({ error: reason }, { status: 401 }) : undefined
+    url.pathname === '/auth/refresh'
+      ? Response.json({ error: 'Invalid refresh token' }, { status: 401 })
+      : undefined
   return {
     ...context,
     unlock: () => void (context.link.intercept = () => {}),
@@ -56,11 +58,11 @@ test('a lasting refusal asks for a sign-in, leaves most of the rate limit, and m
 })
 
 test('a refresh token that has expired is given up at once', async () => {
-  const { world, device, ask, refreshes } = await withLockedDatabase('Refresh token expired')
+  const { world, device, ask, calls } = await signedIn({ refreshTokenSec: 7_000 })
   world.time.skip(2 * HOUR_MS)
   expect(await ask()).toEqual({ kind: 'signed-out' })
   await world.wait(600)
-  expect([refreshes(), device.disk.secrets.size]).toEqual([1, 0])
+  expect([calls('/auth/refresh').length, device.disk.secrets.size]).toEqual([1, 0])
 })
 
 test('a new sign-in is not held up by the refusals of the old one', async () => {

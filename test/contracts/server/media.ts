@@ -14,6 +14,13 @@ export function mediaContract(server) {
     expect((await cover('&ts=1')).headers.get('cache-control')).toBe('private, max-age=86400')
   })
 
+  it('serves the end of a cover’s own file without a token', async () => {
+    const path = `/api/items/${server.book.id}/cover?raw=1`
+    const whole = await server.call('GET', path)
+    const end = await server.call('GET', path, { headers: { range: 'bytes=-100' } })
+    expect([end.status, end.bytes]).toEqual([206, whole.bytes.subarray(-100)])
+  })
+
   it('serves a file whole, by range and as a head, to a signed-in user only', async () => {
     const { contentUrl, metadata } = track()
     const whole = await server.me.get(contentUrl)
