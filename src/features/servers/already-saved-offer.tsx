@@ -1,6 +1,6 @@
 import type { AlreadySaved } from '@/core/sign-in/contract'
 import { useTranslation } from '@/i18n'
-import { Banner, Button } from '@/ui'
+import { Banner, ConfirmButton } from '@/ui'
 
 interface Props {
   saved: AlreadySaved
@@ -22,8 +22,12 @@ export function AlreadySavedOffer({ saved: { label, secondUrl, plainAddress }, o
         detail={details.filter(Boolean).join('\n\n')}
         style={{ marginVertical: 0 }}
       />
-      <Button title={t('alreadySaved.join')} onPress={() => onAnswer('join')} />
-      <Button variant="secondary" title={t('alreadySaved.keepApart')} onPress={() => onAnswer('keepApart')} />
+      <ConfirmButton title={t('alreadySaved.join')} onPress={() => onAnswer('join')} />
+      <ConfirmButton
+        variant="secondary"
+        title={t('alreadySaved.keepApart')}
+        onPress={() => onAnswer('keepApart')}
+      />
     </>
   )
 }
