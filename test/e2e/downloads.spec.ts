@@ -1,4 +1,4 @@
-import { readdir, stat } from 'node:fs/promises'
+import { readdir, rm, stat } from 'node:fs/promises'
 import { join } from 'node:path'
 import AxeBuilder from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
@@ -104,4 +104,26 @@ test('automatic downloads fetch the current book and the next in its series', as
   await tab(page, 'Downloads').click()
   await expect(button(page, /^Tide.*Complete.*Automatic/)).toBeVisible()
   await expect(button(page, /^Ebb.*Complete.*Automatic/)).toBeVisible()
+})
+
+test('deleting an only copy asks first, and it is back after the saved data is lost', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.signIn()
+  await openBook(page, 'Ebb')
+  await button(page, 'Download').click()
+  await expect(button(page, 'Remove download')).toBeVisible()
+  server.control.replaceFile('ebb')
+  await button(page, 'Remove download').click()
+  await expect(page.getByRole('dialog').getByText(/This is the only copy/)).toBeVisible()
+
+  await page.goto('about:blank')
+  for (const name of ['rows.log', 'rows.log.copy']) await rm(join(app.dataDir, name))
+  await app.restart()
+  await expect(page.getByText(/1 download .* is still on this device/)).toBeVisible()
+  await app.signIn()
+  await tab(page, 'Downloads').click()
+  await expect(button(page, /^Ebb.*Complete/)).toHaveCount(1)
 })

@@ -74,3 +74,19 @@ test('deleting a download while offline asks first', async () => {
   expect(screen.getByText('No downloads yet')).toBeTruthy()
   expect([...phone.handset.files.keys()].filter((path) => path.includes('/downloads/'))).toEqual([])
 })
+
+test('deleting offers Undo while the server has the audio, and asks once it has another recording', async () => {
+  const { phone, isComplete } = await startDownload()
+  await phone.until(isComplete)
+  const alert = jest.spyOn(Alert, 'alert').mockClear()
+  await press('Remove download')
+  await phone.wait(1)
+  expect([isComplete(), alert.mock.calls]).toEqual([false, []])
+  await press('Undo')
+  await phone.until(isComplete)
+
+  phone.server.control.replaceFile('tide', 1)
+  await press('Remove download')
+  await phone.wait(1)
+  expect([isComplete(), alert.mock.calls[0][1]]).toEqual([true, expect.stringContaining('only copy')])
+})

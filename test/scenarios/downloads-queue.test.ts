@@ -121,7 +121,7 @@ test('a download asked for offline says why it waits, and starts by itself', asy
   expectSameAsServer('tide')
 })
 
-test('a paused download frees its slot, stays paused after a restart, and goes on by range', async () => {
+test('a paused download lets the next one run, stays paused after a restart, and goes on by range', async () => {
   const { world, device, download, pace, row, activity, fileRequests, expectSameAsServer } = await setUp()
   pace(4)
   await download('tide', 'moor', 'fen')

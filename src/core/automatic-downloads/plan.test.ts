@@ -4,7 +4,7 @@ import { planDownloads } from './plan'
 
 const candidate = fc.record({
   sizeBytes: fc.integer({ min: 1, max: 50 }),
-  isWished: fc.boolean(),
+  isWanted: fc.boolean(),
   isHeld: fc.boolean(),
   automatic: fc.boolean(),
   isExpendable: fc.boolean(),
@@ -16,13 +16,13 @@ test('a plan keeps to the limit, evicts only what it may, and is then at rest', 
       const ref = { accountId: 'a', itemId: `book-${serial}`, episodeId: null }
       return { ...one, ref, serial, totalBytes: one.sizeBytes }
     })
-    const wishes = all.filter((one) => one.isWished)
+    const wanted = all.filter((one) => one.isWanted)
     const planFor = (rows) =>
-      planDownloads(wishes, rows, limitBytes, (row: (typeof all)[0]) => row.isExpendable)
+      planDownloads(wanted, rows, limitBytes, (row: (typeof all)[0]) => row.isExpendable)
     const plan = planFor(all.filter((one) => one.isHeld))
 
     for (const evicted of all.filter(({ ref }) => plan.evict.includes(ref)))
-      expect(evicted).toMatchObject({ automatic: true, isExpendable: true, isWished: false })
+      expect(evicted).toMatchObject({ automatic: true, isExpendable: true, isWanted: false })
     const after = [
       ...all.filter((one) => one.isHeld && !plan.evict.includes(one.ref)),
       ...all.filter(({ ref }) => plan.add.includes(ref)).map((one) => ({ ...one, automatic: true })),
