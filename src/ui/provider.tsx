@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react'
 import { useColorScheme } from 'react-native'
 import { useTranslation } from '@/i18n'
+import { GestureRoot } from './gestures/drag'
 import { host } from './host'
 import { GutterContext, LayoutContext, useWindowLayout } from './layout/layout'
 import { ConfirmProvider } from './overlays/confirm-provider'
@@ -29,7 +30,9 @@ export function UiProvider({ children }: { children: ReactNode }) {
             <ToastProvider>
               <ConfirmProvider>
                 <SheetQueue>
-                  <DoubleTapGuard>{children}</DoubleTapGuard>
+                  <GestureRoot>
+                    <DoubleTapGuard>{children}</DoubleTapGuard>
+                  </GestureRoot>
                 </SheetQueue>
               </ConfirmProvider>
             </ToastProvider>

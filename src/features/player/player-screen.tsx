@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
-import { Animated, ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCoverSource } from '@/bindings/item-cover'
 import type { Playable } from '@/core/model/item'
@@ -8,14 +8,16 @@ import { keyOf } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
 import {
   Backdrop,
+  DragToDismiss,
   EmptyState,
   GutterContext,
   IconButton,
+  MovingView,
   Screen,
   Text,
   goBack,
   space,
-  useDragToDismiss,
+  useDragOffset,
   useLayout,
   useScreenFocus,
   useWindowTitle,
@@ -58,8 +60,7 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
   const { width, height } = useLayout()
   const { top, right, bottom, left } = useSafeAreaInsets()
   const [sheet, setSheet] = useState<PlayerSheet | null>(null)
-  const [translateY] = useState(() => new Animated.Value(0))
-  const drag = useDragToDismiss(translateY, goBack)
+  const offset = useDragOffset(0)
   const cover = useCoverSource(playable.ref, playable.coverVersion, 'small')
   const hasTwoPlaces = useHasTwoPlaces(playable)
   useWindowTitle(playable.title)
@@ -72,13 +73,13 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
   const edges = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }
 
   return (
-    <Animated.View ref={area} role="main" style={[styles.fill, { transform: [{ translateY }] }]}>
+    <MovingView ref={area} role="main" offset={offset} axis="y" style={styles.fill}>
       <Backdrop
         source={cover}
         title={playable.ref.episodeId ? playable.byline : playable.title}
         style={edges}
       >
-        <View style={styles.bar} {...drag}>
+        <DragToDismiss offset={offset} onDismiss={goBack} style={styles.bar}>
           <IconButton icon="down" size={26} label={t('minimise')} onPress={goBack} />
           <View style={styles.barMiddle}>
             <ExtendSleep playable={playable} />
@@ -86,7 +87,7 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
           {width >= VOLUME_FROM_WIDTH && <Volume />}
           <IconButton icon="queue" label={t('queue.title')} onPress={() => setSheet('queue')} />
           <IconButton icon="more" label={common('more')} onPress={() => setSheet('more')} />
-        </View>
+        </DragToDismiss>
         <View style={styles.panes}>
           {coverBeside && (
             <View style={styles.coverPane}>
@@ -122,7 +123,7 @@ function LoadedPlayer({ playable }: { playable: Playable }) {
         </View>
       </Backdrop>
       <PlayerSheets playable={playable} shown={sheet} onShow={setSheet} />
-    </Animated.View>
+    </MovingView>
   )
 }
 

@@ -1,21 +1,24 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 import { useCore } from '@/bindings/core-context'
+import { FoundDownloadsNotice } from '@/bindings/found-downloads-notice'
 import { useValue } from '@/bindings/use-value'
 import { saveProblemOf } from '@/core/store/save-problem'
 import { useTranslation } from '@/i18n'
 import { Banner, useTheme } from '@/ui'
 
 export function StorageNotices({ bottomInset = 0 }: { bottomInset?: number }) {
-  const { storage } = useCore()
+  const { storage, downloads } = useCore()
   const { colors } = useTheme()
   const cause = useValue(storage.saveFailure)
   const damage = useValue(storage.damage)
-  if (cause === null && damage === null) return null
+  const hasFoundAudio = useValue(downloads.found).length > 0
+  const isShowing = cause !== null || damage !== null || hasFoundAudio
   return (
-    <View style={{ backgroundColor: colors.ground, paddingBottom: bottomInset }}>
+    <View style={{ backgroundColor: colors.ground, paddingBottom: isShowing ? bottomInset : 0 }}>
       {cause !== null && <SaveFailure cause={cause} />}
       <Damage />
+      <FoundDownloadsNotice />
     </View>
   )
 }

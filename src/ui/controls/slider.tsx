@@ -1,15 +1,10 @@
-import { useRef, useState } from 'react'
-import {
-  View,
-  type GestureResponderEvent,
-  type KeyDownEvent,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native'
+import { useState } from 'react'
+import { View, type KeyDownEvent, type StyleProp, type ViewStyle } from 'react-native'
+import { SliderTrack } from '../gestures/slider-track'
 import { host } from '../host'
 import { makeStyles } from '../theme/theme'
 import { TARGET, radius } from '../theme/tokens'
-import { clampFraction, percentOf } from './progress'
+import { clampFraction } from './progress'
 
 interface Props {
   label: string
@@ -42,28 +37,15 @@ const KEY_STEPS: Partial<Record<string, number>> = {
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 const BROWSER_DRAG = host.isDesktop && { touchAction: 'none', userSelect: 'none' as const }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(() => ({
   slider: {
     height: TARGET,
-    justifyContent: 'center',
     cursor: 'pointer',
     borderRadius: radius.md,
     outlineOffset: 4,
     ...BROWSER_DRAG,
   },
   disabled: { opacity: 0.45 },
-  track: { height: 4, backgroundColor: colors.track, pointerEvents: 'none' },
-  fill: { height: 4, backgroundColor: colors.accent },
-  thumb: {
-    position: 'absolute',
-    top: -8,
-    width: 6,
-    height: 20,
-    marginLeft: -3,
-    borderRadius: radius.sm,
-    backgroundColor: colors.accent,
-  },
-  held: { transform: [{ scale: 1.4 }] },
 }))
 
 export function Slider({
@@ -80,7 +62,6 @@ export function Slider({
   style,
 }: Props) {
   const styles = useStyles()
-  const frame = useRef({ left: 0, width: 1 })
   const [dragged, setDragged] = useState<number | null>(null)
   const shown = dragged ?? value
   const fraction = clampFraction((shown - min) / (max - min))
@@ -89,8 +70,7 @@ export function Slider({
     const snapped = snap ? Number((Math.round(raw / step) * step).toFixed(6)) : raw
     return Math.min(max, Math.max(min, snapped))
   }
-  const valueAt = ({ nativeEvent }: GestureResponderEvent) =>
-    settle(min + clampFraction((nativeEvent.pageX - frame.current.left) / frame.current.width) * (max - min))
+  const valueAt = (at: number) => settle(min + at * (max - min))
 
   function preview(next: number | null) {
     setDragged(next)
@@ -128,29 +108,18 @@ export function Slider({
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName === 'increment' ? 1 : -1)}
       onKeyDown={onKeyDown}
-      onLayout={({ nativeEvent }) =>
-        void (frame.current.width = nativeEvent.layout.width || frame.current.width)
-      }
-      onStartShouldSetResponder={() => !disabled}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={(event) => {
-        frame.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX
-        preview(valueAt(event))
-        // Keeps an Android scroll view from taking the drag.
-        return true
-      }}
-      onResponderMove={(event) => preview(valueAt(event))}
-      onResponderRelease={(event) => {
-        onChange(valueAt(event))
-        preview(null)
-      }}
-      onResponderTerminate={() => preview(null)}
       style={[styles.slider, disabled && styles.disabled, style]}
     >
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: percentOf(fraction) }]} />
-        <View style={[styles.thumb, dragged !== null && styles.held, { left: percentOf(fraction) }]} />
-      </View>
+      <SliderTrack
+        fraction={fraction}
+        isHeld={dragged !== null}
+        disabled={disabled}
+        onDrag={(at) => preview(valueAt(at))}
+        onRelease={(at) => {
+          if (at !== null) onChange(valueAt(at))
+          preview(null)
+        }}
+      />
     </View>
   )
 }

@@ -1,9 +1,9 @@
-import { useRef, useState } from 'react'
-import { Animated, View } from 'react-native'
-import { useSwipeLeft } from '../controls/drag'
+import { useRef } from 'react'
+import { View } from 'react-native'
 import type { IconName } from '../controls/glyphs'
 import { Icon } from '../controls/icon'
 import { IconButton } from '../controls/icon-button'
+import { MovingView, SwipeLeft, useDragOffset } from '../gestures/drag'
 import { makeStyles, useTheme } from '../theme/theme'
 import { space } from '../theme/tokens'
 import { Row, type RowProps } from './row'
@@ -31,18 +31,18 @@ const useStyles = makeStyles(({ colors }) => ({
 export function SwipeRow({ action, trailing, onPress, ...row }: Props) {
   const styles = useStyles()
   const { colors } = useTheme()
-  const [translateX] = useState(() => new Animated.Value(0))
+  const offset = useDragOffset(0)
   // A browser follows a mouse drag with a click on the row that moved along with it.
   const justDragged = useRef(false)
-  const swipe = useSwipeLeft(translateX, (farEnough) => {
+  function release(isFarEnough: boolean) {
     justDragged.current = true
     setTimeout(() => (justDragged.current = false))
-    if (farEnough) action.onPress()
-  })
+    if (isFarEnough) action.onPress()
+  }
 
   return (
-    <View style={styles.clip} {...swipe}>
-      <Animated.View style={{ transform: [{ translateX }] }}>
+    <SwipeLeft offset={offset} onRelease={release} style={styles.clip}>
+      <MovingView offset={offset} axis="x">
         <Row
           {...row}
           onPress={onPress && (() => justDragged.current || onPress())}
@@ -58,7 +58,7 @@ export function SwipeRow({ action, trailing, onPress, ...row }: Props) {
         <View style={styles.behind}>
           <Icon name={action.icon} color={colors.ground} />
         </View>
-      </Animated.View>
-    </View>
+      </MovingView>
+    </SwipeLeft>
   )
 }

@@ -1,17 +1,16 @@
 import { useLayoutEffect, type ReactNode } from 'react'
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from '@/i18n'
 import { IconButton } from '../controls/icon-button'
+import { DragToDismiss, GestureRoot, MovingView, useDragOffset } from '../gestures/drag'
 import { GutterContext, useLayout } from '../layout/layout'
 import { DoubleTapGuard } from '../taps/double-tap-guard'
 import { blockSecondTap } from '../taps/last-touch'
 import { Text } from '../text/text'
-import { useEntrance } from '../theme/motion'
 import { themes } from '../theme/palette'
 import { ThemeContext, makeStyles, useTheme } from '../theme/theme'
 import { RAISED, radius, space } from '../theme/tokens'
-import { useDragToDismiss } from '../controls/drag'
 import { QueuedSheet, SheetQueue } from './sheet-queue'
 
 export interface SheetProps {
@@ -82,9 +81,11 @@ export function Sheet(props: SheetProps) {
         <ThemeContext value={themes[dark ? 'dark' : 'light']}>
           <GutterContext value={space.xl}>
             <SheetQueue>
-              <DoubleTapGuard>
-                <Panel {...props} />
-              </DoubleTapGuard>
+              <GestureRoot>
+                <DoubleTapGuard>
+                  <Panel {...props} />
+                </DoubleTapGuard>
+              </GestureRoot>
             </SheetQueue>
           </GutterContext>
         </ThemeContext>
@@ -98,8 +99,7 @@ function Panel({ onClose, title, scroll = true, footer, children }: SheetProps) 
   const styles = useStyles()
   const { wide } = useLayout()
   const insets = useSafeAreaInsets()
-  const translateY = useEntrance(wide ? 12 : 120)
-  const drag = useDragToDismiss(translateY, onClose)
+  const offset = useDragOffset(wide ? 12 : 120)
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -110,21 +110,22 @@ function Panel({ onClose, title, scroll = true, footer, children }: SheetProps) 
         onResponderRelease={onClose}
       />
       <View style={[styles.bottom, wide && styles.centre, { paddingTop: insets.top + space.xxl }]}>
-        <Animated.View
+        <MovingView
+          offset={offset}
+          axis="y"
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
             wide ? styles.dialog : { paddingBottom: insets.bottom },
             !scroll && styles.tall,
-            { transform: [{ translateY }] },
           ]}
         >
-          <View style={styles.header} {...(wide ? {} : drag)}>
+          <DragToDismiss offset={offset} onDismiss={onClose} disabled={wide} style={styles.header}>
             <Text variant="section" heading={2} numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={t('close')} tone="soft" onPress={onClose} />
-          </View>
+          </DragToDismiss>
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -137,7 +138,7 @@ function Panel({ onClose, title, scroll = true, footer, children }: SheetProps) 
             <View style={styles.fill}>{children}</View>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
+        </MovingView>
       </View>
     </KeyboardAvoidingView>
   )

@@ -27,6 +27,9 @@ export function glide(value: Animated.Value, toValue: number, reducedMotion: boo
 export function useEntrance(from: number) {
   const reduced = useReducedMotion()
   const [offset] = useState(() => new Animated.Value(reduced ? 0 : from))
-  useEffect(() => glide(offset, 0, reduced), [offset, reduced])
+  const enters = from !== 0
+  useEffect(() => {
+    if (enters) glide(offset, 0, reduced)
+  }, [enters, offset, reduced])
   return offset
 }

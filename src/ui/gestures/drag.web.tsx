@@ -1,6 +1,18 @@
-import { useLayoutEffect, useRef, useState } from 'react'
-import { PanResponder, type Animated, type PanResponderGestureState } from 'react-native'
+// A browser has no second thread to gain, so the desktop does not load the phones' gesture libraries.
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react'
+import { Animated, PanResponder, View, type PanResponderGestureState } from 'react-native'
 import { glide, useReducedMotion } from '../theme/motion'
+import { SLOP_DP, dismisses, isFarEnough } from './rules'
+import type { DragToDismissProps, MovingViewProps, SwipeLeftProps } from './rules'
+
+export { useEntrance as useDragOffset } from '../theme/motion'
+
+export const GestureRoot = ({ children }: { children: ReactNode }) => children
+
+export function MovingView({ offset, axis, style, ...view }: MovingViewProps<Animated.Value>) {
+  const transform = [axis === 'x' ? { translateX: offset } : { translateY: offset }]
+  return <Animated.View {...view} style={[style, { transform }]} />
+}
 
 interface Drag {
   /** `start` takes any touch that no child wants; a function takes over a moving touch from the children. */
@@ -36,25 +48,23 @@ function usePan(offset: Animated.Value, drag: Drag) {
   return responder.panHandlers
 }
 
-const SLOP_DP = 12
-const FAR_DP = 92
-const FAST_DP_PER_MS = 0.8
-
-export function useDragToDismiss(offset: Animated.Value, onDismiss: () => void) {
-  return usePan(offset, {
+export function DragToDismiss({ offset, onDismiss, disabled, ...view }: DragToDismissProps<Animated.Value>) {
+  const handlers = usePan(offset, {
     // Inside a modal, a touch that nothing claims at its start is never offered again.
     claims: 'start',
     follow: ({ dy }) => Math.max(0, dy),
     onRelease({ dy, vy }) {
-      if (dy > FAR_DP || (dy > SLOP_DP && vy > FAST_DP_PER_MS)) onDismiss()
+      if (dismisses(dy, vy * 1000)) onDismiss()
     },
   })
+  return <View {...view} {...(disabled ? {} : handlers)} />
 }
 
-export function useSwipeLeft(offset: Animated.Value, onRelease: (farEnough: boolean) => void) {
-  return usePan(offset, {
+export function SwipeLeft({ offset, onRelease, ...view }: SwipeLeftProps<Animated.Value>) {
+  const handlers = usePan(offset, {
     claims: ({ dx, dy }) => dx < -SLOP_DP && Math.abs(dx) > 2 * Math.abs(dy),
     follow: ({ dx }) => Math.min(0, dx),
-    onRelease: ({ dx }) => onRelease(dx < -FAR_DP),
+    onRelease: ({ dx }) => onRelease(isFarEnough(-dx)),
   })
+  return <View {...view} {...handlers} />
 }

@@ -1,0 +1,43 @@
+import type { ReactNode, Ref } from 'react'
+import type { StyleProp, ViewInstance, ViewProps, ViewStyle } from 'react-native'
+
+/** How far a finger moves before it is dragging. */
+export const SLOP_DP = 12
+const FAR_DP = 92
+const FAST_DP_PER_SEC = 800
+
+export const isFarEnough = (distanceDp: number) => distanceDp > FAR_DP
+
+export const dismisses = (distanceDp: number, speedDpPerSec: number) =>
+  isFarEnough(distanceDp) || (distanceDp > SLOP_DP && speedDpPerSec > FAST_DP_PER_SEC)
+
+export interface MovingViewProps<Offset> extends ViewProps {
+  offset: Offset
+  axis: 'x' | 'y'
+  ref?: Ref<ViewInstance>
+}
+
+export interface DragToDismissProps<Offset> {
+  offset: Offset
+  onDismiss: () => void
+  disabled?: boolean
+  style?: StyleProp<ViewStyle>
+  children: ReactNode
+}
+
+export interface SwipeLeftProps<Offset> {
+  offset: Offset
+  onRelease: (isFarEnough: boolean) => void
+  style?: StyleProp<ViewStyle>
+  children: ReactNode
+}
+
+/** Fractions run from 0 to 1. */
+export interface SliderTrackProps {
+  fraction: number
+  isHeld: boolean
+  disabled?: boolean
+  onDrag: (fraction: number) => void
+  /** Null when the system took the touch away. */
+  onRelease: (fraction: number | null) => void
+}
