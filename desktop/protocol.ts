@@ -56,8 +56,8 @@ export interface Lanes {
 
 /** All that a window needs to start, so that starting takes one round trip. */
 export interface Welcome {
-  /** Names this window's turn. It takes it up again after a dropped socket. */
-  turn: string
+  /** Names this window's session. It takes it up again after a dropped socket. */
+  sessionId: string
   version: string
   system: string
   networkId: string
@@ -66,7 +66,7 @@ export interface Welcome {
   signInRedirectUri: string
   stored: Awaited<ReturnType<Storage['load']>>
   /** The cache entries that the last window read first, and the key under which this one lists its own. */
-  headStart: { listKey: string; entries: [key: string, text: string | null][] }
+  preloadedCache: { listKey: string; entries: [key: string, text: string | null][] }
 }
 
 export type HostEvent = { type: 'transfer'; event: TransferEvent } | { type: 'signed-in'; url: string }
@@ -78,7 +78,7 @@ export type HostMessage =
   | { type: 'refused'; id: number; message: string }
   /** Another window wants the app: save, then close the socket. */
   | { type: 'replaced' }
-  /** The host has restarted since this window's turn began. */
+  /** The host has restarted since this window's session began. */
   | { type: 'outdated' }
 
 export const relayRequestSchema = v.object({

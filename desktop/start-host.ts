@@ -11,9 +11,9 @@ import { createUpstream } from './relay/upstream'
 import type { Keychain } from './secrets/keychain'
 import { createSecrets } from './secrets/secrets'
 import { createCalls } from './session/calls'
-import { createDeparture } from './session/departure'
-import { createEntrance } from './session/entrance'
-import { readHeadStart } from './session/head-start'
+import { createIdleExit } from './session/idle-exit'
+import { createLaunchRoutes } from './session/launch-routes'
+import { readPreloadedCache } from './session/preloaded-cache'
 import { createWindows } from './session/windows'
 import { newToken } from './storage/data-folder'
 import { openDataFolder } from './storage/open-data-folder'
@@ -65,7 +65,7 @@ async function serve(main: Listener, options: HostOptions, onClose: OnClose) {
   const folder = await openDownloadFolder(inData('downloads'))
   const demo = createDemo(options.dataDir, options.demoAssetsDir)
   const upstream = createUpstream(demo.locate)
-  const departure = createDeparture(options.graceMs ?? 10_000, (withinMs) => transfers.isMoving(withinMs))
+  const idleExit = createIdleExit(options.graceMs ?? 10_000, (withinMs) => transfers.isMoving(withinMs))
   const transfers = createTransfers({
     upstream,
     folder,
@@ -84,8 +84,8 @@ async function serve(main: Listener, options: HostOptions, onClose: OnClose) {
   }
   const windows = createWindows({
     answer: createCalls(services),
-    onOpened: departure.windowOpened,
-    onGone: departure.windowGone,
+    onOpened: idleExit.windowOpened,
+    onGone: idleExit.windowGone,
     async welcome() {
       // A new window sets its own routes, so a server that was only being added does not stay reachable.
       upstream.keepOnlyRoutes(transfers.list().map(({ routeId }) => routeId))
@@ -97,23 +97,23 @@ async function serve(main: Listener, options: HostOptions, onClose: OnClose) {
         signInRedirectUri: `${SCHEME}://oauth`,
         hasKeychain: await secrets.hasKeychain(),
         stored: await rows.load(),
-        headStart: await readHeadStart(caches.catalogue),
+        preloadedCache: await readPreloadedCache(caches.catalogue),
       }
     },
   })
   const finishSignIn = (url: string) => windows.tell({ type: 'signed-in', url })
-  const entrance = createEntrance({
+  const launchRoutes = createLaunchRoutes({
     origin,
     key,
     launchToken,
-    onLaunch: (signInReply) => (signInReply ? finishSignIn(signInReply) : departure.windowExpected()),
+    onLaunch: (signInReply) => (signInReply ? finishSignIn(signInReply) : idleExit.windowExpected()),
   })
   const sites = createSites({
     ...services,
     ...{ origin, lanes, key, caches, windows },
-    entrance: entrance.app,
+    launchRoutes: launchRoutes.app,
     pages: options.pages(lanes),
-    onPageRequested: departure.windowExpected,
+    onPageRequested: idleExit.windowExpected,
   })
   main.serve(sites.main)
   api.serve(sites.api)
@@ -124,11 +124,11 @@ async function serve(main: Listener, options: HostOptions, onClose: OnClose) {
 
   return {
     /** Opens the app. It holds the key, and stays the same for a data folder and port. */
-    url: entrance.url,
-    newWindowUrl: () => entrance.addresses().windowUrl,
+    url: launchRoutes.url,
+    newWindowUrl: () => launchRoutes.addresses().windowUrl,
     finishSignIn,
     /** Resolves once a window has come and gone, and downloads are done. */
-    unneeded: departure.unneeded,
+    unneeded: idleExit.unneeded,
   }
 }
 

@@ -8,7 +8,7 @@
     <link rel="icon" sizes="192x192" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <script>
-      // Calls the host while the bundle is still loading. src/platform/desktop/arrival.ts takes it from here.
+      // Calls the host while the bundle is still loading. src/platform/desktop/early-connection.ts takes it from here.
       {
         // Kept per origin and not in a cookie, which every other port on this machine would be sent.
         const keepKeyOf = (url) => {
@@ -28,8 +28,8 @@
           ? null
           : new WebSocket(`ws://${location.host}${root}/window`)
         sessionStorage.removeItem('standing-by')
-        window.arrival = { root, socket, heard: [] }
-        if (socket) socket.onmessage = ({ data }) => window.arrival.heard.push(data)
+        window.earlyConnection = { root, socket, heard: [] }
+        if (socket) socket.onmessage = ({ data }) => window.earlyConnection.heard.push(data)
       }
     </script>
     <style id="expo-reset">

@@ -19,7 +19,7 @@ interface Dependencies extends Pick<Services, 'upstream' | 'failures' | 'folder'
   key: string
   caches: Record<'catalogue' | 'covers' | 'audio', DiskCache>
   windows: Windows
-  entrance: Hono<HostEnv>
+  launchRoutes: Hono<HostEnv>
   pages: Site
   onPageRequested(): void
 }
@@ -52,7 +52,7 @@ export function createSites(dependencies: Dependencies): Record<'main' | keyof L
       return c.body(null, 204)
     })
     .all('/host/*', (c) => c.notFound())
-    .route('/', dependencies.entrance)
+    .route('/', dependencies.launchRoutes)
     .use((c, next) => {
       if (c.req.header('sec-fetch-dest') === 'document') dependencies.onPageRequested()
       return next()
@@ -65,7 +65,7 @@ export function createSites(dependencies: Dependencies): Record<'main' | keyof L
     if (!isSameSecret(givenKey, key)) return refuseUpgrade(socket)
     if (kind === 'window') {
       return sockets.handleUpgrade(request, socket, head, (ws) =>
-        windows.accept(ws, url.searchParams.get('turn')),
+        windows.accept(ws, url.searchParams.get('session')),
       )
     }
     tunnel(await upstream.open({ ...targetOf(request.url), headers: handshakeOf(request) }), socket)

@@ -9,14 +9,14 @@ import { createSerialQueue } from '../serial-queue'
 export type Windows = ReturnType<typeof createWindows>
 
 interface Dependencies {
-  welcome(): Promise<Omit<Welcome, 'turn'>>
+  welcome(): Promise<Omit<Welcome, 'sessionId'>>
   answer(name: string, input: unknown): Promise<unknown>
   onOpened(): void
   /** `wasClosed` is false for a crash, or a socket dropped while the computer slept. */
   onGone(wasClosed: boolean): void
 }
 
-interface Turn {
+interface WindowSession {
   id: string
   socket: WebSocket | null
   missed: HostMessage[]
@@ -36,7 +36,7 @@ const send = (socket: WebSocket, message: HostMessage) => socket.send(JSON.strin
 export function createWindows({ welcome, answer, onOpened, onGone }: Dependencies) {
   const runId = randomUUID()
   const enqueue = createSerialQueue()
-  let turn: Turn | null = null
+  let current: WindowSession | null = null
 
   async function answerCall(socket: WebSocket, text: string) {
     const call = v.safeParse(callSchema, text)
@@ -49,60 +49,60 @@ export function createWindows({ welcome, answer, onOpened, onGone }: Dependencie
     }
   }
 
-  function seat(seated: Turn, socket: WebSocket) {
-    seated.socket = socket
+  function attach(session: WindowSession, socket: WebSocket) {
+    session.socket = socket
     socket.on('message', (data) => {
-      if (turn?.socket === socket) void answerCall(socket, String(data))
+      if (current?.socket === socket) void answerCall(socket, String(data))
     })
     socket.on('close', (code) => {
-      if (turn?.socket !== socket) return
-      turn.socket = null
+      if (current?.socket !== socket) return
+      current.socket = null
       onGone(code !== ABNORMAL_CLOSURE)
     })
     onOpened()
   }
 
   async function dismiss() {
-    const socket = turn?.socket
+    const socket = current?.socket
     if (socket) {
       send(socket, { type: 'replaced' })
       await once(socket, 'close', { signal: AbortSignal.timeout(HANDOVER_MS) }).catch(() =>
         socket.terminate(),
       )
     }
-    turn = null
+    current = null
   }
 
   async function begin(socket: WebSocket) {
     await dismiss()
     const greeting = await welcome()
     if (socket.readyState !== socket.OPEN) return
-    turn = { id: `${runId}.${randomUUID()}`, socket, missed: [] }
-    seat(turn, socket)
-    send(socket, { type: 'welcome', welcome: { ...greeting, turn: turn.id } })
+    current = { id: `${runId}.${randomUUID()}`, socket, missed: [] }
+    attach(current, socket)
+    send(socket, { type: 'welcome', welcome: { ...greeting, sessionId: current.id } })
   }
 
-  function resume(socket: WebSocket, turnId: string) {
-    if (turn?.id !== turnId) {
-      send(socket, { type: turn || turnId.startsWith(runId) ? 'replaced' : 'outdated' })
+  function resume(socket: WebSocket, sessionId: string) {
+    if (current?.id !== sessionId) {
+      send(socket, { type: current || sessionId.startsWith(runId) ? 'replaced' : 'outdated' })
       return socket.close()
     }
-    const dropped = turn.socket
-    seat(turn, socket)
+    const dropped = current.socket
+    attach(current, socket)
     dropped?.terminate()
-    for (const message of turn.missed.splice(0)) send(socket, message)
+    for (const message of current.missed.splice(0)) send(socket, message)
   }
 
   return {
-    accept(socket: WebSocket, turnId: string | null) {
+    accept(socket: WebSocket, sessionId: string | null) {
       socket.on('error', () => socket.terminate())
-      if (turnId) resume(socket, turnId)
+      if (sessionId) resume(socket, sessionId)
       else enqueue(() => begin(socket)).catch(() => socket.terminate())
     },
     tell(event: HostEvent) {
       const isPassing = event.type === 'transfer' && event.event.type === 'progressed'
-      if (turn?.socket) send(turn.socket, event)
-      else if (!isPassing) turn?.missed.push(event)
+      if (current?.socket) send(current.socket, event)
+      else if (!isPassing) current?.missed.push(event)
     },
   }
 }

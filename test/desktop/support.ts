@@ -50,10 +50,12 @@ export async function rawRequest(
 }
 
 /** What the page does, without a browser. */
-export async function openWindow(url: string, turn?: string) {
+export async function openWindow(url: string, sessionId?: string) {
   const { origin, hash, host } = new URL(url)
   const root = `/host/${hash.replace('#key=', '')}`
-  const socket = new WebSocket(`ws://${host}${root}/window${turn ? `?turn=${turn}` : ''}`, { origin })
+  const socket = new WebSocket(`ws://${host}${root}/window${sessionId ? `?session=${sessionId}` : ''}`, {
+    origin,
+  })
   onTestFinished(() => socket.terminate())
   const messages = []
   socket.on('message', (data) => messages.push(JSON.parse(String(data))))
@@ -63,7 +65,7 @@ export async function openWindow(url: string, turn?: string) {
       expect(messages.some(matches)).toBe(true)
       return messages.find(matches)
     })
-  const welcome = turn ? null : (await heard(({ type }) => type === 'welcome')).welcome
+  const welcome = sessionId ? null : (await heard(({ type }) => type === 'welcome')).welcome
   let lastId = 0
 
   async function call(name: string, input: unknown = null) {

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { createDeparture } from '../../desktop/session/departure'
+import { createIdleExit } from '../../desktop/session/idle-exit'
 import { callRunningHost } from '../../desktop/storage/instance'
 import { openWindow, testHost } from './support'
 
@@ -16,7 +16,7 @@ test('a new window starts from what the old one saved while handing over', async
   await first.close()
   expect((await opening).welcome.stored.entries).toEqual([['place', '42']])
 
-  const returning = await openWindow(host.url, first.welcome.turn)
+  const returning = await openWindow(host.url, first.welcome.sessionId)
   await returning.heard(({ type }) => type === 'replaced')
 })
 
@@ -25,7 +25,7 @@ test('a window whose socket dropped carries on, and hears what it missed', async
   const window = await openWindow(host.url)
   await window.close()
   await callRunningHost(host.dataDir, 'audiobookclient://oauth?code=1')
-  const again = await openWindow(host.url, window.welcome.turn)
+  const again = await openWindow(host.url, window.welcome.sessionId)
   await save(again, '1')
   const second = callRunningHost(host.dataDir, 'audiobookclient://oauth?code=2')
   await Promise.all([second, again.heard(({ url }) => url === 'audiobookclient://oauth?code=2')])
@@ -39,7 +39,7 @@ test('a restarted host keeps its address and data, and tells an old window to st
   await host.close()
   const next = await testHost({ dataDir: host.dataDir, port: host.port })
   expect(next.url).toBe(host.url)
-  await (await openWindow(host.url, window.welcome.turn)).heard(({ type }) => type === 'outdated')
+  await (await openWindow(host.url, window.welcome.sessionId)).heard(({ type }) => type === 'outdated')
   expect((await openWindow(host.url)).welcome.stored.entries).toEqual([['place', '7']])
 })
 
@@ -64,20 +64,20 @@ test('a taken port gets a clear message', async () => {
 test('the host stays before its first window and through a slow reload, and leaves after a close', async () => {
   vi.useFakeTimers()
   onTestFinished(() => void vi.useRealTimers())
-  const departure = createDeparture(10_000, () => false)
+  const idleExit = createIdleExit(10_000, () => false)
   let hasLeft = false
-  void departure.unneeded.then(() => (hasLeft = true))
+  void idleExit.unneeded.then(() => (hasLeft = true))
   const leftAfter = (ms: number) => vi.advanceTimersByTimeAsync(ms).then(() => hasLeft)
 
-  departure.windowExpected()
+  idleExit.windowExpected()
   expect(await leftAfter(3_600_000)).toBe(false)
-  departure.windowOpened()
-  departure.windowGone(true)
-  departure.windowExpected()
+  idleExit.windowOpened()
+  idleExit.windowGone(true)
+  idleExit.windowExpected()
   expect(await leftAfter(30_000)).toBe(false)
-  departure.windowOpened()
+  idleExit.windowOpened()
   expect(await leftAfter(3_600_000)).toBe(false)
-  departure.windowGone(true)
+  idleExit.windowGone(true)
   expect(await leftAfter(10_000)).toBe(true)
 })
 
@@ -88,9 +88,9 @@ test('a window is welcomed with the small cache entries that the last one read f
     fetch(`${origin}${root}/cache?key=${key}`, { method: 'PUT', body })
   await put('home', 'shelves')
   await put('large', 'x'.repeat(200_000))
-  await put(welcome.headStart.listKey, JSON.stringify(['home', 'large', 'absent']))
+  await put(welcome.preloadedCache.listKey, JSON.stringify(['home', 'large', 'absent']))
   await close()
-  expect(Object.fromEntries((await openWindow(host.url)).welcome.headStart.entries)).toEqual({
+  expect(Object.fromEntries((await openWindow(host.url)).welcome.preloadedCache.entries)).toEqual({
     home: 'shelves',
     absent: null,
   })
@@ -100,10 +100,10 @@ test('a host with no window stays while a download moves, and not for one that h
   vi.useFakeTimers()
   onTestFinished(() => void vi.useRealTimers())
   let isMoving = true
-  const departure = createDeparture(10_000, () => isMoving)
+  const idleExit = createIdleExit(10_000, () => isMoving)
   let hasLeft = false
-  void departure.unneeded.then(() => (hasLeft = true))
-  departure.windowGone(true)
+  void idleExit.unneeded.then(() => (hasLeft = true))
+  idleExit.windowGone(true)
   await vi.advanceTimersByTimeAsync(3_600_000)
   expect(hasLeft).toBe(false)
   isMoving = false

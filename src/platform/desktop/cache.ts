@@ -7,8 +7,8 @@ const FIRST_READS = 4
 /** In the data folder, so that it belongs to that folder whichever browser or port shows the app. */
 export function createCache(link: HostLink): Cache {
   const addressOf = (key: string) => `${link.root}/cache?key=${encodeURIComponent(key)}`
-  const { listKey, entries } = link.welcome.headStart
-  const atHand = new Map(entries)
+  const { listKey, entries } = link.welcome.preloadedCache
+  const preloaded = new Map(entries)
   const firstReads = new Set<string>()
   const inTurn = createTurns()
 
@@ -23,7 +23,7 @@ export function createCache(link: HostLink): Cache {
   function noteRead(key: string) {
     if (firstReads.size === FIRST_READS) return
     firstReads.add(key)
-    if (atHand.has(key)) return
+    if (preloaded.has(key)) return
     change(listKey, { method: 'PUT', body: JSON.stringify([...firstReads]) }).catch(() => {})
   }
 
@@ -31,18 +31,18 @@ export function createCache(link: HostLink): Cache {
     async read(key) {
       const earlierChanges = inTurn(async () => {})
       noteRead(key)
-      const text = atHand.get(key)
+      const text = preloaded.get(key)
       if (text !== undefined) return text
       await earlierChanges
       const response = await fetch(addressOf(key), { cache: 'no-store' }).catch(() => null)
       return response?.status === 200 ? response.text() : null
     },
     write(key, text) {
-      atHand.delete(key)
+      preloaded.delete(key)
       return change(key, { method: 'PUT', body: text })
     },
     remove(prefix) {
-      atHand.clear()
+      preloaded.clear()
       return change(prefix, { method: 'DELETE' })
     },
   }

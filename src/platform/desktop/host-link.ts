@@ -7,7 +7,7 @@ import type {
   HostMessage,
   Welcome,
 } from '../../../desktop/protocol'
-import { stepAside } from './arrival'
+import { yieldToOtherWindow } from './early-connection'
 
 export type LinkEvent = HostEvent | { type: 'replaced' | 'outdated' | 'lost' | 'restored' }
 
@@ -34,7 +34,7 @@ export function connectToHost(root: string, first: WebSocket, heard: string[]): 
   const events = createSignal<LinkEvent>()
   const openCalls = new Map<number, OpenCall>()
   let socket = first
-  let turn: string | null = null
+  let sessionId: string | null = null
   let lastId = 0
   let isClosed = false
 
@@ -56,7 +56,7 @@ export function connectToHost(root: string, first: WebSocket, heard: string[]): 
     function receive(message: HostMessage) {
       if (message.type === 'welcome') {
         const { welcome } = message
-        turn = welcome.turn
+        sessionId = welcome.sessionId
         resolve({ welcome, root, call, close, listen: events.listen, hasOpenCalls: () => openCalls.size > 0 })
       } else if (message.type === 'answered' || message.type === 'refused') {
         const openCall = openCalls.get(message.id)
@@ -78,11 +78,11 @@ export function connectToHost(root: string, first: WebSocket, heard: string[]): 
         events.emit({ type: 'restored' })
       }
       socket.onclose = () => {
-        if (turn === null) return resolve(null)
+        if (sessionId === null) return resolve(null)
         if (isClosed) return
         // Browsers drop sockets when the computer sleeps, so only a failed retry means that the host is gone.
         if (!hasOpened) events.emit({ type: 'lost' })
-        const reopen = () => adopt(new WebSocket(`ws://${location.host}${root}/window?turn=${turn}`))
+        const reopen = () => adopt(new WebSocket(`ws://${location.host}${root}/window?session=${sessionId}`))
         setTimeout(reopen, hasOpened ? 0 : RETRY_MS)
       }
     }
@@ -90,7 +90,7 @@ export function connectToHost(root: string, first: WebSocket, heard: string[]): 
     if (first.readyState === WebSocket.CLOSED) {
       // Welcomed and then dropped: another window took over while this one was loading.
       if (heard.length === 0) resolve(null)
-      else stepAside()
+      else yieldToOtherWindow()
       return
     }
     adopt(first)

@@ -1,4 +1,4 @@
-import { stepAside } from './arrival'
+import { yieldToOtherWindow } from './early-connection'
 import { connectToHost, type HostLink } from './host-link'
 import { showNotice } from './notice'
 
@@ -7,7 +7,7 @@ const SAVE_CHECKS = 50
 
 /** Resolves once this window has the app. A window that cannot have it says why, and starts nothing. */
 export async function claimApp(): Promise<HostLink> {
-  const { root, socket, heard } = window.arrival
+  const { root, socket, heard } = window.earlyConnection
   const link = socket && (await connectToHost(root, socket, heard))
   if (link) return link
   if (socket) showNotice('locked')
@@ -25,7 +25,7 @@ export function watchWindowLife(link: HostLink, windDown: () => void): void {
       await new Promise((resolve) => setTimeout(resolve, SAVE_CHECK_MS))
     }
     link.close()
-    stepAside()
+    yieldToOtherWindow()
   }
 
   addEventListener('pagehide', windDown)

@@ -6,7 +6,7 @@ const LIST_KEY = 'first-reads'
 const LARGEST_CHARS = 100_000
 const listSchema = v.fallback(v.pipe(v.string(), v.parseJson(), v.array(v.string())), [])
 
-export async function readHeadStart(cache: DiskCache): Promise<Welcome['headStart']> {
+export async function readPreloadedCache(cache: DiskCache): Promise<Welcome['preloadedCache']> {
   const read = async (key: string): Promise<[string, string | null]> => [
     key,
     (await cache.read(key))?.toString() ?? null,

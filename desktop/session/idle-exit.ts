@@ -1,10 +1,10 @@
 /** A page that is loading, or one whose computer has just woken, gets this many times as long. */
-const DOUBT = 6
+const SLOW_RETURN_FACTOR = 6
 /** A dead connection must not keep the host for ever. What has arrived is continued at the next start. */
 const SILENCE_MS = 60_000
 
 /** Decides when nobody needs the host: a window has come and stayed away, and no download is moving. */
-export function createDeparture(graceMs: number, isMoving: (withinMs: number) => boolean) {
+export function createIdleExit(graceMs: number, isMoving: (withinMs: number) => boolean) {
   let isNeeded = true
   let timer: NodeJS.Timeout | undefined
   let leave = () => {}
@@ -21,9 +21,9 @@ export function createDeparture(graceMs: number, isMoving: (withinMs: number) =>
       clearTimeout(timer)
       isNeeded = true
     },
-    windowGone: (wasClosed: boolean) => wait(wasClosed ? graceMs : graceMs * DOUBT),
+    windowGone: (wasClosed: boolean) => wait(wasClosed ? graceMs : graceMs * SLOW_RETURN_FACTOR),
     windowExpected() {
-      if (!isNeeded) wait(graceMs * DOUBT)
+      if (!isNeeded) wait(graceMs * SLOW_RETURN_FACTOR)
     },
   }
 }

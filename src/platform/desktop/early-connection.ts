@@ -1,5 +1,5 @@
 /** What the script in public/index.html has done before the bundle runs. */
-interface Arrival {
+interface EarlyConnection {
   /** The start of every path that the host guards. It holds this window's key. */
   root: string
   /** Null in a window that has stepped aside for another. */
@@ -9,12 +9,12 @@ interface Arrival {
 
 declare global {
   interface Window {
-    arrival: Arrival
+    earlyConnection: EarlyConnection
   }
 }
 
 /** Leaves the app to another window. Only a new page is sure to have nothing of the old core still running. */
-export function stepAside(): void {
+export function yieldToOtherWindow(): void {
   sessionStorage.setItem('standing-by', 'yes')
   if (matchMedia('(display-mode: standalone)').matches) window.close()
   location.reload()

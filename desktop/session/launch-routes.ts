@@ -13,7 +13,7 @@ interface Dependencies {
 }
 
 /** How a window gets the key, and how a second launch reaches this host. */
-export function createEntrance({ origin, key, launchToken, onLaunch }: Dependencies) {
+export function createLaunchRoutes({ origin, key, launchToken, onLaunch }: Dependencies) {
   // In the fragment, the key is in no request and no referrer.
   const url = `${origin}/#key=${key}`
   const tickets = new Set<string>()
