@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 import { Platform, Text } from 'react-native'
 import { Artwork } from '@/ui/covers/artwork'
-import { InTurn, SheetTurns } from '@/ui/overlays/turns'
+import { QueuedSheet, SheetQueue } from '@/ui/overlays/sheet-queue'
 import { ACCOUNTS } from '../../demo-server/options'
 import { pathOfUri } from './support/doubles/file-system'
 import { launchPhone, SERVER_ADDRESS } from './support/phone'
@@ -73,20 +73,20 @@ test('without custom headers, a cover is a plain address', async () => {
 
 test('on iOS a second sheet waits until the first has left, while one inside it does not', async () => {
   const sheets = (first: boolean) => (
-    <SheetTurns>
+    <SheetQueue>
       {first && (
-        <InTurn>
-          <SheetTurns>
-            <InTurn>
+        <QueuedSheet>
+          <SheetQueue>
+            <QueuedSheet>
               <Text>inner</Text>
-            </InTurn>
-          </SheetTurns>
-        </InTurn>
+            </QueuedSheet>
+          </SheetQueue>
+        </QueuedSheet>
       )}
-      <InTurn>
+      <QueuedSheet>
         <Text>second</Text>
-      </InTurn>
-    </SheetTurns>
+      </QueuedSheet>
+    </SheetQueue>
   )
   const shown = () => screen.queryAllByText(/./).map(({ props }) => props.children)
   const second = Platform.OS === 'ios' ? [] : ['second']

@@ -1,7 +1,7 @@
 export default {
   saveFailed: {
     title: 'Änderungen konnten auf diesem Gerät nicht gespeichert werden',
-    full: 'Der Speicher ist voll. Downloads lassen sich weiter abspielen, und deine Änderungen werden gespeichert, sobald Platz frei ist und die App noch läuft.',
+    full: 'Der Speicher ist voll. Schaffe Platz, bevor du die App schließt.',
     readOnly:
       'Der Datenordner ist schreibgeschützt. Downloads lassen sich weiter abspielen, und deine Änderungen werden gespeichert, sobald er beschreibbar ist und die App noch läuft. ({{cause}})',
     other: 'Sie bleiben erhalten, solange die App geöffnet ist. Prüfe, ob Speicher frei ist. ({{cause}})',

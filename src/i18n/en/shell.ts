@@ -1,7 +1,7 @@
 export default {
   saveFailed: {
     title: 'Changes could not be saved on this device',
-    full: 'The disk is full. Downloads still play, and your changes are saved once there is space, if the app is still open.',
+    full: 'The disk is full. Free some space before closing the app.',
     readOnly:
       'The data folder is read-only. Downloads still play, and your changes are saved once it can be written to, if the app is still open. ({{cause}})',
     other: 'They are kept while the app stays open. Check that there is free space. ({{cause}})',
