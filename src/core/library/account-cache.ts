@@ -1,4 +1,4 @@
-import type { Accounts } from '../accounts/contract'
+import type { Connection } from '../api/connection'
 import type { Foundation } from '../foundation'
 import { parseInSlices, stringifyInSlices } from '../model/json-in-slices'
 import { createUrgentSlicer } from '../time/slicer'
@@ -17,8 +17,7 @@ export interface AccountCache {
 
 export function openAccountCache(
   { ports, log, scheduler }: Foundation,
-  accounts: Pick<Accounts, 'rows'>,
-  accountId: string,
+  { accountId, signal }: Pick<Connection, 'accountId' | 'signal'>,
 ): AccountCache {
   const inSlices = createUrgentSlicer({ ports, scheduler })
 
@@ -42,7 +41,7 @@ export function openAccountCache(
     write: (name, value) =>
       attempt('write', async () => {
         const text = FORMAT + (await inSlices(stringifyInSlices(value)))
-        if (!accounts.rows.get(accountId)) return null
+        if (signal.aborted) return null
         await ports.cache.write(`${accountId}/${name}`, text)
         return text.length
       }),

@@ -86,6 +86,8 @@ export interface Libraries {
   catalogue(libraryId: string): Catalogue | null
   /** Copies the libraries that have no full copy yet, on any connection. Never rejects. */
   completeAll(): Promise<void>
+  /** Asks whether items came or went, which costs one small reply a library when none did. Never rejects. */
+  checkAll(): Promise<void>
   /** All items copied so far of one of the active account's libraries. */
   items(libraryId: string): ReadableAtom<readonly ItemSummary[]>
   /** From memory, in any library of the active account. */

@@ -1,4 +1,4 @@
-import { atom } from 'nanostores'
+import { atom, computed } from 'nanostores'
 import * as v from 'valibot'
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
@@ -6,20 +6,22 @@ import { summaryOf, type ItemSummary, type Library } from '../model/item'
 import { statusOf } from '../model/progress'
 import { keyOf, type ItemRef } from '../model/refs'
 import type { ProgressKeeper } from '../progress/contract'
+import { rowsAtom } from '../store/rows-atom'
 import { createSlicer } from '../time/slicer'
 import { openAccountCache } from './account-cache'
 import { openAccountLibraries, type AccountLibraries } from './account-libraries'
-import type { Catalogue, Libraries, ListStatus } from './contract'
+import type { Libraries, ListStatus } from './contract'
 import { createCovers } from './cover'
 import { createDetails } from './details'
 import { keepFresh, refreshLibrary } from './keep-fresh'
 import { bookAfter, seriesOf } from './series-order'
 
 interface Services {
-  accounts: Pick<Accounts, 'rows' | 'activeId' | 'connection'>
+  accounts: Pick<Accounts, 'activeId' | 'connection' | 'scope' | 'perAccount'>
   progress: Pick<ProgressKeeper, 'rows'>
 }
 
+const NO_LIBRARIES: readonly Library[] = []
 const NOT_KNOWN: ListStatus = { known: false, failure: null }
 
 export async function createLibraries(
@@ -29,54 +31,48 @@ export async function createLibraries(
   const inSlices = createSlicer(base)
   const details = createDetails(base, accounts)
   const choices = base.store.table('libraryChoices', v.object({ libraryId: v.string() }))
-  const list = atom<readonly Library[]>([])
-  const listStatus = atom(NOT_KNOWN)
-  const selected = atom<Library | null>(null)
-  const catalogues = atom<readonly Catalogue[]>([])
+  const active = atom<AccountLibraries | null>(null)
+  const changes = atom(0)
   const noItems = atom<readonly ItemSummary[]>([])
-  let active: AccountLibraries | null = null
+  const choiceKeyOf = ({ connection }: AccountLibraries) => `${connection.accountId}/library`
+  const list = computed([active, changes], (libraries) => libraries?.list.get() ?? NO_LIBRARIES)
+  const listStatus = computed([active, changes], (libraries) => libraries?.status.get() ?? NOT_KNOWN)
+  const catalogues = computed([active, changes], (libraries) => libraries?.all() ?? [])
+  const selected = computed([active, list, rowsAtom(choices)], (libraries, all) => {
+    const chosenId = libraries && choices.get(choiceKeyOf(libraries))?.libraryId
+    return all.find(({ id }) => id === chosenId) ?? all[0] ?? null
+  })
   let stopRefreshing = () => {}
 
-  const choiceKeyOf = ({ connection }: AccountLibraries) => `${connection.accountId}/library`
-  const activeFor = (accountId: string) => (active?.connection.accountId === accountId ? active : null)
+  const cataloguesOf = (accountId: string) =>
+    active.get()?.connection.accountId === accountId ? catalogues.get() : []
+  const catalogue = (libraryId: string | undefined) => active.get()?.find(libraryId) ?? null
   const summary = ({ accountId, itemId }: ItemRef) =>
-    activeFor(accountId)
-      ?.all()
-      .flatMap((catalogue) => catalogue.item(itemId) ?? [])[0]
-
-  function publish() {
-    const libraries = active?.list.get() ?? []
-    const chosenId = active && choices.get(choiceKeyOf(active))?.libraryId
-    list.set(libraries)
-    selected.set(libraries.find(({ id }) => id === chosenId) ?? libraries[0] ?? null)
-    listStatus.set(active?.status.get() ?? NOT_KNOWN)
-    catalogues.set(active?.all() ?? [])
-  }
+    cataloguesOf(accountId).flatMap((one) => one.item(itemId) ?? [])[0]
 
   function open(accountId: string): AccountLibraries {
-    const cache = openAccountCache(base, accounts, accountId)
     const connection = accounts.connection(accountId)
-    const libraries = openAccountLibraries(base, { connection, cache, inSlices, onChanged: publish })
+    const cache = openAccountCache(base, connection)
+    const onChanged = () => changes.set(changes.get() + 1)
+    const libraries = openAccountLibraries(base, { connection, cache, inSlices, onChanged })
     stopRefreshing = keepFresh(base, { libraries, details, inSlices, selected: () => selected.get() })
     return libraries
   }
 
   async function activate(accountId: string | null) {
     stopRefreshing()
-    active?.close()
-    active = accountId === null ? null : open(accountId)
-    publish()
-    await active?.loaded
+    active.get()?.close()
+    active.set(accountId === null ? null : open(accountId))
+    await active.get()?.loaded
   }
 
   details.onRefreshed(({ accountId, item }) => {
-    void activeFor(accountId)
-      ?.find(item.libraryId)
-      ?.apply({ put: [summaryOf(item)] })
+    const own = cataloguesOf(accountId).find(({ libraryId }) => libraryId === item.libraryId)
+    void own?.apply({ put: [summaryOf(item)] })
   })
   // The server sends no event to an account that an item is hidden from.
   details.onGone(({ accountId, itemId }) => {
-    for (const catalogue of activeFor(accountId)?.all() ?? []) void catalogue.apply({ removeId: itemId })
+    for (const one of cataloguesOf(accountId)) void one.apply({ removeId: itemId })
   })
   accounts.activeId.listen((accountId) => void activate(accountId))
   await activate(accounts.activeId.get())
@@ -89,40 +85,37 @@ export async function createLibraries(
     details,
     summary,
     cover: createCovers(accounts),
-    catalogue: (libraryId) => active?.find(libraryId) ?? null,
-    items: (libraryId) => active?.find(libraryId)?.items ?? noItems,
+    catalogue,
+    items: (libraryId) => catalogue(libraryId)?.items ?? noItems,
     select(libraryId) {
+      const libraries = active.get()
       const library = list.get().find(({ id }) => id === libraryId)
-      if (!active || !library) return
-      choices.set(choiceKeyOf(active), { libraryId })
-      publish()
-      void refreshLibrary(base, active, library, 'in-use')
+      if (!libraries || !library) return
+      choices.set(choiceKeyOf(libraries), { libraryId })
+      void refreshLibrary(base, libraries, library, 'in-use')
     },
     async refresh(libraryId) {
-      const libraries = active
+      const libraries = active.get()
       await libraries?.refreshList()
       const library = list.get().find(({ id }) => id === (libraryId ?? selected.get()?.id))
-      if (libraries && libraries === active && library)
+      if (libraries && libraries === active.get() && library)
         await refreshLibrary(base, libraries, library, 'asked')
     },
     async completeAll() {
-      for (const catalogue of active?.all() ?? []) {
-        await catalogue.load()
-        if (!catalogue.listing.get()?.complete) await catalogue.refresh('in-use')
+      for (const one of catalogues.get()) {
+        await one.load()
+        if (!one.listing.get()?.complete) await one.refresh('in-use')
       }
+    },
+    async checkAll() {
+      for (const one of catalogues.get()) await one.refresh('speculative')
     },
     async nextInSeries(ref) {
       const { accountId } = ref
-      if (!summary(ref))
-        await Promise.all(
-          activeFor(accountId)
-            ?.all()
-            .map((catalogue) => catalogue.load()) ?? [],
-        )
+      if (!summary(ref)) await Promise.all(cataloguesOf(accountId).map((one) => one.load()))
       const item = summary(ref)
-      const catalogue = activeFor(accountId)?.find(item?.libraryId)
-      await catalogue?.load()
-      const listing = catalogue?.listing.get()
+      await catalogue(item?.libraryId)?.load()
+      const listing = catalogue(item?.libraryId)?.listing.get()
       if (!item || !listing) return null
       const statusFor = ({ id }: ItemSummary) => statusOf(progress.rows.get(keyOf({ accountId, itemId: id })))
       return seriesOf(listing, item).flatMap((series) => bookAfter(series, item, statusFor) ?? [])[0] ?? null

@@ -36,31 +36,23 @@ function change({ state }: Held, part: Partial<DetailState>) {
 
 export function createDetails(
   base: Foundation,
-  accounts: Pick<Accounts, 'rows' | 'connection'>,
+  accounts: Pick<Accounts, 'perAccount' | 'connection'>,
 ): DetailKeeper {
   const held = new Map<string, Held>()
-  const shelves = new Map<string, ReturnType<typeof openDetailShelf>>()
+  const shelves = accounts.perAccount(({ connection }) => openDetailShelf(openAccountCache(base, connection)))
   const refreshed = createSignal<{ accountId: string; item: ItemDetail }>()
   const gone = createSignal<ItemRef>()
   const inSlices = createUrgentSlicer(base)
-
-  function shelfOf(accountId: string) {
-    const shelf = shelves.get(accountId) ?? openDetailShelf(openAccountCache(base, accounts, accountId))
-    shelves.set(accountId, shelf)
-    return shelf
-  }
 
   function load({ accountId, itemId }: ItemRef): Held {
     const entry: Held = {
       state: atom<DetailState>({ item: null, loading: true, failure: null }),
       etag: null,
       request: null,
-      loaded: shelfOf(accountId)
-        .read(itemId)
-        .then((saved) => {
-          entry.etag = saved?.etag ?? null
-          change(entry, { item: saved?.item ?? null, loading: entry.request !== null, failure: null })
-        }),
+      loaded: Promise.resolve(shelves.get(accountId)?.read(itemId)).then((saved) => {
+        entry.etag = saved?.etag ?? null
+        change(entry, { item: saved?.item ?? null, loading: entry.request !== null, failure: null })
+      }),
     }
     return entry
   }
@@ -81,7 +73,8 @@ export function createDetails(
     const isNew = item !== entry.state.get().item
     entry.etag = etag
     change(entry, { item, loading: false, failure: null })
-    void (isNew ? shelfOf(accountId).save({ item, etag }) : shelfOf(accountId).markUsed(item.id))
+    const shelf = shelves.get(accountId)
+    void (isNew ? shelf?.save({ item, etag }) : shelf?.markUsed(item.id))
   }
 
   async function fetchInto(entry: Held, { accountId, itemId }: ItemRef): Promise<ItemDetail> {
@@ -121,7 +114,7 @@ export function createDetails(
     onGone: gone.listen,
     async receive(accountId, item) {
       const ref = { accountId, itemId: item.id }
-      if (held.has(keyOf(ref)) || (await shelfOf(accountId).has(item.id))) {
+      if (held.has(keyOf(ref)) || (await shelves.get(accountId)?.has(item.id))) {
         const entry = hold(ref)
         await entry.loaded
         show(accountId, entry, item, null)

@@ -1,4 +1,4 @@
-import { atom, type ReadableAtom } from 'nanostores'
+import { atom, computed, type ReadableAtom } from 'nanostores'
 import type { Accounts } from '../accounts/contract'
 import type { Download, Downloads } from '../downloads/contract'
 import type { Foundation } from '../foundation'
@@ -6,6 +6,7 @@ import type { ItemSummary } from '../model/item'
 import type { ItemRef } from '../model/refs'
 import { oneAtATime } from '../model/turns'
 import type { ProgressKeeper } from '../progress/contract'
+import { rowsAtom } from '../store/rows-atom'
 import { createSlicer } from '../time/slicer'
 import { openAccountCache } from './account-cache'
 import type { Catalogue, Libraries } from './contract'
@@ -13,7 +14,7 @@ import { itemsOn, NO_SHELVES, shelvesOf, type Shelves } from './shelves'
 import { folderOf } from './source'
 
 export interface HomeServices {
-  accounts: Pick<Accounts, 'rows' | 'activeId'>
+  accounts: Pick<Accounts, 'connection' | 'activeId'>
   libraries: Pick<Libraries, 'selected' | 'catalogue' | 'list'>
   progress: Pick<ProgressKeeper, 'rows' | 'outline'>
   downloads: Pick<Downloads, 'rows'>
@@ -36,13 +37,12 @@ export function createHome(
   { accounts, libraries, progress, downloads }: HomeServices,
 ): Home {
   const shelves = atom<Shelves | null>(null)
-  const downloaded = atom<readonly Download[]>([])
   const inSlices = createSlicer(base)
   let followed: Catalogue | null = null
   let stopFollowing = () => {}
 
   function follow(accountId: string, catalogue: Catalogue) {
-    const cache = openAccountCache(base, accounts, accountId)
+    const cache = openAccountCache(base, accounts.connection(accountId))
     const key = `${folderOf(catalogue.libraryId)}/home`
     let saved: Shelves | null = null
 
@@ -71,21 +71,15 @@ export function createHome(
     return () => stops.forEach((stop) => stop())
   }
 
-  function updateDownloaded() {
-    const selectedId = libraries.selected.get()?.id
-    const elsewhere = new Set(libraries.list.get().flatMap(({ id }) => (id === selectedId ? [] : id)))
-    const next = downloads.rows
-      .all()
-      .filter(({ ref, state }) => ref.accountId === accounts.activeId.get() && state === 'complete')
-      .filter(({ libraryId }) => !elsewhere.has(libraryId))
-      .sort((a, b) => b.addedAtMs - a.addedAtMs)
-    const before = downloaded.get()
-    if (next.length !== before.length || next.some((row, index) => row !== before[index]))
-      downloaded.set(next)
-  }
+  const complete = computed([rowsAtom(downloads.rows), accounts.activeId], (rows, accountId) =>
+    rows.filter(({ ref, state }) => ref.accountId === accountId && state === 'complete'),
+  )
+  const downloaded = computed([complete, libraries.list, libraries.selected], (rows, list, selected) => {
+    const elsewhere = new Set(list.flatMap(({ id }) => (id === selected?.id ? [] : id)))
+    return rows.filter(({ libraryId }) => !elsewhere.has(libraryId)).sort((a, b) => b.addedAtMs - a.addedAtMs)
+  })
 
   function followSelection() {
-    updateDownloaded()
     const accountId = accounts.activeId.get()
     const selectedId = libraries.selected.get()?.id
     const catalogue = selectedId ? libraries.catalogue(selectedId) : null
@@ -98,7 +92,6 @@ export function createHome(
 
   libraries.selected.subscribe(followSelection)
   accounts.activeId.listen(followSelection)
-  downloads.rows.watchAll(updateDownloaded)
   const summary = ({ accountId, itemId }: ItemRef) =>
     accountId === accounts.activeId.get()
       ? itemsOn(shelves.get() ?? NO_SHELVES).find(({ id }) => id === itemId)

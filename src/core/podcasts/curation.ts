@@ -58,11 +58,11 @@ export function createCuration({ ports }: Foundation, { accounts, libraries }: S
   const refreshLibraries = () => Promise.all(podcastLibraries().map(({ id }) => libraries.refresh(id)))
 
   async function create(feed: Feed, source: ShowSource, place: Placement): Promise<string> {
-    const line = connection()
+    const server = connection()
     await refreshLibraries()
     if (inLibrary(source)) throw new PodcastError('already-in-library')
     try {
-      const { id } = await line.request(
+      const { id } = await server.request(
         createShowRequest(feed, source.directoryId, place, serverPathOf(place)),
       )
       await libraries.refresh(place.libraryId)

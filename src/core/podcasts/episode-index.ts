@@ -15,7 +15,7 @@ const SAVE_DELAY_MS = 1000
 const CACHE_NAME = 'episodes'
 
 interface Services {
-  accounts: Pick<Accounts, 'rows' | 'connection'>
+  accounts: Pick<Accounts, 'connection'>
   libraries: Pick<Libraries, 'details' | 'summary'>
   downloads: Pick<Downloads, 'savedDetails'>
 }
@@ -39,7 +39,7 @@ export function createEpisodeIndex(base: Foundation, { accounts, libraries, down
   const indexes = new Map<string, ReturnType<typeof open>>()
 
   function open(accountId: string) {
-    const cache = openAccountCache(base, accounts, accountId)
+    const cache = openAccountCache(base, accounts.connection(accountId))
     const held = new Map<string, ShowEpisode>()
     let cancelSave = () => {}
     const loaded = cache.read<ShowEpisode[]>(CACHE_NAME).then((saved) => {

@@ -19,7 +19,7 @@ const MAX_ON_SHELF = 50
 const GATHER_MS = 1000
 
 export interface ShelfServices {
-  accounts: Pick<Accounts, 'rows' | 'connection'>
+  accounts: Pick<Accounts, 'connection'>
   libraries: Libraries
   progress: Pick<ProgressKeeper, 'rows' | 'outline'>
   episodes: EpisodeIndex
@@ -45,7 +45,7 @@ export function createEpisodeShelves(
   libraryId: string,
 ) {
   const connection = accounts.connection(accountId)
-  const cache = openAccountCache(base, accounts, accountId)
+  const cache = openAccountCache(base, connection)
   const cacheName = `${folderOf(libraryId)}/latest-episodes`
   const shelves = atom<EpisodeShelves>({ inProgress: [], latest: null, failure: null })
   const gone = new Set<string>()

@@ -25,7 +25,7 @@ const SHOW_CHECK_MS = 15_000
 const EPISODES_PER_REQUEST = 100
 
 interface FetchServices {
-  accounts: Pick<Accounts, 'rows' | 'connection'>
+  accounts: Pick<Accounts, 'connection'>
   details: Details
 }
 
@@ -81,7 +81,7 @@ export function createShowFetches(
   function pollSoon() {
     cancelPoll()
     const count = fetches.get().filter(isUnsettled).length
-    if (count === 0 || !accounts.rows.get(show.accountId)) return
+    if (count === 0 || connection.signal.aborted) return
     cancelPoll = scheduler.after(POLL_MS.least + count * POLL_MS.perQueued, () =>
       ports.device.inForeground.get() && connection.status.get() === 'online' ? check() : pollSoon(),
     )

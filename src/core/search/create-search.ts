@@ -1,4 +1,4 @@
-import { atom, type ReadableAtom } from 'nanostores'
+import { atom, computed, type ReadableAtom } from 'nanostores'
 import type { Foundation } from '../foundation'
 import type { Libraries } from '../library/contract'
 import type { Listing } from '../library/listing'
@@ -22,40 +22,38 @@ interface Search {
 
 export function createSearch(
   base: Foundation,
-  libraries: Pick<Libraries, 'catalogues' | 'completeAll'>,
+  libraries: Pick<Libraries, 'catalogues' | 'completeAll' | 'checkAll'>,
 ): Search {
   const inSlices = createSlicer(base)
   const prepared = new WeakMap<object, { listing: Listing; index: WordIndex }>()
-  const finder = atom<Finder>({ complete: false, find: () => [] })
-
-  function publish() {
-    const found = libraries.catalogues.get().map((catalogue) => prepared.get(catalogue))
+  const builds = atom(0)
+  const finder = computed([libraries.catalogues, builds], (catalogues): Finder => {
+    const found = catalogues.map((catalogue) => prepared.get(catalogue))
     const indexes = found.flatMap((entry) => entry?.index ?? [])
-    finder.set({
+    return {
       complete: found.every((entry) => entry?.listing.complete),
       find: (query) => find(indexes, query),
-    })
-  }
+    }
+  })
 
   const prepareChanged = oneAtATime(async () => {
     for (const catalogue of libraries.catalogues.get()) {
       const listing = catalogue.listing.get()
       if (!listing || listing === prepared.get(catalogue)?.listing) continue
       prepared.set(catalogue, { listing, index: await inSlices(buildWordIndex(listing)) })
-      publish()
+      builds.set(builds.get() + 1)
     }
   })
 
-  libraries.catalogues.subscribe(() => {
-    publish()
-    void prepareChanged()
-  })
+  libraries.catalogues.subscribe(() => void prepareChanged())
 
   return {
     finder,
     async prepare() {
       await libraries.completeAll()
       await prepareChanged()
+      // Nothing tells an account that a book has been hidden from it.
+      void libraries.checkAll()
     },
   }
 }

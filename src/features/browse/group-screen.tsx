@@ -10,7 +10,7 @@ import { useTranslation } from '@/i18n'
 import { EmptyState, Screen } from '@/ui'
 import { AwaitingCollections } from './awaiting-collections'
 import { GroupItems } from './group-items'
-import { useCollections } from './use-collections'
+import { useCollectionName, useCollections } from './use-collections'
 
 export function GroupScreen() {
   const { accounts, libraries } = useCore()
@@ -23,6 +23,7 @@ export function GroupScreen() {
   const accountId = useValue(accounts.activeId)
   const catalogue = useCatalogue(useSelected(libraries.selected, (selected) => library ?? selected?.id))
   const hasLibraries = useSelected(libraries.list, (list) => list.length > 0)
+  const collectionName = useCollectionName(catalogue, id)
   const namedKind = NAMED_KINDS.find((known) => known === kind)
 
   function content() {
@@ -36,7 +37,7 @@ export function GroupScreen() {
   }
 
   return (
-    <Screen title={name} back scroll={false}>
+    <Screen title={collectionName ?? name} back scroll={false}>
       {catalogue && <LibraryBanner catalogue={catalogue} />}
       {catalogue && <CopyProgress catalogue={catalogue} />}
       {content()}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react'
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react'
 import { useListing } from '@/bindings/use-catalogue'
 import { useValue } from '@/bindings/use-value'
 import type { Catalogue } from '@/core/library/contract'
@@ -14,4 +14,14 @@ export function useCollections(catalogue: Catalogue) {
     [catalogue, listing, list],
   )
   return { groups, failure }
+}
+
+/** The name as it is now, where a link holds the name as it was. */
+export function useCollectionName(catalogue: Catalogue | undefined, id: string | undefined) {
+  const collections = catalogue?.collections
+  const subscribe = useCallback(
+    (notify: () => void) => collections?.listen(notify) ?? (() => {}),
+    [collections],
+  )
+  return useSyncExternalStore(subscribe, () => collections?.get().list?.find((one) => one.id === id)?.name)
 }
