@@ -1,7 +1,27 @@
 const forbid = (name, comment, from, to) => ({ name, comment, severity: 'error', from, to })
 const layer = (name) => `^src/${name}/`
 
-const FOUNDATION = '^src/core/(foundation|log/|settings/|store/|time/)'
+/** Each of the named folders or files may import only those before it. */
+const inOrder = (root, names) =>
+  names
+    .slice(0, -1)
+    .map((name, index) =>
+      forbid(
+        `${root}/${name}-imports-downward`,
+        'Folders depend one way.',
+        { path: `^${root}/${name}[/.]` },
+        { path: `^${root}/(${names.slice(index + 1).join('|')})[/.]` },
+      ),
+    )
+
+// prettier-ignore
+const CORE = [
+  'model', 'async', 'ports', 'time', 'log', 'store', 'settings', 'foundation',
+  'api', 'connection', 'cache', 'accounts', 'sign-in',
+  'sync', 'progress', 'bookmarks', 'playlists', 'stats',
+  'catalogue', 'downloads', 'podcasts', 'browse', 'items',
+  'playback', 'automatic-downloads', 'restore',
+]
 
 module.exports = {
   forbidden: [
@@ -26,32 +46,14 @@ module.exports = {
         pathNot: [layer('core'), '^node_modules/(nanostores|valibot)/'],
       },
     ),
+    ...inOrder('src/core', CORE),
+    ...inOrder('src/core/catalogue', ['listing', 'contract', 'copy', 'details']),
+    ...inOrder('src', ['hooks', 'components', 'features', 'app']),
     forbid(
-      'model-is-pure',
-      'The model imports no service.',
-      { path: layer('core/model') },
-      {
-        path: '^src/',
-        pathNot: layer('core/model'),
-      },
-    ),
-    forbid(
-      'ports-are-plain',
-      'A port names only the model.',
-      { path: layer('core/ports') },
-      { path: '^src/', pathNot: layer('core/(ports|model)') },
-    ),
-    forbid(
-      'api-below-services',
-      'Server shapes are mapped to the model, whichever service asked.',
-      { path: layer('core/api') },
-      { path: '^src/', pathNot: [layer('core/(api|model|ports)'), '^src/core/foundation'] },
-    ),
-    forbid(
-      'foundation-below-services',
-      'What every service is built on knows none of them.',
-      { path: FOUNDATION },
-      { path: '^src/', pathNot: [FOUNDATION, layer('core/(model|ports)')] },
+      'core-folders-are-listed',
+      'A new folder takes a place in CORE.',
+      { path: '^src/core/[^/]+/', pathNot: `^src/core/(${CORE.join('|')})/` },
+      {},
     ),
     forbid(
       'one-wiring',
@@ -69,18 +71,18 @@ module.exports = {
       'routes-only-mount',
       'A route combines screens and holds no logic.',
       { path: layer('app') },
-      { path: layer('(core|bindings|ui|i18n)') },
+      { path: layer('(core|hooks|components|ui|i18n)') },
     ),
     forbid(
       'screens-never-touch-a-port',
       'Screens go through the services.',
-      { path: layer('(features|bindings)') },
+      { path: layer('(features|components|hooks)') },
       { path: layer('core/ports') },
     ),
     forbid(
       'ui-through-its-index',
       'The index is the list of parts that a screen may use.',
-      { path: layer('(app|features|bindings)') },
+      { path: layer('(app|features|components|hooks)') },
       { path: layer('(ui|i18n)'), pathNot: '^src/(ui|i18n)/index' },
     ),
     forbid(
@@ -113,19 +115,11 @@ module.exports = {
         pathNot: '^src/features/$1/',
       },
     ),
-    forbid(
-      'bindings-below-features',
-      'Features use bindings.',
-      { path: layer('bindings') },
-      {
-        path: layer('features'),
-      },
-    ),
     forbid('routes-on-top', 'Nothing imports a route.', { pathNot: layer('app') }, { path: layer('app') }),
     forbid(
       'screens-never-call-the-server',
       'Screens read local state.',
-      { path: layer('(app|features|bindings)') },
+      { path: layer('(app|features|components|hooks)') },
       {
         path: [layer('core/api'), '^node_modules/socket.io-client/'],
         pathNot: '^src/core/api/errors',
@@ -142,11 +136,11 @@ module.exports = {
     ),
     forbid(
       'adapters-only-translate',
-      'Adapters see ports and the model.',
+      'Adapters see the ports and what those are built on.',
       { path: layer('platform') },
       {
         path: '^src/',
-        pathNot: [layer('platform'), layer('core/(ports|model)')],
+        pathNot: [layer('platform'), layer('core/(ports|async|model)')],
       },
     ),
     forbid(

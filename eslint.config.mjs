@@ -51,7 +51,7 @@ export default tseslint.config(
     },
   },
   {
-    files: ['src/{app,features,bindings}/**/*.{ts,tsx}'],
+    files: ['src/{app,features,components,hooks}/**/*.{ts,tsx}'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -1,4 +1,4 @@
-import { createSignal } from '../../src/core/model/signal'
+import { createSignal } from '../../src/core/async/emitter'
 import type {
   Audio,
   AudioEvent,

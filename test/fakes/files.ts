@@ -1,4 +1,4 @@
-import { createSignal } from '@/core/model/signal'
+import { createSignal } from '@/core/async/emitter'
 import type { Transfer, TransferEvent } from '@/core/ports'
 import type { ManualClock } from './clock'
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { NO_FILTER, titlesIn } from '@/core/library/browse'
-import { collectionGroups } from '@/core/library/groups'
+import { NO_FILTER, titlesIn } from '@/core/browse/filter-lists'
+import { collectionGroups } from '@/core/catalogue/listing/groups'
 import { fold } from '@/core/model/text'
 import { ACCOUNTS } from '../../demo-server/options'
 import { createWorld } from '../fakes/world'

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { titlesIn, NO_FILTER } from '@/core/library/browse'
-import { MAX_ITEMS } from '@/core/library/copy-policy'
+import { titlesIn, NO_FILTER } from '@/core/browse/filter-lists'
+import { MAX_ITEMS } from '@/core/catalogue/copy/copy-policy'
 import { createWorld } from '../fakes/world'
 
 const catalogueOf = ({ core }) => core.libraries.catalogue(core.libraries.selected.get().id)

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { keyOf } from '@/core/model/refs'
-import { episodeToPlay, passing, titled } from '@/core/podcasts/episode-filter'
+import { episodeToPlay, passing, titled } from '@/core/podcasts/episodes/episode-filter'
 import { createWorld } from '../fakes/world'
 
 const DAY_MS = 86_400_000

@@ -1,5 +1,5 @@
 import type { Foundation } from '../foundation'
-import { atMost } from '../time/at-most'
+import { atMost } from '../time/wait-at-most'
 
 type Hook = (accountId: string) => Promise<void>
 

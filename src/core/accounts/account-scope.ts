@@ -1,5 +1,5 @@
 import type { Connection } from '../api/connection'
-import type { Unsubscribe } from '../model/signal'
+import type { Unsubscribe } from '../async/emitter'
 import type { Scheduler } from '../time/scheduler'
 import { schedulerUntil, whenAborted } from '../time/until-aborted'
 

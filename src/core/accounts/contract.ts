@@ -1,6 +1,6 @@
 import type { ReadableAtom } from 'nanostores'
 import type { Connection } from '../api/connection'
-import type { Unsubscribe } from '../model/signal'
+import type { Unsubscribe } from '../async/emitter'
 import type { Rows } from '../store/table'
 import type { Account } from '../model/account'
 import type { AccountScope, PerAccount } from './account-scope'

@@ -4,7 +4,7 @@ import { createConnection, type ManagedConnection } from '../connection/create-c
 import { createServerClocks } from '../connection/server-clock'
 import type { Foundation } from '../foundation'
 import { accountSchema, type Account } from '../model/account'
-import { atMost } from '../time/at-most'
+import { atMost } from '../time/wait-at-most'
 import { createAccountHooks } from './account-hooks'
 import { createAccountScope, createPerAccount, type AccountScope } from './account-scope'
 import type { Accounts } from './contract'

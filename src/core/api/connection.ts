@@ -1,6 +1,6 @@
 import type { ReadableAtom } from 'nanostores'
 import type { GenericSchema } from 'valibot'
-import type { Unsubscribe } from '../model/signal'
+import type { Unsubscribe } from '../async/emitter'
 import type { MediaSource } from '../ports'
 
 export interface ServerRequest<Reply> {

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
-import { parseInSlices } from '../model/json-in-slices'
-import { atOnce, type Work } from '../model/work'
+import { parseInSlices } from '../async/json-in-slices'
+import { atOnce, type Work } from '../async/interruptible-work'
 import { ServerError, type ServerFailure } from './errors'
 import type { HttpReply } from './http'
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 import { expect, test } from 'vitest'
-import { atOnce } from '../model/work'
+import { atOnce } from '../async/interruptible-work'
 import { detailOfExpanded, expandedItem, readListRow } from './library-items'
 
 const item = (mediaType, media) => ({

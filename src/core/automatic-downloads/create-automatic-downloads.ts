@@ -1,6 +1,6 @@
 import type { Foundation } from '../foundation'
-import type { Libraries } from '../library/contract'
-import { oneAtATime } from '../model/turns'
+import type { Libraries } from '../catalogue/contract'
+import { oneAtATime } from '../async/one-at-a-time'
 import type { AutomaticDownloads } from './contract'
 import { createEviction, type EvictionSources } from './eviction'
 import { createFill } from './fill'

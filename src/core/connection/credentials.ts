@@ -3,7 +3,7 @@ import type { Tokens } from '../api/auth'
 import { failureOf, ServerError } from '../api/errors'
 import type { Foundation } from '../foundation'
 import { SIGNED_IN, type AccountRecord } from '../model/account'
-import { singleFlight } from '../model/turns'
+import { singleFlight } from '../async/one-at-a-time'
 import { headerSummary, type CustomHeader } from './custom-headers'
 import type { SecretStorage } from './secret-storage'
 

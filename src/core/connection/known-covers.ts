@@ -5,7 +5,7 @@ import { listOf } from '../api/fields'
 import type { Send } from '../api/http'
 import type { Foundation } from '../foundation'
 import { addressesOf, needsProof, type Account, type AccountRecord } from '../model/account'
-import { oneAtATime } from '../model/turns'
+import { oneAtATime } from '../async/one-at-a-time'
 
 interface Parts {
   account: AccountRecord

@@ -1,5 +1,5 @@
 import type { Foundation } from '../foundation'
-import { createSignal, type Unsubscribe } from '../model/signal'
+import { createSignal, type Unsubscribe } from '../async/emitter'
 import type { Socket } from '../ports'
 import { createBackoff } from '../time/backoff'
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot'
 import type { Tokens } from '../api/auth'
 import type { Foundation } from '../foundation'
-import { createTurns } from '../model/turns'
+import { createTurns } from '../async/one-at-a-time'
 import type { CustomHeader } from './custom-headers'
 
 /** A refresh token that the server has yet to revoke, and the addresses that could have it at the sign-out. */

@@ -1,6 +1,6 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
-import type { Details } from '../library/contract'
+import type { Details } from '../catalogue/contract'
 import type { Activities } from './queue/activities'
 import type { Transfers } from './queue/transfers'
 import type { WaitReasons } from './queue/wait-reasons'

@@ -1,7 +1,7 @@
 import type { ReadableAtom } from 'nanostores'
 import type { ItemDetail, Playable } from '../model/item'
 import type { ItemRef, PlayableRef } from '../model/refs'
-import type { Unsubscribe } from '../model/signal'
+import type { Unsubscribe } from '../async/emitter'
 import type { MediaSource } from '../ports'
 import type { Rows } from '../store/table'
 

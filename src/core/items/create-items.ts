@@ -1,10 +1,10 @@
 import type { Downloads } from '../downloads/contract'
-import type { DetailState, Libraries } from '../library/contract'
+import type { DetailState, Libraries } from '../catalogue/contract'
 import type { ItemSummary } from '../model/item'
 import { labelOfEpisode, labelOfItem, type PlayableLabel } from '../model/playable'
 import { keyOf, type ItemRef, type PlayableRef } from '../model/refs'
-import type { Unsubscribe } from '../model/signal'
-import type { EpisodeIndex } from '../podcasts/episode-index'
+import type { Unsubscribe } from '../async/emitter'
+import type { EpisodeIndex } from '../podcasts/episodes/episode-index'
 
 interface Sources {
   libraries: Pick<Libraries, 'summary' | 'details' | 'catalogues'>

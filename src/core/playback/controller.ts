@@ -1,7 +1,7 @@
 import { atom, type ReadableAtom } from 'nanostores'
 import type { Foundation } from '../foundation'
 import { keyOf, type PlayableRef } from '../model/refs'
-import { createSignal, type Signal } from '../model/signal'
+import { createSignal, type Signal } from '../async/emitter'
 import { createEffectRunner, type PlaybackParts } from './effect-runner'
 import type { Facts, Notice, PlaybackEvent } from './events'
 import { reduce } from './reduce'

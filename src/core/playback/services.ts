@@ -1,9 +1,9 @@
 import type { Accounts } from '../accounts/contract'
 import type { Downloads } from '../downloads/contract'
 import type { Items } from '../items/create-items'
-import type { Libraries } from '../library/contract'
-import type { ShowPreferences } from '../library/show-preferences'
-import type { EpisodeIndex } from '../podcasts/episode-index'
+import type { Libraries } from '../catalogue/contract'
+import type { ShowPreferences } from '../podcasts/show-preferences'
+import type { EpisodeIndex } from '../podcasts/episodes/episode-index'
 import type { ProgressKeeper } from '../progress/contract'
 import type { Sync } from '../sync/contract'
 

@@ -1,9 +1,9 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
 import { keyOf, type ItemRef } from '../model/refs'
-import { createCuration } from './curation'
-import { createEpisodeShelves, type ShelfServices } from './episode-shelves'
-import { createShowFetches, type ShowFetches } from './show-fetches'
+import { createCuration } from './adding/add-shows'
+import { createEpisodeShelves, type ShelfServices } from './episodes/episode-shelves'
+import { createShowFetches, type ShowFetches } from './adding/show-fetches'
 
 function held<Value>(values: Map<string, Value>, key: string, create: () => Value): Value {
   const value = values.get(key) ?? create()

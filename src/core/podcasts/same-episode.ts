@@ -1,6 +1,6 @@
 import type { EpisodeIdentity } from '../model/podcast'
 import { fold } from '../model/text'
-import { decoded } from './feed-address'
+import { decoded } from './adding/feed-address'
 
 /** The server's queue escapes addresses, and its shows do not. */
 function marksOf({ guid, enclosureUrl }: EpisodeIdentity): string[] {

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../model/signal'
+import type { Unsubscribe } from '../async/emitter'
 import type { MediaSource } from './network'
 
 /** The type of the server's transcode, which is one source for the whole item. */

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../model/signal'
+import type { Unsubscribe } from '../async/emitter'
 import type { MediaSource } from './network'
 
 export interface Transfer {

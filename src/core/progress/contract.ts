@@ -1,7 +1,7 @@
 import type { ReadableAtom } from 'nanostores'
 import type { Progress } from '../model/progress'
 import type { PlayableRef } from '../model/refs'
-import type { Unsubscribe } from '../model/signal'
+import type { Unsubscribe } from '../async/emitter'
 import type { Rows } from '../store/table'
 
 export const HISTORY_KINDS = [

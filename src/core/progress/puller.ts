@@ -9,7 +9,7 @@ import {
 } from '../api/progress'
 import type { Foundation } from '../foundation'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
-import { atOnce, collect, each, sorted, type Work } from '../model/work'
+import { atOnce, collect, each, sorted, type Work } from '../async/interruptible-work'
 import { openEtags } from '../sync/etags'
 import type { Losses } from '../sync/losses'
 import { createUrgentSlicer } from '../time/slicer'

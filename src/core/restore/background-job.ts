@@ -1,5 +1,5 @@
 import type { Foundation } from '../foundation'
-import { oneAtATime } from '../model/turns'
+import { oneAtATime } from '../async/one-at-a-time'
 import { createBackoff } from '../time/backoff'
 
 const FIRST_RETRY_MS = 5_000

@@ -1,7 +1,7 @@
 import { entryRef, type PlaylistEntry } from '../model/playlist'
 import { statusOf } from '../model/progress'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
-import { each, type Work } from '../model/work'
+import { each, type Work } from '../async/interruptible-work'
 import type { RestoreServices } from './services'
 import type { RestoreTables } from './tables'
 

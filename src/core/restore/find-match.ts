@@ -1,7 +1,7 @@
-import type { Details } from '../library/contract'
+import type { Details } from '../catalogue/contract'
 import type { ItemSummary } from '../model/item'
 import type { PlayableRef } from '../model/refs'
-import { each, type Work } from '../model/work'
+import { each, type Work } from '../async/interruptible-work'
 import type { Identity } from './identity'
 import { indexKeysOf, matchBook, matchEpisode, matchShows, searchKeysOf, type Match } from './match'
 

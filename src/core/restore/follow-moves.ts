@@ -1,6 +1,6 @@
 import type { Foundation } from '../foundation'
 import { keyOf, type PlayableRef } from '../model/refs'
-import { collect } from '../model/work'
+import { collect } from '../async/interruptible-work'
 import type { RunInSlices } from '../time/slicer'
 import type { Belonging } from './belongings'
 import { carryOver, moveOf } from './carry-over'

@@ -1,5 +1,5 @@
 import { hasStatus } from '../api/errors'
-import type { Libraries } from '../library/contract'
+import type { Libraries } from '../catalogue/contract'
 import type { ItemDetail, Playable } from '../model/item'
 import { playableOf } from '../model/playable'
 import type { ItemRef, PlayableRef } from '../model/refs'

@@ -1,7 +1,7 @@
 import type { Foundation } from '../foundation'
 import type { Episode, ItemDetail, ItemSummary } from '../model/item'
 import { itemKeyOf, keyOf, type PlayableRef } from '../model/refs'
-import { each, type Work } from '../model/work'
+import { each, type Work } from '../async/interruptible-work'
 import type { RunInSlices } from '../time/slicer'
 import type { Belonging } from './belongings'
 import { identityOf, identityOfEntry } from './identity'

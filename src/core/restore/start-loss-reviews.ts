@@ -1,5 +1,5 @@
 import type { Foundation } from '../foundation'
-import { createSignal } from '../model/signal'
+import { createSignal } from '../async/emitter'
 import { createBackgroundJob } from './background-job'
 import { createLossReview } from './review-losses'
 import type { SyncServices } from './services'

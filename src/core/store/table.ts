@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../model/signal'
+import type { Unsubscribe } from '../async/emitter'
 
 /** A row keeps its identity until it changes, and so does `all()`. Listeners run after the transaction. */
 export interface Rows<Row> {

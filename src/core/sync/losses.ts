@@ -1,5 +1,5 @@
 import { lossSchema, type Loss, type LossOf, type Outcome } from '../model/loss'
-import { createSignal } from '../model/signal'
+import { createSignal } from '../async/emitter'
 import type { Rows } from '../store/table'
 import type { UserStore } from '../store/user-store'
 

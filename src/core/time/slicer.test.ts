@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { atom } from 'nanostores'
 import { expect, test } from 'vitest'
-import { atOnce, sorted } from '../model/work'
+import { atOnce, sorted } from '../async/interruptible-work'
 import { createSlicer, createUrgentSlicer } from './slicer'
 
 test('the interruptible sort agrees with the built-in one, ties included', () => {

@@ -1,12 +1,15 @@
-import type { Foundation } from '../foundation'
-import type { Work } from '../model/work'
-import type { Clock } from '../ports'
+import type { Work } from '../async/interruptible-work'
+import type { Clock, Ports } from '../ports'
+import type { Scheduler } from './scheduler'
 
 export type RunInSlices = <Result>(work: Work<Result>) => Promise<Result>
 
 const SLICE_MS = 10
 
-type Base = Pick<Foundation, 'ports' | 'scheduler'>
+interface Base {
+  ports: Ports
+  scheduler: Scheduler
+}
 
 /** All work shares one allowance of time, so that several short jobs in a row cannot add up to a long one. */
 export const createSlicer = ({ ports, scheduler }: Base) => slicerWith(ports.clock, () => scheduler.sleep(0))

@@ -1,6 +1,6 @@
-import { useFailureText } from '@/bindings/failure-text'
+import { useFailureText } from '@/hooks/use-failure-text'
 import type { ServerFailure } from '@/core/api/errors'
-import type { Catalogue } from '@/core/library/contract'
+import type { Catalogue } from '@/core/catalogue/contract'
 import { useTranslation } from '@/i18n'
 import { ErrorState, LoadingState } from '@/ui'
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router'
 import { memo } from 'react'
-import { useCoverSource } from '@/bindings/item-cover'
-import { groupHref } from '@/bindings/links'
-import type { Group } from '@/core/library/groups'
+import { useCoverSource } from '@/components/item-cover'
+import { groupHref } from '@/hooks/links'
+import type { Group } from '@/core/catalogue/listing/groups'
 import { useTranslation } from '@/i18n'
 import { Tile } from '@/ui'
 

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { Landmark } from '@/core/library/landmarks'
+import type { Landmark } from '@/core/browse/jump-points'
 import { useTranslation } from '@/i18n'
 import { Button, IconButton, Inset, Sheet, space } from '@/ui'
 

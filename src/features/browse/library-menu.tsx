@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { useCore } from '@/bindings/core-context'
-import { useValue } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useValue } from '@/hooks/use-value'
 import { useTranslation } from '@/i18n'
 import { Button, Chip, ChoiceSheet, IconButton, useLayout } from '@/ui'
 

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import type { TitleFilter } from '@/core/library/browse'
+import type { TitleFilter } from '@/core/browse/filter-lists'
 import type { MediaType } from '@/core/model/item'
 import type { ListeningStatus } from '@/core/model/progress'
 import { useTranslation } from '@/i18n'

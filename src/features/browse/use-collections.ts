@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react'
-import { useListing } from '@/bindings/use-catalogue'
-import { useValue } from '@/bindings/use-value'
-import type { Catalogue } from '@/core/library/contract'
-import { collectionGroups } from '@/core/library/groups'
+import { useListing } from '@/hooks/use-catalogue'
+import { useValue } from '@/hooks/use-value'
+import type { Catalogue } from '@/core/catalogue/contract'
+import { collectionGroups } from '@/core/catalogue/listing/groups'
 
 /** The saved collections at once, then the server's. `groups` is null while there are neither. */
 export function useCollections(catalogue: Catalogue) {

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router'
 import { useEffect, useState } from 'react'
-import { useRouteParams } from '@/bindings/use-route-params'
+import { useRouteParams } from '@/hooks/use-route-params'
 
 /**
  * A choice that a link can make. Later changes stay in the screen, since going through the router would draw

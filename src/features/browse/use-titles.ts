@@ -1,8 +1,8 @@
 import { useMemo } from 'react'
-import { useCore } from '@/bindings/core-context'
-import { useRows, useSelected } from '@/bindings/use-value'
-import { titlesIn, type TitlesView } from '@/core/library/browse'
-import type { Listing, Title } from '@/core/library/listing'
+import { useCore } from '@/hooks/core-context'
+import { useRows, useSelected } from '@/hooks/use-value'
+import { titlesIn, type TitlesView } from '@/core/browse/filter-lists'
+import type { Listing, Title } from '@/core/catalogue/listing/sorted-listing'
 
 export function useTitles(
   accountId: string,

@@ -1,4 +1,4 @@
-import { useCore } from '@/bindings/core-context'
+import { useCore } from '@/hooks/core-context'
 import type { ListedChange } from '@/core/sync/contract'
 import { useTranslation } from '@/i18n'
 import { Button, Row, Text, useConfirm } from '@/ui'

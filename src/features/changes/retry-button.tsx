@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { useCore } from '@/bindings/core-context'
+import { useCore } from '@/hooks/core-context'
 import { useTranslation } from '@/i18n'
 import { Button, useToast } from '@/ui'
 

@@ -1,5 +1,5 @@
-import { useCore } from '@/bindings/core-context'
-import { useRowPart, useValue } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useRowPart, useValue } from '@/hooks/use-value'
 import { keyOf } from '@/core/model/refs'
 import type { ChangeSubject } from '@/core/sync/contract'
 import { useFormat, useTranslation } from '@/i18n'

@@ -1,7 +1,7 @@
-import { useCore } from '@/bindings/core-context'
-import { useFailureWords } from '@/bindings/failure-text'
-import { useConnectionStatus } from '@/bindings/use-account'
-import { useSelected } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useFailureWords } from '@/hooks/use-failure-text'
+import { useConnectionStatus } from '@/hooks/use-account'
+import { useSelected } from '@/hooks/use-value'
 import type { ListedChange } from '@/core/sync/contract'
 import { useTranslation } from '@/i18n'
 

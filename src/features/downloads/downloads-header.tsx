@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
-import { useCore } from '@/bindings/core-context'
-import { useSelected, useValue } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useSelected, useValue } from '@/hooks/use-value'
 import type { Download } from '@/core/downloads/contract'
 import { useFormat, useTranslation } from '@/i18n'
 import { Banner, Inset, Text } from '@/ui'

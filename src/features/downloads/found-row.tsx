@@ -1,4 +1,4 @@
-import { useCore } from '@/bindings/core-context'
+import { useCore } from '@/hooks/core-context'
 import type { FoundFolder } from '@/core/downloads/contract'
 import { useFormat, useTranslation } from '@/i18n'
 import { dotted, IconButton, Row, Text, useConfirm, useToast } from '@/ui'

@@ -1,5 +1,5 @@
-import { useCore } from '@/bindings/core-context'
-import { useValue } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useValue } from '@/hooks/use-value'
 import { useTranslation } from '@/i18n'
 import { Chip, ChipRow } from '@/ui'
 

@@ -1,5 +1,5 @@
-import { useCore } from '@/bindings/core-context'
-import { useValue } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useValue } from '@/hooks/use-value'
 import type { Described, RestoreQuestion as Question } from '@/core/restore/contract'
 import { useFormat, useTranslation } from '@/i18n'
 import { dotted, useConfirm } from '@/ui'

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { PlayableMenu, type MenuPart } from '@/bindings/playable-menu'
+import { PlayableMenu, type MenuPart } from '@/components/playable-menu'
 import type { Chapter } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'

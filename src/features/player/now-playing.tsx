@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { PlayableCover } from '@/bindings/playable-cover'
+import { PlayableCover } from '@/components/playable-cover'
 import type { Playable } from '@/core/model/item'
 import { Text, space } from '@/ui'
 import { useStatusLine } from './use-playback'

@@ -1,5 +1,5 @@
 import { useCallback } from 'react'
-import { useCore } from '@/bindings/core-context'
+import { useCore } from '@/hooks/core-context'
 import { chapterSpan } from '@/core/model/chapters'
 import type { Chapter, Playable } from '@/core/model/item'
 import { useFormat } from '@/i18n'

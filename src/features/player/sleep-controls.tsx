@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native'
-import { useCore } from '@/bindings/core-context'
-import { useSelected, useValue } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useSelected, useValue } from '@/hooks/use-value'
 import type { Playable } from '@/core/model/item'
 import { keyOf } from '@/core/model/refs'
 import { wantsSound } from '@/core/playback/contract'

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
-import { useCore } from '@/bindings/core-context'
-import { useValue } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useValue } from '@/hooks/use-value'
 import { chapterAt } from '@/core/model/chapters'
 import type { Playable } from '@/core/model/item'
 import { useFormat, useTranslation } from '@/i18n'

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native'
-import { useCore } from '@/bindings/core-context'
-import { useSelected, useValue } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useSelected, useValue } from '@/hooks/use-value'
 import { keyOf } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
 import { EmptyState, List, LONGEST_PLAIN_LIST, rowHeight, SwitchRow, useLayout } from '@/ui'

@@ -1,5 +1,5 @@
-import { useCore } from '@/bindings/core-context'
-import { useSelected } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useSelected } from '@/hooks/use-value'
 import { useTranslation } from '@/i18n'
 import { IconButton, Screen, useConfirm } from '@/ui'
 import { UpNextList } from './up-next-list'

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
-import { useCore } from '@/bindings/core-context'
-import { useFailureText } from '@/bindings/failure-text'
+import { useCore } from '@/hooks/core-context'
+import { useFailureText } from '@/hooks/use-failure-text'
 import type { PlayableRef } from '@/core/model/refs'
 import type { PlaybackFailure } from '@/core/playback/contract'
 import { useTranslation } from '@/i18n'

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
-import { useCore } from '@/bindings/core-context'
-import { useSelected } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useSelected } from '@/hooks/use-value'
 import { useFormat, useTranslation } from '@/i18n'
 import { Icon, Slider, host, space } from '@/ui'
 

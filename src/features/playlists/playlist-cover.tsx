@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { PlayableCover } from '@/bindings/playable-cover'
+import { PlayableCover } from '@/components/playable-cover'
 import { entryRef, type Playlist, type PlaylistEntry } from '@/core/model/playlist'
 import { Cover } from '@/ui'
 

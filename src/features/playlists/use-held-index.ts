@@ -1,4 +1,4 @@
-import { useCore } from '@/bindings/core-context'
+import { useCore } from '@/hooks/core-context'
 import { entryKey, type Playlist, type PlaylistEntry } from '@/core/model/playlist'
 
 /** Where an entry stands among all that the playlist holds, the hidden ones included. */

@@ -1,5 +1,5 @@
-import { useFailureText } from '@/bindings/failure-text'
-import type { ItemView } from '@/bindings/use-item-detail'
+import { useFailureText } from '@/hooks/use-failure-text'
+import type { ItemView } from '@/hooks/use-item-detail'
 import { useTranslation } from '@/i18n'
 import { ErrorState, LoadingState } from '@/ui'
 

@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router'
-import { itemHref } from '@/bindings/links'
+import { itemHref } from '@/hooks/links'
 
 export const showHref = (itemId: string): Href => itemHref({ id: itemId, mediaType: 'podcast' })
 

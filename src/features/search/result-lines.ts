@@ -1,6 +1,6 @@
-import type { Group } from '@/core/library/groups'
+import type { Group } from '@/core/catalogue/listing/groups'
 import type { ItemSummary, Library, MediaType } from '@/core/model/item'
-import type { ResultKind, ResultSection } from '@/core/search/find'
+import type { ResultKind, ResultSection } from '@/core/browse/search/find'
 
 export type ResultLine =
   | { type: 'heading'; kind: ResultKind; shown: number; count: number }

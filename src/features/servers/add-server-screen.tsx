@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { useCore } from '@/bindings/core-context'
-import { useRouteParams } from '@/bindings/use-route-params'
+import { useCore } from '@/hooks/core-context'
+import { useRouteParams } from '@/hooks/use-route-params'
 import { useTranslation } from '@/i18n'
 import { Inset, Screen, Text } from '@/ui'
 import { SavedHeaders } from './saved-headers'

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { useCore } from '@/bindings/core-context'
+import { useCore } from '@/hooks/core-context'
 import { MAX_LABEL_LENGTH } from '@/core/model/account'
 import type { Account, CustomHeader } from '@/core/accounts/contract'
 import type { EditResult } from '@/core/sign-in/contract'

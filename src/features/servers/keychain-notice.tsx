@@ -1,4 +1,4 @@
-import { useCore } from '@/bindings/core-context'
+import { useCore } from '@/hooks/core-context'
 import { useTranslation } from '@/i18n'
 import { Banner } from '@/ui'
 

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react'
-import { useCore } from '@/bindings/core-context'
-import { useValue } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useValue } from '@/hooks/use-value'
 import type { CustomHeader } from '@/core/accounts/contract'
 import { useTranslation } from '@/i18n'
 import { ErrorState, LoadingState } from '@/ui'

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useCore } from '@/bindings/core-context'
+import { useCore } from '@/hooks/core-context'
 import type { Account, CustomHeader } from '@/core/accounts/contract'
 import { useTranslation } from '@/i18n'
 import { Button, ConfirmButton, SwitchRow, Text, space } from '@/ui'

@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
-import { signInAgainHref, useActiveAccount } from '@/bindings/use-account'
+import { signInAgainHref, useActiveAccount } from '@/hooks/use-account'
 
 /** Reopens Add Server, once, when the active account was signed out by anyone but the listener. */
 export function SignedOutWatcher() {

@@ -1,5 +1,5 @@
-import { useCore } from '@/bindings/core-context'
-import { useRows } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useRows } from '@/hooks/use-value'
 import type { Account } from '@/core/accounts/contract'
 
 /** An account's label, with its user or else its address where another account has the same label. */

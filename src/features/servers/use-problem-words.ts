@@ -1,4 +1,4 @@
-import { useFailureWords } from '@/bindings/failure-text'
+import { useFailureWords } from '@/hooks/use-failure-text'
 import { MAX_HEADER_LENGTH, MAX_HEADERS } from '@/core/sign-in/check-headers'
 import { OLDEST_SERVER } from '@/core/sign-in/discover'
 import type { Problem } from '@/core/sign-in/problem'

@@ -1,5 +1,5 @@
-import { useCore } from '@/bindings/core-context'
-import { useOnlyCopyWarning } from '@/bindings/use-only-copy-warning'
+import { useCore } from '@/hooks/core-context'
+import { useOnlyCopyWarning } from '@/hooks/use-only-copy-warning'
 import type { Account } from '@/core/accounts/contract'
 import { useTranslation } from '@/i18n'
 import { useConfirm } from '@/ui'

@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { useCore } from '@/bindings/core-context'
-import { useOnlyCopyWarning } from '@/bindings/use-only-copy-warning'
+import { useCore } from '@/hooks/core-context'
+import { useOnlyCopyWarning } from '@/hooks/use-only-copy-warning'
 import { useTranslation } from '@/i18n'
 import { useConfirm, useToast } from '@/ui'
 

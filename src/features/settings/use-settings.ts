@@ -1,5 +1,5 @@
-import { useCore } from '@/bindings/core-context'
-import { useValue } from '@/bindings/use-value'
+import { useCore } from '@/hooks/core-context'
+import { useValue } from '@/hooks/use-value'
 import type { SettingValues } from '@/core/settings/settings'
 
 /** Returns a function that gives a row the `value` and `onChange` of one setting. */

@@ -1,7 +1,7 @@
 import { SplashScreen } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, type ReactNode } from 'react'
-import { CoreContext } from '@/bindings/core-context'
+import { CoreContext } from '@/hooks/core-context'
 import type { Core } from '@/core/create-core'
 import { LocaleProvider } from '@/i18n'
 import { UiProvider } from '@/ui'

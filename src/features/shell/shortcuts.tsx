@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
-import { useCore } from '@/bindings/core-context'
+import { useCore } from '@/hooks/core-context'
 import { useTranslation } from '@/i18n'
 import { Row, Sheet, Text, goBack, host, makeStyles, radius, space, type KeyPress } from '@/ui'
 

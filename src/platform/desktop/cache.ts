@@ -1,4 +1,4 @@
-import { createTurns } from '@/core/model/turns'
+import { createTurns } from '@/core/async/one-at-a-time'
 import type { Cache } from '@/core/ports'
 import type { HostLink } from './host-link'
 

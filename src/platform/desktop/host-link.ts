@@ -1,4 +1,4 @@
-import { createSignal, type Signal } from '@/core/model/signal'
+import { createSignal, type Signal } from '@/core/async/emitter'
 import type {
   CallInput,
   CallName,

@@ -1,4 +1,4 @@
-import { createTurns } from '@/core/model/turns'
+import { createTurns } from '@/core/async/one-at-a-time'
 import type { Clock, Storage } from '@/core/ports'
 import { isDamage, mayBeFullDisk } from './database'
 import { type Changes, createEntriesFile } from './store/entries-file'

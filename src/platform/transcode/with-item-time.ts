@@ -1,4 +1,4 @@
-import { createSignal } from '@/core/model/signal'
+import { createSignal } from '@/core/async/emitter'
 import type { Audio, AudioEvent, AudioSource } from '@/core/ports'
 import { type FetchMedia, TranscodeClock } from './transcode-clock'
 

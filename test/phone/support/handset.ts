@@ -1,4 +1,4 @@
-import { createSignal } from '@/core/model/signal'
+import { createSignal } from '@/core/async/emitter'
 
 export type Link = 'none' | 'cellular' | 'wifi'
 

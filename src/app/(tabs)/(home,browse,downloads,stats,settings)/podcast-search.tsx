@@ -1,1 +1,1 @@
-export { PodcastSearchScreen as default } from '@/features/podcasts/curate/podcast-search-screen'
+export { PodcastSearchScreen as default } from '@/features/podcasts/adding/podcast-search-screen'

@@ -1,5 +1,5 @@
 import { atom } from 'nanostores'
-import { createTurns } from '../../model/turns'
+import { createTurns } from '../../async/one-at-a-time'
 import type { DownloadContext } from '../context'
 import type { RemoveDownloads } from '../removal/remove-downloads'
 import type { Covers } from '../saved/covers'

@@ -1,4 +1,4 @@
-import type { Libraries } from '../../library/contract'
+import type { Libraries } from '../../catalogue/contract'
 import { playableOf } from '../../model/playable'
 import { keyOf, refOf, type PlayableRef } from '../../model/refs'
 import type { DownloadContext } from '../context'

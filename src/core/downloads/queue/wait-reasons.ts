@@ -1,6 +1,6 @@
 import type { Accounts } from '../../accounts/contract'
 import type { Foundation } from '../../foundation'
-import { createSignal } from '../../model/signal'
+import { createSignal } from '../../async/emitter'
 import type { WaitReason } from '../contract'
 
 export type WaitReasons = ReturnType<typeof createWaitReasons>

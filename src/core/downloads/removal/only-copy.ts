@@ -4,10 +4,10 @@ import { playableOf } from '../../model/playable'
 import type { DownloadContext } from '../context'
 import type { Download, RemovalRisk, RiskyRemoval } from '../contract'
 import { surveyFolder, type SurveyedFile } from '../disk/survey'
-import { firstResultOf } from '../in-parallel'
+import { firstResultOf } from '../../async/in-parallel'
 import { haveSameLengths } from '../saved/manifest'
 import { isSameAudio } from '../server-file'
-import { unlessAborted } from '../unless-aborted'
+import { unlessAborted } from '../../async/unless-aborted'
 
 // The one rule for every removal: audio is an only copy unless the server has just shown that this account
 // can fetch the same again. Its records alone do not show that, since files vanish and change between scans.

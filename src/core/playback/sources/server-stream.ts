@@ -3,7 +3,7 @@ import { hasStatus } from '../../api/errors'
 import { closeStream, openStream, playlistPath, type Stream } from '../../api/streams'
 import type { Log } from '../../log/log'
 import type { PlayableRef } from '../../model/refs'
-import { createTurns } from '../../model/turns'
+import { createTurns } from '../../async/one-at-a-time'
 
 /** The server's open session for one item. Its steps take turns, since opening one closes the one before. */
 export function createServerStream(connection: Connection, ref: PlayableRef, deviceInfo: object, log: Log) {

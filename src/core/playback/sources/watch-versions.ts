@@ -1,7 +1,7 @@
 import type { ItemDetail, Playable } from '../../model/item'
 import { playableOf } from '../../model/playable'
 import { keyOf, type PlayableRef } from '../../model/refs'
-import type { Unsubscribe } from '../../model/signal'
+import type { Unsubscribe } from '../../async/emitter'
 import type { PlaybackServices } from '../services'
 import type { Versions } from '../state'
 

@@ -1,4 +1,4 @@
-import { inShowOrder } from '../../library/show-preferences'
+import { inShowOrder } from '../../podcasts/show-preferences'
 import { statusOf } from '../../model/progress'
 import { keyOf, type PlayableRef } from '../../model/refs'
 import type { PlaybackServices } from '../services'

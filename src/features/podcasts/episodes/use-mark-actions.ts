@@ -1,5 +1,5 @@
-import { useCore } from '@/bindings/core-context'
-import { useIsFinished, useIsMarkedFinished } from '@/bindings/use-standing'
+import { useCore } from '@/hooks/core-context'
+import { useIsFinished, useIsMarkedFinished } from '@/hooks/use-item-status'
 import type { ShowEpisode } from '@/core/model/playable'
 import { useTranslation } from '@/i18n'
 

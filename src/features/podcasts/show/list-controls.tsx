@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { EPISODE_FILTERS } from '@/core/podcasts/episode-filter'
+import { EPISODE_FILTERS } from '@/core/podcasts/episodes/episode-filter'
 import { useFormat, useTranslation } from '@/i18n'
 import { Chip, ChipRow, FilterField, Inset, Section, space } from '@/ui'
 import type { EpisodeListView } from './use-episode-list'

@@ -1,8 +1,8 @@
 import { useMemo, useState, useSyncExternalStore } from 'react'
-import { useCore } from '@/bindings/core-context'
-import { useConnectionStatus } from '@/bindings/use-account'
-import { useRowPart, useValue } from '@/bindings/use-value'
-import { inShowOrder } from '@/core/library/show-preferences'
+import { useCore } from '@/hooks/core-context'
+import { useConnectionStatus } from '@/hooks/use-account'
+import { useRowPart, useValue } from '@/hooks/use-value'
+import { inShowOrder } from '@/core/podcasts/show-preferences'
 import type { Episode } from '@/core/model/item'
 import { keyOf, type ItemRef } from '@/core/model/refs'
 import {
@@ -11,7 +11,7 @@ import {
   titled,
   type EpisodeFacts,
   type EpisodeFilter,
-} from '@/core/podcasts/episode-filter'
+} from '@/core/podcasts/episodes/episode-filter'
 
 export type EpisodeListView = ReturnType<typeof useEpisodeList>
 

@@ -1,4 +1,4 @@
-import { createSignal } from '@/core/model/signal'
+import { createSignal } from '@/core/async/emitter'
 import type { Audio, AudioEvent, AudioPhase, AudioPlace, AudioSource } from '@/core/ports'
 import { withItemTime } from '../../transcode/with-item-time'
 import type { HostLink } from '../host-link'

@@ -1,6 +1,6 @@
 import { createAudioPlaylist, setAudioModeAsync } from 'expo-audio'
 import { Platform } from 'react-native'
-import { createSignal } from '@/core/model/signal'
+import { createSignal } from '@/core/async/emitter'
 import type { Audio, AudioEvent, Clock } from '@/core/ports'
 import { withItemTime } from '../../transcode/with-item-time'
 import { fetchDirectly } from '../network'

@@ -5,8 +5,8 @@ import {
   type ErrorHandlerParams,
 } from '@kesha-antonov/react-native-background-downloader'
 import { Platform } from 'react-native'
-import { createSignal } from '@/core/model/signal'
-import { createTurns } from '@/core/model/turns'
+import { createSignal } from '@/core/async/emitter'
+import { createTurns } from '@/core/async/one-at-a-time'
 import type { Clock, Files, Network, TransferEvent, TransferFailure } from '@/core/ports'
 import { androidResuming } from './android-resuming'
 import { createIosResuming } from './ios-resuming'

@@ -1,1 +1,1 @@
-export { FetchScreen as default } from '@/features/podcasts/curate/fetch-screen'
+export { FetchScreen as default } from '@/features/podcasts/adding/fetch-screen'

@@ -1,0 +1,56 @@
+import { useCallback, type ReactNode } from 'react'
+import { useCore } from '@/hooks/core-context'
+import { useCanPlay } from '@/hooks/use-can-play'
+import { useRowPart } from '@/hooks/use-value'
+import { chapterIndexAt } from '@/core/model/chapters'
+import type { Chapter } from '@/core/model/item'
+import { keyOf, type PlayableRef } from '@/core/model/refs'
+import { useFormat, useTranslation } from '@/i18n'
+import { List, Row, rowHeight, Section, useLayout } from '@/ui'
+
+interface Props {
+  playableRef: PlayableRef
+  chapters: readonly Chapter[]
+  playable: boolean
+  /** Scrolls above the chapters. */
+  children: ReactNode
+}
+
+export function ChapterList({ playableRef, chapters, playable, children }: Props) {
+  const { progress, player } = useCore()
+  const { t } = useTranslation('item')
+  const format = useFormat()
+  const { fontScale } = useLayout()
+  // A tap that could bring no sound would still move the listener's place.
+  const opens = useCanPlay(playableRef) && playable
+  const currentIndex = useRowPart(progress.rows, keyOf(playableRef), (row) =>
+    row && row.positionSec > 0 && row.finishedAtMs === null ? chapterIndexAt(chapters, row.positionSec) : -1,
+  )
+  const renderChapter = useCallback(
+    ({ title, startSec, endSec }: Chapter, index: number) => (
+      <Row
+        title={title || t('chapterNumber', { number: index + 1 })}
+        value={format.clock(endSec - startSec)}
+        lines={1}
+        divider
+        current={index === currentIndex}
+        onPress={opens ? () => void player.play(playableRef, { fromSec: startSec }) : undefined}
+      />
+    ),
+    [t, format, currentIndex, opens, player, playableRef],
+  )
+  return (
+    <List
+      data={chapters}
+      keyOf={(_, index) => String(index)}
+      renderItem={renderChapter}
+      itemHeight={rowHeight(fontScale, { lines: 1 })}
+      header={
+        <>
+          {children}
+          {chapters.length > 0 && <Section title={t('chapters')} detail={format.number(chapters.length)} />}
+        </>
+      }
+    />
+  )
+}

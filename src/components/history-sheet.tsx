@@ -1,0 +1,49 @@
+import { keyOf } from '@/core/model/refs'
+import type { HistoryKind } from '@/core/progress/contract'
+import { useFormat, useTranslation } from '@/i18n'
+import { EmptyState, Row, Sheet } from '@/ui'
+import { useCore } from '@/hooks/core-context'
+import type { PlaceSheetProps } from './place-sheet-props'
+import { usePlaceText } from '@/hooks/use-place-text'
+import { useRow } from '@/hooks/use-value'
+
+const ICONS = {
+  paused: 'pause',
+  jumped: 'undo',
+  replaced: 'history',
+  elsewhere: 'device',
+  finished: 'finished',
+  unfinished: 'refresh',
+  ended: 'finished',
+  reopened: 'refresh',
+} as const satisfies Record<HistoryKind, string>
+
+export function HistorySheet(props: PlaceSheetProps) {
+  const { t } = useTranslation('sync')
+  return (
+    <Sheet open={props.open} onClose={props.onClose} title={t('history.title')}>
+      <Entries {...props} />
+    </Sheet>
+  )
+}
+
+function Entries({ playableRef, chapters, onClose, onJump }: PlaceSheetProps) {
+  const { t } = useTranslation('sync')
+  const format = useFormat()
+  const placeText = usePlaceText(playableRef.accountId, chapters)
+  const entries = useRow(useCore().progress.history, keyOf(playableRef))?.entries
+  if (!entries)
+    return <EmptyState icon="history" title={t('history.empty')} message={t('history.emptyHint')} />
+  return entries.map((entry, index) => (
+    <Row
+      key={index}
+      icon={ICONS[entry.kind]}
+      title={format.clock(entry.positionSec)}
+      subtitle={placeText(t(`history.${entry.kind}`, { time: format.clock(entry.toSec ?? 0) }), entry)}
+      onPress={() => {
+        onClose()
+        onJump(entry.positionSec)
+      }}
+    />
+  ))
+}

@@ -1,0 +1,74 @@
+import { percentHeard, resumePositionSec, timeLeftSec } from '@/core/model/progress'
+import { keyOf, type PlayableRef } from '@/core/model/refs'
+import { wantsSound } from '@/core/playback/contract'
+import { useFormat, useTranslation } from '@/i18n'
+import { Button, IconButton } from '@/ui'
+import { useCore } from '@/hooks/core-context'
+import { useCanPlay } from '@/hooks/use-can-play'
+import { useRowPart, useSelected } from '@/hooks/use-value'
+
+interface Props {
+  playableRef: PlayableRef
+  durationSec: number
+  title: string
+  /** An icon with a ring, for a row of a list. */
+  compact?: boolean
+  /** Stands under a `ResumeOffer`, which is the main action while it shows. */
+  underOffer?: boolean
+}
+
+/** Play, Resume or Pause for one item. It selects coarse values, so a position tick rarely renders it. */
+export function PlayControl({ playableRef, durationSec, title, compact, underOffer }: Props) {
+  const { player, progress } = useCore()
+  const { t } = useTranslation('player')
+  const common = useTranslation().t
+  const format = useFormat()
+  const key = keyOf(playableRef)
+
+  const sounding = useSelected(
+    player.state,
+    (state) => wantsSound(state) && state.playable !== null && keyOf(state.playable.ref) === key,
+  )
+  const opening = useSelected(player.opening, (ref) => ref !== null && keyOf(ref) === key)
+  const speed = useSelected(player.speed, () => player.speedOf(playableRef))
+  const canPlay = useCanPlay(playableRef)
+  const percent = useRowPart(progress.rows, key, (row) =>
+    resumePositionSec(row) > 0 ? percentHeard(row) : 0,
+  )
+  const timeLeft = useRowPart(progress.rows, compact ? null : key, (row) =>
+    resumePositionSec(row) > 0 ? format.duration(timeLeftSec(row, durationSec) / speed) : null,
+  )
+  const offered = useRowPart(progress.rows, underOffer ? key : null, (row) => Boolean(row?.conflict))
+
+  const active = sounding || opening
+  const disabled = !active && !canPlay
+  const action = disabled ? t('notDownloaded') : common(active ? 'pause' : percent > 0 ? 'resume' : 'play')
+  const icon = disabled ? 'offline' : active ? 'pause' : 'play'
+  const onPress = () => (active ? player.pause() : void player.play(playableRef))
+
+  if (compact) {
+    return (
+      <IconButton
+        icon={icon}
+        tone={disabled ? 'soft' : 'accent'}
+        label={t('named', { action, title })}
+        progress={percent / 100}
+        disabled={disabled}
+        onPress={onPress}
+      />
+    )
+  }
+  return (
+    <Button
+      variant={offered ? 'secondary' : 'primary'}
+      icon={icon}
+      title={action}
+      label={action}
+      detail={timeLeft && !disabled ? t('left', { time: timeLeft }) : undefined}
+      progress={percent > 0 ? percent / 100 : undefined}
+      busy={opening}
+      disabled={disabled}
+      onPress={onPress}
+    />
+  )
+}

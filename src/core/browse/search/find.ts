@@ -1,0 +1,106 @@
+import type { Group, NamedKind } from '../../catalogue/listing/groups'
+import type { ItemSummary } from '../../model/item'
+import { fold, wordsOf } from '../../model/text'
+import { FIELD_COUNT, RESULT_KINDS, type WordIndex } from './word-index'
+import { characterTerms, forgivingRater, strictRater, type Rater } from './word-match'
+
+const MOST_ITEMS = 100
+const MOST_GROUPS = 5
+const MOST_TERMS = 12
+const FIELD_WEIGHT = 4
+const WHOLE_NAME_BONUS = 40
+
+export type ResultKind = (typeof RESULT_KINDS)[number]
+
+/** The best matches of one kind, best first. `count` includes those left out. */
+export type ResultSection =
+  | { kind: 'book' | 'podcast'; count: number; items: ItemSummary[] }
+  | { kind: NamedKind; count: number; groups: Group[] }
+
+type Entry = WordIndex['entries'][number]
+interface Ranking {
+  kind: ResultKind
+  limit: number
+  scoreToBeat: number
+  count: number
+  best: { entry: Entry; score: number }[]
+}
+
+/** Each entry's score, which is 0 unless it answers every term. */
+function scoresIn({ entries, words, starts, places }: WordIndex, raters: readonly Rater[]): Uint16Array {
+  let totals = new Uint16Array(entries.length).fill(1)
+  for (const rate of raters) {
+    const next = new Uint16Array(entries.length)
+    for (let index = 0; index < words.length; index++) {
+      const rating = rate(words[index] ?? '')
+      if (rating === 0) continue
+      for (let at = starts[index] ?? 0, end = starts[index + 1] ?? 0; at < end; at++) {
+        const place = places[at] ?? 0
+        const field = place % FIELD_COUNT
+        const entry = (place - field) / FIELD_COUNT
+        const before = totals[entry] ?? 0
+        const score = before + rating + field * FIELD_WEIGHT
+        if (before > 0 && score > (next[entry] ?? 0)) next[entry] = score
+      }
+    }
+    totals = next
+  }
+  return totals
+}
+
+function enter(ranking: Ranking, entry: Entry, score: number) {
+  const { best, limit } = ranking
+  const place = best.findIndex((other) => other.score < score)
+  best.splice(place < 0 ? best.length : place, 0, { entry, score })
+  if (best.length > limit) best.pop()
+  ranking.scoreToBeat = best[limit - 1]?.score ?? 0
+}
+
+const isOfItems = (kind: ResultKind) => kind === 'book' || kind === 'podcast'
+
+function rank(indexes: readonly WordIndex[], raters: readonly Rater[], phrase: string): ResultSection[] {
+  const rankings = RESULT_KINDS.map((kind): Ranking => ({
+    kind,
+    limit: isOfItems(kind) ? MOST_ITEMS : MOST_GROUPS,
+    count: 0,
+    scoreToBeat: 0,
+    best: [],
+  }))
+  for (const index of indexes) {
+    const { entries, kinds, nameLengths } = index
+    const scores = scoresIn(index, raters)
+    for (let at = 0; at < scores.length; at++) {
+      const found = scores[at]
+      const ranking = found && rankings[kinds[at] ?? 0]
+      if (!ranking) continue
+      ranking.count++
+      const isWholeName = nameLengths[at] === phrase.length && entries[at]?.foldedName === phrase
+      const score = isWholeName ? found + WHOLE_NAME_BONUS : found
+      const entry = score > ranking.scoreToBeat && entries[at]
+      if (entry) enter(ranking, entry, score)
+    }
+  }
+  return rankings
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => (b.best[0]?.score ?? 0) - (a.best[0]?.score ?? 0))
+    .map(({ kind, count, best }) =>
+      isOfItems(kind)
+        ? { kind, count, items: best.flatMap(({ entry }) => ('item' in entry ? entry.item : [])) }
+        : { kind, count, groups: best.flatMap(({ entry }) => ('item' in entry ? [] : entry)) },
+    )
+}
+
+/** The section with the best match comes first. Looser readings are tried only when a stricter one finds nothing. */
+export function find(indexes: readonly WordIndex[], query: string): ResultSection[] {
+  const phrase = fold(query)
+  const terms = wordsOf(phrase).slice(0, MOST_TERMS)
+  if (terms.length === 0) return []
+  const characters = characterTerms(terms).slice(0, MOST_TERMS)
+  const readings = [terms.map(strictRater), terms.map(forgivingRater)]
+  if (characters.length > terms.length) readings.push(characters.map(strictRater))
+  for (const raters of readings) {
+    const sections = rank(indexes, raters, phrase)
+    if (sections.length > 0) return sections
+  }
+  return []
+}

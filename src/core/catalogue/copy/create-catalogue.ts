@@ -1,0 +1,117 @@
+import { atom } from 'nanostores'
+import { failureOf } from '../../api/errors'
+import type { Foundation } from '../../foundation'
+import type { ItemSummary } from '../../model/item'
+import { oneAtATime } from '../../async/one-at-a-time'
+import { createCollections } from './collections'
+import type { Catalogue, CopyStatus, Glimpse } from '../contract'
+import { MAX_ITEMS, type Demand } from './copy-policy'
+import { createItemCopy } from './item-copy'
+import { buildListing, type Listing } from '../listing/sorted-listing'
+import type { Source } from './library-source'
+import { updateCopy } from './update-copy'
+
+const AFTER_MOVING_MS = 2 * 60_000
+/** Listing a first copy only each time it has doubled keeps the total work linear. */
+const GROWTH_BETWEEN_LISTINGS = 2
+const DEMANDS: Demand[] = ['asked', 'in-use', 'speculative']
+
+export interface CatalogueKeeper extends Catalogue {
+  /** Never rejects. */
+  refresh(demand: Demand): Promise<void>
+  /** Applies what the server said outside its pages. */
+  apply(change: { put?: readonly ItemSummary[]; removeId?: string }): Promise<void>
+  /** Makes the next refresh check every page. */
+  doubt(): Promise<void>
+}
+
+/** One library's copy, and the listing made from it. */
+export function createCatalogue(base: Foundation, source: Source, onListed: () => void): CatalogueKeeper {
+  const { libraryId, inSlices, signal } = source
+  const copy = createItemCopy(source)
+  const collections = createCollections(source, base.log)
+  const listing = atom<Listing | null>(null)
+  const items = atom<readonly ItemSummary[]>([])
+  const glimpse = atom<Glimpse | null>(null)
+  const status = atom<CopyStatus>({ copying: null, failure: null })
+  const demands = new Set<Demand>()
+  let loading: Promise<void> | null = null
+  let listedRevision = -1
+  let listedCount = 0
+  let cancelFollowUp = () => {}
+
+  const relist = oneAtATime(async () => {
+    const { complete } = copy.manifest
+    const isCurrent = listedRevision === copy.revision() && listing.get()?.complete === complete
+    if (isCurrent || signal.aborted) return
+    listedRevision = copy.revision()
+    listedCount = copy.entries.size
+    const built = await inSlices(buildListing(libraryId, copy.entries.values(), complete))
+    items.set(built.items)
+    listing.set(built)
+    onListed()
+  })
+
+  const load = () => (loading ??= Promise.all([copy.load(), collections.load()]).then(relist))
+
+  function onPage(total: number) {
+    if (copy.manifest.complete) return
+    status.set({ copying: { count: Math.min(copy.entries.size, total), total }, failure: null })
+    if (copy.entries.size >= listedCount * GROWTH_BETWEEN_LISTINGS) void relist()
+  }
+
+  async function update(demand: Demand): Promise<CopyStatus['failure']> {
+    try {
+      const outcome = await updateCopy(base, { source, copy, demand, onGlimpse: glimpse.set, onPage })
+      cancelFollowUp()
+      if (outcome.kind === 'moved')
+        cancelFollowUp = base.scheduler.after(AFTER_MOVING_MS, () => void refresh('in-use'))
+      return outcome.kind === 'too-many-items' ? { ...outcome, limit: MAX_ITEMS } : null
+    } catch (error) {
+      if (signal.aborted) return null
+      base.log.note('library', 'could not refresh a library', error)
+      return failureOf(error) ?? { kind: 'bad-reply', cause: 'shape' }
+    }
+  }
+
+  const runRefresh = oneAtATime(async () => {
+    await load()
+    const demand = DEMANDS.find((strongest) => demands.has(strongest))
+    demands.clear()
+    if (!demand || signal.aborted) return
+    if (demand === 'asked') status.set({ ...status.get(), failure: null })
+    const failure = await update(demand)
+    await Promise.all([relist(), copy.save()])
+    status.set({ copying: null, failure })
+  })
+
+  function refresh(demand: Demand) {
+    demands.add(demand)
+    return runRefresh()
+  }
+
+  return {
+    libraryId,
+    listing,
+    items,
+    glimpse,
+    status,
+    collections: collections.state,
+    refreshCollections: collections.refresh,
+    item: (itemId) => copy.entries.get(itemId)?.item,
+    load,
+    refresh,
+    async apply({ put = [], removeId }) {
+      await load()
+      const before = copy.revision()
+      await inSlices(copy.put(put))
+      if (removeId) copy.remove(removeId)
+      if (copy.revision() !== before) await Promise.all([relist(), copy.save()])
+    },
+    async doubt() {
+      await load()
+      copy.manifest.checkedAtMs = 0
+      await copy.save()
+    },
+  }
+}

@@ -1,8 +1,0 @@
-import type { Foundation } from '../foundation'
-import { createSearch } from '../search/create-search'
-import type { Libraries } from './contract'
-import { createHome, type HomeServices } from './home'
-
-export function createBrowsing(base: Foundation, services: HomeServices & { libraries: Libraries }) {
-  return { home: createHome(base, services), search: createSearch(base, services.libraries) }
-}
