@@ -1,4 +1,4 @@
-import { createSignal } from '../../src/core/async/emitter'
+import { createEmitter } from '../../src/core/async/emitter'
 import type {
   Audio,
   AudioEvent,
@@ -23,7 +23,7 @@ export interface HeardSpan {
 
 /** A native player on the manual clock. It goes on when JavaScript timers are frozen. */
 export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
-  const events = createSignal<AudioEvent>()
+  const events = createEmitter<AudioEvent>()
   const traits = defaultTraits()
   const heard: HeardSpan[] = []
   /** Events wait for the next report, since a native player never answers from inside a call. */

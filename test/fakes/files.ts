@@ -1,4 +1,4 @@
-import { createSignal } from '@/core/async/emitter'
+import { createEmitter } from '@/core/async/emitter'
 import type { Transfer, TransferEvent } from '@/core/ports'
 import type { ManualClock } from './clock'
 
@@ -30,7 +30,7 @@ function createVolume() {
 export function createFakeFiles({ clock, network, disk }: { clock: ManualClock; network; disk }) {
   const volume: ReturnType<typeof createVolume> = (disk.volume ??= createVolume())
   const running = new Map<string, { transfer: Transfer; controller: AbortController }>()
-  const events = createSignal<TransferEvent>()
+  const events = createEmitter<TransferEvent>()
   /** Of audio and covers. */
   const paths = () => [...volume.finished.keys(), ...volume.partial.keys()]
   const usedBytes = () =>

@@ -1,5 +1,5 @@
 import type { Foundation } from '../foundation'
-import { atMost } from '../time/wait-at-most'
+import { waitAtMost } from '../time/wait-at-most'
 
 type Hook = (accountId: string) => Promise<void>
 
@@ -13,7 +13,7 @@ export function createAccountHooks({ scheduler, log }: Foundation, limitMs: numb
     },
     async run(accountId: string) {
       for (const hook of [...hooks]) {
-        await atMost(scheduler, limitMs, hook(accountId)).catch((error) =>
+        await waitAtMost(scheduler, limitMs, hook(accountId)).catch((error) =>
           log.note('accounts', 'a hook failed', error),
         )
       }

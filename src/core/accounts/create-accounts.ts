@@ -4,7 +4,7 @@ import { createConnection, type ManagedConnection } from '../connection/create-c
 import { createServerClocks } from '../connection/server-clock'
 import type { Foundation } from '../foundation'
 import { accountSchema, type Account } from '../model/account'
-import { atMost } from '../time/wait-at-most'
+import { waitAtMost } from '../time/wait-at-most'
 import { createAccountHooks } from './account-hooks'
 import { createAccountScope, createPerAccount, type AccountScope } from './account-scope'
 import type { Accounts } from './contract'
@@ -86,7 +86,7 @@ export async function createAccounts(base: Foundation): Promise<SavedAccounts> {
       if (row.id !== activeId.get()) return
       const unlocked = unlock()
       // Covers load with the first screen, and these two kinds of account cannot serve one before this.
-      if (row.hasHeaders || row.method === 'demo') await atMost(scheduler, UNLOCK_WAIT_MS, unlocked)
+      if (row.hasHeaders || row.method === 'demo') await waitAtMost(scheduler, UNLOCK_WAIT_MS, unlocked)
     }),
   )
 

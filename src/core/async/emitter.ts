@@ -1,12 +1,12 @@
 export type Unsubscribe = () => void
 
-export interface Signal<Event> {
+export interface Emitter<Event> {
   listen(listener: (event: Event) => void): Unsubscribe
   emit(event: Event): void
 }
 
 /** For things that happen, as opposed to state, which lives in atoms and tables. */
-export function createSignal<Event>(): Signal<Event> {
+export function createEmitter<Event>(): Emitter<Event> {
   const listeners = new Set<(event: Event) => void>()
   return {
     listen(listener) {

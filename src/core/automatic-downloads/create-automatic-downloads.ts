@@ -14,7 +14,7 @@ type Services = EvictionSources & WantedSources & { libraries: Pick<Libraries, '
 /** Decides when to look at what should be downloaded or removed by itself. */
 export function createAutomaticDownloads(base: Foundation, services: Services): AutomaticDownloads {
   const { ports, settings, scheduler, log } = base
-  const { accounts, libraries, progress, shows, downloads, downloadUpkeep } = services
+  const { accounts, libraries, progress, shows, downloads, unattendedDownloads } = services
   const eviction = createEviction(base, services)
   const findWanted = createFindWanted(base, services, reviewSoon)
   const { fill, overLimit, declined } = createFill(base, services, { eviction, findWanted })
@@ -26,7 +26,7 @@ export function createAutomaticDownloads(base: Foundation, services: Services): 
       await eviction.removeFinished()
       const account = accounts.rows.get(accounts.activeId.get() ?? '')
       // Nothing makes room while its successor cannot come.
-      if (account?.canDownload && !downloadUpkeep.waitReason(account.id)) await fill(account.id)
+      if (account?.canDownload && !unattendedDownloads.waitReason(account.id)) await fill(account.id)
     } catch (error) {
       log.note('downloads', 'the review of automatic downloads failed', error)
     }
@@ -66,18 +66,18 @@ export function createAutomaticDownloads(base: Foundation, services: Services): 
   )
   watchItems()
 
-  for (const source of [settings.values, progress.outline, accounts.activeId, ports.device.inForeground])
+  for (const source of [settings.values, progress.listVersion, accounts.activeId, ports.device.inForeground])
     source.listen(reviewSoon)
   shows.rows.watchAll(reviewSoon)
   downloads.rows.watchAll(reviewSoon)
-  downloadUpkeep.onWaitReasonChanged(reviewSoon)
+  unattendedDownloads.onWaitReasonChanged(reviewSoon)
   reviewSoon()
 
   return {
     overLimit,
     declined,
     allowDeclined() {
-      downloadUpkeep.forgetDeclined([...declined.get()])
+      unattendedDownloads.forgetDeclined([...declined.get()])
       declined.set([])
       void review()
     },

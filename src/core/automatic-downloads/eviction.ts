@@ -1,18 +1,18 @@
 import type { Accounts } from '../accounts/contract'
-import type { Download, Downloads, DownloadUpkeep } from '../downloads/contract'
+import type { Download, Downloads, UnattendedDownloads } from '../downloads/contract'
 import type { Foundation } from '../foundation'
 import { keyOf } from '../model/refs'
 import type { Player } from '../playback/contract'
-import type { ProgressKeeper } from '../progress/contract'
+import type { ProgressService } from '../progress/contract'
 
 const DAY_MS = 24 * 60 * 60_000
 const ASK_AGAIN_AFTER_MS = 55 * 60_000
 
 export interface EvictionSources {
   accounts: Accounts
-  progress: ProgressKeeper
+  progress: ProgressService
   downloads: Pick<Downloads, 'rows'>
-  downloadUpkeep: DownloadUpkeep
+  unattendedDownloads: UnattendedDownloads
   player: Pick<Player, 'state'>
 }
 
@@ -20,7 +20,7 @@ export type Eviction = ReturnType<typeof createEviction>
 
 /** The only way in which a download leaves unasked. */
 export function createEviction({ ports, settings }: Foundation, sources: EvictionSources) {
-  const { accounts, progress, downloads, downloadUpkeep, player } = sources
+  const { accounts, progress, downloads, unattendedDownloads, player } = sources
   const unconfirmedAtMs = new Map<string, number>()
 
   /** The day's wait is for a listener who fell asleep. */
@@ -37,10 +37,11 @@ export function createEviction({ ports, settings }: Foundation, sources: Evictio
 
   /** `mayGo` is asked again after the server, since the listener may have acted meanwhile. */
   async function evict(row: Download, mayGo: (row: Download) => boolean) {
-    if (!(await downloadUpkeep.isReplaceable(row)))
+    if (!(await unattendedDownloads.isReplaceable(row)))
       return void unconfirmedAtMs.set(row.folder, ports.clock.nowMs())
     const now = downloads.rows.get(keyOf(row.ref))
-    if (now?.folder === row.folder && now.state === row.state && mayGo(now)) await downloadUpkeep.evict(now)
+    if (now?.folder === row.folder && now.state === row.state && mayGo(now))
+      await unattendedDownloads.evict(now)
   }
 
   function isDoneWith(row: Download) {

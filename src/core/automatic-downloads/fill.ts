@@ -14,7 +14,7 @@ const choiceOf = (ref: PlayableRef) => (ref.episodeId ? itemKeyOf(ref) : BOOKS)
 /** Downloads what the settings ask for, within the storage limit. */
 export function createFill(
   { settings }: Foundation,
-  { accounts, shows, downloads, downloadUpkeep }: EvictionSources & WantedSources,
+  { accounts, shows, downloads, unattendedDownloads }: EvictionSources & WantedSources,
   { eviction, findWanted }: { eviction: Eviction; findWanted: ReturnType<typeof createFindWanted> },
 ) {
   const overLimit = atom(0)
@@ -39,9 +39,9 @@ export function createFill(
     const { wanted, isComplete } = await findWanted(accountId)
     if (accounts.activeId.get() !== accountId) return
     const refs = wanted.map(({ ref }) => ref)
-    downloadUpkeep.forgetDeclined(refs.filter((ref) => chosen.includes(choiceOf(ref))))
+    unattendedDownloads.forgetDeclined(refs.filter((ref) => chosen.includes(choiceOf(ref))))
     if (isComplete) for (const choice of chosen) justChosen.delete(choice)
-    declined.set(refs.filter((ref) => downloadUpkeep.isDeclined(ref) && !downloads.rows.get(keyOf(ref))))
+    declined.set(refs.filter((ref) => unattendedDownloads.isDeclined(ref) && !downloads.rows.get(keyOf(ref))))
 
     const mayGo = (row: Download) =>
       isComplete && row.automatic && row.ref.accountId === accountId && eviction.isUnused(row)
@@ -49,7 +49,7 @@ export function createFill(
     // Planned anew after each eviction, since one that proves to be an only copy makes no room.
     for (;;) {
       const plan = planDownloads(
-        wanted.filter(({ ref }) => !downloadUpkeep.isDeclined(ref)),
+        wanted.filter(({ ref }) => !unattendedDownloads.isDeclined(ref)),
         downloads.rows.all(),
         settings.values.get().autoDownloadLimitBytes,
         (row) => !tried.has(row.folder) && mayGo(row),
@@ -57,7 +57,7 @@ export function createFill(
       const next = plan.evict[0] && downloads.rows.get(keyOf(plan.evict[0]))
       if (!next) {
         overLimit.set(plan.overLimit)
-        return plan.add.forEach(downloadUpkeep.add)
+        return plan.add.forEach(unattendedDownloads.add)
       }
       tried.add(next.folder)
       await eviction.evict(next, mayGo)

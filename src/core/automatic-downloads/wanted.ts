@@ -6,7 +6,7 @@ import type { ItemDetail } from '../model/item'
 import { playableOf } from '../model/playable'
 import { statusOf, type Progress } from '../model/progress'
 import { itemKeyOf, keyOf, refOf, type ItemRef, type PlayableRef } from '../model/refs'
-import type { ProgressKeeper } from '../progress/contract'
+import type { ProgressService } from '../progress/contract'
 import type { Downloads } from '../downloads/contract'
 import { totalBytesOf } from '../downloads/saved/manifest'
 import type { Wanted } from './plan'
@@ -15,7 +15,7 @@ const SHOW_CHECK_EVERY_MS = 55 * 60_000
 
 export interface WantedSources {
   libraries: Pick<Libraries, 'details' | 'nextInSeries'>
-  progress: Pick<ProgressKeeper, 'rows'>
+  progress: Pick<ProgressService, 'rows'>
   shows: ShowPreferences
   downloads: Pick<Downloads, 'rows'>
 }

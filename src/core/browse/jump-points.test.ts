@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
 import { compareKeys, fold, sortKeyOf } from '../model/text'
-import { nameLandmarks, titleLandmarks } from './jump-points'
+import { nameJumpPoints, titleJumpPoints } from './jump-points'
 
-const listed = (landmarks) => landmarks.map(({ label, index }) => `${label}${index}`).join(' ')
+const listed = (jumpPoints) => jumpPoints.map(({ label, index }) => `${label}${index}`).join(' ')
 
 test('each initial leads to its first name, whatever its case, accent, punctuation or script', () => {
   const names = [
@@ -19,10 +19,10 @@ test('each initial leads to its first name, whatever its case, accent, punctuati
     '',
   ]
   const sorted = names.map(fold).sort((a, b) => compareKeys(sortKeyOf(a), sortKeyOf(b)))
-  expect(listed(nameLandmarks(sorted.map((foldedName) => ({ foldedName }))))).toBe(
+  expect(listed(nameJumpPoints(sorted.map((foldedName) => ({ foldedName }))))).toBe(
     '#0 A2 Q4 U5 Н6 あ7 字8 …10',
   )
-  expect(nameLandmarks([])).toEqual([])
+  expect(nameJumpPoints([])).toEqual([])
 })
 
 test('titles go by the initial of their author, or by the year that they were added', () => {
@@ -31,6 +31,6 @@ test('titles go by the initial of their author, or by the year that they were ad
     [['Émile Roux'], '2026-03-01'],
     [[], '2019-06-01'],
   ].map(([authors, day]) => ({ foldedName: 'x', item: { authors, addedAtMs: Date.parse(day) } }))
-  expect(listed(titleLandmarks(titles, 'author'))).toBe('A0 E1 …2')
-  expect(listed(titleLandmarks(titles, 'added'))).toBe('20260 20192')
+  expect(listed(titleJumpPoints(titles, 'author'))).toBe('A0 E1 …2')
+  expect(listed(titleJumpPoints(titles, 'added'))).toBe('20260 20192')
 })

@@ -2,7 +2,7 @@ import { sortKeyOf } from '../model/text'
 import { authorKeyOf, type Title, type TitleSort } from '../catalogue/listing/sorted-listing'
 
 /** A place in a sorted list that can be jumped to. */
-export interface Landmark {
+export interface JumpPoint {
   label: string
   index: number
 }
@@ -17,14 +17,14 @@ function initialOf(sortKey: string): string {
 }
 
 /** Entries with one label stand together, so each run's end is found by halving. */
-function landmarksOf<Entry>(entries: readonly Entry[], labelOf: (entry: Entry) => string): Landmark[] {
-  const landmarks: Landmark[] = []
+function jumpPointsOf<Entry>(entries: readonly Entry[], labelOf: (entry: Entry) => string): JumpPoint[] {
+  const jumpPoints: JumpPoint[] = []
   const labelAt = (index: number) => {
     const entry = entries[index]
     return entry === undefined ? null : labelOf(entry)
   }
   for (let index = 0, label = labelAt(0); label !== null; label = labelAt(index)) {
-    landmarks.push({ label, index })
+    jumpPoints.push({ label, index })
     let end = entries.length
     while (end - index > 1) {
       const middle = (index + end) >> 1
@@ -33,17 +33,17 @@ function landmarksOf<Entry>(entries: readonly Entry[], labelOf: (entry: Entry) =
     }
     index = end
   }
-  return landmarks
+  return jumpPoints
 }
 
-export function nameLandmarks(entries: readonly { foldedName: string }[]): Landmark[] {
-  return landmarksOf(entries, ({ foldedName }) => initialOf(sortKeyOf(foldedName)))
+export function nameJumpPoints(entries: readonly { foldedName: string }[]): JumpPoint[] {
+  return jumpPointsOf(entries, ({ foldedName }) => initialOf(sortKeyOf(foldedName)))
 }
 
 /** Initials, or years when sorted by the date added. */
-export function titleLandmarks(titles: readonly Title[], sort: TitleSort): Landmark[] {
-  if (sort === 'title') return nameLandmarks(titles)
-  return landmarksOf(titles, ({ item }) =>
+export function titleJumpPoints(titles: readonly Title[], sort: TitleSort): JumpPoint[] {
+  if (sort === 'title') return nameJumpPoints(titles)
+  return jumpPointsOf(titles, ({ item }) =>
     sort === 'author' ? initialOf(authorKeyOf(item)) : String(new Date(item.addedAtMs).getFullYear()),
   )
 }

@@ -7,7 +7,7 @@ import type { Library } from '../model/item'
 import { oneAtATime } from '../async/one-at-a-time'
 import type { RunInSlices } from '../time/slicer'
 import type { AccountCache } from '../cache/account-cache'
-import { createCatalogue, type CatalogueKeeper } from './copy/create-catalogue'
+import { createCatalogue, type UpdatableCatalogue } from './copy/create-catalogue'
 import type { ListStatus } from './contract'
 import { folderOf } from './copy/library-source'
 
@@ -27,10 +27,10 @@ export type AccountLibraries = ReturnType<typeof openAccountLibraries>
 export function openAccountLibraries(base: Foundation, { connection, cache, inSlices, onChanged }: Parts) {
   const list = atom<readonly Library[]>([])
   const status = atom<ListStatus>({ known: false, failure: null })
-  const open = new Map<string, { catalogue: CatalogueKeeper; life: AbortController }>()
+  const open = new Map<string, { catalogue: UpdatableCatalogue; life: AbortController }>()
   const life = new AbortController()
 
-  function catalogueOf(libraryId: string): CatalogueKeeper {
+  function catalogueOf(libraryId: string): UpdatableCatalogue {
     const existing = open.get(libraryId)
     if (existing) return existing.catalogue
     const own = new AbortController()

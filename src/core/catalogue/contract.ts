@@ -48,7 +48,7 @@ export interface CopyStatus {
 }
 
 /** The few items that Home needs, fetched ahead of the first copy. Their names are not split. */
-export interface Glimpse {
+export interface FirstItems {
   newest: ItemSummary[]
   inProgress: ItemSummary[]
 }
@@ -65,7 +65,7 @@ export interface Catalogue {
   /** Null until the saved copy has been loaded. */
   listing: ReadableAtom<Listing | null>
   items: ReadableAtom<readonly ItemSummary[]>
-  glimpse: ReadableAtom<Glimpse | null>
+  firstItems: ReadableAtom<FirstItems | null>
   status: ReadableAtom<CopyStatus>
   collections: ReadableAtom<CollectionsState>
   item(itemId: string): ItemSummary | undefined

@@ -5,7 +5,7 @@ import type { Foundation } from '../foundation'
 import { summaryOf, type ItemSummary, type Library } from '../model/item'
 import { statusOf } from '../model/progress'
 import { keyOf, type ItemRef } from '../model/refs'
-import type { ProgressKeeper } from '../progress/contract'
+import type { ProgressService } from '../progress/contract'
 import { rowsAtom } from '../store/rows-atom'
 import { createSlicer } from '../time/slicer'
 import { openAccountCache } from '../cache/account-cache'
@@ -13,12 +13,12 @@ import { openAccountLibraries, type AccountLibraries } from './account-libraries
 import type { Libraries, ListStatus } from './contract'
 import { createCovers } from './cover-sources'
 import { createDetails } from './details/create-details'
-import { keepFresh, refreshLibrary } from './refresh-libraries'
+import { refreshLibrariesWhenDue, refreshLibrary } from './refresh-libraries'
 import { bookAfter, seriesOf } from './listing/series-order'
 
 interface Services {
   accounts: Pick<Accounts, 'activeId' | 'connection' | 'scope' | 'perAccount'>
-  progress: Pick<ProgressKeeper, 'rows'>
+  progress: Pick<ProgressService, 'rows'>
 }
 
 const NO_LIBRARIES: readonly Library[] = []
@@ -55,7 +55,12 @@ export async function createLibraries(
     const cache = openAccountCache(base, connection)
     const onChanged = () => changes.set(changes.get() + 1)
     const libraries = openAccountLibraries(base, { connection, cache, inSlices, onChanged })
-    stopRefreshing = keepFresh(base, { libraries, details, inSlices, selected: () => selected.get() })
+    stopRefreshing = refreshLibrariesWhenDue(base, {
+      libraries,
+      details,
+      inSlices,
+      selected: () => selected.get(),
+    })
     return libraries
   }
 

@@ -8,7 +8,7 @@ import { createTurns } from '../async/one-at-a-time'
 import type { Work } from '../async/interruptible-work'
 import type { RunInSlices } from '../time/slicer'
 import type { AccountLibraries } from './account-libraries'
-import type { DetailKeeper } from './details/create-details'
+import type { UpdatableDetails } from './details/create-details'
 
 /** A scan or a bulk edit sends many events in a row. */
 const GATHER_MS = 1000
@@ -25,7 +25,7 @@ function* readItems(payload: unknown): Work<ItemDetail[]> {
 
 interface Parts {
   libraries: AccountLibraries
-  details: DetailKeeper
+  details: UpdatableDetails
   inSlices: RunInSlices
   catchUp(): void
   onReconnected(): void

@@ -5,9 +5,9 @@ import { oneAtATime } from '../async/one-at-a-time'
 import type { RunInSlices } from '../time/slicer'
 import type { AccountLibraries } from './account-libraries'
 import { CHECK_INTERVAL_MS, type Demand } from './copy/copy-policy'
-import type { DetailKeeper } from './details/create-details'
+import type { UpdatableDetails } from './details/create-details'
 import { followLiveChanges } from './live-changes'
-import { rationed } from '../time/rate-limit'
+import { rateLimited } from '../time/rate-limit'
 
 /** The saved Home is drawn first, so that starting takes the same time at any size. */
 const AFTER_START_MS = 700
@@ -18,7 +18,7 @@ const AFTER_FAILING = { count: 5, withinMs: 60_000 }
 
 interface Parts {
   libraries: AccountLibraries
-  details: DetailKeeper
+  details: UpdatableDetails
   inSlices: RunInSlices
   selected(): Library | null
 }
@@ -38,7 +38,10 @@ export async function refreshLibrary(
 }
 
 /** Refreshes the active account's libraries at the start, and whenever changes may have been missed. */
-export function keepFresh(base: Foundation, { libraries, details, inSlices, selected }: Parts): Unsubscribe {
+export function refreshLibrariesWhenDue(
+  base: Foundation,
+  { libraries, details, inSlices, selected }: Parts,
+): Unsubscribe {
   const { device } = base.ports
 
   const refreshAll = oneAtATime(async () => {
@@ -60,13 +63,13 @@ export function keepFresh(base: Foundation, { libraries, details, inSlices, sele
       if (device.inForeground.get()) void refreshAll()
     })
   }
-  const rationedCatchUp = rationed(base, AFTER_RECONNECTING, catchUp)
-  const rationedRetry = rationed(base, AFTER_FAILING, catchUp)
+  const limitedCatchUp = rateLimited(base, AFTER_RECONNECTING, catchUp)
+  const limitedRetry = rateLimited(base, AFTER_FAILING, catchUp)
 
   function onReconnected() {
     const statuses = [libraries.status, ...libraries.all().map(({ status }) => status)]
-    if (statuses.some((status) => status.get().failure)) rationedRetry.ask()
-    else rationedCatchUp.ask()
+    if (statuses.some((status) => status.get().failure)) limitedRetry.ask()
+    else limitedCatchUp.ask()
   }
 
   async function start() {
@@ -82,8 +85,8 @@ export function keepFresh(base: Foundation, { libraries, details, inSlices, sele
   const stops = [
     () => cancelFollowUp(),
     followLiveChanges(base, { libraries, details, inSlices, catchUp, onReconnected }),
-    rationedCatchUp.cancel,
-    rationedRetry.cancel,
+    limitedCatchUp.cancel,
+    limitedRetry.cancel,
     libraries.connection.status.listen((status) => status === 'online' && onReconnected()),
     device.inForeground.listen((inFront) => inFront && catchUp()),
     device.connection.listen((type, before) => type === 'unmetered' && before === 'cellular' && catchUp()),

@@ -4,7 +4,7 @@ import { createHttp } from '../api/http'
 import type { Foundation } from '../foundation'
 import type { Account, AccountRecord } from '../model/account'
 import type { Table } from '../store/table'
-import { atMost } from '../time/wait-at-most'
+import { waitAtMost } from '../time/wait-at-most'
 import { schedulerUntil } from '../time/until-aborted'
 import { createCredentials } from './credentials'
 import { createDemoSecretStorage } from './demo'
@@ -131,7 +131,7 @@ export function createConnection(
     /** Resolves without waiting for the server. `told` is false when that must be left for later. */
     async signOut() {
       // Only the newest refresh token revokes anything.
-      await atMost(base.scheduler, REFRESH_WAIT_MS, tokenRefresh.settled())
+      await waitAtMost(base.scheduler, REFRESH_WAIT_MS, tokenRefresh.settled())
       const secrets = await credentials.load().catch(() => null)
       if (secrets?.tokens?.refreshToken) await revocation.owe(secrets.tokens.refreshToken)
       account.update({ signedOut: true, signedOutBy: 'listener' })

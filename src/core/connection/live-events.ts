@@ -1,5 +1,5 @@
 import type { Foundation } from '../foundation'
-import { createSignal, type Unsubscribe } from '../async/emitter'
+import { createEmitter, type Unsubscribe } from '../async/emitter'
 import type { Socket } from '../ports'
 import { createBackoff } from '../time/backoff'
 
@@ -25,7 +25,7 @@ const LONGEST_RETRY_MS = 60_000
 const POLL_MS = 5 * 60_000
 
 export function createLiveEvents({ ports, scheduler, log }: Foundation, source: SocketSource): LiveEvents {
-  const events = createSignal<{ event: string; payload: unknown }>()
+  const events = createEmitter<{ event: string; payload: unknown }>()
   let address: string | null = null
   let socket: Socket | null = null
   let cancelRetry = () => {}

@@ -2,7 +2,7 @@ import type { Tokens } from '../api/auth'
 import { ServerError } from '../api/errors'
 import type { Foundation } from '../foundation'
 import { singleFlight } from '../async/one-at-a-time'
-import { atMost } from '../time/wait-at-most'
+import { waitAtMost } from '../time/wait-at-most'
 import { createRefreshAttempts, type RefreshParts } from './refresh-attempts'
 import type { ServerClock } from './server-clock'
 import { tokenLife } from './token-life'
@@ -59,7 +59,7 @@ export function createTokenRefresh(base: Foundation, parts: RefreshParts, clock:
 
   /** A caller gives up as on any silent server, while the refresh goes on. */
   async function refresh() {
-    if (!(await atMost(scheduler, CALLER_WAIT_MS, run())))
+    if (!(await waitAtMost(scheduler, CALLER_WAIT_MS, run())))
       throw new ServerError({ kind: 'unreachable', cause: 'timed-out' })
   }
 

@@ -112,7 +112,7 @@ export interface Downloads {
 }
 
 /** What automatic downloads need beyond the listener's commands. */
-export interface DownloadUpkeep {
+export interface UnattendedDownloads {
   add(ref: PlayableRef): void
   /** Whether the server confirms, now, that this account could download the same audio again. */
   isReplaceable(download: Download): Promise<boolean>

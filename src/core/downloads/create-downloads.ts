@@ -6,7 +6,7 @@ import { keyOf } from '../model/refs'
 import { singleFlight } from '../async/one-at-a-time'
 import { createCommands } from './commands'
 import type { DownloadContext } from './context'
-import type { Downloads, DownloadUpkeep } from './contract'
+import type { Downloads, UnattendedDownloads } from './contract'
 import { catchUpUnfinished, releaseAccountless, verifySettled } from './disk/launch'
 import { reconcile } from './disk/reconcile'
 import { sizeOfAll } from './disk/survey'
@@ -30,7 +30,7 @@ const UPKEEP_PATIENCE_MS = 60_000
 export function createDownloads(
   base: Foundation,
   { accounts, libraries }: { accounts: Accounts; libraries: Pick<Libraries, 'details' | 'summary'> },
-): { downloads: Downloads; downloadUpkeep: DownloadUpkeep } {
+): { downloads: Downloads; unattendedDownloads: UnattendedDownloads } {
   const { ports, store, log } = base
   const tables = openTables(store)
   const activities = createActivities(ports.clock)
@@ -83,7 +83,7 @@ export function createDownloads(
     },
   }
 
-  const downloadUpkeep: DownloadUpkeep = {
+  const unattendedDownloads: UnattendedDownloads = {
     add: (ref) => enqueue([ref], { automatic: true }),
     isReplaceable: async (row) => (await findOnlyCopies(context, [row], UPKEEP_PATIENCE_MS)).length === 0,
     evict: (row) => removeDownloads([row]),
@@ -93,5 +93,5 @@ export function createDownloads(
     onWaitReasonChanged: waitReasons.onChanged,
   }
 
-  return { downloads, downloadUpkeep }
+  return { downloads, unattendedDownloads }
 }

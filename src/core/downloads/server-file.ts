@@ -3,7 +3,7 @@ import { downloadPath } from '../api/paths'
 import type { Track } from '../model/item'
 import type { ItemRef } from '../model/refs'
 import type { DownloadContext } from './context'
-import { unlessAborted } from '../async/unless-aborted'
+import { unlessAborted } from '../api/unless-aborted'
 
 const SAMPLE_BYTES = 1024
 const PATIENCE_MS = 10_000

@@ -1,7 +1,7 @@
 import { atom, type ReadableAtom } from 'nanostores'
 import type { Foundation } from '../foundation'
 import { keyOf, type PlayableRef } from '../model/refs'
-import { createSignal, type Signal } from '../async/emitter'
+import { createEmitter, type Emitter } from '../async/emitter'
 import { createEffectRunner, type PlaybackParts } from './effect-runner'
 import type { Facts, Notice, PlaybackEvent } from './events'
 import { reduce } from './reduce'
@@ -9,7 +9,7 @@ import { IDLE, type PlaybackState, type PlayRequest } from './state'
 
 export interface Controller {
   state: ReadableAtom<PlaybackState>
-  notices: Pick<Signal<Notice>, 'listen'>
+  notices: Pick<Emitter<Notice>, 'listen'>
   /** An event that an effect or a listener causes waits until the one before it is done. */
   dispatch(event: PlaybackEvent): void
   /** Resolves once the item has been opened, refused or overtaken by a later request. */
@@ -44,7 +44,7 @@ function factsAbout(
 /** The only owner of playback's state: it feeds events to the reducer, and has the effects carried out. */
 export function createController(base: Foundation, parts: PlaybackParts): Controller {
   const state = atom(IDLE)
-  const notices = createSignal<Notice>()
+  const notices = createEmitter<Notice>()
   const run = createEffectRunner(base, parts, dispatch)
   const waiting: PlaybackEvent[] = []
   let isReducing = false

@@ -8,7 +8,7 @@ import { jumpRequested, withdrawUndo } from './transitions/jumps'
 import { networkChanged, sourcesOpened } from './transitions/load-sources'
 import { close, itemRestored, play } from './transitions/open-item'
 import { recordUnread } from './transitions/record'
-import { meetTrouble, serverReturned, sourcesChecked, sourcesUnavailable } from './transitions/recovery'
+import { recoverFrom, serverReturned, sourcesChecked, sourcesUnavailable } from './transitions/recovery'
 import { undo } from './transitions/undo'
 
 /** Every rule of playback. It reads no clock and calls no port: it is told the facts, and asks for effects. */
@@ -79,7 +79,7 @@ function applyToItem(draft: ItemDraft, event: PlaybackEvent) {
     case 'engine-reported':
       return engineReported(draft, event.report)
     case 'silence-lasted':
-      return meetTrouble(draft, 'stalled')
+      return recoverFrom(draft, 'stalled')
     case 'sources-opened':
       return sourcesOpened(draft, event.sources)
     case 'network-changed':

@@ -29,12 +29,12 @@ export interface SourcePlan {
 }
 
 /** `misplaced` is sound from another place than was asked for; `cut-short` is a file left before its end. */
-export type Trouble = AudioFailureReason | 'stalled' | 'misplaced' | 'cut-short'
+export type PlaybackFault = AudioFailureReason | 'stalled' | 'misplaced' | 'cut-short'
 
 /** The one step under way that waits for the server or the disk. */
 export type Task =
   | { kind: 'opening'; plan: SourcePlan }
-  | { kind: 'checking'; trouble: Trouble | 'outage' }
+  | { kind: 'checking'; fault: PlaybackFault | 'outage' }
   /** Playback can go no further, unless the item has changed. `failure` is null at the end of the audio. */
   | { kind: 'confirming'; failure: PlaybackFailure | null }
 
@@ -43,7 +43,7 @@ export interface Recovery {
   delivery: Delivery | null
   strikes: number
   abandoned: readonly Delivery[]
-  lastTrouble: { trouble: Trouble; atSec: number } | null
+  lastFault: { fault: PlaybackFault; atSec: number } | null
   outageSinceMs: number | null
   /** A file that stops early is really short only if it stops there again. */
   earlyEnd: { fileId: string; lengthSec: number } | null
@@ -111,11 +111,11 @@ export const IDLE: PlaybackState = {
   commands: 0,
 }
 
-export const UNTROUBLED: Recovery = {
+export const NO_RECOVERY: Recovery = {
   delivery: null,
   strikes: 0,
   abandoned: [],
-  lastTrouble: null,
+  lastFault: null,
   outageSinceMs: null,
   earlyEnd: null,
 }

@@ -1,7 +1,7 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
 import { keyOf, type ItemRef } from '../model/refs'
-import { createCuration } from './adding/add-shows'
+import { createShowAdding } from './adding/add-shows'
 import { createEpisodeShelves, type ShelfServices } from './episodes/episode-shelves'
 import { createShowFetches, type ShowFetches } from './adding/show-fetches'
 
@@ -16,7 +16,7 @@ export function createPodcasts(base: Foundation, services: ShelfServices & { acc
   const shelves = new Map<string, ReturnType<typeof createEpisodeShelves>>()
   const fetches = new Map<string, ShowFetches>()
   return {
-    ...createCuration(base, services),
+    ...createShowAdding(base, services),
     shelvesOf: (accountId: string, libraryId: string) =>
       held(shelves, `${accountId}/${libraryId}`, () =>
         createEpisodeShelves(base, services, accountId, libraryId),

@@ -70,11 +70,11 @@ export interface ProgressCarrier {
 }
 
 /** The only writer of positions and listening time. */
-export interface ProgressKeeper extends ProgressCarrier {
+export interface ProgressService extends ProgressCarrier {
   /** By `keyOf(ref)`. The playing row changes every second. */
   rows: Rows<Progress>
   /** Counts the changes that can alter a list: status, order and hiding, but not a position tick. */
-  outline: ReadableAtom<number>
+  listVersion: ReadableAtom<number>
   /** By `keyOf(ref)`, newest first. */
   history: Rows<{ entries: HistoryEntry[] }>
   /** Reports each change of a place or a mark, and each new conflict, once it has been saved. */

@@ -4,7 +4,7 @@ import { isMarkedFinished, isNearlyOver, showsAsFinished } from '../model/progre
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
 import { createProgressCarrier } from './carry-over'
-import type { ProgressKeeper } from './contract'
+import type { ProgressService } from './contract'
 import { openProgressTables } from './progress-tables'
 import { createProgressSync } from './progress-sync'
 import { changedHere, type ProgressRow } from './progress-row'
@@ -13,7 +13,7 @@ import { createRecorder } from './recorder'
 export function createProgress(
   base: Foundation,
   { accounts, sync }: { accounts: Accounts; sync: Sync },
-): ProgressKeeper {
+): ProgressService {
   const tables = openProgressTables(base, accounts)
   const progressSync = createProgressSync(base, accounts, sync, tables)
   base.ports.device.inForeground.listen(() => tables.change())
@@ -33,7 +33,7 @@ export function createProgress(
   return {
     ...createProgressCarrier(tables, sync),
     rows: tables.rows,
-    outline: tables.outline,
+    listVersion: tables.listVersion,
     history: tables.history.rows,
     onPlaceChanged: tables.onPlaceChanged,
     check: progressSync.check,

@@ -3,7 +3,7 @@ import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
 import { isMarkedFinished, overtakingConflict, statusOf, type Place } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
-import { createSignal } from '../async/emitter'
+import { createEmitter } from '../async/emitter'
 import { isLargeJump } from '../model/timeline'
 import type { HistoryEntry, Origin, PlaceChange } from './contract'
 import { openHistory } from './history'
@@ -41,15 +41,15 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
   const rows = store.table('progress', progressRowSchema)
   const history = openHistory(store)
   const sessions = openSessions(base, accounts)
-  const outline = atom(0)
+  const listVersion = atom(0)
   const isUnsent = (row: ProgressRow) => row.dirty || row.hiddenUnsent
   const unsentKeys = new Set(rows.all().filter(isUnsent).map(keyOf))
-  const placeChanges = createSignal<PlaceChange>()
+  const placeChanges = createEmitter<PlaceChange>()
   const unreported: PlaceChange[] = []
   let depth = 0
   let unsaved: Heard | null = null
   let lastChangedKey: string | null = null
-  let outlineChanged = false
+  let listsChanged = false
   let lastStampMs = 0
 
   function transaction(change: () => void) {
@@ -61,9 +61,9 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
     }
     if (depth > 0) return
     unreported.splice(0).forEach(placeChanges.emit)
-    if (!outlineChanged) return
-    outlineChanged = false
-    outline.set(outline.get() + 1)
+    if (!listsChanged) return
+    listsChanged = false
+    listVersion.set(listVersion.get() + 1)
   }
 
   function put(row: ProgressRow, entry: HistoryEntry | null = null, origin: Origin = 'outside') {
@@ -71,7 +71,7 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
     const before = rows.get(key)
     const reordered = row.updatedAtMs !== before?.updatedAtMs && key !== lastChangedKey
     if (reordered) lastChangedKey = key
-    outlineChanged ||= reordered || statusOf(before) !== statusOf(row) || before?.hidden !== row.hidden
+    listsChanged ||= reordered || statusOf(before) !== statusOf(row) || before?.hidden !== row.hidden
     if (isUnsent(row)) unsentKeys.add(key)
     else unsentKeys.delete(key)
     rows.set(key, row)
@@ -115,7 +115,7 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
     rows,
     history,
     sessions,
-    outline,
+    listVersion,
     onPlaceChanged: placeChanges.listen,
     rowOf,
     change,

@@ -77,7 +77,7 @@ export function createRestore(
     rows.watchAll(update)
   for (const { rows } of [services.bookmarks, services.playlists, services.downloads])
     rows.watchAll(followSoon)
-  for (const state of [services.progress.outline, services.upNext.entries, libraries.catalogues])
+  for (const state of [services.progress.listVersion, services.upNext.entries, libraries.catalogues])
     state.listen(followSoon)
   // In a store from before identities were saved, the library's copy must be read before a refresh prunes it.
   libraries.catalogues.listen(() => tables.identities.hasNone() && following.runNow())

@@ -10,7 +10,7 @@ import type { Player } from '../playback/contract'
 import type { UpNext } from '../playback/up-next/queue'
 import type { Playlists } from '../playlists/contract'
 import type { EpisodeIndex } from '../podcasts/episodes/episode-index'
-import type { ProgressKeeper } from '../progress/contract'
+import type { ProgressService } from '../progress/contract'
 import type { Sync } from '../sync/contract'
 
 export interface SyncServices {
@@ -20,7 +20,7 @@ export interface SyncServices {
 
 export interface RestoreServices extends SyncServices {
   episodes: Pick<EpisodeIndex, 'known'>
-  progress: ProgressKeeper
+  progress: ProgressService
   bookmarks: Bookmarks
   playlists: Playlists
   libraries: Libraries

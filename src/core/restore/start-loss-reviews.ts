@@ -1,5 +1,5 @@
 import type { Foundation } from '../foundation'
-import { createSignal } from '../async/emitter'
+import { createEmitter } from '../async/emitter'
 import { createBackgroundJob } from './background-job'
 import { createLossReview } from './review-losses'
 import type { SyncServices } from './services'
@@ -11,7 +11,7 @@ export type LossReviews = ReturnType<typeof startLossReviews>
 export function startLossReviews(base: Foundation, services: SyncServices) {
   const { accounts, sync } = services
   const tables = openRestoreTables(base.store)
-  const restored = createSignal<void>()
+  const restored = createEmitter<void>()
   const reviews = accounts.perAccount((scope) => {
     scope.own(scope.connection.status.listen(job.runNow))
     return createLossReview(base, services, tables, scope, restored.emit)

@@ -9,7 +9,7 @@ import { statusOf } from '../model/progress'
 import { createDayReader } from '../model/server-day'
 import { statsSchema } from '../model/stats'
 import { oneAtATime } from '../async/one-at-a-time'
-import type { ProgressKeeper } from '../progress/contract'
+import type { ProgressService } from '../progress/contract'
 import type { Rows } from '../store/table'
 import type { Sync } from '../sync/contract'
 
@@ -30,7 +30,7 @@ export const snapshotId = (accountId: string) => `${accountId}/all`
 interface Services {
   accounts: Accounts
   sync: Sync
-  progress: ProgressKeeper
+  progress: ProgressService
 }
 
 /** The server adds up every session for each reading, so it is asked only while someone looks. */

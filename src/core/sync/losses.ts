@@ -1,5 +1,5 @@
 import { lossSchema, type Loss, type LossOf, type Outcome } from '../model/loss'
-import { createSignal } from '../async/emitter'
+import { createEmitter } from '../async/emitter'
 import type { Rows } from '../store/table'
 import type { UserStore } from '../store/user-store'
 
@@ -19,7 +19,7 @@ export interface Losses {
 
 export function openLosses(store: UserStore): Losses {
   const rows = store.table('losses', lossSchema)
-  const settled = createSignal<{ loss: Loss; outcome: Outcome }>()
+  const settled = createEmitter<{ loss: Loss; outcome: Outcome }>()
 
   function settleOne({ id }: Loss, outcome: Outcome) {
     const loss = rows.get(id)

@@ -2,7 +2,7 @@ import type { Ports } from '../ports'
 import type { Scheduler } from './scheduler'
 
 /** Runs `work` at most `count` times in any `withinMs`. Calls beyond that become one later run. */
-export function rationed(
+export function rateLimited(
   { ports, scheduler }: { ports: Ports; scheduler: Scheduler },
   { count, withinMs }: { count: number; withinMs: number },
   work: () => void,

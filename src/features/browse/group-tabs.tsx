@@ -7,7 +7,7 @@ import { useListing } from '@/hooks/use-catalogue'
 import { named } from '@/core/browse/filter-lists'
 import type { Catalogue } from '@/core/catalogue/contract'
 import type { Group, GroupKind, NamedKind } from '@/core/catalogue/listing/groups'
-import { nameLandmarks } from '@/core/browse/jump-points'
+import { nameJumpPoints } from '@/core/browse/jump-points'
 import { useTranslation } from '@/i18n'
 import { EmptyState, Grid, List, READING_WIDTH, useLayout, type ListHandle } from '@/ui'
 import { AwaitingCollections } from './awaiting-collections'
@@ -86,7 +86,7 @@ function GroupList({ accountId, kind, groups, awaiting }: ListProps) {
         {shown.length >= SHORTEST_JUMPED_LIST && (
           <JumpButton
             count={shown.length}
-            landmarks={() => nameLandmarks(shown)}
+            jumpPoints={() => nameJumpPoints(shown)}
             onJump={(index) => list.current?.jumpTo(index)}
           />
         )}

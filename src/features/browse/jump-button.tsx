@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { Landmark } from '@/core/browse/jump-points'
+import type { JumpPoint } from '@/core/browse/jump-points'
 import { useTranslation } from '@/i18n'
 import { Button, IconButton, Inset, Sheet, space } from '@/ui'
 
@@ -10,11 +10,11 @@ export const SHORTEST_JUMPED_LIST = 30
 interface Props {
   count: number
   /** Asked only when the sheet opens. */
-  landmarks: () => Landmark[]
+  jumpPoints: () => JumpPoint[]
   onJump: (index: number) => void
 }
 
-export function JumpButton({ count, landmarks, onJump }: Props) {
+export function JumpButton({ count, jumpPoints, onJump }: Props) {
   const { t } = useTranslation('library')
   const [open, setOpen] = useState(false)
 
@@ -30,7 +30,7 @@ export function JumpButton({ count, landmarks, onJump }: Props) {
         <Inset>
           <View style={styles.keys}>
             {open &&
-              landmarks().map(({ label, index }) => (
+              jumpPoints().map(({ label, index }) => (
                 <Button
                   key={index}
                   variant="secondary"

@@ -5,7 +5,7 @@ import { AwaitingCopy } from '@/components/library-notices'
 import { useListing } from '@/hooks/use-catalogue'
 import { isFiltering, NO_FILTER } from '@/core/browse/filter-lists'
 import type { Catalogue } from '@/core/catalogue/contract'
-import { titleLandmarks } from '@/core/browse/jump-points'
+import { titleJumpPoints } from '@/core/browse/jump-points'
 import { TITLE_SORTS, type Title, type TitleSort } from '@/core/catalogue/listing/sorted-listing'
 import type { MediaType } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
@@ -58,7 +58,7 @@ export function TitlesTab({ accountId, catalogue, mediaType, sort, onSort }: Pro
         {titles.length >= SHORTEST_JUMPED_LIST && (
           <JumpButton
             count={titles.length}
-            landmarks={() => titleLandmarks(titles, sort)}
+            jumpPoints={() => titleJumpPoints(titles, sort)}
             onJump={(index) => grid.current?.jumpTo(index)}
           />
         )}

@@ -11,14 +11,14 @@ export function useTitles(
 ): readonly Title[] {
   const { progress, downloads } = useCore()
   const downloadRows = useRows(downloads.rows)
-  // The rows change with every tick; the outline only when a status does.
-  const outline = useSelected(progress.outline, (count) => (filter.status ? count : null))
+  // The rows change with every tick; the list version only when a status does.
+  const listVersion = useSelected(progress.listVersion, (count) => (filter.status ? count : null))
   return useMemo(() => {
     const marks = {
       accountId,
       downloads: downloadRows,
-      progress: outline === null ? [] : progress.rows.all(),
+      progress: listVersion === null ? [] : progress.rows.all(),
     }
     return listing ? titlesIn(listing, { sort, text, filter }, marks) : []
-  }, [accountId, listing, sort, text, filter, downloadRows, progress, outline])
+  }, [accountId, listing, sort, text, filter, downloadRows, progress, listVersion])
 }

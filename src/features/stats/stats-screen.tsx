@@ -61,7 +61,7 @@ function Report({
   const { progress, stats } = useCore()
   const { t } = useTranslation('stats')
   const { contentWidth, gutter, fontScale } = useLayout()
-  useValue(progress.outline)
+  useValue(progress.listVersion)
   const finished = stats.finishedBooks(accountId)
   const width = Math.min(contentWidth, WIDEST)
   const twoColumns = width >= TWO_COLUMNS_FROM * fontScale

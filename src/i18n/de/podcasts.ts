@@ -25,7 +25,7 @@ export default {
   },
   noEpisodes: {
     title: 'Noch keine Folgen',
-    curator: 'Wähle aus, welche der Server holen soll.',
+    admin: 'Wähle aus, welche der Server holen soll.',
     listener: 'Sie erscheinen hier, sobald der Server sie geholt hat.',
   },
   showNotLoaded: 'Dieser Podcast ließ sich nicht laden',

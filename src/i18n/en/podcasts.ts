@@ -21,7 +21,7 @@ export default {
   noMatch: { title: 'No episodes match', hint: 'Try fewer words or another filter.', clear: 'Show all' },
   noEpisodes: {
     title: 'No episodes yet',
-    curator: 'Choose the ones that the server should fetch.',
+    admin: 'Choose the ones that the server should fetch.',
     listener: 'They appear here once the server has fetched them.',
   },
   showNotLoaded: 'This podcast could not be loaded',

@@ -1,4 +1,4 @@
-import { createSignal, type Signal } from '@/core/async/emitter'
+import { createEmitter, type Emitter } from '@/core/async/emitter'
 import type {
   CallInput,
   CallName,
@@ -16,7 +16,7 @@ export interface HostLink {
   /** The start of every path that the host guards. */
   root: string
   call<Name extends CallName>(name: Name, input: CallInput<Name>): Promise<CallResult<Name>>
-  listen: Signal<LinkEvent>['listen']
+  listen: Emitter<LinkEvent>['listen']
   hasOpenCalls(): boolean
   close(): void
 }
@@ -31,7 +31,7 @@ const RETRY_MS = 500
 
 /** The window's socket to the host, which no other traffic can hold up. Null when the host refuses it. */
 export function connectToHost(root: string, first: WebSocket, heard: string[]): Promise<HostLink | null> {
-  const events = createSignal<LinkEvent>()
+  const events = createEmitter<LinkEvent>()
   const openCalls = new Map<number, OpenCall>()
   let socket = first
   let sessionId: string | null = null

@@ -1,4 +1,4 @@
-import { createSignal } from '@/core/async/emitter'
+import { createEmitter } from '@/core/async/emitter'
 import type { Audio, AudioEvent, AudioSource } from '@/core/ports'
 import { type FetchMedia, TranscodeClock } from './transcode-clock'
 
@@ -7,7 +7,7 @@ import { type FetchMedia, TranscodeClock } from './transcode-clock'
  * differs between runs of ffmpeg, so each load stays silent until a segment's own stamp has been read.
  */
 export function withItemTime(engine: Audio, fetchMedia: FetchMedia): Audio {
-  const events = createSignal<AudioEvent>()
+  const events = createEmitter<AudioEvent>()
   let transcode: TranscodeClock | null = null
   /** For the load that a far seek needs. */
   let playing = false

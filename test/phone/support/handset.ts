@@ -1,4 +1,4 @@
-import { createSignal } from '@/core/async/emitter'
+import { createEmitter } from '@/core/async/emitter'
 
 export type Link = 'none' | 'cellular' | 'wifi'
 
@@ -6,10 +6,10 @@ export type Link = 'none' | 'cellular' | 'wifi'
 export function newProcess() {
   return {
     alive: true,
-    linkChanges: createSignal<Link>(),
-    appStates: createSignal<string>(),
+    linkChanges: createEmitter<Link>(),
+    appStates: createEmitter<string>(),
     /** Milliseconds of native time, which passes whether or not JavaScript's timers run. */
-    ticks: createSignal<number>(),
+    ticks: createEmitter<number>(),
     playlists: [],
     audioMode: null,
     sockets: new Set(),

@@ -5,7 +5,7 @@ import type { Foundation } from '../../foundation'
 import type { ItemSummary } from '../../model/item'
 import type { ItemRef } from '../../model/refs'
 import { oneAtATime } from '../../async/one-at-a-time'
-import type { ProgressKeeper } from '../../progress/contract'
+import type { ProgressService } from '../../progress/contract'
 import { rowsAtom } from '../../store/rows-atom'
 import { createSlicer } from '../../time/slicer'
 import { openAccountCache } from '../../cache/account-cache'
@@ -16,7 +16,7 @@ import { folderOf } from '../../catalogue/copy/library-source'
 export interface HomeServices {
   accounts: Pick<Accounts, 'connection' | 'activeId'>
   libraries: Pick<Libraries, 'selected' | 'catalogue' | 'list'>
-  progress: Pick<ProgressKeeper, 'rows' | 'outline'>
+  progress: Pick<ProgressService, 'rows' | 'listVersion'>
   downloads: Pick<Downloads, 'rows'>
 }
 
@@ -49,8 +49,8 @@ export function createHome(
     const update = oneAtATime(async () => {
       if (followed !== catalogue) return
       const listing = catalogue.listing.get()
-      const glimpse = catalogue.glimpse.get()
-      if (!saved && !glimpse && !listing?.complete && !listing?.items.length) return
+      const firstItems = catalogue.firstItems.get()
+      if (!saved && !firstItems && !listing?.complete && !listing?.items.length) return
       const next = await inSlices(
         shelvesOf({ accountId, catalogue, progress: progress.rows, saved: saved ?? NO_SHELVES }),
       )
@@ -65,8 +65,8 @@ export function createHome(
     })
     const stops = [
       catalogue.listing.listen(update),
-      catalogue.glimpse.listen(update),
-      progress.outline.listen(update),
+      catalogue.firstItems.listen(update),
+      progress.listVersion.listen(update),
     ]
     return () => stops.forEach((stop) => stop())
   }

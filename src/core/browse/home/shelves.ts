@@ -5,7 +5,7 @@ import { collect, sorted, type Work } from '../../async/interruptible-work'
 import type { Rows } from '../../store/table'
 import type { Catalogue } from '../../catalogue/contract'
 import { booksToContinueWith } from '../../catalogue/listing/series-order'
-import { GLIMPSE_COUNT } from '../../catalogue/copy/update-copy'
+import { FIRST_ITEMS_COUNT } from '../../catalogue/copy/update-copy'
 
 const MAX_ON_SHELF = 50
 
@@ -34,11 +34,11 @@ interface Facts {
 /** Until the listing is complete, the saved shelves and the first reply stand in for it. */
 export function* shelvesOf({ accountId, catalogue, progress, saved }: Facts): Work<Shelves> {
   const listing = catalogue.listing.get()
-  const glimpse = catalogue.glimpse.get()
+  const firstItems = catalogue.firstItems.get()
   const statusFor = ({ id }: ItemSummary) => statusOf(progress.get(keyOf({ accountId, itemId: id })))
   const standIns = listing?.complete
     ? []
-    : [glimpse?.inProgress ?? [], glimpse?.newest ?? [], itemsOn(saved)].flat()
+    : [firstItems?.inProgress ?? [], firstItems?.newest ?? [], itemsOn(saved)].flat()
   const standInsById = new Map(
     standIns.filter(({ libraryId }) => libraryId === catalogue.libraryId).map((item) => [item.id, item]),
   )
@@ -57,7 +57,7 @@ export function* shelvesOf({ accountId, catalogue, progress, saved }: Facts): Wo
   const continueListening = (yield* latestFirst('in-progress')).slice(0, MAX_ON_SHELF)
   if (!listing?.complete) {
     const continueSeries = saved.continueSeries.filter((item) => statusFor(item) === 'not-started')
-    return { continueListening, continueSeries, recentlyAdded: glimpse?.newest ?? saved.recentlyAdded }
+    return { continueListening, continueSeries, recentlyAdded: firstItems?.newest ?? saved.recentlyAdded }
   }
   return {
     continueListening,
@@ -67,6 +67,6 @@ export function* shelvesOf({ accountId, catalogue, progress, saved }: Facts): Wo
       statusFor,
       MAX_ON_SHELF,
     ),
-    recentlyAdded: listing.titles.added.slice(0, GLIMPSE_COUNT).map(({ item }) => item),
+    recentlyAdded: listing.titles.added.slice(0, FIRST_ITEMS_COUNT).map(({ item }) => item),
   }
 }

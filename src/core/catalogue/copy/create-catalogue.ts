@@ -4,7 +4,7 @@ import type { Foundation } from '../../foundation'
 import type { ItemSummary } from '../../model/item'
 import { oneAtATime } from '../../async/one-at-a-time'
 import { createCollections } from './collections'
-import type { Catalogue, CopyStatus, Glimpse } from '../contract'
+import type { Catalogue, CopyStatus, FirstItems } from '../contract'
 import { MAX_ITEMS, type Demand } from './copy-policy'
 import { createItemCopy } from './item-copy'
 import { buildListing, type Listing } from '../listing/sorted-listing'
@@ -16,7 +16,7 @@ const AFTER_MOVING_MS = 2 * 60_000
 const GROWTH_BETWEEN_LISTINGS = 2
 const DEMANDS: Demand[] = ['asked', 'in-use', 'speculative']
 
-export interface CatalogueKeeper extends Catalogue {
+export interface UpdatableCatalogue extends Catalogue {
   /** Never rejects. */
   refresh(demand: Demand): Promise<void>
   /** Applies what the server said outside its pages. */
@@ -26,13 +26,13 @@ export interface CatalogueKeeper extends Catalogue {
 }
 
 /** One library's copy, and the listing made from it. */
-export function createCatalogue(base: Foundation, source: Source, onListed: () => void): CatalogueKeeper {
+export function createCatalogue(base: Foundation, source: Source, onListed: () => void): UpdatableCatalogue {
   const { libraryId, inSlices, signal } = source
   const copy = createItemCopy(source)
   const collections = createCollections(source, base.log)
   const listing = atom<Listing | null>(null)
   const items = atom<readonly ItemSummary[]>([])
-  const glimpse = atom<Glimpse | null>(null)
+  const firstItems = atom<FirstItems | null>(null)
   const status = atom<CopyStatus>({ copying: null, failure: null })
   const demands = new Set<Demand>()
   let loading: Promise<void> | null = null
@@ -62,7 +62,7 @@ export function createCatalogue(base: Foundation, source: Source, onListed: () =
 
   async function update(demand: Demand): Promise<CopyStatus['failure']> {
     try {
-      const outcome = await updateCopy(base, { source, copy, demand, onGlimpse: glimpse.set, onPage })
+      const outcome = await updateCopy(base, { source, copy, demand, onFirstItems: firstItems.set, onPage })
       cancelFollowUp()
       if (outcome.kind === 'moved')
         cancelFollowUp = base.scheduler.after(AFTER_MOVING_MS, () => void refresh('in-use'))
@@ -94,7 +94,7 @@ export function createCatalogue(base: Foundation, source: Source, onListed: () =
     libraryId,
     listing,
     items,
-    glimpse,
+    firstItems,
     status,
     collections: collections.state,
     refreshCollections: collections.refresh,

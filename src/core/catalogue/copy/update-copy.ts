@@ -1,7 +1,7 @@
 import { inProgressRequest, newestRequest } from '../../api/library-requests'
 import type { Foundation } from '../../foundation'
 import type { ItemSummary } from '../../model/item'
-import type { Glimpse } from '../contract'
+import type { FirstItems } from '../contract'
 import { MAX_ITEMS, PAGE_SIZE, wantsFullPass, type Demand } from './copy-policy'
 import { runFullPass, unreadableCountOf } from './full-pass'
 import type { ItemCopy } from './item-copy'
@@ -9,7 +9,7 @@ import { createRowReader, readRows } from './row-reader'
 import type { Source } from './library-source'
 import { withUnsplitByline } from './split-names'
 
-export const GLIMPSE_COUNT = 20
+export const FIRST_ITEMS_COUNT = 20
 /** A first Home's covers would otherwise queue behind the pages, on the link and in the server. */
 const COVERS_HEAD_START_MS = 500
 
@@ -19,7 +19,7 @@ interface Update {
   source: Source
   copy: ItemCopy
   demand: Demand
-  onGlimpse(glimpse: Glimpse): void
+  onFirstItems(firstItems: FirstItems): void
   onPage(total: number): void
 }
 
@@ -37,7 +37,7 @@ export async function updateCopy(
   async function fetchInProgress(): Promise<ItemSummary[]> {
     try {
       const { results } = await connection.request({
-        ...inProgressRequest(libraryId, GLIMPSE_COUNT, ports.clock.nowMs()),
+        ...inProgressRequest(libraryId, FIRST_ITEMS_COUNT, ports.clock.nowMs()),
         signal,
       })
       return await glanceAt(results)
@@ -47,13 +47,13 @@ export async function updateCopy(
     }
   }
 
-  const wantsGlimpse = !manifest.complete && demand !== 'speculative'
+  const wantsFirstItems = !manifest.complete && demand !== 'speculative'
   const [newest, inProgress] = await Promise.all([
     connection.requestIfChanged(
-      { ...newestRequest(libraryId, GLIMPSE_COUNT), signal },
+      { ...newestRequest(libraryId, FIRST_ITEMS_COUNT), signal },
       manifest.newest?.etag ?? null,
     ),
-    wantsGlimpse ? fetchInProgress() : [],
+    wantsFirstItems ? fetchInProgress() : [],
   ])
   const total = (newest?.reply ?? manifest.newest)?.total ?? 0
   if (total > MAX_ITEMS) return { kind: 'too-many-items', total }
@@ -61,7 +61,7 @@ export async function updateCopy(
   if (newest && manifest.complete) {
     await inSlices(copy.put(await withNames(await inSlices(readRows(newest.reply.results)))))
   } else if (newest) {
-    update.onGlimpse({ newest: await glanceAt(newest.reply.results), inProgress })
+    update.onFirstItems({ newest: await glanceAt(newest.reply.results), inProgress })
   }
   const newestMark = newest ? { etag: newest.etag, total } : manifest.newest
   if (manifest.complete) manifest.newest = newestMark
@@ -77,7 +77,7 @@ export async function updateCopy(
   })
   if (!wanted) return { kind: 'spared' }
 
-  if (wantsGlimpse && total > PAGE_SIZE) await scheduler.sleep(COVERS_HEAD_START_MS)
+  if (wantsFirstItems && total > PAGE_SIZE) await scheduler.sleep(COVERS_HEAD_START_MS)
   manifest.checkedAtMs = 0
   const kind = await runFullPass({ source, copy, withNames, total, onPage: () => update.onPage(total) })
   manifest.complete = true

@@ -6,11 +6,11 @@ import { itemRequest } from '../../api/library-requests'
 import type { Foundation } from '../../foundation'
 import type { ItemDetail } from '../../model/item'
 import { itemKeyOf, keyOf, type ItemRef } from '../../model/refs'
-import { createSignal } from '../../async/emitter'
+import { createEmitter } from '../../async/emitter'
 import { createUrgentSlicer } from '../../time/slicer'
 import { openAccountCache } from '../../cache/account-cache'
 import type { Details, DetailState } from '../contract'
-import { openDetailShelf } from './saved-details'
+import { openSavedDetails } from './saved-details'
 
 const HELD_IN_MEMORY = 12
 
@@ -21,7 +21,7 @@ interface Held {
   request: Promise<ItemDetail> | null
 }
 
-export interface DetailKeeper extends Details {
+export interface UpdatableDetails extends Details {
   /** Takes a version that the server sent unasked. */
   receive(accountId: string, item: ItemDetail): Promise<void>
 }
@@ -37,11 +37,13 @@ function change({ state }: Held, part: Partial<DetailState>) {
 export function createDetails(
   base: Foundation,
   accounts: Pick<Accounts, 'perAccount' | 'connection'>,
-): DetailKeeper {
+): UpdatableDetails {
   const held = new Map<string, Held>()
-  const shelves = accounts.perAccount(({ connection }) => openDetailShelf(openAccountCache(base, connection)))
-  const refreshed = createSignal<{ accountId: string; item: ItemDetail }>()
-  const gone = createSignal<ItemRef>()
+  const shelves = accounts.perAccount(({ connection }) =>
+    openSavedDetails(openAccountCache(base, connection)),
+  )
+  const refreshed = createEmitter<{ accountId: string; item: ItemDetail }>()
+  const gone = createEmitter<ItemRef>()
   const inSlices = createUrgentSlicer(base)
 
   function load({ accountId, itemId }: ItemRef): Held {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { openDetailShelf, SAVED_DETAILS } from './saved-details'
+import { openSavedDetails, SAVED_DETAILS } from './saved-details'
 
 function createCache(charsEach) {
   const values = new Map()
@@ -13,11 +13,11 @@ const detail = (id) => ({ item: { id }, etag: null })
 
 test('past the size limit, the details opened longest ago leave, also after a restart', async () => {
   const cache = createCache(SAVED_DETAILS.maxChars / 3 - 1)
-  const before = openDetailShelf(cache)
+  const before = openSavedDetails(cache)
   for (const id of ['a', 'b', 'c']) await before.save(detail(id))
   await before.markUsed('a')
 
-  const shelf = openDetailShelf(cache)
+  const shelf = openSavedDetails(cache)
   await shelf.save(detail('d'))
   expect(await Promise.all(['a', 'b', 'c', 'd'].map(shelf.read))).toEqual([
     detail('a'),
@@ -28,7 +28,7 @@ test('past the size limit, the details opened longest ago leave, also after a re
 })
 
 test('their number is limited too', async () => {
-  const shelf = openDetailShelf(createCache(1))
+  const shelf = openSavedDetails(createCache(1))
   for (let id = 0; id <= SAVED_DETAILS.maxCount; id++) await shelf.save(detail(String(id)))
   expect([await shelf.read('0'), await shelf.read('1')]).toEqual([null, detail('1')])
 })

@@ -11,12 +11,12 @@ interface SavedDetail {
 
 /** Details of an older shape still serve offline, but the server is asked for them whole. */
 const SHAPE = 2
-const LEDGER = 'details'
+const INDEX_NAME = 'details'
 const folderOf = (itemId: string) => `detail/${encodeURIComponent(itemId)}`
 
 /** One account's saved details. Past its limits, those opened longest ago leave. */
-export function openDetailShelf(cache: AccountCache) {
-  const opening = cache.read<[itemId: string, chars: number][]>(LEDGER).then((saved) => new Map(saved))
+export function openSavedDetails(cache: AccountCache) {
+  const opening = cache.read<[itemId: string, chars: number][]>(INDEX_NAME).then((saved) => new Map(saved))
 
   async function markUsed(itemId: string, newChars?: number) {
     const sizes = await opening
@@ -32,7 +32,7 @@ export function openDetailShelf(cache: AccountCache) {
     }
     sizes.set(itemId, chars)
     await Promise.all(leaving.map((oldId) => cache.removeFolder(folderOf(oldId))))
-    await cache.write(LEDGER, [...sizes])
+    await cache.write(INDEX_NAME, [...sizes])
   }
 
   return {

@@ -1,12 +1,12 @@
 import type { Accounts } from '../../accounts/contract'
 import type { Foundation } from '../../foundation'
-import { createSignal } from '../../async/emitter'
+import { createEmitter } from '../../async/emitter'
 import type { WaitReason } from '../contract'
 
 export type WaitReasons = ReturnType<typeof createWaitReasons>
 
 export function createWaitReasons({ ports: { device }, settings }: Foundation, accounts: Accounts) {
-  const changed = createSignal<void>()
+  const changed = createEmitter<void>()
   const statuses = accounts.perAccount(({ connection: { status }, own }) => {
     own(status.listen(() => changed.emit()))
     return status

@@ -7,7 +7,7 @@ import { surveyFolder, type SurveyedFile } from '../disk/survey'
 import { firstResultOf } from '../../async/in-parallel'
 import { haveSameLengths } from '../saved/manifest'
 import { isSameAudio } from '../server-file'
-import { unlessAborted } from '../../async/unless-aborted'
+import { unlessAborted } from '../../api/unless-aborted'
 
 // The one rule for every removal: audio is an only copy unless the server has just shown that this account
 // can fetch the same again. Its records alone do not show that, since files vanish and change between scans.

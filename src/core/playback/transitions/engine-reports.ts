@@ -9,7 +9,7 @@ import { allowForOverrun, BELIEVED_WITHIN_SEC, fileEnded, isWithinReach, planEnd
 import { pause, resume } from './intent'
 import { needsNewRoute, reload, watchForSilence } from './load-sources'
 import { recordHeard, setPosition } from './record'
-import { meetTrouble, soundReturned } from './recovery'
+import { recoverFrom, soundReturned } from './recovery'
 
 type Status = Extract<AudioEvent, { type: 'status' }>
 
@@ -65,7 +65,7 @@ function takeStatus(draft: ItemDraft, plan: SourcePlan, status: Status) {
   const reachedSec = isEnd ? planEndSec(item, plan) : fromEnginePlace(item, plan, status)
   if (!isBelievable(draft, plan, reachedSec, isEnd)) {
     const hasMovedOn = isEnd || index > placeAt(item.real.tracks, item.positionSec).index
-    if (hasMovedOn || isPlaying) return meetTrouble(draft, hasMovedOn ? 'cut-short' : 'misplaced')
+    if (hasMovedOn || isPlaying) return recoverFrom(draft, hasMovedOn ? 'cut-short' : 'misplaced')
     item.meter = null
     item.isSounding = false
     return
@@ -89,7 +89,7 @@ function takeStatus(draft: ItemDraft, plan: SourcePlan, status: Status) {
 export function engineReported(draft: ItemDraft, report: Exclude<AudioEvent, { type: 'command' }>) {
   const { item } = draft
   if (report.cue !== item.cue) return
-  if (report.type === 'failed') return meetTrouble(draft, report.reason)
+  if (report.type === 'failed') return recoverFrom(draft, report.reason)
   const plan = isPlayIntended(item) ? item.loaded : null
   if (report.type === 'source-ended') {
     if (plan && plan.delivery !== 'transcode')

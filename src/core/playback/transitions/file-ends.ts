@@ -6,7 +6,7 @@ import type { SourcePlan } from '../state'
 import type { ItemDraft } from './draft'
 import { confirmWithServer, reload } from './load-sources'
 import { recordHeard, remember, setPosition } from './record'
-import { meetTrouble } from './recovery'
+import { recoverFrom } from './recovery'
 
 /** How far an engine's word on a place may be from ours, at normal speed, and still be believed. */
 export const BELIEVED_WITHIN_SEC = 3
@@ -56,7 +56,7 @@ export function fileEnded(draft: ItemDraft, index: number, lengthSec: number) {
   const isLast = index === item.stated.tracks.length - 1
   const isEarly = lengthSec < expectedSec - BELIEVED_WITHIN_SEC
   if (!isWithinReach(draft, endSec) || (isEarly && !isEarlyEndRepeated(draft, track.fileId, lengthSec)))
-    return meetTrouble(draft, 'cut-short')
+    return recoverFrom(draft, 'cut-short')
 
   if (known?.isGuess || Math.abs(lengthSec - expectedSec) > SAME_LENGTH_SEC)
     learnLength(draft, key, { sec: lengthSec, isGuess: false })

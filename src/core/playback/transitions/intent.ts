@@ -1,6 +1,6 @@
 import type { PlaybackFailure } from '../contract'
 import { conflictAnswer, isPlaceMissing, resumeSec } from '../resume-policy'
-import { isPlayIntended, UNTROUBLED, type PlayRequest } from '../state'
+import { isPlayIntended, NO_RECOVERY, type PlayRequest } from '../state'
 import type { ItemDraft } from './draft'
 import { cancelTask, moveTo, reload, watchForSilence } from './load-sources'
 import { recordHeard, recordUnread, remember, setPosition } from './record'
@@ -36,7 +36,7 @@ export function fail(draft: ItemDraft, cause: PlaybackFailure) {
   pause(draft)
   item.intent = { kind: 'failed' }
   item.loaded = item.cue = null
-  item.recovery = UNTROUBLED
+  item.recovery = NO_RECOVERY
   state.failure = { ref: item.stated.ref, cause }
   emit({ type: 'log', message: `stopped at ${Math.round(item.positionSec)} s: ${cause.kind}` })
 }

@@ -10,7 +10,7 @@ import {
 } from '../resume-policy'
 import { hasSameFiles } from '../sources/delivery'
 import { snapshotOf } from '../snapshot'
-import { isPlayIntended, UNTROUBLED, type Versions } from '../state'
+import { isPlayIntended, NO_RECOVERY, type Versions } from '../state'
 import type { ItemDraft } from './draft'
 import { fail, halt } from './intent'
 import { offerUndo, withdrawUndo } from './jumps'
@@ -34,7 +34,7 @@ export function adoptVersion(draft: ItemDraft): boolean {
   remember(draft, withVersion(item.memory, next))
   setPosition(draft, isStartingOver ? 0 : restingSec(item))
   item.isPlaceChosen = false
-  item.recovery = UNTROUBLED
+  item.recovery = NO_RECOVERY
   emit({ type: 'close-stream' })
   reload(draft)
   return true
@@ -46,7 +46,7 @@ export function itemDescribed(draft: ItemDraft, versions: Versions) {
   const wasDownloaded = isDownloaded()
   item.versions = versions
   if (adoptVersion(draft) || isDownloaded() === wasDownloaded || item.task?.kind === 'confirming') return
-  item.recovery = UNTROUBLED
+  item.recovery = NO_RECOVERY
   reload(draft)
 }
 

@@ -37,9 +37,9 @@ export function plansLeft({ item, facts }: ItemDraft) {
 
 function reasonForNoSource({ item, facts }: ItemDraft): PlaybackFailure {
   if (isPastEnd(item)) return { kind: 'ends-before-place' }
-  const trouble = item.recovery.lastTrouble?.trouble
+  const fault = item.recovery.lastFault?.fault
   if (plansFor(item, false, facts).length > 0)
-    return { kind: trouble === 'seek' || trouble === 'misplaced' ? 'cannot-seek' : 'unplayable' }
+    return { kind: fault === 'seek' || fault === 'misplaced' ? 'cannot-seek' : 'unplayable' }
   const { index } = placeAt(item.real.tracks, item.positionSec)
   const isLast = index === item.real.tracks.length - 1
   const nextFileSec = isLast ? null : toSavedSec(item, endOfFileSec(item.real, index))

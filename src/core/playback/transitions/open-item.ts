@@ -4,7 +4,7 @@ import type { FoundItem } from '../events'
 import { placeFor, withVersion } from '../file-memory'
 import { conflictAnswer, isPastEnd, placeOnLoading, restingSec } from '../resume-policy'
 import { snapshotOf } from '../snapshot'
-import { isPlayIntended, UNTROUBLED, type LoadedItem, type PlayRequest } from '../state'
+import { isPlayIntended, NO_RECOVERY, type LoadedItem, type PlayRequest } from '../state'
 import type { Draft, ItemDraft } from './draft'
 import { pause, resume, startSound } from './intent'
 import { adoptVersion } from './item-changes'
@@ -30,7 +30,7 @@ function newItem({ playable, versions, memory, speed }: FoundItem, { facts }: Dr
     hasSounded: { ever: false, sinceLoad: false, sincePlay: false },
     meter: null,
     task: null,
-    recovery: UNTROUBLED,
+    recovery: NO_RECOVERY,
   }
   return { ...item, positionSec: restingSec(item) }
 }

@@ -24,7 +24,7 @@ interface Services {
 }
 
 /** Finds shows and adds them to the active server. The server does all the talking to directories and feeds. */
-export function createCuration({ ports }: Foundation, { accounts, libraries }: Services) {
+export function createShowAdding({ ports }: Foundation, { accounts, libraries }: Services) {
   const byKey = new WeakMap<readonly ItemSummary[], Map<string, ItemSummary>>()
   const podcastLibraries = () => libraries.list.get().filter(({ mediaType }) => mediaType === 'podcast')
 

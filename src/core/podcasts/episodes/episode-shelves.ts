@@ -10,7 +10,7 @@ import { statusOf } from '../../model/progress'
 import { keyOf, refOf, type PlayableRef } from '../../model/refs'
 import type { Unsubscribe } from '../../async/emitter'
 import { oneAtATime } from '../../async/one-at-a-time'
-import type { ProgressKeeper } from '../../progress/contract'
+import type { ProgressService } from '../../progress/contract'
 import type { ShowEpisode } from '../../model/playable'
 import { showEpisodeOf, type EpisodeIndex } from './episode-index'
 
@@ -21,7 +21,7 @@ const GATHER_MS = 1000
 export interface ShelfServices {
   accounts: Pick<Accounts, 'connection'>
   libraries: Libraries
-  progress: Pick<ProgressKeeper, 'rows' | 'outline'>
+  progress: Pick<ProgressService, 'rows' | 'listVersion'>
   episodes: EpisodeIndex
 }
 
@@ -120,7 +120,7 @@ export function createEpisodeShelves(
     let cancelRefresh = () => {}
     const catchUp = () => void Promise.all([update(), refresh()])
     const stops = [
-      progress.outline.listen(() => void update()),
+      progress.listVersion.listen(() => void update()),
       episodes.changes.listen(publish),
       // A new episode changes its show in the library's copy, with or without a socket.
       libraries.items(libraryId).listen(() => {

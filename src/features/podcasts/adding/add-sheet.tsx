@@ -25,7 +25,7 @@ import { useEpisodeWords } from '../use-episode-words'
 import { ProblemBanner, ProblemState, useProblemWords } from './problem'
 import { useOutcome } from './use-outcome'
 
-/** Until the curator chooses: the library on screen, its first folder, and a name made from the title. */
+/** Until the admin chooses: the library on screen, its first folder, and a name made from the title. */
 function usePlacement(feed: Feed | null) {
   const { libraries } = useCore()
   const selectedId = useValue(libraries.selected)?.id

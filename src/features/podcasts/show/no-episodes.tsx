@@ -26,7 +26,7 @@ export function NoEpisodes({ itemId, list, canFetch }: Props) {
     <EmptyState
       icon="podcast"
       title={t('noEpisodes.title')}
-      message={t(canFetch ? 'noEpisodes.curator' : 'noEpisodes.listener')}
+      message={t(canFetch ? 'noEpisodes.admin' : 'noEpisodes.listener')}
       action={
         canFetch ? { title: t('fetch.choose'), onPress: () => router.push(fetchHref(itemId)) } : undefined
       }

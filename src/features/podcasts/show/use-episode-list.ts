@@ -22,7 +22,7 @@ export function useEpisodeList(showRef: ItemRef, episodes: readonly Episode[] | 
   const [text, setText] = useState('')
   const order = useRowPart(shows.rows, keyOf(showRef), () => shows.of(showRef).order)
   const isOnline = useConnectionStatus(showRef.accountId) === 'online'
-  const outline = useValue(progress.outline)
+  const listVersion = useValue(progress.listVersion)
   const downloadedIds = useSyncExternalStore(downloads.rows.watchAll, () =>
     downloads.rows
       .all()
@@ -34,14 +34,14 @@ export function useEpisodeList(showRef: ItemRef, episodes: readonly Episode[] | 
       .join(' '),
   )
 
-  const facts = useMemo((): EpisodeFacts & { outline: number } => {
+  const facts = useMemo((): EpisodeFacts & { listVersion: number } => {
     const downloaded = new Set(downloadedIds.split(' '))
     return {
-      outline,
+      listVersion,
       progressOf: ({ id }) => progress.rows.get(keyOf({ ...showRef, episodeId: id })),
       isDownloaded: ({ id }) => downloaded.has(id),
     }
-  }, [progress, showRef, outline, downloadedIds])
+  }, [progress, showRef, listVersion, downloadedIds])
   const inOrder = useMemo(() => inShowOrder(episodes ?? [], order), [episodes, order])
   const named = useMemo(() => titled(inOrder, text), [inOrder, text])
   const shown = useMemo(() => passing(named, filter, facts), [named, filter, facts])

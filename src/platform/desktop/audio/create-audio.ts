@@ -1,4 +1,4 @@
-import { createSignal } from '@/core/async/emitter'
+import { createEmitter } from '@/core/async/emitter'
 import type { Audio, AudioEvent, AudioPhase, AudioPlace, AudioSource } from '@/core/ports'
 import { withItemTime } from '../../transcode/with-item-time'
 import type { HostLink } from '../host-link'
@@ -20,7 +20,7 @@ function isSounding({ state, element }: AudioFile): boolean {
 
 /** An audio element for the file being heard, one for the next, and one for a book whose page is open. */
 function createEngine(link: HostLink): Audio {
-  const events = createSignal<AudioEvent>()
+  const events = createEmitter<AudioEvent>()
   const session = createMediaSession(
     (command) => events.emit({ type: 'command', command }),
     (offsetSec) => events.emit({ type: 'command', command: { name: 'seek', to: { index, offsetSec } } }),

@@ -1,6 +1,6 @@
 import { createAudioPlaylist, setAudioModeAsync } from 'expo-audio'
 import { Platform } from 'react-native'
-import { createSignal } from '@/core/async/emitter'
+import { createEmitter } from '@/core/async/emitter'
 import type { Audio, AudioEvent, Clock } from '@/core/ports'
 import { withItemTime } from '../../transcode/with-item-time'
 import { fetchDirectly } from '../network'
@@ -22,7 +22,7 @@ export async function createAudio(clock: Clock): Promise<Audio> {
   })
   // One playlist serves every book: Android would not start a second one's service on a locked phone.
   const playlist = createAudioPlaylist({ updateInterval: Platform.OS === 'ios' ? TICK_MS : WAITING_TICK_MS })
-  const events = createSignal<AudioEvent>()
+  const events = createEmitter<AudioEvent>()
   const lockScreen = createLockScreen(playlist)
   const player = new NativePlayer(playlist, clock)
   let cancelTick = () => {}

@@ -5,7 +5,7 @@ import {
   type ErrorHandlerParams,
 } from '@kesha-antonov/react-native-background-downloader'
 import { Platform } from 'react-native'
-import { createSignal } from '@/core/async/emitter'
+import { createEmitter } from '@/core/async/emitter'
 import { createTurns } from '@/core/async/one-at-a-time'
 import type { Clock, Files, Network, TransferEvent, TransferFailure } from '@/core/ports'
 import { androidResuming } from './android-resuming'
@@ -28,7 +28,7 @@ export function createFiles(network: Pick<Network, 'media'>, clock: Clock): File
   // Setting the cellular rule or the number of connections here would cancel every transfer on iOS.
   setConfig({ progressInterval: 1000, progressMinBytes: 1 })
   const resuming = Platform.OS === 'ios' ? createIosResuming(clock) : androidResuming
-  const events = createSignal<TransferEvent>()
+  const events = createEmitter<TransferEvent>()
   const running = new Map<string, DownloadTask>()
   // A pause or removal must not overtake the start before it.
   const inTurn = createTurns()

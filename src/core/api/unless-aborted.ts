@@ -1,4 +1,4 @@
-import { ServerError } from '../api/errors'
+import { ServerError } from './errors'
 
 /** Rejects as cancelled as soon as the signal fires, so that nothing waits for a silent server. */
 export function unlessAborted<Value>(signal: AbortSignal, work: Promise<Value>): Promise<Value> {
