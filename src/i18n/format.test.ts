@@ -2,7 +2,10 @@ import { expect, test } from 'vitest'
 import { createI18n } from './create-i18n'
 import { createFormat } from './format'
 
-const formatFor = (locale) => createFormat(createI18n([locale]).i18n.t, locale)
+function formatFor(deviceLocale) {
+  const { i18n, locale } = createI18n([deviceLocale])
+  return createFormat(i18n.t, locale)
+}
 const en = formatFor('en-US')
 const de = formatFor('de-DE')
 

@@ -39,7 +39,7 @@ test.each([
 })
 
 test('plurals work on an engine without Intl.PluralRules', () => {
-  vi.stubGlobal('Intl', {})
+  vi.stubGlobal('Intl', { getCanonicalLocales: Intl.getCanonicalLocales })
   const { t } = createI18n(['de-DE']).i18n
   expect([0, 1, 2].map((count) => t('spoken.hours', { count }))).toEqual([
     '0 Stunden',
