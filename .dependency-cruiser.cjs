@@ -23,6 +23,12 @@ const CORE = [
   'playback', 'automatic-downloads', 'restore',
 ]
 
+// prettier-ignore
+const DOWNLOADS = [
+  'contract', 'records', 'transfer', 'context', 'server-file',
+  'disk', 'saved', 'queue', 'removal', 'found', 'hand-over', 'commands',
+]
+
 module.exports = {
   forbidden: [
     forbid(
@@ -48,6 +54,7 @@ module.exports = {
     ),
     ...inOrder('src/core', CORE),
     ...inOrder('src/core/catalogue', ['listing', 'contract', 'copy', 'details']),
+    ...inOrder('src/core/downloads', DOWNLOADS),
     ...inOrder('src', ['hooks', 'components', 'features', 'app']),
     forbid(
       'core-folders-are-listed',

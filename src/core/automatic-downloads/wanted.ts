@@ -8,7 +8,7 @@ import { statusOf, type Progress } from '../model/progress'
 import { itemKeyOf, keyOf, refOf, type ItemRef, type PlayableRef } from '../model/refs'
 import type { ProgressService } from '../progress/contract'
 import type { Downloads } from '../downloads/contract'
-import { totalBytesOf } from '../downloads/saved/manifest'
+import { totalBytesOf } from '../downloads/records/manifest'
 import type { Wanted } from './plan'
 
 const SHOW_CHECK_EVERY_MS = 55 * 60_000

@@ -8,7 +8,7 @@ import { findOnlyCopies } from './removal/only-copy'
 import type { RemoveDownloads } from './removal/remove-downloads'
 
 /** How long a question may keep the listener waiting. */
-const PATIENCE_MS = 4000
+const TIMEOUT_MS = 4000
 
 interface Helpers {
   queue: Queue
@@ -62,7 +62,7 @@ export function createCommands(context: DownloadContext, helpers: Helpers): Comm
       const row = rowOf(ref)
       if (row?.state === 'queued' || row?.state === 'downloading') queue.pause(row)
     },
-    removalRisks: (rows) => findOnlyCopies(context, rows, PATIENCE_MS),
+    removalRisks: (rows) => findOnlyCopies(context, rows, TIMEOUT_MS),
     async remove(ref) {
       const row = rowOf(ref)
       if (row) await decline([row])

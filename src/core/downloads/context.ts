@@ -1,10 +1,10 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
 import type { Details } from '../catalogue/contract'
-import type { Activities } from './queue/activities'
-import type { Transfers } from './queue/transfers'
-import type { WaitReasons } from './queue/wait-reasons'
-import type { Tables } from './saved/tables'
+import type { Activities } from './transfer/activities'
+import type { Transfers } from './transfer/transfers'
+import type { WaitReasons } from './transfer/wait-reasons'
+import type { Tables } from './records/tables'
 
 /** What the pieces of the download service share. */
 export interface DownloadContext extends Foundation {

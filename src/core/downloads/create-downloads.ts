@@ -9,23 +9,23 @@ import type { DownloadContext } from './context'
 import type { Downloads, UnattendedDownloads } from './contract'
 import { catchUpUnfinished, releaseAccountless, verifySettled } from './disk/launch'
 import { reconcile } from './disk/reconcile'
-import { sizeOfAll } from './disk/survey'
+import { sizeOfAll } from './disk/folder-contents'
 import { createFound } from './found/create-found'
-import { createActivities } from './queue/activities'
+import { createActivities } from './transfer/activities'
 import { createAttempt } from './queue/attempt'
 import { createEnqueue } from './queue/enqueue'
 import { createQueue } from './queue/queue'
-import { createTransfers } from './queue/transfers'
-import { createWaitReasons } from './queue/wait-reasons'
+import { createTransfers } from './transfer/transfers'
+import { createWaitReasons } from './transfer/wait-reasons'
 import { findOnlyCopies } from './removal/only-copy'
 import { createRemoveDownloads } from './removal/remove-downloads'
 import { createCovers } from './saved/covers'
 import { followServer } from './saved/follow-server'
-import { createHandOver } from './saved/hand-over'
+import { createHandOver } from './hand-over'
 import { createSavedDetails } from './saved/saved-details'
-import { openTables } from './saved/tables'
+import { openTables } from './records/tables'
 
-const UPKEEP_PATIENCE_MS = 60_000
+const UNATTENDED_TIMEOUT_MS = 60_000
 
 export function createDownloads(
   base: Foundation,
@@ -85,7 +85,7 @@ export function createDownloads(
 
   const unattendedDownloads: UnattendedDownloads = {
     add: (ref) => enqueue([ref], { automatic: true }),
-    isReplaceable: async (row) => (await findOnlyCopies(context, [row], UPKEEP_PATIENCE_MS)).length === 0,
+    isReplaceable: async (row) => (await findOnlyCopies(context, [row], UNATTENDED_TIMEOUT_MS)).length === 0,
     evict: (row) => removeDownloads([row]),
     isDeclined: (ref) => tables.declined.get(keyOf(ref)) !== undefined,
     forgetDeclined: (refs) => refs.forEach((ref) => tables.declined.remove(keyOf(ref))),

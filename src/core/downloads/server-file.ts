@@ -6,7 +6,7 @@ import type { DownloadContext } from './context'
 import { unlessAborted } from '../api/unless-aborted'
 
 const SAMPLE_BYTES = 1024
-const PATIENCE_MS = 10_000
+const TIMEOUT_MS = 10_000
 
 /** One audio file on a server's disk, which can change without the server's records knowing. */
 export interface ServerFile {
@@ -37,7 +37,7 @@ export async function sampleServerFile(
 ): Promise<Sample> {
   const controller = new AbortController()
   const { signal } = controller
-  const cancelTimer = scheduler.after(PATIENCE_MS, () => controller.abort())
+  const cancelTimer = scheduler.after(TIMEOUT_MS, () => controller.abort())
   const headers = { range: `bytes=${startByte}-${startByte + SAMPLE_BYTES - 1}` }
 
   async function ask(renew: boolean): Promise<Sample> {

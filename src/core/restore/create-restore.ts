@@ -2,7 +2,7 @@ import { atom } from 'nanostores'
 import type { Foundation } from '../foundation'
 import { createSlicer } from '../time/slicer'
 import { createBackgroundJob } from './background-job'
-import { belongingsOf } from './belongings'
+import { usedItemsOf } from './used-items'
 import type { Restore, RestoreQuestion } from './contract'
 import { createMoveFollower } from './follow-moves'
 import { createIdentityLearner } from './learn-identities'
@@ -29,10 +29,10 @@ export function createRestore(
   const seenShows = new WeakSet<object>()
   let mayLoadShows = false
 
-  async function learnBelongings(accountId: string) {
-    const belongings = await inSlices(belongingsOf(services, tables, accountId))
-    await learner.learnFromMemory(accountId, belongings)
-    return belongings
+  async function learnUsedItems(accountId: string) {
+    const usedItems = await inSlices(usedItemsOf(services, tables, accountId))
+    await learner.learnFromMemory(accountId, usedItems)
+    return usedItems
   }
 
   const isReadyToMatch = (accountId: string) =>
@@ -45,13 +45,13 @@ export function createRestore(
   const following = createBackgroundJob(base, async () => {
     const accountId = accounts.activeId.get()
     if (accountId === null) return
-    const own = await learnBelongings(accountId)
+    const own = await learnUsedItems(accountId)
     if (!isReadyToMatch(accountId)) return
     const previousId = agreedPreviousId(services, tables, accountId)
     if (previousId === null) await followMoves(accountId, own)
     else {
       await libraries.completeAll()
-      const previous = await learnBelongings(previousId)
+      const previous = await learnUsedItems(previousId)
       await followMoves(accountId, [...own, ...previous])
       await concludeReplacement(services, tables, { accountId, previousId }, previous)
     }

@@ -18,7 +18,7 @@ export function displace(
 }
 
 /** The server takes a deleted item out of every playlist, and the playlist with its last. The item may be back under a new id. */
-export async function excuseDeletedItems(losses: Losses, tables: RestoreTables, connection: Connection) {
+export async function setAsideDeletedEntries(losses: Losses, tables: RestoreTables, connection: Connection) {
   for (const loss of losses.of(connection.accountId)) {
     if (loss.kind !== 'playlist' || loss.isAsked) continue
     const missing = loss.entries.filter((entry) => loss.missingKeys.includes(entryKey(entry)))
@@ -28,8 +28,8 @@ export async function excuseDeletedItems(losses: Losses, tables: RestoreTables, 
       displace(tables, { ...loss, id: loss.playlistId }, entry)
       goneCount += 1
     }
-    const isExcused = goneCount > 0 && goneCount === missing.length
-    if (isExcused && losses.rows.get(loss.id) === loss) losses.note({ ...loss, isRemoved: false })
+    const isExplained = goneCount > 0 && goneCount === missing.length
+    if (isExplained && losses.rows.get(loss.id) === loss) losses.note({ ...loss, isRemoved: false })
   }
 }
 

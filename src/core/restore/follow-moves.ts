@@ -2,7 +2,7 @@ import type { Foundation } from '../foundation'
 import { keyOf, type PlayableRef } from '../model/refs'
 import { collect } from '../async/interruptible-work'
 import type { RunInSlices } from '../time/slicer'
-import type { Belonging } from './belongings'
+import type { UsedItem } from './used-items'
 import { carryOver, moveOf } from './carry-over'
 import { placeDisplacedEntries } from './displaced-entries'
 import { createCandidateIndex, findMatch } from './find-match'
@@ -37,7 +37,7 @@ export function createMoveFollower(
     return !episodes ? 'unknown' : episodes.some(({ id }) => id === ref.episodeId) ? 'present' : 'absent'
   }
 
-  function soughtOf(accountId: string, { ref }: Belonging): Sought | null {
+  function soughtOf(accountId: string, { ref }: UsedItem): Sought | null {
     const identity = identities.get(ref)
     const move = moves.get(keyOf(ref))
     // A question that a replaced account left open can no longer be answered.
@@ -74,20 +74,20 @@ export function createMoveFollower(
   }
 
   /** An item that was deleted and is back under its old id, from a backup, may be back without its record. */
-  async function resendForReturnedItems(belongings: Belonging[], lookup: ItemLookup) {
-    const isReturned = ({ ref }: Belonging) =>
+  async function resendForReturnedItems(usedItems: UsedItem[], lookup: ItemLookup) {
+    const isReturned = ({ ref }: UsedItem) =>
       progress.isOnlyHere(ref) && presenceOf(ref) === 'present' ? ref : null
-    for (const ref of await inSlices(collect(belongings, isReturned))) {
+    for (const ref of await inSlices(collect(usedItems, isReturned))) {
       if (await lookup.target(ref)) progress.sendAgain(ref)
     }
   }
 
-  /** The belongings may include those of an account that this one has replaced. */
-  return async function followMoves(accountId: string, belongings: Belonging[]) {
+  /** The items may include those of an account that this one has replaced. */
+  return async function followMoves(accountId: string, usedItems: UsedItem[]) {
     const lookup = createItemLookup(libraries)
     await updateMoves(accountId, lookup)
-    await resendForReturnedItems(belongings, lookup)
-    const sought = await inSlices(collect(belongings, (held) => soughtOf(accountId, held)))
+    await resendForReturnedItems(usedItems, lookup)
+    const sought = await inSlices(collect(usedItems, (held) => soughtOf(accountId, held)))
     if (sought.length > 0) await seek(accountId, sought, lookup)
     store.transaction(() => placeDisplacedEntries(services.playlists, tables))
   }

@@ -3,7 +3,7 @@ import type { Episode, ItemDetail, ItemSummary } from '../model/item'
 import { itemKeyOf, keyOf, type PlayableRef } from '../model/refs'
 import { each, type Work } from '../async/interruptible-work'
 import type { RunInSlices } from '../time/slicer'
-import type { Belonging } from './belongings'
+import type { UsedItem } from './used-items'
 import { identityOf, identityOfEntry } from './identity'
 import type { SavedIdentities } from './saved-identities'
 import type { RestoreServices } from './services'
@@ -26,7 +26,7 @@ export function createIdentityLearner(
     return index.get(episodeId)
   }
 
-  function learn({ ref, entry }: Belonging, nowMs: number, show = libraries.details.inMemory(ref)) {
+  function learn({ ref, entry }: UsedItem, nowMs: number, show = libraries.details.inMemory(ref)) {
     const item = items.summary(ref) ?? show
     const episode = ref.episodeId
       ? (episodeIn(show, ref.episodeId) ??
@@ -35,15 +35,15 @@ export function createIdentityLearner(
       : null
     if (item && episode !== undefined) {
       // The server may empty an item whose files are missing.
-      const isSpoilt = item.unplayable !== null && identities.get(ref) !== undefined
-      if (isSpoilt || lastSources.get(keyOf(ref)) === (episode ?? item)) return
+      const isEmptied = item.unplayable !== null && identities.get(ref) !== undefined
+      if (isEmptied || lastSources.get(keyOf(ref)) === (episode ?? item)) return
       lastSources.set(keyOf(ref), episode ?? item)
       identities.set(ref, identityOf(item, episode, nowMs))
     } else if (entry && !identities.get(ref)) identities.set(ref, identityOfEntry(entry, nowMs))
   }
 
-  function* learnAll(belongings: Belonging[], nowMs: number, show?: ItemDetail): Work<void> {
-    yield* each(belongings, (belonging) => learn(belonging, nowMs, show))
+  function* learnAll(usedItems: UsedItem[], nowMs: number, show?: ItemDetail): Work<void> {
+    yield* each(usedItems, (used) => learn(used, nowMs, show))
     yield* identities.save()
   }
 
@@ -53,16 +53,16 @@ export function createIdentityLearner(
   const nowMsOf = (accountId: string) => accounts.connection(accountId).serverNowMs()
 
   return {
-    learnFromMemory: (accountId: string, belongings: Belonging[]) =>
-      inSlices(learnAll(belongings, nowMsOf(accountId))),
+    learnFromMemory: (accountId: string, usedItems: UsedItem[]) =>
+      inSlices(learnAll(usedItems, nowMsOf(accountId))),
 
     /** Episodes finished on other devices are named only in their show's details. */
-    async learnFromShows(accountId: string, belongings: Belonging[]) {
-      for (const { ref } of belongings) {
+    async learnFromShows(accountId: string, usedItems: UsedItem[]) {
+      for (const { ref } of usedItems) {
         if (ports.device.connection.get() !== 'unmetered' || !needsShow(ref)) continue
         triedShowKeys.add(itemKeyOf(ref))
         const show = await libraries.details.get(ref).catch(() => null)
-        const ofShow = belongings.filter((other) => other.ref.itemId === ref.itemId)
+        const ofShow = usedItems.filter((other) => other.ref.itemId === ref.itemId)
         if (show) await inSlices(learnAll(ofShow, nowMsOf(accountId), show))
       }
     },

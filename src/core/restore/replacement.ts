@@ -1,5 +1,5 @@
 import { keyOf } from '../model/refs'
-import type { Belonging } from './belongings'
+import type { UsedItem } from './used-items'
 import type { RestoreServices } from './services'
 import { singleRowId, type Move, type RestoreTables } from './tables'
 
@@ -21,12 +21,12 @@ export async function concludeReplacement(
   { accounts, downloads }: RestoreServices,
   { moves, replacements }: RestoreTables,
   { accountId, previousId }: { accountId: string; previousId: string },
-  previousBelongings: Belonging[],
+  previousUsedItems: UsedItem[],
 ) {
   const rowId = singleRowId(accountId)
   const row = replacements.get(rowId)
-  const stateOf = ({ ref }: Belonging) => moves.get(keyOf(ref))?.state
-  const left = previousBelongings.filter(
+  const stateOf = ({ ref }: UsedItem) => moves.get(keyOf(ref))?.state
+  const left = previousUsedItems.filter(
     (held) => stateOf(held) !== 'done' || downloads.rows.get(keyOf(held.ref)),
   )
   const isOpen = ({ to, state }: Move) =>

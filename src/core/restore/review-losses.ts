@@ -3,7 +3,7 @@ import { isOutage } from '../api/errors'
 import { fetchRecentSessions } from '../api/session-history'
 import type { Foundation } from '../foundation'
 import type { Loss } from '../model/loss'
-import { excuseDeletedItems } from './displaced-entries'
+import { setAsideDeletedEntries } from './displaced-entries'
 import { checkReceipts, judgeLosses, wasRestored, type Evidence } from './judge-losses'
 import type { SyncServices } from './services'
 import { singleRowId, type RestoreTables } from './tables'
@@ -85,11 +85,11 @@ export function createLossReview(
     if (connection.status.get() !== 'online' || (unasked().length === 0 && !isBackupUnreviewed())) return
     const found = unasked()
     if (!isBackupUnreviewed() && found.every(server.wasAnnounced)) {
-      await excuseDeletedItems(losses, tables, connection)
+      await setAsideDeletedEntries(losses, tables, connection)
       return losses.settle(found, 'accept')
     }
     const evidence = await gatherEvidence()
-    await excuseDeletedItems(losses, tables, connection)
+    await setAsideDeletedEntries(losses, tables, connection)
     if (connection.status.get() === 'online') settle(evidence)
   }
 }

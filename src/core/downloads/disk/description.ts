@@ -3,7 +3,7 @@ import { keyOf, refFields } from '../../model/refs'
 import type { Files } from '../../ports'
 import type { DownloadContext } from '../context'
 import type { Download } from '../contract'
-import { manifestSchema } from '../saved/tables'
+import { manifestSchema } from '../records/tables'
 
 export const DESCRIPTION_FILE = 'download.json'
 

@@ -3,7 +3,7 @@ import { createTurns } from '../../async/one-at-a-time'
 import type { DownloadContext } from '../context'
 import type { RemoveDownloads } from '../removal/remove-downloads'
 import type { Covers } from '../saved/covers'
-import { adopt, ownerOf, type Claim } from './adopt'
+import { recover, ownerOf, type IdentifiedFolder } from './recover'
 import { identify } from './identify'
 import { scanForRowless, type ScannedFolder } from './scan'
 
@@ -25,20 +25,20 @@ export function createFound(context: DownloadContext, { covers, removeDownloads,
   const note = (error: unknown) => log.note('downloads', 'found folders were not looked at', error)
   const unlist = (folder: string) => folders.set(folders.get().filter((other) => other.folder !== folder))
 
-  async function adoptAll(claims: Claim[]) {
+  async function recoverAll(identified: IdentifiedFolder[]) {
     const accountIds = new Set<string>()
-    for (const claim of claims) {
-      const isListed = folders.get().some(({ folder }) => folder === claim.folder)
-      if (!isListed || !(await adopt(context, removeDownloads, claim))) continue
-      unlist(claim.folder)
+    for (const match of identified) {
+      const isListed = folders.get().some(({ folder }) => folder === match.folder)
+      if (!isListed || !(await recover(context, removeDownloads, match))) continue
+      unlist(match.folder)
       recoveredCount.set(recoveredCount.get() + 1)
-      accountIds.add(claim.ref.accountId)
+      accountIds.add(match.ref.accountId)
     }
     for (const accountId of accountIds) void refreshDetails(accountId)
   }
 
-  const ownersClaims = (scanned: readonly ScannedFolder[]) =>
-    scanned.flatMap(({ folder, description }): Claim[] => {
+  const withKnownOwner = (scanned: readonly ScannedFolder[]) =>
+    scanned.flatMap(({ folder, description }): IdentifiedFolder[] => {
       const owner = description && ownerOf(description, accounts.rows.all())
       return owner ? [{ ...description, folder, ref: { ...description.ref, accountId: owner.id } }] : []
     })
@@ -52,8 +52,8 @@ export function createFound(context: DownloadContext, { covers, removeDownloads,
     identifiedFor.add(accountId)
     scheduler.after(IDENTIFY_DELAY_MS, async () => {
       try {
-        const claims = await identify(context, accountId, ownerless)
-        await inTurn(() => adoptAll(claims))
+        const identified = await identify(context, accountId, ownerless)
+        await inTurn(() => recoverAll(identified))
       } catch (error) {
         identifiedFor.delete(accountId)
         note(error)
@@ -61,9 +61,9 @@ export function createFound(context: DownloadContext, { covers, removeDownloads,
     })
   }
 
-  const giveBack = () => inTurn(() => adoptAll(ownersClaims(folders.get()))).then(identifySoon, note)
+  const recoverOwned = () => inTurn(() => recoverAll(withKnownOwner(folders.get()))).then(identifySoon, note)
 
-  accounts.rows.watchAll(() => folders.get().length > 0 && void giveBack())
+  accounts.rows.watchAll(() => folders.get().length > 0 && void recoverOwned())
   accounts.activeId.listen(identifySoon)
   waitReasons.onChanged(identifySoon)
 
@@ -73,7 +73,7 @@ export function createFound(context: DownloadContext, { covers, removeDownloads,
     /** Never rejects. */
     async scan() {
       await inTurn(async () => folders.set(await scanForRowless(context, covers))).catch(note)
-      await giveBack()
+      await recoverOwned()
     },
     remove: (folder: string) =>
       inTurn(async () => {

@@ -4,9 +4,9 @@ import type { Track } from '../../model/item'
 import { playableOf } from '../../model/playable'
 import type { ItemRef, PlayableRef } from '../../model/refs'
 import type { DownloadContext } from '../context'
-import { cutDownTo } from '../saved/manifest'
+import { cutDownTo } from '../records/manifest'
 import { isSameAudio } from '../server-file'
-import type { Claim } from './adopt'
+import type { IdentifiedFolder } from './recover'
 import type { ScannedFolder } from './scan'
 
 /** An ebook or an excluded file makes a book larger than its download, so the nearest few are looked at. */
@@ -62,7 +62,7 @@ async function matchItem(context: DownloadContext, found: ScannedFolder, itemRef
 }
 
 /** Folders that describe a lost account belong to this one when its server knows any of their items. */
-async function claimDescribed({ details }: DownloadContext, accountId: string, folders: ScannedFolder[]) {
+async function identifyDescribed({ details }: DownloadContext, accountId: string, folders: ScannedFolder[]) {
   const described = folders.flatMap(({ folder, description }) =>
     description ? { folder, ...description } : [],
   )
@@ -74,21 +74,21 @@ async function claimDescribed({ details }: DownloadContext, accountId: string, f
   }
   return described
     .filter(({ ref }) => lostIds.has(ref.accountId))
-    .map(({ folder, ref, manifest }): Claim => ({ folder, manifest, ref: { ...ref, accountId } }))
+    .map(({ folder, ref, manifest }): IdentifiedFolder => ({ folder, manifest, ref: { ...ref, accountId } }))
 }
 
 /** Finds the books and episodes of folders that name no owner. Rejects when the server fails on the way. */
 export async function identify(context: DownloadContext, accountId: string, folders: ScannedFolder[]) {
-  const claims = await claimDescribed(context, accountId, folders)
+  const identified = await identifyDescribed(context, accountId, folders)
   const undescribed = folders.filter(({ description }) => !description)
   const items = undescribed.length > 0 ? await readItemSizes(context.accounts.connection(accountId)) : []
   for (const found of undescribed) {
     for (const { id } of candidatesFor(found, items)) {
-      const claim = await matchItem(context, found, { accountId, itemId: id })
-      if (!claim) continue
-      claims.push(claim)
+      const match = await matchItem(context, found, { accountId, itemId: id })
+      if (!match) continue
+      identified.push(match)
       break
     }
   }
-  return claims
+  return identified
 }

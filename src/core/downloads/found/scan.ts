@@ -3,7 +3,7 @@ import type { StoredFile } from '../../ports'
 import type { DownloadContext } from '../context'
 import type { FoundFolder } from '../contract'
 import { DESCRIPTION_FILE, readDescription, type Description } from '../disk/description'
-import { sizeOfAll } from '../disk/survey'
+import { sizeOfAll } from '../disk/folder-contents'
 import { COVER_FILE, type Covers } from '../saved/covers'
 
 export interface ScannedFolder extends FoundFolder {

@@ -3,7 +3,7 @@ import type { DownloadContext } from '../context'
 import type { Download } from '../contract'
 import { looksLikeMedia } from '../disk/content'
 import { writeDescription } from '../disk/description'
-import type { AudioFile } from '../saved/manifest'
+import type { AudioFile } from '../records/manifest'
 import { sampleServerFile } from '../server-file'
 
 /**

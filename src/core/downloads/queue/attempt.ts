@@ -4,9 +4,9 @@ import { keyOf } from '../../model/refs'
 import type { DownloadContext } from '../context'
 import type { Download } from '../contract'
 import { writeDescription } from '../disk/description'
-import { surveyFolder } from '../disk/survey'
+import { inspectFolder } from '../disk/folder-contents'
 import type { Covers } from '../saved/covers'
-import { audioFilesOf, planManifest, totalBytesOf } from '../saved/manifest'
+import { audioFilesOf, planManifest, totalBytesOf } from '../records/manifest'
 import { unlessAborted } from '../../api/unless-aborted'
 import { fetchFiles } from './fetch-files'
 import { tryFailureOfError, type TryFailure } from './retry-rule'
@@ -21,7 +21,7 @@ export function createAttempt(context: DownloadContext, covers: Covers): Attempt
   const { ports, accounts, details, tables, store, log } = context
   const { files } = ports
   const space = createSpace(context)
-  const survey = (row: Download) => surveyFolder(files, row, tables.audioFiles(row))
+  const inspect = (row: Download) => inspectFolder(files, row, tables.audioFiles(row))
 
   async function currentItem({ ref }: Download, lastFailure: TryFailure | null) {
     await accounts.connection(ref.accountId).ready({ renew: lastFailure === 'token' })
@@ -55,7 +55,7 @@ export function createAttempt(context: DownloadContext, covers: Covers): Attempt
 
     await saveManifest(row, item, playable)
     if (signal.aborted) return 'stopped'
-    const { audioFiles, sizeBytes } = await survey(row)
+    const { audioFiles, sizeBytes } = await inspect(row)
     if (!(await space.reserve(row, totalBytesOf(playable.tracks) - sizeBytes))) return 'no-space'
 
     const cover = covers.update(row.ref, item.coverVersion)
@@ -68,7 +68,7 @@ export function createAttempt(context: DownloadContext, covers: Covers): Attempt
     const failure = await fetchAll(row, ...rest).catch((error) => tryFailureOfError(error, log))
     space.release(row)
     // The disk has the last word: the platform may have finished the files while the app slept.
-    const onDisk = tables.current(row) && (await survey(row).catch(() => null))
+    const onDisk = tables.current(row) && (await inspect(row).catch(() => null))
     if (onDisk?.isWhole) return { type: 'completed', sizeBytes: onDisk.sizeBytes }
     return { type: 'failed', cause: failure ?? 'server' }
   }

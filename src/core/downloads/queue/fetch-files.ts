@@ -1,7 +1,7 @@
 import { downloadPath } from '../../api/paths'
 import type { DownloadContext } from '../context'
 import type { Download } from '../contract'
-import type { SurveyedFile } from '../disk/survey'
+import type { InspectedFile } from '../disk/folder-contents'
 import { firstResultOf } from '../../async/in-parallel'
 import { unlessAborted } from '../../api/unless-aborted'
 import { acceptFile } from './accept-file'
@@ -12,7 +12,7 @@ import { tryFailureOfError, tryFailureOfTransfer, type TryFailure } from './retr
 export function fetchFiles(
   context: DownloadContext,
   row: Download,
-  audioFiles: SurveyedFile[],
+  audioFiles: InspectedFile[],
   signal: AbortSignal,
 ): Promise<TryFailure | null> {
   const { ports, accounts, transfers, activities, settings, log } = context
@@ -25,13 +25,13 @@ export function fetchFiles(
     if (!signal.aborted) showBytes([...receivedBytes.values()].reduce((sum, each) => sum + each, 0))
   }
 
-  async function accept(file: SurveyedFile) {
+  async function accept(file: InspectedFile) {
     const sizeBytes = await unlessAborted(signal, acceptFile(context, row, file))
     count(file.path, sizeBytes ?? 0)
     return sizeBytes !== null
   }
 
-  async function fetchFile(file: SurveyedFile): Promise<TryFailure | null> {
+  async function fetchFile(file: InspectedFile): Promise<TryFailure | null> {
     const { path, track, state } = file
     if (state === 'doubtful' && (await accept(file))) return null
     await unlessAborted(signal, accounts.connection(accountId).ready())

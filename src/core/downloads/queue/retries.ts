@@ -20,8 +20,8 @@ export function createRetries({ activities, waitReasons, scheduler }: DownloadCo
     /** Returns the failure to show when there is to be no other try. */
     noteFailure({ ref, folder }: Download, cause: Exclude<TryFailure, 'stopped'>): DownloadFailure | null {
       // An outage is waited out, however long it takes.
-      const isExcused = cause === 'server' && waitReasons.of(ref.accountId) !== null
-      const streak = (!isExcused && retries.get(folder)?.streak) || NO_STREAK
+      const isOutage = cause === 'server' && waitReasons.of(ref.accountId) !== null
+      const streak = (!isOutage && retries.get(folder)?.streak) || NO_STREAK
       const verdict = decideRetry(cause, streak, activities.activity(ref).get().receivedBytes)
       retries.delete(folder)
       if ('failure' in verdict) return verdict.failure

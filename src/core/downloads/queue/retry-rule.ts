@@ -1,7 +1,7 @@
 import { failureOf, hasStatus } from '../../api/errors'
 import type { Log } from '../../log/log'
 import type { DownloadFailure } from '../contract'
-import type { TransferOutcome } from './transfers'
+import type { TransferOutcome } from '../transfer/transfers'
 
 /** Why one try at a download ended early. */
 export type TryFailure = Exclude<DownloadFailure, 'files-lost'> | 'token' | 'file-moved' | 'stopped'

@@ -3,9 +3,9 @@ import type { Track } from '../../model/item'
 import { playableOf } from '../../model/playable'
 import type { DownloadContext } from '../context'
 import type { Download, RemovalRisk, RiskyRemoval } from '../contract'
-import { surveyFolder, type SurveyedFile } from '../disk/survey'
+import { inspectFolder, type InspectedFile } from '../disk/folder-contents'
 import { firstResultOf } from '../../async/in-parallel'
-import { haveSameLengths } from '../saved/manifest'
+import { haveSameLengths } from '../records/manifest'
 import { isSameAudio } from '../server-file'
 import { unlessAborted } from '../../api/unless-aborted'
 
@@ -24,7 +24,7 @@ function riskOfError(error: unknown): RemovalRisk {
   return hasStatus(error, 403) ? 'not-allowed' : 'unconfirmed'
 }
 
-async function riskOfFile(context: DownloadContext, { ref }: Download, file: SurveyedFile, track: Track) {
+async function riskOfFile(context: DownloadContext, { ref }: Download, file: InspectedFile, track: Track) {
   const isSame = await isSameAudio(context, file, { ref, track })
   // Behind a proxy that passes no ranges on, an unchanged file number and size are all that can be known.
   if (isSame === null)
@@ -38,7 +38,7 @@ async function askServer(context: DownloadContext, row: Download, signal: AbortS
   if (signal.aborted || !waitReasons.isOnline(ref.accountId)) return 'unconfirmed'
   const tracks = playableOf(await details.refresh(ref), ref)?.tracks
   if (!tracks) return 'gone'
-  const { audioFiles } = await surveyFolder(ports.files, row, tables.audioFiles(row))
+  const { audioFiles } = await inspectFolder(ports.files, row, tables.audioFiles(row))
   const ownTracks = audioFiles.map(({ track }) => track)
   if (!haveSameLengths(ownTracks, tracks)) return 'changed'
   if (!accounts.rows.get(ref.accountId)?.canDownload) return 'not-allowed'
@@ -54,10 +54,10 @@ async function askServer(context: DownloadContext, row: Download, signal: AbortS
 export async function findOnlyCopies(
   context: DownloadContext,
   downloads: readonly Download[],
-  patienceMs: number,
+  timeoutMs: number,
 ): Promise<RiskyRemoval[]> {
   const deadline = new AbortController()
-  const cancelTimer = context.scheduler.after(patienceMs, () => deadline.abort())
+  const cancelTimer = context.scheduler.after(timeoutMs, () => deadline.abort())
   const risky: RiskyRemoval[] = []
   await firstResultOf(downloads.filter(holdsAudio), DOWNLOADS_AT_ONCE, async (download) => {
     const asking = askServer(context, download, deadline.signal)

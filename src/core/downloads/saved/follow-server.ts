@@ -5,7 +5,7 @@ import { playableOf } from '../../model/playable'
 import { keyOf, type ItemRef } from '../../model/refs'
 import type { DownloadContext } from '../context'
 import type { Covers } from './covers'
-import { mergeDetails } from './manifest'
+import { mergeDetails } from '../records/manifest'
 
 const REFRESH_DELAY_MS = 5000
 const REFRESH_EVERY_MS = 60 * 60_000

@@ -1,16 +1,16 @@
 import type { Files, StoredFile } from '../../ports'
 import type { Download } from '../contract'
-import type { AudioFile } from '../saved/manifest'
+import type { AudioFile } from '../records/manifest'
 import { looksLikeMedia } from './content'
 
-export interface SurveyedFile extends AudioFile {
+export interface InspectedFile extends AudioFile {
   /** `doubtful` is finished, but not audio or not of a size that was expected. */
   state: 'whole' | 'doubtful' | 'unfinished'
   sizeBytes: number
 }
 
-export interface Survey {
-  audioFiles: SurveyedFile[]
+export interface FolderContents {
+  audioFiles: InspectedFile[]
   isWhole: boolean
   /** Unfinished files count with what has arrived. */
   sizeBytes: number
@@ -26,11 +26,11 @@ const hasExpectedSize = ({ track, trueSizeBytes }: AudioFile, sizeBytes: number)
   trueSizeBytes === undefined ? sizeBytes >= track.sizeBytes : sizeBytes === trueSizeBytes
 
 /** What the disk holds of a download. A complete one's content was checked when it arrived. */
-export async function surveyFolder(
+export async function inspectFolder(
   files: Files,
   { folder, state }: Pick<Download, 'folder' | 'state'>,
   wanted: AudioFile[],
-): Promise<Survey> {
+): Promise<FolderContents> {
   const stored = await files.list(folder)
   // A finished file outranks what an earlier try left under its name.
   const finishedLast = [...stored].sort((a, b) => Number(a.isFinished) - Number(b.isFinished))
@@ -41,14 +41,14 @@ export async function surveyFolder(
     return found !== null && looksLikeMedia(found.head)
   }
 
-  async function survey(file: AudioFile): Promise<SurveyedFile> {
+  async function inspect(file: AudioFile): Promise<InspectedFile> {
     const { sizeBytes = 0, isFinished = false } = byName.get(file.name) ?? {}
     if (!isFinished) return { ...file, sizeBytes, state: 'unfinished' }
     const isWhole = hasExpectedSize(file, sizeBytes) && (state === 'complete' || (await isMedia(file.path)))
     return { ...file, sizeBytes, state: isWhole ? 'whole' : 'doubtful' }
   }
 
-  const audioFiles = await Promise.all(wanted.map(survey))
+  const audioFiles = await Promise.all(wanted.map(inspect))
   const isWhole = wanted.length > 0 && audioFiles.every((file) => file.state === 'whole')
   return { audioFiles, isWhole, sizeBytes: sizeOfAll(audioFiles), stored }
 }

@@ -6,19 +6,19 @@ import type { RestoreServices } from './services'
 import type { RestoreTables } from './tables'
 
 /** A book or episode in which the listener has something. */
-export interface Belonging {
+export interface UsedItem {
   ref: PlayableRef
   /** How a list names it, where one does. */
   entry: PlaylistEntry | null
 }
 
-export function* belongingsOf(
+export function* usedItemsOf(
   services: RestoreServices,
   tables: RestoreTables,
   accountId: string,
-): Work<Belonging[]> {
+): Work<UsedItem[]> {
   const { progress, bookmarks, playlists, downloads, upNext, player } = services
-  const byKey = new Map<string, Belonging>()
+  const byKey = new Map<string, UsedItem>()
   function add(ref: PlayableRef, entry: PlaylistEntry | null = null) {
     if (ref.accountId === accountId) byKey.set(keyOf(ref), { ref: refOf(ref), entry })
   }

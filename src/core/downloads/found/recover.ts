@@ -5,11 +5,11 @@ import type { DownloadContext } from '../context'
 import { writeDescription, type Description } from '../disk/description'
 import { reconcile } from '../disk/reconcile'
 import type { RemoveDownloads } from '../removal/remove-downloads'
-import type { Manifest } from '../saved/manifest'
+import type { Manifest } from '../records/manifest'
 import { newRow } from '../saved/new-row'
 
 /** Says whose and what a found folder is. */
-export interface Claim {
+export interface IdentifiedFolder {
   folder: string
   ref: PlayableRef
   manifest: Manifest
@@ -26,14 +26,21 @@ export function ownerOf({ ref, owner }: Description, accounts: readonly Account[
 }
 
 /** Makes a download of a found folder, unless the item has one with files of its own. */
-export async function adopt(context: DownloadContext, removeDownloads: RemoveDownloads, claim: Claim) {
+export async function recover(
+  context: DownloadContext,
+  removeDownloads: RemoveDownloads,
+  match: IdentifiedFolder,
+) {
   const { tables, activities } = context
-  const { folder, ref, manifest } = claim
+  const { folder, ref, manifest } = match
   const playable = playableOf(manifest.item, ref)
-  const rival = tables.rows.get(keyOf(ref))
-  if (!playable || (rival && Math.max(rival.receivedBytes, activities.activity(ref).get().receivedBytes) > 0))
+  const existing = tables.rows.get(keyOf(ref))
+  if (
+    !playable ||
+    (existing && Math.max(existing.receivedBytes, activities.activity(ref).get().receivedBytes) > 0)
+  )
     return false
-  if (rival) await removeDownloads([rival])
+  if (existing) await removeDownloads([existing])
 
   // Paused, so that nothing is fetched unasked if it turns out to be unfinished.
   const row = { ...newRow(context, ref, folder), state: 'paused' as const }

@@ -1,12 +1,12 @@
-import type { ItemDetail } from '../../model/item'
-import { playableOf } from '../../model/playable'
-import { keyOf, refOf, type PlayableRef } from '../../model/refs'
-import type { DownloadContext } from '../context'
-import type { Download } from '../contract'
-import { writeDescription } from '../disk/description'
-import type { Enqueue } from '../queue/enqueue'
-import type { Covers } from './covers'
-import { mergeDetails } from './manifest'
+import type { ItemDetail } from '../model/item'
+import { playableOf } from '../model/playable'
+import { keyOf, refOf, type PlayableRef } from '../model/refs'
+import type { DownloadContext } from './context'
+import type { Download } from './contract'
+import { writeDescription } from './disk/description'
+import type { Enqueue } from './queue/enqueue'
+import type { Covers } from './saved/covers'
+import { mergeDetails } from './records/manifest'
 
 interface Helpers {
   covers: Covers
