@@ -30,6 +30,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
+      'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
@@ -49,6 +50,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { root: 'src/app', asyncRoutes: false }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-sensors', { motionPermission: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     [
