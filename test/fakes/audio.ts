@@ -1,44 +1,26 @@
 import { createEmitter } from '../../src/core/async/emitter'
-import type {
-  Audio,
-  AudioEvent,
-  AudioFailureReason,
-  AudioPhase,
-  AudioPlace,
-  AudioSource,
-  NowPlaying,
-  RemoteCommand,
-} from '../../src/core/ports'
-import { type OpenedSource, openLocal, openRemote, type SourceAccess } from './audio-sources'
+import type { Audio, AudioEvent, NowPlaying, RemoteCommand } from '../../src/core/ports'
+import { type HeardSpan, Playhead } from './audio-playhead'
+import type { SourceAccess } from './audio-sources'
 import { defaultTraits } from './audio-traits'
 import type { ManualClock } from './clock'
-
-/** An unbroken stretch of sound, in one source's own time. */
-export interface HeardSpan {
-  source: AudioSource
-  index: number
-  fromSec: number
-  toSec: number
-}
 
 /** A native player on the manual clock. It goes on when JavaScript timers are frozen. */
 export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
   const events = createEmitter<AudioEvent>()
   const traits = defaultTraits()
-  const heard: HeardSpan[] = []
   /** Events wait for the next report, since a native player never answers from inside a call. */
   const unsent: AudioEvent[] = []
-  let sources: AudioSource[] = []
+  const head = new Playhead(traits, access, {
+    onFailed(reason) {
+      if (traits.reportsErrors || reason === 'seek')
+        unsent.push({ type: 'failed', cue, reason, detail: reason })
+    },
+    onSourceEnded: (index, lengthSec) => unsent.push({ type: 'source-ended', cue, index, lengthSec }),
+    beforeReply: catchUp,
+    onWaitOver: report,
+  })
   let cue = 0
-  let index = 0
-  let offsetSec = 0
-  let lengthSec = Infinity
-  let bufferedToSec = 0
-  let request: object | null = null
-  let isLanding = false
-  let wanted = false
-  let broken = false
-  let ended = false
   let rate = 1
   let volume = 1
   let nowPlaying: NowPlaying | null = null
@@ -47,92 +29,20 @@ export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
   let prepared: { uri: string; offsetSec: number } | null = null
   let stopTicking = () => {}
 
-  function phase(): AudioPhase {
-    if (ended) return 'ended'
-    if (!wanted || sources.length === 0) return 'paused'
-    return offsetSec < bufferedToSec ? 'playing' : 'waiting'
-  }
-
-  function breakDown(reason: AudioFailureReason) {
-    broken = true
-    bufferedToSec = offsetSec
-    if (traits.reportsErrors || reason === 'seek')
-      unsent.push({ type: 'failed', cue, reason, detail: reason })
-  }
-
-  function receive(opened: OpenedSource, aheadSec: number) {
-    const outcome = opened.isSeekable ? traits.seekOutcome(sources[index]) : 'refused'
-    const missed = isLanding && offsetSec > 0 && outcome !== 'lands'
-    isLanding = false
-    if (missed && outcome === 'refused') return breakDown('seek')
-    if (missed) offsetSec = bufferedToSec = 0
-    lengthSec = opened.lengthSec
-    bufferedToSec += aheadSec
-  }
-
-  function fill() {
-    const source = sources[index]
-    if (!source || broken || request || bufferedToSec - offsetSec > traits.bufferSec / 2) return
-    if (traits.failsToDecode(source)) return breakDown('decode')
-    if (!access.fetch || !source.uri.startsWith('http')) return receive(openLocal(source, access), Infinity)
-    if (bufferedToSec >= lengthSec && bufferedToSec > offsetSec) return
-    const mine = (request = {})
-    void openRemote(source, bufferedToSec, access)
-      .catch(() => null)
-      .then((opened) => {
-        if (request === mine) catchUp()
-        if (request !== mine) return
-        request = null
-        const starved = offsetSec >= bufferedToSec
-        if (opened) receive(opened, traits.bufferSec)
-        else if (starved) breakDown('network')
-        if (starved) report()
-      })
-  }
-
-  function moveTo(place: AudioPlace) {
-    ;({ index, offsetSec } = place)
-    ;[bufferedToSec, lengthSec, request, ended, isLanding] = [offsetSec, Infinity, null, false, true]
-  }
-
-  function sound(stepSec: number) {
-    const last = heard.at(-1)
-    const source = sources[index]
-    if (last?.source === source && last.toSec === offsetSec) last.toSec += stepSec
-    else heard.push({ source, index, fromSec: offsetSec, toSec: offsetSec + stepSec })
-    offsetSec += stepSec
-    playedSec += stepSec / rate
-  }
-
-  function leaveSource() {
-    if (index < sources.length - 1) moveTo({ index: index + 1, offsetSec: 0 })
-    else ended = true
-  }
-
   function catchUp() {
-    let leftSec = ((clock.monotonicMs() - caughtUpAtMs) / 1000) * rate
+    const passedSec = (clock.monotonicMs() - caughtUpAtMs) / 1000
     caughtUpAtMs = clock.monotonicMs()
-    while (phase() === 'playing') {
-      const endSec = Math.min(lengthSec, Math.max(offsetSec, traits.endsEarlyAtSec(sources[index])))
-      const stepSec = Math.max(0, Math.min(leftSec, Math.min(bufferedToSec, endSec) - offsetSec))
-      if (stepSec > 0) sound(stepSec)
-      leftSec -= stepSec
-      if (offsetSec < endSec - 1e-6) return
-      offsetSec = endSec
-      unsent.push({ type: 'source-ended', cue, index, lengthSec: endSec })
-      leaveSource()
-      fill()
-    }
+    playedSec += head.advance(passedSec * rate) / rate
   }
 
   function report() {
     stopTicking()
-    if (sources.length === 0) return
+    if (head.sources.length === 0) return
     catchUp()
-    fill()
+    head.fill()
     catchUp()
-    if (wanted) stopTicking = clock.setNativeTimer(traits.statusIntervalMs, report)
-    unsent.push({ type: 'status', cue, phase: phase(), index, offsetSec })
+    if (head.isWanted) stopTicking = clock.setNativeTimer(traits.statusIntervalMs, report)
+    unsent.push({ type: 'status', cue, phase: head.phase(), index: head.index, offsetSec: head.offsetSec })
     for (const event of unsent.splice(0)) events.emit(event)
   }
 
@@ -145,24 +55,19 @@ export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
 
   const port: Audio = {
     canDecode: (_mimeType, codec) => !traits.undecodable.includes(codec),
-    prepare: ({ uri }, atSec) => void (prepared = { uri, offsetSec: atSec }),
-    load: (newCue, newSources, from, playing) =>
+    prepare: ({ uri }, offsetSec) => void (prepared = { uri, offsetSec }),
+    load: (newCue, sources, from, playing) =>
       change(() => {
-        ;[cue, sources, wanted, broken] = [newCue, newSources, playing, false]
-        moveTo(from)
+        cue = newCue
+        head.load(sources, from, playing)
       }),
     seek: (newCue, to) =>
       change(() => {
-        const outcome = sources[to.index] && traits.seekOutcome(sources[to.index])
-        const isOpen = to.index === index && !isLanding && !broken
-        const isBuffered = to.offsetSec < bufferedToSec && to.offsetSec > offsetSec - 60
-        ;[cue, ended, broken] = [newCue, false, false]
-        if (isOpen && outcome === 'ignored') return
-        if (isOpen && isBuffered && outcome === 'lands') offsetSec = to.offsetSec
-        else moveTo(to)
+        cue = newCue
+        head.seek(to)
       }),
-    play: () => change(() => (wanted = true)),
-    pause: () => change(() => (wanted = false)),
+    play: () => change(() => (head.isWanted = true)),
+    pause: () => change(() => (head.isWanted = false)),
     setRate(value) {
       catchUp()
       rate = value
@@ -171,7 +76,8 @@ export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
     setNowPlaying: (value) => void (nowPlaying = value),
     unload: () =>
       change(() => {
-        ;[sources, wanted, ended, request, nowPlaying] = [[], false, false, null, null]
+        head.unload()
+        nowPlaying = null
         unsent.length = 0
       }),
     listen: events.listen,
@@ -184,15 +90,15 @@ export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
     /** What the listener would hear and see now. `playedSec` is all the real time that there has been sound. */
     now() {
       catchUp()
-      const before = sources.slice(0, index).reduce((sum, source) => sum + source.durationSec, 0)
-      const positionSec = before + offsetSec
-      const source = sources[index]
-      return { phase: phase(), positionSec, index, offsetSec, source, rate, volume, nowPlaying, playedSec }
+      const { sources, source, index, offsetSec } = head
+      const positionSec = sources.slice(0, index).reduce((sum, each) => sum + each.durationSec, 0) + offsetSec
+      const phase = head.phase()
+      return { phase, positionSec, index, offsetSec, source, rate, volume, nowPlaying, playedSec }
     },
     /** All that has sounded, in order. The last span grows while it goes on. */
     heard(): readonly HeardSpan[] {
       catchUp()
-      return heard
+      return head.heard
     },
     /** A button on the lock screen or a headset. */
     press: (command: RemoteCommand) => events.emit({ type: 'command', command }),
@@ -206,6 +112,6 @@ export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
       caughtUpAtMs = clock.monotonicMs()
     },
     /** Moves on with no `source-ended`, as a player does that drops a broken file. */
-    passOverFile: () => change(leaveSource),
+    passOverFile: () => change(() => head.leaveSource()),
   }
 }

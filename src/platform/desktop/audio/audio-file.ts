@@ -61,6 +61,16 @@ export class AudioFile {
     return this.placeSec
   }
 
+  isAtEnd(): boolean {
+    return this.state === 'landed' && this.element.ended && this.element.duration > 0
+  }
+
+  isSounding(): boolean {
+    const { paused, seeking, error, readyState } = this.element
+    const isHeldUp = paused || seeking || error
+    return this.state === 'landed' && !isHeldUp && readyState >= HTMLMediaElement.HAVE_FUTURE_DATA
+  }
+
   seek(toSec: number): void {
     this.seeking.abort()
     const { signal } = (this.seeking = new AbortController())
