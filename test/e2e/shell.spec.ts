@@ -14,6 +14,8 @@ const covers = (page: Page) =>
 test('each tab keeps its own place, and back, forward and reload retrace the way', async ({ app, page }) => {
   await app.signIn()
   await tab(page, 'Browse').click()
+  // Home's covers stay until Browse is drawn.
+  await expect(heading(page)).toHaveText(['Browse'])
   const cover = covers(page).first()
   const name = await cover.getAttribute('aria-label')
   await cover.press('Enter')
@@ -41,6 +43,23 @@ test('each tab keeps its own place, and back, forward and reload retrace the way
   await expect(heading(page)).toHaveText(['Listening'])
   await tab(page, 'Settings').click()
   await expect(heading(page)).toHaveText(['Settings'])
+})
+
+test('the focus stays with a book that moves in its list', async ({ app, page, server }) => {
+  await app.signIn()
+  await tab(page, 'Browse').click()
+  await expect(heading(page)).toHaveText(['Browse'])
+  await button(page, /^Low Water/).press('Enter')
+  await expect(heading(page)).toHaveText(['Low Water'])
+
+  server.control.addBook({ title: 'Aardvarks' })
+  await button(page, /^Back$/).press('Enter')
+  await expect(button(page, /^Aardvarks/)).toBeVisible()
+  await expect(page.locator(':focus')).toHaveAccessibleName(/^Low Water/)
+
+  server.control.addBook({ title: 'Abacus' })
+  await expect(button(page, /^Abacus/)).toBeVisible()
+  await expect(page.locator(':focus')).toHaveAccessibleName(/^Low Water/)
 })
 
 test('a book that is reloaded stays in the tab where it was opened', async ({ app, page }) => {

@@ -1,24 +1,12 @@
 import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold'
 import { FontDisplay, loadAsync } from 'expo-font'
 import type { Host } from './contract'
+import { keepFocus } from './keep-focus.web'
 
 const TAKES_ALL_KEYS = 'input, textarea, select'
 const TAKES_SPACE = 'button, [role="tab"], [role="switch"], [role="radio"], [role="checkbox"]'
-const MINI_PLAYER = '[role="region"]'
 
 const page = document.documentElement
-const lastFocused = new WeakMap<HTMLElement, HTMLElement>()
-
-/** Makes a screen itself take the focus: a screen reader says its title, and Tab goes on from its top. */
-function startOf(area: HTMLElement) {
-  area.tabIndex = -1
-  area.role ??= 'group'
-  area.ariaLabel = document.title
-  area.style.outline = 'none'
-  const restore = () => ['tabindex', 'aria-label'].forEach((name) => area.removeAttribute(name))
-  area.addEventListener('blur', restore, { once: true })
-  return area
-}
 
 export const host: Host = {
   isDesktop: true,
@@ -48,22 +36,7 @@ export const host: Host = {
     // public/index.html reads it, before the router starts.
     sessionStorage.setItem('tab', JSON.stringify({ pathname, tabPath }))
   },
-  keepFocus(area) {
-    if (!(area instanceof HTMLElement)) return () => {}
-    // Focus that is still on something visible, such as a tab, stays there.
-    const focused = document.activeElement
-    if (focused === document.body || !focused?.checkVisibility()) {
-      const last = lastFocused.get(area)
-      const next = last !== area && last?.checkVisibility() ? last : startOf(area)
-      next.focus({ preventScroll: true })
-    }
-    function remember({ target }: FocusEvent) {
-      if (!(area instanceof HTMLElement && target instanceof HTMLElement)) return
-      if (area.contains(target) || target.closest(MINI_PLAYER)) lastFocused.set(area, target)
-    }
-    document.addEventListener('focusin', remember)
-    return () => document.removeEventListener('focusin', remember)
-  },
+  keepFocus,
   openLink: async (url) => window.open(url, '_blank', 'noopener,noreferrer'),
   announce() {},
   onShortcut(listener) {
