@@ -8,13 +8,12 @@ import { useRowPart } from '@/hooks/use-value'
 /** Up to here the lists' cover serves, which is already on the device. The server takes a moment to make another. */
 const LARGE_FROM = 240
 
-/** The cover kept with a download when there is one, else the server's. */
 export function useCoverSource(
   ref: ItemRef,
   coverVersion: number | null,
   size: 'small' | 'large',
 ): CoverSource | null {
-  const { accounts, downloads, libraries } = useCore()
+  const { accounts, downloads, items } = useCore()
   const route = accounts.rows.get(ref.accountId) && accounts.connection(ref.accountId).routeVersion
   // Both sources change outside React: one with the address and token, the other with the download.
   useSyncExternalStore(
@@ -22,7 +21,7 @@ export function useCoverSource(
     () => route?.get(),
   )
   useRowPart(downloads.rows, keyOf(ref), () => downloads.cover(ref)?.uri)
-  return downloads.cover(ref) ?? libraries.cover(ref, coverVersion, size)
+  return items.cover(ref, coverVersion, size)
 }
 
 interface Props {

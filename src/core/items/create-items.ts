@@ -7,9 +7,9 @@ import type { Unsubscribe } from '../async/emitter'
 import type { EpisodeIndex } from '../podcasts/episodes/episode-index'
 
 interface Sources {
-  libraries: Pick<Libraries, 'summary' | 'details' | 'catalogues'>
+  libraries: Pick<Libraries, 'summary' | 'details' | 'catalogues' | 'cover'>
   home: { summary(ref: ItemRef): ItemSummary | undefined }
-  downloads: Pick<Downloads, 'savedDetails' | 'rows'>
+  downloads: Pick<Downloads, 'savedDetails' | 'rows' | 'cover'>
   episodes: Pick<EpisodeIndex, 'known' | 'changes'>
 }
 
@@ -47,6 +47,9 @@ export function createItems({ libraries, home, downloads, episodes }: Sources) {
       const found = label(ref)
       return found ? { title: found.title, author: summary(ref)?.authors.join(', ') || found.byline } : null
     },
+    /** The one saved with a download when there is one, else the server's. */
+    cover: (...[ref, version, size]: Parameters<Libraries['cover']>) =>
+      downloads.cover(ref) ?? libraries.cover(ref, version, size),
     /** For an item's own page, which asks the server as it opens. Its details are therefore the newest. */
     page(ref: ItemRef): ItemPage {
       const state = details.state(ref).get()

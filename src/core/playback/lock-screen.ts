@@ -46,7 +46,7 @@ export function describeToLockScreen(base: Foundation, services: PlaybackService
     if (!state.playable || (described === '' && !wantsSound(state))) return
     const { ref, title, byline, coverVersion } = state.playable
     const { skipBackSec, skipForwardSec } = base.settings.values.get()
-    const artwork = services.downloads.cover(ref) ?? services.libraries.cover(ref, coverVersion, 'large')
+    const artwork = services.items.cover(ref, coverVersion, 'large')
     const nowPlaying = { title, byline, chapterTitle, artwork, skipBackSec, skipForwardSec }
     if (JSON.stringify(nowPlaying) === described) return
     described = JSON.stringify(nowPlaying)

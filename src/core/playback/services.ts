@@ -13,7 +13,7 @@ export interface PlaybackServices {
   progress: ProgressService
   libraries: Libraries
   downloads: Downloads
-  items: Pick<Items, 'label'>
+  items: Pick<Items, 'label' | 'cover'>
   shows: ShowPreferences
   episodes: Pick<EpisodeIndex, 'find'>
 }

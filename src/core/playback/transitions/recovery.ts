@@ -39,7 +39,7 @@ export function recoverFrom(draft: ItemDraft, fault: PlaybackFault) {
   item.recovery = { ...item.recovery, lastFault: { fault, atSec: item.positionSec } }
   emit({
     type: 'log',
-    message: `${delivery} playback in fault at ${Math.round(item.positionSec)} s: ${fault}`,
+    message: `${delivery} playback failed at ${Math.round(item.positionSec)} s: ${fault}`,
   })
   check(draft, fault, Math.min(strikes * STRIKE_DELAY_MS.step, STRIKE_DELAY_MS.max))
 }
