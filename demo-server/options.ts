@@ -25,6 +25,8 @@ export interface Settings {
   hlsMisses: number
   /** Every library's own rule, which sessions apply. */
   finishRule: { markAsFinishedPercentComplete?: number; markAsFinishedTimeRemaining?: number }
+  /** Whether titles are sorted without a leading "the" or "a". */
+  ignorePrefixes: boolean
   episodeFetchMs: number
   directory: DirectoryEntry[]
   feeds: Feed[]

@@ -24,6 +24,7 @@ const saltmarsh = (sequence: string) => ({
   authors: ['Ines Marrowby'],
   series: [{ name: 'The Saltmarsh Lights', sequence }],
   genres: ['Fiction'],
+  tags: ['By the sea', 'Cosy'],
   publisher: 'Samphire Audio',
 })
 const quill = (sequence: string) => ({
@@ -31,6 +32,7 @@ const quill = (sequence: string) => ({
   authors: ['Desmond Achterby'],
   series: [{ name: 'Inspector Quill', sequence }],
   genres: ['Mystery'],
+  tags: ['Cosy'],
   publisher: 'Black Lamp',
   inParts: true,
 })
@@ -39,6 +41,7 @@ const meridian = (sequence: string) => ({
   authors: ['Kei Oyelaran'],
   series: [{ name: 'Far Meridian', sequence }],
   genres: ['Science Fiction'],
+  tags: ['Full cast'],
   publisher: 'Parallax House',
 })
 
@@ -183,6 +186,7 @@ export const BOOKS: DemoBook[] = [
     ...READERS.zoe,
     authors: ['Priya Thornquist'],
     genres: ['Nature', 'Science'],
+    tags: ['Bedtime'],
     publishedYear: '2023',
     chapterMinutes: 22,
     chapters: [
@@ -203,6 +207,7 @@ export const BOOKS: DemoBook[] = [
     ...READERS.zoe,
     authors: ['Lucía Ferrándiz'],
     genres: ['Fiction', 'Romance'],
+    tags: ['Book club'],
     publishedYear: '2022',
     chapterMinutes: 25,
     chapters: [
@@ -224,6 +229,7 @@ export const BOOKS: DemoBook[] = [
     ...READERS.maud,
     authors: ['Åsa Brenholt'],
     genres: ['Fantasy', 'Children'],
+    tags: ['Bedtime', 'Family'],
     publishedYear: '2017',
     chapterMinutes: 9,
     inParts: true,
@@ -243,6 +249,7 @@ export const BOOKS: DemoBook[] = [
     ...READERS.tom,
     authors: ['Walter Imrie-Nash'],
     genres: ['History'],
+    tags: ['Book club'],
     publishedYear: '2020',
     chapterMinutes: 20,
     chapters: [
@@ -264,6 +271,7 @@ export const BOOKS: DemoBook[] = [
     ...READERS.tom,
     authors: ['Morag Ishikane'],
     genres: ['Travel', 'Nature'],
+    tags: ['Bedtime'],
     publishedYear: '2024',
     chapterMinutes: 28,
     chapters: [

@@ -4,6 +4,7 @@ import { type Feed, FEEDS } from '../library/directory'
 import type { BookSpec, Clip, LibrarySpec } from '../library/specs'
 import { BOOKS, COLLECTIONS, type DemoBook, type Voice } from './books'
 import { CLIP_KBPS, clipName, coverName } from './clips'
+import { AUTHORS, SERIES } from './profiles'
 import { type DemoShow, SHOWS } from './shows'
 
 export const DAY_MS = 86_400_000
@@ -104,5 +105,14 @@ export function demoLibrary(assetsDir: string, nowMs: number): { library: Librar
     ...about,
     url: feedUrl,
   }))
-  return { library: { books: BOOKS.map(book), shows, collections: COLLECTIONS }, feeds: [...spoken, ...own] }
+  const authors = Object.fromEntries(
+    AUTHORS.map(({ slug, name, description }) => [
+      name,
+      { description, photo: join(assetsDir, coverName(slug)) },
+    ]),
+  )
+  return {
+    library: { books: BOOKS.map(book), shows, collections: COLLECTIONS, authors, series: SERIES },
+    feeds: [...spoken, ...own],
+  }
 }

@@ -65,6 +65,7 @@ export function generateBooks(count: number, spec: LibrarySpec, nowMs: number): 
       narrators: some(narrators, random.pick(narrators)),
       series: run ? [{ name: run.name, sequence: String(++run.length) }] : [],
       genres: some(GENRES, random.pick(GENRES)),
+      tags: index % 3 ? [] : [`Shelf ${index % 20}`],
       description: random.pick(paragraphs) + random.pick(paragraphs) + random.pick(paragraphs),
       publishedYear: String(1960 + random.below(66)),
       language: 'English',

@@ -31,6 +31,7 @@ export interface BookDetails {
   narrators?: string[]
   series?: { name: string; sequence?: string | null }[]
   genres?: string[]
+  tags?: string[]
   description?: string
   publishedYear?: string
   publisher?: string
@@ -72,6 +73,7 @@ export interface ShowSpec {
   author?: string | null
   description?: string | null
   genres?: string[]
+  tags?: string[]
   feedUrl?: string | null
   imageUrl?: string | null
   itunesId?: string | null
@@ -80,7 +82,14 @@ export interface ShowSpec {
   addedAtMs?: number
 }
 
-export interface LibrarySpec {
+/** What an admin has written about authors and series, by name. */
+export interface Profiles {
+  /** `photo` is an image on disk, or `true` to have one drawn. */
+  authors: Record<string, { description?: string; photo?: true | string }>
+  series: Record<string, { description: string }>
+}
+
+export interface LibrarySpec extends Partial<Profiles> {
   books?: number | BookSpec[]
   shows?: ShowSpec[]
   /** Books are named by id or title. */

@@ -28,7 +28,6 @@ const visibleBooks = (c: Call, type = libraryTypeOf(c)) =>
 
 const groupFacts = (state: State, name: string) => ({
   name,
-  description: null,
   libraryId: state.libraryIds.book,
   addedAt: state.createdAtMs,
   updatedAt: state.createdAtMs,
@@ -37,7 +36,15 @@ const groupFacts = (state: State, name: string) => ({
 const authorJson = (state: State, name: string) => ({
   id: authorId(state, name),
   asin: null,
-  imagePath: null,
+  description: state.profiles.authors[name]?.description ?? null,
+  imagePath: state.profiles.authors[name]?.photo ? `/metadata/authors/${authorId(state, name)}.jpg` : null,
+  ...groupFacts(state, name),
+})
+
+const seriesJson = (state: State, name: string) => ({
+  id: seriesId(state, name),
+  nameIgnorePrefix: prefixLast(name),
+  description: state.profiles.series[name]?.description ?? null,
   ...groupFacts(state, name),
 })
 
@@ -55,7 +62,7 @@ function filterData(c: Call) {
   return {
     authors: names(authorsOf).map((name) => ({ id: authorId(state, name), name })),
     genres: names((book) => book.genres ?? []),
-    tags: [],
+    tags: names((book) => book.tags ?? []),
     series: names(seriesOf).map((name) => ({ id: seriesId(state, name), name })),
     narrators: names(narratorsOf),
     languages: names((book) => (book.language ? [book.language] : [])),
@@ -80,9 +87,7 @@ export const groupRoutes = router()
     const results = paging(c)
       .cut(all)
       .map(({ name, books }) => ({
-        id: seriesId(state, name),
-        nameIgnorePrefix: prefixLast(name),
-        ...groupFacts(state, name),
+        ...seriesJson(state, name),
         books: sortedBy(books, (book) => sequenceIn(book, (other) => other === name)).map((book) =>
           rowJson(state, book),
         ),
@@ -123,6 +128,12 @@ export const groupRoutes = router()
         createdAt: state.createdAtMs,
       }))
     return json(c, { results, ...listFacts(c, all.length) })
+  })
+  .get('/series/:id', (c) => {
+    const { state } = c.env
+    const series = groupBy(visibleBooks(c, 'book'), seriesOf)
+    const { name } = series.find((one) => seriesId(state, one.name) === c.req.param('id')) ?? refuse(404)
+    return json(c, seriesJson(state, name))
   })
   .get('/authors/:id', (c) => {
     const { state } = c.env

@@ -11,6 +11,7 @@ import { filesOf } from '../state/catalogue'
 import type { AudioFile, Item } from '../state/model'
 import { type OpenSession, PLAY_METHOD } from '../state/sessions'
 import { emit, type State } from '../state/state'
+import { authorId } from '../wire/metadata'
 import { HLS_TYPE } from '../wire/session'
 import { type Call, itemOf, refuse, router, text } from './http'
 import { sendFile } from './send-file'
@@ -54,7 +55,16 @@ export const publicMediaRoutes = router()
     if (c.req.query('raw')) return sendFile(c, inMemory(image), { type, modifiedAtMs: item.addedAtMs })
     return new Response(new Uint8Array(image), { headers: { 'content-type': type, ...cache } })
   })
-  .get('/api/authors/:id/image', () => text(404))
+  .get('/api/authors/:id/image', (c) => {
+    const { state } = c.env
+    const id = c.req.param('id')
+    const photo = Object.entries(state.profiles.authors).find(([name]) => authorId(state, name) === id)?.[1]
+      .photo
+    if (!photo) return text(404)
+    const image = photo === true ? drawCover(id, Number(c.req.query('width')) || 400) : readFileSync(photo)
+    const type = photo === true ? 'image/png' : getMimeType(photo)
+    return new Response(new Uint8Array(image), { headers: { 'content-type': type ?? 'image/jpeg' } })
+  })
   .get('/public/session/:id/track/:index', (c) => {
     const { item, playable, record } = sessionOf(c)
     const index = Number(c.req.param('index'))

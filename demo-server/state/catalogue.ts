@@ -84,7 +84,8 @@ export function addShow(state: State, spec: ShowSpec, path = `${FOLDERS.podcast}
 }
 
 export function loadLibrary(state: State, spec: LibrarySpec): void {
-  const { books = [], shows = [], collections = [] } = spec
+  const { books = [], shows = [], collections = [], authors = {}, series = {} } = spec
+  state.profiles = { authors, series }
   for (const book of typeof books === 'number' ? generateBooks(books, spec, state.now()) : books) {
     addBook(state, book)
   }

@@ -25,6 +25,7 @@ export function resolveSettings(options: StandInOptions): Settings {
     rateLimit: options.rateLimit ?? (since(version, 26) && { max: 40, windowSec: 600 }),
     hlsMisses: options.hlsMisses ?? 0,
     finishRule: options.finishRule ?? {},
+    ignorePrefixes: options.ignorePrefixes ?? false,
     episodeFetchMs: options.episodeFetchMs ?? 150,
     directory: options.directory ?? DIRECTORY,
     feeds: options.feeds ?? FEEDS,

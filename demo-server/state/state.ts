@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto'
+import type { Profiles } from '../library/specs'
 import { ACCOUNTS, DEMO_ACCOUNT, type Settings, type StandInOptions, type UserSpec } from '../options'
 import type { EpisodeFetch } from './episode-queue'
 import type { Collection, Item, MediaType, User } from './model'
@@ -35,6 +36,7 @@ export interface State {
   libraryIds: Record<MediaType, string>
   items: Map<string, Item>
   collections: Collection[]
+  profiles: Profiles
   users: User[]
   openIdCodes: Map<string, { username: string; challenge: string }>
   memory: Memory
@@ -106,6 +108,7 @@ export function createState(options: StandInOptions): State {
     libraryIds: libraryIdsFor(seed),
     items: new Map(),
     collections: [],
+    profiles: { authors: {}, series: {} },
     users: [...byName.values()].map((user) => createUser(seed, user)),
     openIdCodes: new Map(),
     memory: freshMemory(),

@@ -30,7 +30,7 @@ const itemFacts = (state: State, item: Item) => ({
 const mediaFacts = (state: State, item: Item) => ({
   id: mediaId(state, item.id),
   coverPath: coverPath(item),
-  tags: [],
+  tags: item.tags ?? [],
   ...(item.mediaType === 'podcast' && {
     autoDownloadEpisodes: item.autoDownloadEpisodes,
     autoDownloadSchedule: '0 * * * *',

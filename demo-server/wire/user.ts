@@ -50,13 +50,13 @@ export function loginJson(
   user: User,
   tokens?: { accessToken: string; refreshToken: string | null },
 ) {
-  const { version, timeZone, authMethods } = state.settings
+  const { version, timeZone, authMethods, ignorePrefixes } = state.settings
   return {
     user: { ...userJson(state, user), ...tokens },
     userDefaultLibraryId: state.libraryIds.book,
     serverSettings: {
       id: 'server-settings',
-      sortingIgnorePrefix: false,
+      sortingIgnorePrefix: ignorePrefixes,
       sortingPrefixes: ['the', 'a'],
       dateFormat: 'MM/dd/yyyy',
       timeFormat: 'HH:mm',

@@ -3,6 +3,7 @@ import { mkdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { chromium } from '@playwright/test'
 import { coverName } from '../clips'
+import { PORTRAITS } from './portraits'
 import { recordClips } from './record'
 import { SERIES_COVERS } from './series-covers'
 import { SHOW_COVERS } from './show-covers'
@@ -30,7 +31,12 @@ async function drawCovers(): Promise<void> {
     literata(600, '600SemiBold_Italic', 'italic'),
     literata(900, '900Black', 'normal'),
   ].join('')
-  for (const [slug, draw] of Object.entries({ ...SERIES_COVERS, ...SINGLE_COVERS, ...SHOW_COVERS })) {
+  for (const [slug, draw] of Object.entries({
+    ...SERIES_COVERS,
+    ...SINGLE_COVERS,
+    ...SHOW_COVERS,
+    ...PORTRAITS,
+  })) {
     await page.setContent(
       `<style>${fonts}body{margin:0}</style><svg width="${SIDE}" height="${SIDE}">${draw().join('')}</svg>`,
     )

@@ -1,4 +1,5 @@
 import * as v from 'valibot'
+import { flag, optionalListOf } from './fields'
 import { ServerError } from './errors'
 import type { HttpReply, Send } from './http'
 import { asksForBasic, expectSuccess, jsonReasonOf, readReply } from './http-reply'
@@ -34,7 +35,15 @@ const userSchema = v.object({
 
 const signInSchema = v.object({
   user: userSchema,
-  serverSettings: v.optional(v.object({ version: text, timeZone: text }), {}),
+  serverSettings: v.optional(
+    v.object({
+      version: text,
+      timeZone: text,
+      sortingIgnorePrefix: flag,
+      sortingPrefixes: optionalListOf(v.string()),
+    }),
+    { sortingIgnorePrefix: false, sortingPrefixes: [] },
+  ),
 })
 
 const profileOf = (user: v.InferOutput<typeof userSchema>) => ({
@@ -49,7 +58,7 @@ export type UserProfile = ReturnType<typeof profileOf>
 /** What the server tells with every sign-in and refresh. */
 export interface Grant {
   tokens: Tokens
-  profile: UserProfile & { timeZone: string | null; serverVersion?: string }
+  profile: UserProfile & { timeZone: string | null; ignoredPrefixes: string[]; serverVersion?: string }
   reply: HttpReply
 }
 
@@ -57,10 +66,11 @@ export function readGrant(reply: HttpReply, knownToken?: string): Grant {
   const { user, serverSettings } = readReply(reply, signInSchema)
   const accessToken = knownToken ?? user.accessToken ?? user.token
   if (!accessToken) throw new ServerError({ kind: 'bad-reply', cause: 'shape' })
-  const { version, timeZone } = serverSettings
+  const { version, timeZone, sortingIgnorePrefix, sortingPrefixes } = serverSettings
+  const ignoredPrefixes = sortingIgnorePrefix ? sortingPrefixes : []
   return {
     tokens: { accessToken, refreshToken: user.refreshToken },
-    profile: { ...profileOf(user), timeZone, ...(version && { serverVersion: version }) },
+    profile: { ...profileOf(user), timeZone, ignoredPrefixes, ...(version && { serverVersion: version }) },
     reply,
   }
 }

@@ -56,7 +56,13 @@ const itemFields = {
   updatedAt: amount,
   isMissing: flag,
 }
-const mediaFields = { coverPath: optionalText, duration: amount, numTracks: amount, numEpisodes: amount }
+const mediaFields = {
+  coverPath: optionalText,
+  duration: amount,
+  numTracks: amount,
+  numEpisodes: amount,
+  tags: optionalListOf(id),
+}
 const metadataFields = {
   title: text,
   subtitle: optionalText,
@@ -64,6 +70,8 @@ const metadataFields = {
   author: optionalText,
   feedUrl: optionalText,
   itunesId: optionalText,
+  publishedYear: optionalText,
+  language: optionalText,
   asin: optionalText,
   isbn: optionalText,
 }
@@ -93,7 +101,6 @@ export const expandedItem = v.object({
       narrators: optionalListOf(id),
       series: optionalListOf(v.object({ name: id, sequence: optionalText })),
       description: optionalText,
-      publishedYear: optionalText,
     }),
   }),
 })
@@ -110,7 +117,10 @@ export interface ListRow {
 
 function summaryWithoutNames(found: v.InferOutput<typeof row> | ExpandedItem): ItemSummary {
   const { media, mediaType } = found
-  const { title, subtitle, genres, author, feedUrl, itunesId, asin, isbn } = media.metadata
+  const { title, subtitle, genres, author, feedUrl, itunesId, publishedYear, language, asin, isbn } =
+    media.metadata
+  // The server keeps whatever a file's tag says, which is often a whole date.
+  const year = Number(publishedYear?.match(/\b\d{3,4}/)?.[0] ?? 0)
   const isShow = mediaType === 'podcast'
   const trackCount = 'tracks' in media ? media.tracks.length : media.numTracks
   const episodeCount = 'episodes' in media ? media.episodes.length : media.numEpisodes
@@ -129,6 +139,9 @@ function summaryWithoutNames(found: v.InferOutput<typeof row> | ExpandedItem): I
     coverVersion: media.coverPath ? found.updatedAt : null,
     unplayable: found.isMissing ? 'missing' : !isShow && trackCount === 0 ? 'ebook-only' : null,
     show: isShow ? { feedUrl, directoryId: itunesId, episodeCount } : null,
+    ...(media.tags.length > 0 && { tags: media.tags }),
+    ...(year > 0 && { year }),
+    ...(language && { language }),
     ...(asin && { asin }),
     ...(isbn && { isbn }),
   }

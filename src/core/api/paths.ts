@@ -17,8 +17,14 @@ export const trackPath = (itemId: string, { fileId }: Track) => itemPath(itemId,
 export const downloadPath = (itemId: string, track: Track) => `${trackPath(itemId, track)}/download`
 
 /** Without `ts` the server forbids caching. */
+const pictureQuery = (version: number, widthPx: number, format: string) =>
+  `?width=${widthPx}&format=${format}&ts=${version}`
+
+export const authorPhotoPath = (authorId: string, version: number, widthPx: number) =>
+  pathUnder('/api/authors', authorId, 'image') + pictureQuery(version, widthPx, 'webp')
+
 export const coverPath = (itemId: string, version: number, widthPx: number, format = 'webp') =>
-  `${itemPath(itemId, 'cover')}?width=${widthPx}&format=${format}&ts=${version}`
+  itemPath(itemId, 'cover') + pictureQuery(version, widthPx, format)
 
 /** JPEG, because the lock screen shows it too. */
 export const savedCoverPath = (itemId: string, version: number) => coverPath(itemId, version, 800, 'jpeg')

@@ -15,6 +15,8 @@ export const accountSchema = v.object({
   serverVersion: v.string(),
   /** The zone of the server's days, when it tells. */
   timeZone: v.nullable(v.string()),
+  /** The leading words, such as "the", that the server is set to pass over in sorting. */
+  ignoredPrefixes: listOf(v.string()),
   canDownload: v.boolean(),
   canAddPodcasts: v.boolean(),
   profileReadAtMs: v.number(),

@@ -31,7 +31,10 @@ export interface ItemSummary {
   coverVersion: number | null
   unplayable: 'ebook-only' | 'missing' | null
   show: { feedUrl: string | null; directoryId: string | null; episodeCount: number } | null
-  /** Left out when the book has none, as most have. */
+  /** These are left out when the book has none, as many have. */
+  tags?: string[]
+  year?: number
+  language?: string
   asin?: string
   isbn?: string
 }
@@ -77,7 +80,7 @@ export interface ItemDetail extends ItemSummary {
 
 export function summaryOf(detail: ItemDetail): ItemSummary {
   const { id, libraryId, mediaType, title, subtitle, authors, narrators, series, genres } = detail
-  const { durationSec, addedAtMs, coverVersion, unplayable, show, asin, isbn } = detail
+  const { durationSec, addedAtMs, coverVersion, unplayable, show, tags, year, language, asin, isbn } = detail
   return {
     id,
     libraryId,
@@ -93,6 +96,9 @@ export function summaryOf(detail: ItemDetail): ItemSummary {
     coverVersion,
     unplayable,
     show,
+    ...(tags && { tags }),
+    ...(year && { year }),
+    ...(language && { language }),
     ...(asin && { asin }),
     ...(isbn && { isbn }),
   }

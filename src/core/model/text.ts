@@ -5,6 +5,7 @@ const APOSTROPHES = /['`\u2018\u2019\u02bc]/g
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u3000-\u3004\u3008-\u3020\u30fb]+/
 const KATAKANA = /[\u30a1-\u30f6]/g
 const KATAKANA_TO_HIRAGANA = 0x60
+const MAX_TYPED_LENGTH = 200
 
 /** Letters that Unicode does not take apart into a base and an accent. */
 const SPELLINGS: Record<string, string> = {
@@ -45,10 +46,19 @@ export function wordsOf(folded: string): string[] {
   return words.length > 0 || folded === '' ? words : [folded]
 }
 
+/** What "&" is typed as. */
+export const AMPERSAND_WORDS = ['and', 'und']
+
+/** Finds a word whose letters stand apart too, as in "spider-man" or "j. k.". */
+function patternFor(word: string): RegExp {
+  const letters = Array.from(word, (letter) => letter.replace(/[!-/:-@[-`{-~]/, '\\$&'))
+  return new RegExp(letters.join('(?:[-./] ?)?') + (AMPERSAND_WORDS.includes(word) ? '|&' : ''))
+}
+
 /** Whether a folded text holds every word of what was typed, in any order. */
 export function matcherFor(typed: string): (folded: string) => boolean {
-  const words = wordsOf(fold(typed))
-  return (folded) => words.every((word) => folded.includes(word))
+  const patterns = wordsOf(fold(typed).slice(0, MAX_TYPED_LENGTH)).map(patternFor)
+  return (folded) => patterns.every((pattern) => pattern.test(folded))
 }
 
 /** Compares with `<`, which is far faster than `localeCompare`. Numbers go by value, and an empty text last. */

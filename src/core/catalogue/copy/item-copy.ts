@@ -2,11 +2,12 @@ import type { ItemSummary } from '../../model/item'
 import { oneAtATime } from '../../async/one-at-a-time'
 import { each, type Work } from '../../async/interruptible-work'
 import { folderOf, type Source } from './library-source'
+import { createValueSharer } from './share-values'
 
 const CHUNK_SIZE = 250
 const CHUNKS_READ_AT_ONCE = 4
 /** Items of an older shape still serve offline, but their pages are read again. */
-const SHAPE = 2
+const SHAPE = 3
 
 /** What was last seen of one of the server's pages. Its items carry its stamp. */
 interface PageMark {
@@ -55,12 +56,16 @@ export function createItemCopy({ libraryId, cache, inSlices, signal }: Source) {
   const entries = new Map<string, Entry>()
   const chunks: Entry[][] = []
   const unsaved = new Set<number>()
+  const shareValues = createValueSharer()
   let revision = 0
 
   function* adopt(saved: Entry[] | null, index: number): Work<void> {
     if (!saved) Object.assign(manifest, { pages: [], newest: null, complete: false })
     chunks[index] = (saved ?? []).filter(({ item }) => !entries.has(item.id))
-    yield* each(chunks[index], (entry) => entries.set(entry.item.id, entry))
+    yield* each(chunks[index], (entry) => {
+      shareValues(entry.item)
+      entries.set(entry.item.id, entry)
+    })
     revision++
   }
 
@@ -90,6 +95,7 @@ export function createItemCopy({ libraryId, cache, inSlices, signal }: Source) {
   function* put(items: readonly ItemSummary[], stamp?: number): Work<void> {
     for (const item of items) {
       yield
+      shareValues(item)
       const entry = entries.get(item.id)
       if (!entry) {
         add(item, stamp ?? ++manifest.lastStamp)

@@ -10,7 +10,7 @@ interface SavedDetail {
 }
 
 /** Details of an older shape still serve offline, but the server is asked for them whole. */
-const SHAPE = 2
+const SHAPE = 3
 const INDEX_NAME = 'details'
 const folderOf = (itemId: string) => `detail/${encodeURIComponent(itemId)}`
 
