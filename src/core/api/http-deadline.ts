@@ -1,4 +1,5 @@
 import type { Foundation } from '../foundation'
+import { whenAborted } from '../time/until-aborted'
 import { ServerError, type ServerFailure } from './errors'
 
 export interface Deadline {
@@ -29,7 +30,7 @@ export function startDeadline(
     isCancelled = true
     giveUp({ kind: 'cancelled' })
   }
-  signal?.addEventListener('abort', cancel)
+  const stopWaiting = signal && whenAborted(signal, cancel)
 
   return {
     signal: controller.signal,
@@ -44,7 +45,7 @@ export function startDeadline(
     cancel,
     end() {
       stopTimer()
-      signal?.removeEventListener('abort', cancel)
+      stopWaiting?.()
     },
   }
 }

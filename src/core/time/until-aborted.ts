@@ -1,15 +1,27 @@
+import type { Unsubscribe } from '../async/emitter'
 import type { Scheduler } from './scheduler'
 
 // One listener for each signal, since Node takes more than ten for a leak.
-const waiting = new WeakMap<AbortSignal, (() => void)[]>()
+const waiting = new WeakMap<AbortSignal, Set<() => void>>()
+
+function runsFor(signal: AbortSignal): Set<() => void> {
+  const known = waiting.get(signal)
+  if (known) return known
+  const runs = new Set<() => void>()
+  waiting.set(signal, runs)
+  signal.addEventListener('abort', () => {
+    waiting.delete(signal)
+    runs.forEach((run) => run())
+  })
+  return runs
+}
 
 /** Runs at once if the signal has fired already. */
-export function whenAborted(signal: AbortSignal, run: () => void): void {
-  if (signal.aborted) return run()
-  const runs = waiting.get(signal) ?? []
-  if (runs.push(run) > 1) return
-  waiting.set(signal, runs)
-  signal.addEventListener('abort', () => runs.splice(0).forEach((each) => each()))
+export function whenAborted(signal: AbortSignal, run: () => void): Unsubscribe {
+  const runs = signal.aborted ? null : runsFor(signal)
+  if (runs) runs.add(run)
+  else run()
+  return () => void runs?.delete(run)
 }
 
 /** The same scheduler, except that nothing scheduled through it runs once `signal` has fired. */

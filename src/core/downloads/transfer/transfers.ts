@@ -1,6 +1,7 @@
 import type { Accounts } from '../../accounts/contract'
 import type { Foundation } from '../../foundation'
 import type { Transfer, TransferEvent, TransferFailure } from '../../ports'
+import { whenAborted } from '../../time/until-aborted'
 
 export type TransferOutcome = { reason: 'finished' | 'stalled' | 'stopped' } | TransferFailure
 
@@ -62,7 +63,7 @@ export function createTransfers(
       watches.set(path, { receivedBytes: null, silentChecks: 0, onBytes, end }),
     )
     const stop = () => watches.get(path)?.end({ reason: 'stopped' })
-    signal.addEventListener('abort', stop)
+    const stopWaiting = whenAborted(signal, stop)
     // A phone's transfer keeps its address and token, and on another network that address may be a stranger's.
     const stopListening = addressInUse.listen((_, before) => before !== null && stop())
     cancelCheck ??= scheduler.after(CHECK_EVERY_MS, check)
@@ -75,7 +76,7 @@ export function createTransfers(
       if (outcome.reason === 'stalled' || outcome.reason === 'stopped') await pause(path)
       return outcome
     } finally {
-      signal.removeEventListener('abort', stop)
+      stopWaiting()
       stopListening()
       watches.delete(path)
       if (watches.size === 0) {
