@@ -14,6 +14,17 @@ const inOrder = (root, names) =>
       ),
     )
 
+/** The same, and no folder may be left out. */
+const allInOrder = (root, names) => [
+  ...inOrder(root, names),
+  forbid(
+    `${root}-folders-are-listed`,
+    'A new folder takes a place in the order.',
+    { path: `^${root}/[^/]+/`, pathNot: `^${root}/(${names.join('|')})/` },
+    {},
+  ),
+]
+
 // prettier-ignore
 const CORE = [
   'model', 'async', 'ports', 'time', 'log', 'store', 'settings', 'foundation',
@@ -29,20 +40,21 @@ const DOWNLOADS = [
   'disk', 'saved', 'queue', 'removal', 'found', 'hand-over', 'commands',
 ]
 
+// prettier-ignore
+const HOST = [
+  'product', 'errors', 'protocol', 'serial-queue', 'demo', 'storage', 'secrets', 'system',
+  'http', 'relay', 'downloads', 'session', 'sites', 'start-host', 'command',
+]
+
+// prettier-ignore
+const STAND_IN = [
+  'library', 'options', 'media', 'state', 'wire', 'activity',
+  'control', 'demo', 'faults', 'routes', 'stand-in', 'network',
+]
+
 module.exports = {
   forbidden: [
-    forbid(
-      'no-cycles',
-      'Imports run one way.',
-      {},
-      { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
-    ),
-    forbid(
-      'no-cycles-of-types',
-      'In the app and the host, types run one way too.',
-      { path: '^(src|desktop)/' },
-      { circular: true },
-    ),
+    forbid('no-cycles', 'Imports run one way, those of types too.', {}, { circular: true }),
     forbid('no-unresolved', 'Every import must exist.', {}, { couldNotResolve: true }),
     forbid(
       'core-stands-alone',
@@ -52,16 +64,12 @@ module.exports = {
         pathNot: [layer('core'), '^node_modules/(nanostores|valibot)/'],
       },
     ),
-    ...inOrder('src/core', CORE),
+    ...allInOrder('src/core', CORE),
+    ...allInOrder('desktop', HOST),
+    ...allInOrder('demo-server', STAND_IN),
     ...inOrder('src/core/catalogue', ['listing', 'contract', 'copy', 'details']),
     ...inOrder('src/core/downloads', DOWNLOADS),
     ...inOrder('src', ['hooks', 'components', 'features', 'app']),
-    forbid(
-      'core-folders-are-listed',
-      'A new folder takes a place in CORE.',
-      { path: '^src/core/[^/]+/', pathNot: `^src/core/(${CORE.join('|')})/` },
-      {},
-    ),
     forbid(
       'one-wiring',
       'Only the runtime builds a core.',

@@ -8,7 +8,7 @@ import { SMALL_LIBRARY } from './library/specs'
 import type { Settings, StandInOptions } from './options'
 import { app } from './routes/app'
 import { loadLibrary } from './state/catalogue'
-import { advanceEpisodeQueue } from './state/episode-queue'
+import { advanceEpisodeQueue } from './activity/episode-queue'
 import { createState, freshMemory, type ServerEvent } from './state/state'
 
 export interface LoggedRequest {

@@ -1,6 +1,6 @@
 import { durationOf, itemNamed } from '../state/catalogue'
 import { fractionOf, progressOf, type ProgressWrite, writeProgress } from '../state/progress'
-import { reportSession } from '../state/sessions'
+import { reportSession } from '../activity/sessions'
 import { nextId, type State } from '../state/state'
 import { issueAccessToken, issueApiKey } from '../state/tokens'
 import { sessionsJson, statsJson } from '../wire/session'

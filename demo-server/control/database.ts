@@ -1,5 +1,6 @@
 import { itemNamed, nextIno, removeItem, touch } from '../state/catalogue'
-import type { AudioFile, Collection, Item, Playable, User } from '../state/model'
+import type { AudioFile } from '../media/audio-file'
+import type { Collection, Item, Playable, User } from '../state/model'
 import { emit, libraryIdsFor, nextId, stableId, type State } from '../state/state'
 import { announceItems, announceRemoval } from './announce'
 import { copyOfFile } from './files'

@@ -1,4 +1,4 @@
-import type { AudioFile } from '../state/model'
+import type { AudioFile } from './audio-file'
 import { type Bytes, joined, onDisk, stampedFrames } from './bytes'
 import { silentMp3, silentMp3Sec } from './mp3'
 import { silentMp4, silentMp4Sec } from './mp4'

@@ -1,4 +1,4 @@
-import type { AudioFile } from '../state/model'
+import type { AudioFile } from './audio-file'
 import { audioBytes } from './audio'
 import type { Bytes } from './bytes'
 

@@ -1,4 +1,4 @@
-import type { AudioFile } from '../state/model'
+import type { AudioFile } from './audio-file'
 import { hlsSegment, SEGMENT_SEC } from './hls'
 
 const RUN_UP_SEC = 30

@@ -1,6 +1,6 @@
 import type { StandInOptions } from '../options'
 import { assemble } from '../stand-in'
-import { advanceEpisodeQueue } from '../state/episode-queue'
+import { advanceEpisodeQueue } from '../activity/episode-queue'
 import { createLiveEvents } from './live-events'
 import { openPort } from './port'
 import { keepAccounts } from './state-file'

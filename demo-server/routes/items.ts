@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 import { touch } from '../state/catalogue'
-import { queueJson } from '../state/episode-queue'
+import { queueJson } from '../activity/episode-queue'
 import { progressOf } from '../state/progress'
 import { emit } from '../state/state'
 import { expandedJson, plainJson } from '../wire/item'

@@ -1,7 +1,7 @@
 import { posix } from 'node:path'
 import * as v from 'valibot'
 import { addShow, episodeOf, FOLDERS } from '../state/catalogue'
-import { queueEpisode, queueJson } from '../state/episode-queue'
+import { queueEpisode, queueJson } from '../activity/episode-queue'
 import { emit } from '../state/state'
 import { directoryJson, feedJson } from '../wire/feed'
 import { episodeJson, expandedJson, folderId } from '../wire/item'

@@ -1,7 +1,8 @@
 import { generateBooks, generateEpisodes } from '../library/generate'
 import type { BookSpec, EpisodeSpec, FileSpec, LibrarySpec, ShowSpec } from '../library/specs'
 import { FORMATS } from '../media/formats'
-import type { AudioFile, Book, Episode, Item, MediaRef, MediaType, Playable, Show, User } from './model'
+import type { AudioFile } from '../media/audio-file'
+import type { Book, Episode, Item, MediaRef, MediaType, Playable, Show, User } from './model'
 import { nextId, type State } from './state'
 
 export const FOLDERS: Record<MediaType, string> = { book: '/audiobooks', podcast: '/podcasts' }

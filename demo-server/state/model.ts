@@ -1,23 +1,8 @@
-import type { BookDetails, ChaptersSpec, Clip, Codec, ShowSpec } from '../library/specs'
+import type { BookDetails, ChaptersSpec, ShowSpec } from '../library/specs'
+import type { AudioFile } from '../media/audio-file'
 import type { UserSpec } from '../options'
 
 export type MediaType = 'book' | 'podcast'
-
-export interface AudioFile {
-  ino: string
-  name: string
-  durationSec: number
-  trueDurationSec?: number
-  codec: Codec
-  kbps: number
-  modifiedAtMs: number
-  clips?: Clip[]
-  /** The file whose bytes this one has. */
-  copiedFromIno?: string
-  tagBytes?: number
-  /** What the server still states, when the file has changed since it was scanned. */
-  lastScan?: { sizeBytes: number; modifiedAtMs: number }
-}
 
 export interface Playable {
   /** In playing order. */

@@ -1,9 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto'
 import type { Profiles } from '../library/specs'
 import { ACCOUNTS, DEMO_ACCOUNT, type Settings, type StandInOptions, type UserSpec } from '../options'
-import type { EpisodeFetch } from './episode-queue'
 import type { Collection, Item, MediaType, User } from './model'
-import type { OpenSession } from './sessions'
+import type { EpisodeFetch, OpenSession } from './under-way'
 import { resolveSettings } from './settings'
 
 export interface ServerEvent {

@@ -3,7 +3,8 @@ import type { ChaptersSpec } from '../library/specs'
 import { fileBytes } from '../media/file-bytes'
 import { FORMATS } from '../media/formats'
 import { durationOf, filesOf } from '../state/catalogue'
-import type { AudioFile, Item, Playable } from '../state/model'
+import type { AudioFile } from '../media/audio-file'
+import type { Item, Playable } from '../state/model'
 
 export const sizeOf = (files: AudioFile[]) =>
   files.reduce((sum, file) => sum + (file.lastScan?.sizeBytes ?? fileBytes(file).size), 0)

@@ -1,6 +1,6 @@
 import { dayAt } from '../state/calendar'
 import type { ListeningSession, User } from '../state/model'
-import { type OpenSession, PLAY_METHOD } from '../state/sessions'
+import { type OpenSession, PLAY_METHOD } from '../state/under-way'
 import type { State } from '../state/state'
 import { chaptersJson, tracksJson } from './files'
 import { coverPath, expandedJson, mediaId } from './item'

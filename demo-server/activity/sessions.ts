@@ -1,21 +1,11 @@
-import type { Transcoder } from '../media/transcoder'
 import { metadataJson } from '../wire/metadata'
 import { progressJson } from '../wire/user'
-import { dayAt } from './calendar'
-import { durationOf, playableOf } from './catalogue'
-import type { DeviceInfo, Item, ListeningSession, Playable, User } from './model'
-import { fractionOf, progressOf, writeProgress } from './progress'
-import { emit, nextId, type State } from './state'
-
-export const PLAY_METHOD = { direct: 0, transcode: 2, local: 3 } as const
-
-export interface OpenSession {
-  user: User
-  item: Item
-  playable: Playable
-  record: ListeningSession
-  transcoder: Transcoder
-}
+import { dayAt } from '../state/calendar'
+import { durationOf, playableOf } from '../state/catalogue'
+import type { DeviceInfo, Item, ListeningSession, Playable, User } from '../state/model'
+import { fractionOf, progressOf, writeProgress } from '../state/progress'
+import { emit, nextId, type State } from '../state/state'
+import { type OpenSession, PLAY_METHOD } from '../state/under-way'
 
 interface SessionReport {
   id: string

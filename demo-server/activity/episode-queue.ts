@@ -1,17 +1,8 @@
-import type { EpisodeSpec } from '../library/specs'
 import { expandedEpisodeJson, expandedJson } from '../wire/item'
-import { addEpisode, touch } from './catalogue'
-import type { Show } from './model'
-import { emit, nextId, type State } from './state'
-
-/** The first in the queue is the one being fetched. */
-export interface EpisodeFetch {
-  id: string
-  show: Show
-  episode: EpisodeSpec & { url: string }
-  createdAtMs: number
-  startedAtMs: number | null
-}
+import { addEpisode, touch } from '../state/catalogue'
+import type { Show } from '../state/model'
+import { emit, nextId, type State } from '../state/state'
+import type { EpisodeFetch } from '../state/under-way'
 
 function fetchJson(state: State, fetch: EpisodeFetch, outcome?: 'done' | 'failed') {
   return {
