@@ -149,3 +149,19 @@ test('a download that a read-only disk will not let go of says so, and stays pla
   await expect(world.until(device.core.downloads.remove(device.ref('tide')))).rejects.toThrow('EROFS')
   expectSameAsServer('tide')
 })
+
+test.each([
+  ['failed', 'gone', ({ control }) => control.removeItem('tide')],
+  ['queued', 'unconfirmed', ({ device }) => device.setConnection('none')],
+])('what is left of a download still needs a question when its repair is %s', async (state, risk, happen) => {
+  const setup = await setUp()
+  const { world, device, row } = setup
+  device.files.volume.finished.delete(device.files.paths().find((path) => path.endsWith('.mp3')))
+  await device.core.downloads.verifyAll()
+  happen(setup)
+  device.core.downloads.resume(device.ref('tide'))
+  await world.wait(5)
+  await device.restart()
+  await world.wait(1)
+  expect([row('tide').state, await setup.risk()]).toEqual([state, risk])
+})

@@ -4,6 +4,7 @@ import type { Download, Downloads } from './contract'
 import type { createFound } from './found/create-found'
 import type { Enqueue } from './queue/enqueue'
 import type { Queue } from './queue/queue'
+import { hasBeenComplete } from './records/tables'
 import { findOnlyCopies } from './removal/only-copy'
 import type { RemoveDownloads } from './removal/remove-downloads'
 
@@ -26,9 +27,9 @@ export function createCommands(context: DownloadContext, helpers: Helpers): Comm
   const rowOf = (ref: PlayableRef) => tables.rows.get(keyOf(ref))
 
   function resume(ref: PlayableRef) {
-    const state = rowOf(ref)?.state
-    if (state === 'paused' || state === 'failed')
-      tables.rows.update(keyOf(ref), { state: 'queued', failure: null })
+    const row = rowOf(ref)
+    if (row?.state === 'paused' || row?.state === 'failed')
+      tables.rows.update(keyOf(ref), { state: 'queued', failure: null, isRepair: hasBeenComplete(row) })
   }
 
   async function decline(rows: readonly Download[]) {

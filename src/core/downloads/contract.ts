@@ -32,6 +32,8 @@ export interface Download extends Omit<Playable, 'chapters' | 'tracks'> {
   /** Its place in the order of adding. */
   serial: number
   automatic: boolean
+  /** Files that went missing are being fetched again. Those that are left may still be an only copy. */
+  isRepair: boolean
   /** Whether the server still has files of this number and length. It follows every news of the item. */
   onServer: 'same' | 'changed' | 'gone'
   /** Holds its files. A random id, so that nothing from a server reaches a path. */

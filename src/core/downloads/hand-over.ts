@@ -7,6 +7,7 @@ import { writeDescription } from './disk/description'
 import type { Enqueue } from './queue/enqueue'
 import type { Covers } from './saved/covers'
 import { mergeDetails } from './records/manifest'
+import { hasBeenComplete } from './records/tables'
 
 interface Helpers {
   covers: Covers
@@ -23,7 +24,7 @@ export function createHandOver(context: DownloadContext, { covers, enqueue, remo
     const row = tables.rows.get(keyOf(from))
     const manifest = tables.manifests.get(keyOf(from))
     if (!row || tables.rows.get(keyOf(to))) return
-    if (!manifest || (row.state !== 'complete' && row.failure !== 'files-lost')) {
+    if (!manifest || !hasBeenComplete(row)) {
       removeDownloads([row]).catch(note)
       return enqueue([to], row)
     }

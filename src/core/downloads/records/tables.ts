@@ -24,6 +24,7 @@ const downloadSchema = v.object({
   addedAtMs: v.number(),
   serial: v.number(),
   automatic: v.boolean(),
+  isRepair: v.optional(v.boolean(), false),
   onServer: v.picklist(['same', 'changed', 'gone']),
   folder: ownName,
 })
@@ -34,6 +35,9 @@ const coverSchema = v.object({
   folder: ownName,
   version: v.number(),
 })
+
+export const hasBeenComplete = ({ state, failure, isRepair }: Download) =>
+  state === 'complete' || failure === 'files-lost' || isRepair
 
 export type Tables = ReturnType<typeof openTables>
 

@@ -6,6 +6,7 @@ import type { Download, RemovalRisk, RiskyRemoval } from '../contract'
 import { inspectFolder, type InspectedFile } from '../disk/folder-contents'
 import { firstResultOf } from '../../async/in-parallel'
 import { haveSameLengths } from '../records/manifest'
+import { hasBeenComplete } from '../records/tables'
 import { isSameAudio } from '../server-file'
 import { unlessAborted } from '../../api/unless-aborted'
 
@@ -16,8 +17,7 @@ const DOWNLOADS_AT_ONCE = 3
 const FILES_AT_ONCE = 4
 
 /** What has never been complete could not be listened to, so nothing is lost with it. */
-export const holdsAudio = ({ state, failure, receivedBytes }: Download) =>
-  state === 'complete' || (failure === 'files-lost' && receivedBytes > 0)
+const holdsAudio = (row: Download) => hasBeenComplete(row) && row.receivedBytes > 0
 
 function riskOfError(error: unknown): RemovalRisk {
   if (hasStatus(error, 404)) return 'gone'

@@ -19,6 +19,7 @@ export function newRow({ accounts, tables }: DownloadContext, ref: PlayableRef, 
     addedAtMs: accounts.connection(ref.accountId).serverNowMs(),
     serial: tables.rows.all().reduce((last, row) => Math.max(last, row.serial), 0) + 1,
     automatic: false,
+    isRepair: false,
     onServer: 'same',
     folder,
   }
