@@ -87,6 +87,20 @@ test('Home shows the newest books and those in progress before the first page ha
   ])
 })
 
+test('a first Home is not given the books in progress that the server cached for another device', async () => {
+  const newer = Array.from({ length: 30 }, (_, n) => ({ title: `New ${n}` }))
+  const world = createWorld({ library: { books: [{ id: 'old', title: 'Old', addedAtMs: 1 }, ...newer] } })
+  await world.device()
+  await world.wait(5)
+  world.control.setProgress('old', { currentTime: 5 })
+  const { seen, link } = createLink()
+  seen.beforePage = () => new Promise(() => {})
+  const second = await world.device({ link })
+  await world.wait(1)
+
+  expect(second.core.home.shelves.get().continueListening.map(({ id }) => id)).toEqual(['old'])
+})
+
 test('a large library is checked page by page every ten minutes at most, and new books arrive without that', async () => {
   const { world, device, bookPages, reopen } = await copied(1100)
   await reopen()

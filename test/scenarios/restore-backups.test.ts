@@ -51,6 +51,27 @@ test('what a backup sets back is brought forward, with no offer of the older pla
   phone.expectSettled()
 })
 
+test('listening time that a backup lost is sent again, and counted once', async () => {
+  const { control, phone } = await setUp()
+  await phone.listen('tide', 20)
+  const backup = control.backup()
+  await phone.listen('tide', 30)
+  await phone.listen('moor', 40)
+  await phone.listen('tide', 50)
+  const heard = () =>
+    control
+      .sessions()
+      .map(({ id, timeListening }) => [id, timeListening])
+      .sort()
+  const places = () => ['tide', 'moor'].map((id) => control.progress(id).currentTime)
+  const before = [heard(), places()]
+
+  await phone.whileAway(() => control.restoreBackup(backup))
+
+  expect([heard(), places()]).toEqual(before)
+  phone.expectSettled()
+})
+
 test('what a backup brings back stays, since that may be why it was restored', async () => {
   const { world, control, phone, serverPlaylists } = await setUp({ live: true })
   const id = await phone.addPlaylist('Evenings', 'tide')

@@ -172,6 +172,7 @@ describe('After a reinstall, signing in again', () => {
   async function setUpReinstalled(beforehand = (_control) => {}) {
     const scene = await setUpWithTide()
     const { world, control, phone } = scene
+    await phone.addPlaylist('Later')
     phone.core.progress.markFinished(phone.ref('fen'), 200)
     phone.core.upNext.add([phone.ref('notes', 'Thaw'), phone.ref('moor'), phone.ref('tide')])
     await world.until(phone.core.libraries.details.get(phone.ref('notes')))
@@ -199,6 +200,7 @@ describe('After a reinstall, signing in again', () => {
     expect(phone.core.player.state.get().playable.ref.itemId).toBe(tide)
     expect(serverMarks(tide)).toEqual(['Gulls'])
     expect(serverPlaylists()).toContainEqual(['Evenings', moor, tide, fen])
+    expect(serverPlaylists().filter(([name]) => name === 'Later')).toEqual([['Later']])
     expect(phone.core.upNext.entries.get().map(({ ref }) => ref.itemId)).toEqual([
       control.itemId('Notes'),
       moor,

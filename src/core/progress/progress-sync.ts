@@ -64,6 +64,8 @@ export function createProgressSync(base: Foundation, accounts: Accounts, sync: S
     }
   }
 
+  sync.receipts.onSendAgain((receipt) => tables.change(() => tables.sessions.sendAgain(receipt)))
+
   sync.add({
     unsent(accountId) {
       tables.change()

@@ -3,6 +3,7 @@ import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
 import { keyOf, refFields, refOf, type PlayableRef } from '../model/refs'
 import { createDayReader } from '../model/server-day'
+import type { Receipt } from '../sync/receipts'
 
 const sessionSchema = v.object({
   ...refFields,
@@ -86,6 +87,13 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
         table.update(rowId(session), { listenedSec: inDoubtSec })
         if (openId === rowId(session)) openId = rowId(rest)
       }
+    },
+
+    /** Under its old id, so that what the backup holds of it is not counted twice. */
+    sendAgain(receipt: Receipt) {
+      const startedAtMs = Math.round(receipt.updatedAtMs - receipt.listenedSec * 1000)
+      const remade = { ...receipt, startedAtMs, inDoubtSec: null, unsent: true }
+      table.set(rowId(remade), { ...(table.get(rowId(remade)) ?? remade), unsent: true })
     },
 
     discardUnsent(ref: PlayableRef) {

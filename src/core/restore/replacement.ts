@@ -1,5 +1,6 @@
 import { keyOf } from '../model/refs'
 import type { UsedItem } from './used-items'
+import { carryOverEmptyPlaylists } from './empty-playlists'
 import type { RestoreServices } from './services'
 import { singleRowId, type Move, type RestoreTables } from './tables'
 
@@ -18,11 +19,13 @@ export function agreedPreviousId(
 
 /** The previous account goes once it holds nothing. Until then its items are looked for as the library changes. */
 export async function concludeReplacement(
-  { accounts, downloads }: RestoreServices,
-  { moves, replacements }: RestoreTables,
+  services: RestoreServices,
+  tables: RestoreTables,
   { accountId, previousId }: { accountId: string; previousId: string },
   previousUsedItems: UsedItem[],
 ) {
+  const { accounts, downloads } = services
+  const { moves, replacements } = tables
   const rowId = singleRowId(accountId)
   const row = replacements.get(rowId)
   const stateOf = ({ ref }: UsedItem) => moves.get(keyOf(ref))?.state
@@ -32,6 +35,7 @@ export async function concludeReplacement(
   const isOpen = ({ to, state }: Move) =>
     to.accountId === accountId && (state === 'proposed' || state === 'accepted')
   if (!row || moves.all().some(isOpen)) return
+  if (row.state === 'accepted') carryOverEmptyPlaylists(services, tables, { accountId, previousId })
   if (left.length > 0) {
     const state = row.state === 'accepted' ? 'partly-done' : row.state
     return replacements.update(rowId, { state, unmatchedCount: left.length })

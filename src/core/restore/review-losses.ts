@@ -3,6 +3,7 @@ import { isOutage } from '../api/errors'
 import { fetchRecentSessions } from '../api/session-history'
 import type { Foundation } from '../foundation'
 import type { Loss } from '../model/loss'
+import { keyOf } from '../model/refs'
 import { setAsideDeletedEntries } from './displaced-entries'
 import { checkReceipts, judgeLosses, wasRestored, type Evidence } from './judge-losses'
 import type { SyncServices } from './services'
@@ -63,6 +64,13 @@ export function createLossReview(
       tables.restores.set(restoreId, { atMs: connection.serverNowMs(), isReviewed: true })
   }
 
+  /** Only beside a place that goes back: a session alone would give a book that was reset a record again. */
+  function resendListeningTime(putBack: Loss[], evidence: Evidence) {
+    const keys = new Set(putBack.flatMap((loss) => (loss.kind === 'place' ? keyOf(loss.ref) : [])))
+    for (const receipt of checkReceipts(evidence).lost)
+      if (keys.has(keyOf(receipt))) receipts.sendAgain(receipt)
+  }
+
   function settle(evidence: Evidence) {
     const isRestored = wasRestored(unasked(), evidence)
     const judged = isRestored ? losses.of(accountId) : unasked()
@@ -70,6 +78,7 @@ export function createLossReview(
     const judgedAs = (verdict: string) => judged.filter((loss) => verdictOf(loss) === verdict)
     base.store.transaction(() => {
       losses.settle(judgedAs('put-back'), 'put-back')
+      resendListeningTime(judgedAs('put-back'), evidence)
       losses.settle(judgedAs('accept'), 'accept')
       losses.markAsked(judgedAs('ask'))
       rememberRestore(judged, evidence, isRestored)
