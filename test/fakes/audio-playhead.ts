@@ -26,6 +26,7 @@ export class Playhead {
   index = 0
   offsetSec = 0
   isWanted = false
+  skipsSilence = false
   private lengthSec = Infinity
   private bufferedToSec = 0
   private request: object | null = null
@@ -82,6 +83,7 @@ export class Playhead {
       const stepSec = Math.min(bySec - soundedSec, Math.min(this.bufferedToSec, endSec) - offsetSec)
       if (stepSec > 0) this.sound(stepSec)
       soundedSec += Math.max(stepSec, 0)
+      if (stepSec > 0 && this.skipsSilence) this.leapSilence(endSec)
       if (this.offsetSec < endSec - 1e-6) break
       this.offsetSec = endSec
       this.listeners.onSourceEnded(this.index, endSec)
@@ -123,6 +125,16 @@ export class Playhead {
     if (last?.source === source && last.toSec === offsetSec) last.toSec += stepSec
     else this.heard.push({ source, index, fromSec: offsetSec, toSec: offsetSec + stepSec })
     this.offsetSec += stepSec
+  }
+
+  private leapSilence(endSec: number) {
+    const { offsetSec } = this
+    const silence = this.traits
+      .silences(this.source)
+      .find(([from, to]) => from <= offsetSec && offsetSec < to)
+    if (!silence) return
+    this.sound(Math.min(silence[1], endSec) - offsetSec)
+    this.bufferedToSec = Math.max(this.bufferedToSec, this.offsetSec + 1)
   }
 
   private receive(opened: OpenedSource, aheadSec: number) {

@@ -1,5 +1,6 @@
 import { createEmitter } from '../../src/core/async/emitter'
 import type { Audio, AudioEvent, NowPlaying, RemoteCommand } from '../../src/core/ports'
+import { NO_EFFECTS } from '../../src/core/ports/audio'
 import { type HeardSpan, Playhead } from './audio-playhead'
 import type { SourceAccess } from './audio-sources'
 import { defaultTraits } from './audio-traits'
@@ -23,6 +24,7 @@ export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
   let cue = 0
   let rate = 1
   let volume = 1
+  let effects = NO_EFFECTS
   let nowPlaying: NowPlaying | null = null
   let caughtUpAtMs = 0
   let playedSec = 0
@@ -73,6 +75,11 @@ export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
       rate = value
     },
     setVolume: (value) => void (volume = value),
+    setEffects(value) {
+      catchUp()
+      effects = value
+      head.skipsSilence = value.shortSilences
+    },
     setNowPlaying: (value) => void (nowPlaying = value),
     unload: () =>
       change(() => {
@@ -93,7 +100,7 @@ export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
       const { sources, source, index, offsetSec } = head
       const positionSec = sources.slice(0, index).reduce((sum, each) => sum + each.durationSec, 0) + offsetSec
       const phase = head.phase()
-      return { phase, positionSec, index, offsetSec, source, rate, volume, nowPlaying, playedSec }
+      return { phase, positionSec, index, offsetSec, source, rate, volume, effects, nowPlaying, playedSec }
     },
     /** All that has sounded, in order. The last span grows while it goes on. */
     heard(): readonly HeardSpan[] {

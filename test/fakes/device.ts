@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { atom } from 'nanostores'
+import { createEmitter } from '@/core/async/emitter'
 import { createCore } from '@/core/create-core'
 import { createFakeAudio } from './audio'
 import { createManualClock, type Time } from './clock'
@@ -36,6 +37,7 @@ export async function createDevice(
   socketsOver?: (fetch: (request: Request) => Promise<Response>) => OpenSocket,
 ) {
   const disk = createDisk()
+  const motion = createEmitter<number>()
   let connectionType = 'unmetered'
   let networkId = 'home'
 
@@ -65,6 +67,7 @@ export async function createDevice(
         connection: atom(connectionType),
         networkId: atom(networkId),
         inForeground: atom(true),
+        watchMotion: platform === 'desktop' ? undefined : motion.listen,
         newId: randomUUID,
       },
       signInBrowser: createFakeSignInBrowser(),
@@ -81,6 +84,8 @@ export async function createDevice(
   const device = {
     ...(await launch()),
     disk,
+    /** One reading of the accelerometer, in g. */
+    feel: motion.emit,
     /** Kills the process, if it still runs, and starts another on the same disk. */
     async restart() {
       device.kill()

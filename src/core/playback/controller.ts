@@ -3,7 +3,8 @@ import type { Foundation } from '../foundation'
 import { keyOf, type PlayableRef } from '../model/refs'
 import { createEmitter, type Emitter } from '../async/emitter'
 import { createEffectRunner, type PlaybackParts } from './effect-runner'
-import type { Facts, Notice, PlaybackEvent } from './events'
+import { skipsOf } from './episode-skips'
+import type { Effect, Facts, Notice, PlaybackEvent } from './events'
 import { reduce } from './reduce'
 import { IDLE, type PlaybackState, type PlayRequest } from './state'
 
@@ -16,6 +17,15 @@ export interface Controller {
   play(request: PlayRequest): Promise<void>
   until(holds: (state: PlaybackState) => boolean): Promise<PlaybackState>
 }
+
+/** Which events a controller follows, and which effects it may have. */
+export interface Role {
+  initial: PlaybackState
+  takes(event: PlaybackEvent): boolean
+  runs(effect: Effect): boolean
+}
+
+const LISTENING: Role = { initial: IDLE, takes: () => true, runs: () => true }
 
 function subjectOf(event: PlaybackEvent, { item }: PlaybackState): PlayableRef | undefined {
   return 'found' in event ? event.found.playable.ref : item?.stated.ref
@@ -36,14 +46,16 @@ function factsAbout(
     hasNetwork: ports.device.connection.get() !== 'none',
     inForeground: ports.device.inForeground.get(),
     settings: settings.values.get(),
+    skips: skipsOf(parts.shows, ref),
+    shortensSilences: Boolean(ref && ports.audio.setEffects && parts.soundChoices.of(ref).shortSilences),
     platform: ports.device.platform,
     canDecode: ports.audio.canDecode,
   }
 }
 
 /** The only owner of playback's state: it feeds events to the reducer, and has the effects carried out. */
-export function createController(base: Foundation, parts: PlaybackParts): Controller {
-  const state = atom(IDLE)
+export function createController(base: Foundation, parts: PlaybackParts, role = LISTENING): Controller {
+  const state = atom(role.initial)
   const notices = createEmitter<Notice>()
   const run = createEffectRunner(base, parts, dispatch)
   const waiting: PlaybackEvent[] = []
@@ -51,13 +63,13 @@ export function createController(base: Foundation, parts: PlaybackParts): Contro
 
   function take(event: PlaybackEvent) {
     const [next, effects] = reduce(state.get(), event, factsAbout(base, parts, subjectOf(event, state.get())))
-    for (const effect of effects) if (effect.type !== 'notify') run(effect)
+    for (const effect of effects) if (effect.type !== 'notify' && role.runs(effect)) run(effect)
     state.set(next)
     for (const effect of effects) if (effect.type === 'notify') notices.emit(effect.notice)
   }
 
   function dispatch(event: PlaybackEvent) {
-    waiting.push(event)
+    if (role.takes(event)) waiting.push(event)
     if (isReducing) return
     isReducing = true
     try {

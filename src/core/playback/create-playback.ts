@@ -5,11 +5,14 @@ import { isMarkedFinished } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
 import { createController } from './controller'
 import { createPlayer } from './create-player'
+import { createDriftSearch } from './drift/create-drift-search'
 import { describeItem } from './effect-runner'
 import { describeToLockScreen, obey } from './lock-screen'
 import { openSavedPlayback } from './saved-playback'
 import type { PlaybackServices } from './services'
 import { createSleepTimer } from './sleep/create-sleep-timer'
+import { createSound } from './sound/create-sound'
+import { openSoundChoices } from './sound/sound-choices'
 import { holds, isPlayIntended } from './state'
 import { createMoveOn } from './up-next/move-on'
 import { createQueue } from './up-next/queue'
@@ -20,12 +23,19 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
   const { audio } = base.ports
   const saved = openSavedPlayback(base)
   const queue = createQueue(base.store, services)
-  const parts = { ...services, saved, upNext: queue }
+  const parts = { ...services, saved, upNext: queue, soundChoices: openSoundChoices(base.store) }
   const controller = createController(base, parts)
   const { state, dispatch } = controller
   const player = createPlayer(base, parts, controller)
-  const { sleep, volumeShare, stopsAtEnd } = createSleepTimer(base, parts, controller)
+  const { sleep, wayBack, volumeShare, ...timer } = createSleepTimer(base, parts, controller)
+  const sound = createSound(base, parts.soundChoices, controller)
+  const drift = createDriftSearch(base, parts, { controller, wayBack, releaseEngine })
   const { moveOn, passedOver } = createMoveOn(base, parts, controller)
+
+  function releaseEngine() {
+    audio.unload()
+    forgetLockScreen()
+  }
 
   function restoreLastItem(accountId: string | null) {
     const last = accountId === null || state.get().item ? undefined : saved.lastItemOf(accountId)
@@ -42,11 +52,13 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
 
   async function afterEnd(ended: PlayableRef) {
     try {
-      if (!stopsAtEnd()) await moveOn(ended)
+      if (!timer.stopsAtEnd()) await moveOn(ended)
     } catch (error) {
       base.log.note('player', 'could not move on', error)
     }
-    if (!isPlayIntended(state.get().item)) audio.pause()
+    if (isPlayIntended(state.get().item)) return
+    audio.pause()
+    timer.ranOutOfAudio()
   }
 
   /** For an item that has a new id. Its progress must have been moved already. */
@@ -54,6 +66,7 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
     const { item } = state.get()
     const last = saved.lastItemOf(from.accountId)
     saved.copySpeed(from, to.ref)
+    parts.soundChoices.copy(from, to.ref)
     queue.replace(from, to.ref)
     if (last && keyOf(last.ref) === keyOf(from)) {
       saved.forgetLastItem(from.accountId)
@@ -73,14 +86,14 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
     accounts.setListening(isListening),
   )
   audio.listen((event) => {
-    if (event.type === 'command') obey(event.command, player, controller)
+    if (event.type === 'command') obey(timer.interpret(event.command), player, controller)
     else dispatch({ type: 'engine-reported', report: event })
   })
   controller.notices.listen((notice) => notice.type === 'ended' && void afterEnd(notice.ref))
-  describeToLockScreen(base, services, player)
+  const forgetLockScreen = describeToLockScreen(base, services, player)
   accounts.beforeLeaving(leave)
   accounts.beforeRemoving(leave)
   accounts.activeId.subscribe(restoreLastItem)
 
-  return { player, upNext: { ...queue, passedOver }, sleep, carryOver }
+  return { player, upNext: { ...queue, passedOver }, sleep, drift, sound, carryOver }
 }

@@ -5,6 +5,7 @@ import { createItemRunner, type ItemRunner } from './item-runner'
 import type { SavedPlayback } from './saved-playback'
 import type { PlaybackServices } from './services'
 import type { Snapshot } from './snapshot'
+import type { SoundChoices } from './sound/sound-choices'
 import { playbackFailureOf } from './sources/failures'
 import { findPlayable } from './sources/find-playable'
 import { versionsOf } from './sources/watch-versions'
@@ -14,6 +15,7 @@ import type { UpNext } from './up-next/queue'
 export interface PlaybackParts extends PlaybackServices {
   saved: SavedPlayback
   upNext: UpNext
+  soundChoices: SoundChoices
 }
 
 export function describeItem(parts: PlaybackParts, known: Playable): FoundItem {

@@ -4,6 +4,7 @@ import type { PlayableRef } from '../model/refs'
 import type { AudioEvent, AudioPlace, AudioSource, Device } from '../ports'
 import type { SettingValues } from '../settings/settings'
 import type { PlaybackFailure } from './contract'
+import type { Skips } from './episode-skips'
 import type { FileMemory } from './file-memory'
 import type { Snapshot } from './snapshot'
 import type { Delivery, PlayRequest, SourcePlan, Versions } from './state'
@@ -23,6 +24,8 @@ export type JumpTarget =
 export type PlaybackEvent =
   | { type: 'play-requested'; request: PlayRequest }
   | { type: 'pause-requested'; atSec?: number }
+  /** The engine is about to play samples, so it no longer holds the loaded item. */
+  | { type: 'engine-lent' }
   | { type: 'jump-requested'; target: JumpTarget }
   | { type: 'undo-requested' | 'undo-expired' | 'question-dismissed' | 'opening-cancelled' | 'closed' }
   | { type: 'speed-changed'; speed: number }
@@ -51,6 +54,8 @@ export interface Facts {
   hasNetwork: boolean
   inForeground: boolean
   settings: SettingValues
+  skips: Skips
+  shortensSilences: boolean
   platform: Device['platform']
   canDecode(mimeType: string, codec: string | null): boolean
 }
@@ -58,6 +63,7 @@ export interface Facts {
 /** What the sleep timer and Up Next follow. */
 export type Notice =
   | { type: 'heard'; listenedSec: number }
+  | { type: 'silence-skipped'; ref: PlayableRef; savedSec: number }
   /** The position or the timeline changed other than by playing. */
   | { type: 'placed' }
   | { type: 'loaded'; snapshot: Snapshot; byQueue: boolean }

@@ -12,6 +12,7 @@ export function obey(command: RemoteCommand, player: Player, controller: Control
     case 'play':
       return ref && void controller.play({ ref, by: 'remote' })
     case 'pause':
+    case 'disconnect':
       return player.pause()
     case 'skip-back':
       return player.skipBack()
@@ -56,4 +57,7 @@ export function describeToLockScreen(base: Foundation, services: PlaybackService
   player.state.listen(describe)
   base.settings.values.listen(describe)
   player.positionSec.listen(() => chapterTitleNow() !== chapterTitle && describe())
+
+  /** Call when the engine has let go of the lock screen. */
+  return () => void (described = '')
 }

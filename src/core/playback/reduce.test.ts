@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import type { Playable } from '../model/item'
 import type { AudioPhase } from '../ports'
+import { NO_SKIPS } from './episode-skips'
 import type { Effect, Facts, PlaybackEvent } from './events'
 import { NO_MEMORY } from './file-memory'
 import { reduce } from './reduce'
@@ -41,7 +42,12 @@ function replay(savedSec: number, events: PlaybackEvent[]) {
   const world = { row, serverNowMs: 0, queueIndex: -1, isOnline: true, hasNetwork: true, settings: {} }
   const effects: Effect[] = []
   const state = events.reduce((before, event, second) => {
-    const facts = { ...world, nowMs: second * 1000, canDecode: () => true } as unknown as Facts
+    const facts = {
+      ...world,
+      skips: NO_SKIPS,
+      nowMs: second * 1000,
+      canDecode: () => true,
+    } as unknown as Facts
     const [next, more] = reduce(before, event, facts)
     effects.push(...more)
     return frozen(next)

@@ -2,7 +2,7 @@ import type { Effect, Facts, PlaybackEvent } from './events'
 import { holds, type PlaybackState } from './state'
 import type { Draft, ItemDraft } from './transitions/draft'
 import { engineReported } from './transitions/engine-reports'
-import { pause } from './transitions/intent'
+import { lendEngine, pause } from './transitions/intent'
 import { itemConfirmed, itemDescribed, progressChanged } from './transitions/item-changes'
 import { jumpRequested, withdrawUndo } from './transitions/jumps'
 import { networkChanged, sourcesOpened } from './transitions/load-sources'
@@ -64,6 +64,8 @@ function applyToItem(draft: ItemDraft, event: PlaybackEvent) {
   switch (event.type) {
     case 'pause-requested':
       return pause(draft, event.atSec)
+    case 'engine-lent':
+      return lendEngine(draft)
     case 'jump-requested':
       return jumpRequested(draft, event.target)
     case 'speed-changed':

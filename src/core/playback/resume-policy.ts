@@ -9,6 +9,7 @@ import {
   toSavedSec,
   type Timelines,
 } from './engine/timeline'
+import { contentStartSec } from './episode-skips'
 import type { Facts } from './events'
 import { hasLostAudio, placeFor, type FileMemory, type FilePlace } from './file-memory'
 import type { LoadedItem, PlayRequest, Versions } from './state'
@@ -42,14 +43,15 @@ export const isPastEnd = (item: LoadedItem, positionSec = item.positionSec) =>
   positionSec > item.real.durationSec + SAME_LENGTH_SEC
 
 /** Where Play starts. A rewind stays inside the chapter, and spares a place that the listener has yet to hear. */
-export function resumeSec(item: LoadedItem, { row, settings, serverNowMs }: Facts): number {
-  if (!row || isMarkedFinished(row)) return 0
+export function resumeSec(item: LoadedItem, { row, settings, serverNowMs, skips }: Facts): number {
+  const startSec = contentStartSec(item, skips)
   const fromSec = restingSec(item)
+  if (!row || isMarkedFinished(row) || (fromSec === 0 && !item.isPlaceChosen)) return startSec
   const isExact = overtakingConflict(row) || showsAsFinished(row) || isPastEnd(item, fromSec)
   if (isExact || !settings.smartRewind) return fromSec
   const bySec = REWINDS.find(({ afterMs }) => serverNowMs - row.updatedAtMs >= afterMs)?.bySec ?? 0
   const chapterStartSec = Math.min(chapterAt(item.real.chapters, fromSec)?.startSec ?? 0, fromSec)
-  return Math.max(fromSec - bySec, chapterStartSec)
+  return Math.max(fromSec - bySec, chapterStartSec, fromSec < startSec ? 0 : startSec)
 }
 
 /** What to do about another device's newer place. With no place of our own there is nothing to choose. */

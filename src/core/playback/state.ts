@@ -17,7 +17,9 @@ export interface PlayRequest {
 /** The only record of whether sound is wanted. */
 type Intent =
   /** `beforeJump` is set when Play was pressed on a place, such as a chapter or a bookmark. */
-  { kind: 'play'; by: PlayRequest['by']; beforeJump?: Snapshot } | { kind: 'paused' } | { kind: 'failed' }
+  | { kind: 'play'; by: PlayRequest['by']; beforeJump?: Snapshot; closingSkippedAtSec?: number }
+  | { kind: 'paused' }
+  | { kind: 'failed' }
 
 export type Delivery = 'local' | 'direct' | 'transcode'
 

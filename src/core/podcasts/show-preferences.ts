@@ -4,12 +4,17 @@ import { itemKeyOf, type ItemRef } from '../model/refs'
 import type { Rows } from '../store/table'
 import type { UserStore } from '../store/user-store'
 
+const skipSchema = v.optional(v.pipe(v.number(), v.minValue(0)), 0)
+
 const preferenceSchema = v.object({
   accountId: v.string(),
   itemId: v.string(),
   order: v.optional(v.picklist(['newest', 'oldest']), 'newest'),
   /** How many of the newest episodes to keep downloaded; 0 for none. */
   autoDownloadCount: v.optional(v.number(), 0),
+  /** How much of each episode's opening and closing is not played. */
+  skipStartSec: skipSchema,
+  skipEndSec: skipSchema,
 })
 
 export type ShowPreference = v.InferOutput<typeof preferenceSchema>

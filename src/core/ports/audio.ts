@@ -26,10 +26,23 @@ export interface NowPlaying {
   skipForwardSec: number
 }
 
+export interface SoundEffects {
+  /** Makes quiet speech louder, without clipping. */
+  voiceBoost: boolean
+  /** The engine's clock then leaps or runs ahead in a pause, but only once it has sounded at the asked place. */
+  shortSilences: boolean
+}
+
+export const NO_EFFECTS: SoundEffects = { voiceBoost: false, shortSilences: false }
+/** A longer leap of the engine's clock is taken for a fault. */
+export const LONGEST_SKIPPED_SILENCE_SEC = 30
+
 export type AudioPhase = 'waiting' | 'playing' | 'paused' | 'ended'
 
 export type RemoteCommand =
   | { name: 'play' | 'pause' | 'skip-back' | 'skip-forward' | 'previous' | 'next' }
+  /** The headphones have gone, which unlike `pause` is no press of a button. */
+  | { name: 'disconnect' }
   | { name: 'seek'; to: AudioPlace }
 
 /** `seek`: the engine cannot reach the asked place in this source, and has fallen silent. */
@@ -66,6 +79,8 @@ export interface Audio {
   /** Rate and volume outlast a load. */
   setRate(rate: number): void
   setVolume(volume: number): void
+  /** They outlast a load too. Absent where the platform has none. */
+  setEffects?(effects: SoundEffects): void
   setNowPlaying(nowPlaying: NowPlaying): void
   /** Lets go of the files and the lock screen. */
   unload(): void

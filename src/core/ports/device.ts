@@ -1,4 +1,5 @@
 import type { ReadableAtom } from 'nanostores'
+import type { Unsubscribe } from '../async/emitter'
 
 export interface Clock {
   nowMs(): number
@@ -19,6 +20,8 @@ export interface Device {
   /** Tells one network from another as well as the system allows, by the device's own address on it. */
   networkId: ReadableAtom<string>
   inForeground: ReadableAtom<boolean>
+  /** The force on the device in g, five times a second or more, also when locked. Absent without a sensor. */
+  watchMotion?(listener: (forceG: number) => void): Unsubscribe
   /** A random UUID from a secure source. */
   newId(): string
 }

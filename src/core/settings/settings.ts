@@ -35,6 +35,8 @@ const settingsSchema = v.object({
   nightlyFromMinute: v.optional(minuteOfDay, 22 * 60),
   nightlyUntilMinute: v.optional(minuteOfDay, 6 * 60),
   nightlySleepMinutes: v.optional(v.pipe(v.number(), v.minValue(1)), 30),
+  /** The last length that was typed for the sleep timer. */
+  typedSleepMinutes: v.optional(v.nullable(v.number()), null),
   autoDownloadCurrent: flag(false),
   autoDownloadNextInSeries: flag(false),
   autoDownloadLimitBytes: v.optional(v.pipe(v.number(), v.minValue(0)), 5e9),

@@ -10,6 +10,7 @@ import {
 import { atom } from 'nanostores'
 import { AppState, Platform } from 'react-native'
 import type { ConnectionType, Device } from '@/core/ports'
+import { watchMotion } from './motion'
 
 // Whether the internet can be reached says nothing about a server at home, so only the kind of link counts.
 function connectionOf({ type }: NetworkState): ConnectionType {
@@ -46,6 +47,7 @@ export async function createDevice(): Promise<Device> {
     connection,
     networkId,
     inForeground,
+    watchMotion,
     newId: randomUUID,
   }
 }

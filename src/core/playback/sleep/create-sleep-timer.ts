@@ -2,66 +2,86 @@ import { atom, computed } from 'nanostores'
 import type { Foundation } from '../../foundation'
 import type { Controller } from '../controller'
 import type { PlaybackParts } from '../effect-runner'
-import { toSavedSec } from '../engine/timeline'
+import { skipsOf } from '../episode-skips'
 import type { Notice } from '../events'
 import { isPlayIntended, type LoadedItem } from '../state'
 import { SLEEP_EXTENSION_MIN, type SleepTimer } from './contract'
-import { chapterGoal, endsWithItem, goalAfterMove, leftSec, type Goal } from './goal'
+import { chapterGoal, endsWithItem, leftSec, type Goal } from './goal'
 import { nightLeftMin } from './nightly'
-import { createWayBack, type SleepPlace } from './way-back'
+import { afterCommands, afterHearing, afterNotice, awakeAt } from './running-timer'
+import type { RunningTimer, SleepLength } from './running-timer'
+import { watchForWakefulness } from './still-awake'
+import { createWayBack } from './way-back'
 
 const FADE_SEC = 10
 // Statuses come twice a second, so the last stretch is timed, where timers run.
 const LAST_STRETCH_SEC = 0.6
-
-function placeOf(item: LoadedItem): SleepPlace {
-  const { ref, title } = item.stated
-  return { ref, title, positionSec: toSavedSec(item, item.positionSec), sleptThrough: [] }
-}
+const RUNS_AGAIN_WITHIN_MS = 5 * 60_000
 
 /** Driven by what is heard, so it needs no timer and is right at any speed. */
 export function createSleepTimer(base: Foundation, parts: PlaybackParts, controller: Controller) {
-  const running = atom<{ goal: Goal; setAt: SleepPlace } | null>(null)
+  const { clock, device } = base.ports
+  const running = atom<RunningTimer | null>(null)
   const wayBack = createWayBack(base.store, parts, controller)
+  const leftOf = ({ goal }: RunningTimer, item: LoadedItem) =>
+    leftSec(goal, item, skipsOf(parts.shows, item.stated.ref))
   const timeLeftSec = computed([running, controller.state], (timer, { item }) =>
-    timer && item ? Math.max(leftSec(timer.goal, item), 0) : null,
+    timer && item ? Math.max(leftOf(timer, item), 0) : null,
   )
+  const volumeShare = computed(timeLeftSec, (sec) => Math.min((sec ?? Infinity) / FADE_SEC, 1))
   let nightlyRestsUntilMs = 0
+  /** By the wall clock, since the other one stands still while a phone sleeps. */
+  let stopped: { atMs: number; length: SleepLength } | null = null
 
   const loadedItem = () => controller.state.get().item
-  const nightLeftMs = () => nightLeftMin(base.settings.values.get(), base.ports.clock.nowMs()) * 60_000
+  const nightLeftMs = () => nightLeftMin(base.settings.values.get(), clock.nowMs()) * 60_000
 
-  function start(goalFor: (item: LoadedItem) => Goal) {
-    const item = loadedItem()
-    if (item) running.set({ goal: goalFor(item), setAt: placeOf(item) })
+  function start(length: SleepLength, ownGoal?: Goal) {
+    const { item, commands } = controller.state.get()
+    if (!item) return
+    const goal: Goal =
+      ownGoal ??
+      (length === 'chapter'
+        ? chapterGoal(item, item.positionSec)
+        : { mode: 'minutes', leftSec: length.minutes * 60 })
+    stopped = null
+    running.set({ length, goal, setAt: awakeAt(item), commands })
   }
 
-  function startMinutes(minutes: number) {
-    if (minutes > 0 && Number.isFinite(minutes)) start(() => ({ mode: 'minutes', leftSec: minutes * 60 }))
+  // Whoever extends it is still awake, so this becomes the place to go back to.
+  function extend() {
+    const [timer, item] = [running.get(), loadedItem()]
+    if (!timer || !item) return
+    const { length, goal } = timer
+    if (goal.mode === 'chapter' && !endsWithItem(goal))
+      start(length, { ...goal, endSec: chapterGoal(item, goal.endSec).endSec })
+    else start(length, { mode: 'minutes', leftSec: (timeLeftSec.get() ?? 0) + SLEEP_EXTENSION_MIN * 60 })
   }
 
-  function expire({ goal, setAt }: { goal: Goal; setAt: SleepPlace }) {
+  function runAgain() {
+    const length = (running.get() ?? stopped)?.length
+    if (length === 'chapter' && running.get()) extend()
+    else if (length) start(length)
+  }
+
+  function expire({ length, goal, setAt }: RunningTimer, ranOutOfAudio = false) {
     controller.dispatch({ type: 'pause-requested', atSec: goal.mode === 'chapter' ? goal.endSec : undefined })
     running.set(null)
-    wayBack.keep(setAt)
+    stopped = { atMs: clock.nowMs(), length }
+    wayBack.keep({ ...setAt, ranOutOfAudio })
   }
 
   function heard(item: LoadedItem, listenedSec: number) {
     const before = running.get()
     wayBack.heard(listenedSec)
     if (!before) {
-      const isDue =
-        isPlayIntended(item) && nightLeftMs() > 0 && base.ports.clock.nowMs() >= nightlyRestsUntilMs
-      return isDue && startMinutes(base.settings.values.get().nightlySleepMinutes)
+      const isDue = isPlayIntended(item) && nightLeftMs() > 0 && clock.nowMs() >= nightlyRestsUntilMs
+      return isDue && start({ minutes: base.settings.values.get().nightlySleepMinutes })
     }
-    const goal =
-      before.goal.mode === 'minutes'
-        ? { ...before.goal, leftSec: before.goal.leftSec - listenedSec }
-        : before.goal
-    const timer = { ...before, goal }
-    const left = leftSec(goal, item)
+    const timer = afterHearing(afterCommands(before, controller.state.get().commands), item, listenedSec)
+    const left = leftOf(timer, item)
     running.set(timer)
-    if (endsWithItem(goal) || left >= LAST_STRETCH_SEC) return
+    if (endsWithItem(timer.goal) || left >= LAST_STRETCH_SEC) return
     if (left <= 0) return expire(timer)
     base.scheduler.after(
       left * 1000,
@@ -70,19 +90,9 @@ export function createSleepTimer(base: Foundation, parts: PlaybackParts, control
   }
 
   function follow(notice: Notice) {
-    const item = loadedItem()
-    const timer = running.get()
-    if (item && notice.type === 'heard') return heard(item, notice.listenedSec)
-    if (!item || !timer) return
-    if (notice.type === 'placed') running.set({ ...timer, goal: goalAfterMove(timer.goal, item) })
-    if (notice.type !== 'loaded') return
-    // Whoever starts another item by hand is awake.
-    const sleptThrough = [...timer.setAt.sleptThrough, notice.snapshot]
-    const setAt = notice.byQueue ? { ...timer.setAt, sleptThrough } : placeOf(item)
-    running.set({
-      setAt,
-      goal: timer.goal.mode === 'chapter' ? chapterGoal(item, item.positionSec) : timer.goal,
-    })
+    const [timer, item] = [running.get(), loadedItem()]
+    if (item && notice.type === 'heard') heard(item, notice.listenedSec)
+    else if (item && timer) running.set(afterNotice(timer, item, notice))
   }
 
   controller.notices.listen(follow)
@@ -91,33 +101,38 @@ export function createSleepTimer(base: Foundation, parts: PlaybackParts, control
   const sleep: SleepTimer = {
     mode: computed(running, (timer) => timer?.goal.mode ?? 'off'),
     remainingSec: computed(timeLeftSec, (sec) => Math.ceil(sec ?? 0)),
+    feelsShakes: device.watchMotion !== undefined,
     wayBack: wayBack.offer,
-    startMinutes,
-    startUntilChapterEnd: () => start((item) => chapterGoal(item, item.positionSec)),
-    // Whoever extends it is still awake, so this becomes the place to go back to.
-    extend() {
-      const goal = running.get()?.goal
-      if (!goal) return
-      if (goal.mode === 'chapter' && !endsWithItem(goal))
-        start((item) => ({ ...goal, endSec: chapterGoal(item, goal.endSec).endSec }))
-      else startMinutes((timeLeftSec.get() ?? 0) / 60 + SLEEP_EXTENSION_MIN)
-    },
+    startMinutes: (minutes) => void (minutes > 0 && Number.isFinite(minutes) && start({ minutes })),
+    startUntilChapterEnd: () => start('chapter'),
+    extend,
     cancel() {
-      nightlyRestsUntilMs = base.ports.clock.nowMs() + nightLeftMs()
+      nightlyRestsUntilMs = clock.nowMs() + nightLeftMs()
       running.set(null)
     },
-    goBack: wayBack.take,
+    goBack: () => wayBack.take(),
     dismissWayBack: wayBack.dismiss,
   }
 
   return {
     sleep,
-    volumeShare: computed(timeLeftSec, (sec) => Math.min((sec ?? Infinity) / FADE_SEC, 1)),
+    wayBack,
+    volumeShare,
+    interpret: watchForWakefulness(base.ports, controller, {
+      isFading: computed(volumeShare, (share) => share < 1),
+      hasJustStopped: () => stopped !== null && clock.nowMs() - stopped.atMs < RUNS_AGAIN_WITHIN_MS,
+      runAgain,
+    }),
     /** Call at an item's end. True when the timer ends there too, so that nothing follows. */
     stopsAtEnd(): boolean {
       const timer = running.get()
       if (timer?.goal.mode === 'chapter') expire(timer)
       return timer?.goal.mode === 'chapter'
+    },
+    /** Call when nothing has followed an item's end. */
+    ranOutOfAudio() {
+      const timer = running.get()
+      if (timer?.commands === controller.state.get().commands) expire(timer, true)
     },
   }
 }

@@ -1,11 +1,14 @@
 import { chapterSpanAt, type Span } from '../../model/chapters'
+import { contentEndSec, type Skips } from '../episode-skips'
 import type { LoadedItem } from '../state'
 
 export type Goal = { mode: 'minutes'; leftSec: number } | ({ mode: 'chapter'; itemEndSec: number } & Span)
 
 /** Real time, at the present speed. */
-export function leftSec(goal: Goal, { positionSec, speed }: LoadedItem): number {
-  return goal.mode === 'minutes' ? goal.leftSec : (goal.endSec - positionSec) / speed
+export function leftSec(goal: Goal, item: LoadedItem, skips: Skips): number {
+  if (goal.mode === 'minutes') return goal.leftSec
+  const endSec = endsWithItem(goal) ? contentEndSec(item, skips, item.positionSec) : goal.endSec
+  return (endSec - item.positionSec) / item.speed
 }
 
 export function chapterGoal({ real }: LoadedItem, positionSec: number): Goal & Span {

@@ -7,6 +7,8 @@ import type { Controller } from '../controller'
 import { restoreSnapshots, type PlaybackParts } from '../effect-runner'
 import { snapshotSchema } from '../snapshot'
 import { holds } from '../state'
+import type { NamedPlace } from './contract'
+import { stretchSchema } from './stretch'
 
 const placeSchema = v.object({
   ref: v.object(refFields),
@@ -14,28 +16,30 @@ const placeSchema = v.object({
   title: v.optional(v.string()),
   /** The items that Up Next has started since, as they were before. */
   sleptThrough: v.optional(v.array(snapshotSchema), () => []),
+  stretch: v.optional(stretchSchema, () => []),
+  ranOutOfAudio: v.optional(v.boolean(), false),
 })
 export type SleepPlace = v.InferOutput<typeof placeSchema>
+export type WayBack = ReturnType<typeof createWayBack>
 
 // Long enough to notice that none of this sounds familiar.
 const OFFERED_FOR_SEC = 120
 
-/** The offer to return to where the timer was set. It belongs to the item that was playing when it stopped. */
+/** The offer to return to where the timer was set. It is not made while another item is in the player. */
 export function createWayBack(store: UserStore, parts: PlaybackParts, controller: Controller) {
   const rows = store.table('sleep', v.object({ stoppedKey: v.string(), place: placeSchema }))
   const allRows = atom(rows.all())
   const loadedRef = computed(controller.state, ({ item }) => item?.stated.ref)
-  const idOf = (accountId: string) => `${accountId}/way-back`
-  const offer = computed([loadedRef, allRows], (ref) => {
-    const row = ref && rows.get(idOf(ref.accountId))
-    return ref && row?.stoppedKey === keyOf(ref) ? row.place : null
+  const rowId = computed(
+    [loadedRef, parts.accounts.activeId],
+    (ref, activeId) => `${ref?.accountId ?? activeId}/way-back`,
+  )
+  const offer = computed([loadedRef, rowId, allRows], (ref, id) => {
+    const row = rows.get(id)
+    return row && (!ref || row.stoppedKey === keyOf(ref)) ? row.place : null
   })
+  const dismiss = () => rows.remove(rowId.get())
   let listenedSinceSec = 0
-
-  function dismiss() {
-    const ref = loadedRef.get()
-    if (ref) rows.remove(idOf(ref.accountId))
-  }
 
   rows.watchAll(() => allRows.set(rows.all()))
 
@@ -45,23 +49,23 @@ export function createWayBack(store: UserStore, parts: PlaybackParts, controller
     keep(place: SleepPlace) {
       const ref = loadedRef.get()
       listenedSinceSec = 0
-      if (ref) rows.set(idOf(ref.accountId), { stoppedKey: keyOf(ref), place })
+      if (ref) rows.set(rowId.get(), { stoppedKey: keyOf(ref), place })
     },
     heard(listenedSec: number) {
       listenedSinceSec += listenedSec
       if (listenedSinceSec > OFFERED_FOR_SEC) dismiss()
     },
-    async take() {
-      const place = offer.get()
-      if (!place) return
-      await controller.play({ ref: place.ref, by: 'screen', fromSec: place.positionSec })
+    /** Plays from a place that was passed that night, and puts back the items that came after it. */
+    async take(to: NamedPlace | null = offer.get()) {
+      const sleptThrough = offer.get()?.sleptThrough
+      if (!sleptThrough || !to) return
+      await controller.play({ ref: to.ref, by: 'screen', fromSec: to.positionSec })
       const { item, failure } = controller.state.get()
-      if (failure || !holds(item, place.ref)) return
+      if (failure || !holds(item, to.ref)) return
       dismiss()
+      const later = sleptThrough.slice(sleptThrough.findIndex(({ ref }) => holds(item, ref)) + 1)
       // What another device has gone on with since was not slept through.
-      const untouched = place.sleptThrough.filter(
-        ({ ref }) => !overtakingConflict(parts.progress.rows.get(keyOf(ref))),
-      )
+      const untouched = later.filter(({ ref }) => !overtakingConflict(parts.progress.rows.get(keyOf(ref))))
       restoreSnapshots(parts, untouched)
     },
   }

@@ -10,6 +10,7 @@ import { pause, resume } from './intent'
 import { needsNewRoute, reload, watchForSilence } from './load-sources'
 import { recordHeard, setPosition } from './record'
 import { recoverFrom, soundReturned } from './recovery'
+import { skipClosing } from './skip-closing'
 
 type Status = Extract<AudioEvent, { type: 'status' }>
 
@@ -72,7 +73,8 @@ function takeStatus(draft: ItemDraft, plan: SourcePlan, status: Status) {
   }
 
   const reading = { atMs: facts.nowMs, positionSec: reachedSec, isPlaying }
-  const { meter, listenedSec } = readMeter(item.meter, reading, item.speed)
+  const { meter, listenedSec, gainedSec } = readMeter(item.meter, reading, item.speed)
+  const fromSec = item.positionSec
   const isInFile = !isEnd && plan.delivery !== 'transcode'
   item.meter = meter
   if (isPlaying || listenedSec > 0) {
@@ -81,8 +83,14 @@ function takeStatus(draft: ItemDraft, plan: SourcePlan, status: Status) {
     setPosition(draft, Math.min(positionSec, item.real.durationSec))
   } else setPosition(draft, item.positionSec)
   if (listenedSec > 0) sounded(draft, plan, listenedSec)
+  if (facts.shortensSilences && gainedSec > 0)
+    draft.emit({
+      type: 'notify',
+      notice: { type: 'silence-skipped', ref: item.stated.ref, savedSec: gainedSec },
+    })
   if (isEnd) return planEnded(draft, plan)
   item.isSounding = isPlaying
+  if (isPlaying) skipClosing(draft, fromSec)
   if (status.phase === 'waiting' && needsNewRoute(draft) && !item.task) reload(draft)
 }
 

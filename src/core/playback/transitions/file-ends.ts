@@ -1,4 +1,5 @@
 import { positionAt } from '../../model/timeline'
+import { LONGEST_SKIPPED_SILENCE_SEC } from '../../ports/audio'
 import { endOfFileSec, guessLengthSec, timelinesOf } from '../engine/timeline'
 import { lengthKeyOf } from '../file-memory'
 import { planEndSec } from '../sources/delivery'
@@ -15,7 +16,11 @@ const SAME_LENGTH_SEC = 1
 /** Whether playing could have got this far since the position was last known. */
 export function isWithinReach({ item, facts }: ItemDraft, positionSec: number): boolean {
   const playedSec = ((facts.nowMs - item.positionAtMs) / 1000) * item.speed
-  return positionSec - item.positionSec <= playedSec + BELIEVED_WITHIN_SEC * Math.max(item.speed, 1)
+  // Until there has been sound from the asked place, a leap is a seek that missed.
+  const skippedSec = facts.shortensSilences && item.meter?.isPlaying ? LONGEST_SKIPPED_SILENCE_SEC : 0
+  return (
+    positionSec - item.positionSec <= playedSec + skippedSec + BELIEVED_WITHIN_SEC * Math.max(item.speed, 1)
+  )
 }
 
 function learnLength(draft: ItemDraft, key: string, length: { sec: number; isGuess: boolean }) {

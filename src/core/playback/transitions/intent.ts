@@ -31,6 +31,12 @@ export function pause(draft: ItemDraft, atSec?: number) {
   draft.emit({ type: 'record-stop' })
 }
 
+export function lendEngine(draft: ItemDraft) {
+  pause(draft)
+  draft.item.loaded = draft.item.cue = null
+  draft.emit({ type: 'close-stream' })
+}
+
 export function fail(draft: ItemDraft, cause: PlaybackFailure) {
   const { state, item, emit } = draft
   pause(draft)
