@@ -43,6 +43,8 @@ export class AudioFile {
     listen('error', () => element.error && explainError(link, source.uri, element.error).then(this.fail))
     this.mp3 = canCountFrames(source.mimeType) ? createMp3Reader(source.uri) : null
     element.preload = 'metadata'
+    // The host's audio has an origin of its own, and Web Audio would otherwise get only silence from it.
+    element.crossOrigin = 'anonymous'
     if (needsHlsLibrary(source.mimeType)) {
       attachHls(element, source.uri, () => this.placeSec, released.signal, this.fail).catch((error) =>
         this.fail({ reason: 'unknown', detail: String(error) }),

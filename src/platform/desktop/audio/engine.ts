@@ -21,8 +21,9 @@ export function createEngine(link: HostLink): Audio {
     onChanged: (file) => file === files.current() && follow(file),
     onFailed: (file, failure) => file === files.current() && events.emit({ type: 'failed', cue, ...failure }),
   }
-  const files = createOpenFiles((source, offsetSec) => new AudioFile(link, source, offsetSec, listeners))
-  const output = createOutput(() => files.current()?.element)
+  const open = (source: AudioSource, offsetSec: number) => new AudioFile(link, source, offsetSec, listeners)
+  const files = createOpenFiles(open)
+  const output = createOutput(files.current, open)
   let sources: AudioSource[] = []
   let cue = 0
   let index = 0
@@ -40,6 +41,7 @@ export function createEngine(link: HostLink): Audio {
   function report() {
     const file = files.current()
     if (!file) return
+    output.catchUp()
     const offsetSec = file.offsetSec()
     const phase = phaseOf(file)
     const following = sources[index + 1]
@@ -107,6 +109,7 @@ export function createEngine(link: HostLink): Audio {
     setNowPlaying: session.show,
     setRate: output.setRate,
     setVolume: output.setVolume,
+    setEffects: output.setEffects,
     prepare: files.prepare,
     load(newCue, newSources, from, playing) {
       ;[cue, sources, hasEnded] = [newCue, newSources, false]
@@ -131,6 +134,7 @@ export function createEngine(link: HostLink): Audio {
     unload() {
       intend('pause')
       files.release()
+      output.apply()
       sources = []
       session.clear()
     },
