@@ -2,12 +2,22 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F1F2F3" />
     <link rel="icon" sizes="192x192" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <script>
+      // A chosen theme colours the first frame. src/ui/host/index.web.ts saves it.
+      {
+        const style = JSON.parse(localStorage.getItem('window-style'))
+        Object.assign(document.documentElement.style, style)
+        if (style?.background) document.querySelector('meta[name="theme-color"]').content = style.background
+      }
+
       // Calls the host while the bundle is still loading. src/platform/desktop/early-connection.ts takes it from here.
       {
         // Kept per origin and not in a cookie, which every other port on this machine would be sent.

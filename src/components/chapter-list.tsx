@@ -2,11 +2,12 @@ import { useCallback, type ReactNode } from 'react'
 import { useCore } from '@/hooks/core-context'
 import { useCanPlay } from '@/hooks/use-can-play'
 import { useRowPart } from '@/hooks/use-value'
-import { chapterIndexAt } from '@/core/model/chapters'
+import { chapterIndexAt, chapterState } from '@/core/model/chapters'
 import type { Chapter } from '@/core/model/item'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
-import { List, Row, rowHeight, Section, useLayout } from '@/ui'
+import { List, rowHeight, Section, useLayout } from '@/ui'
+import { ChapterRow } from './chapter-row'
 
 interface Props {
   playableRef: PlayableRef
@@ -28,16 +29,15 @@ export function ChapterList({ playableRef, chapters, playable, children }: Props
   )
   const renderChapter = useCallback(
     ({ title, startSec, endSec }: Chapter, index: number) => (
-      <Row
-        title={title || t('chapterNumber', { number: index + 1 })}
-        value={format.clock(endSec - startSec)}
-        lines={1}
-        divider
-        current={index === currentIndex}
+      <ChapterRow
+        title={title}
+        index={index}
+        lengthSec={endSec - startSec}
+        state={chapterState(index, currentIndex)}
         onPress={opens ? () => void player.play(playableRef, { fromSec: startSec }) : undefined}
       />
     ),
-    [t, format, currentIndex, opens, player, playableRef],
+    [currentIndex, opens, player, playableRef],
   )
   return (
     <List

@@ -14,7 +14,7 @@ interface Props {
   onRetry?: () => void
 }
 
-/** Says quietly why the server is out of reach, or loudly that it answered with an error. */
+/** What the listener must act on, or a server's error. That it is out of reach is for the shell's status line to say. */
 export function ConnectionBanner({ failure, onRetry }: Props) {
   const { t } = useTranslation('servers')
   const { accounts } = useCore()
@@ -26,32 +26,15 @@ export function ConnectionBanner({ failure, onRetry }: Props) {
   const reassurance = useLayout().cramped ? undefined : t('keptForLater')
   if (accountId === null) return null
 
-  const retry = () => {
-    // A failure shows in the status, and so in this banner.
-    accounts
-      .connection(accountId)
-      .ready()
-      .catch(() => {})
-    onRetry?.()
-  }
-
   if (status === 'signed-out') {
     const action = { title: t('signIn'), onPress: () => router.push(signInAgainHref(accountId)) }
     return <Banner icon="signOut" message={t('status.signed-out')} detail={reassurance} action={action} />
   }
-  if (status === 'offline')
-    return <Banner icon="offline" message={t('status.offline')} detail={reassurance} />
-
   if (status === 'unreachable' && unprovenAddress)
     return <UnprovenAddressBanner accountId={accountId} address={unprovenAddress} />
+  if (status === 'offline' || status === 'unreachable') return null
 
-  const isWorthTelling = failure && !['cancelled', 'offline', 'signed-out'].includes(failure.kind)
-  const words = isWorthTelling ? wordsFor(failure) : null
-  if (status === 'unreachable') {
-    const detail = words?.detail ?? reassurance
-    return <Banner icon="offline" message={t('status.unreachable')} detail={detail} onRetry={retry} />
-  }
-  return (
-    words && <Banner tone="error" message={words.title} detail={words.detail} onRetry={onRetry && retry} />
-  )
+  if (!failure || ['cancelled', 'offline', 'signed-out'].includes(failure.kind)) return null
+  const { title, detail } = wordsFor(failure)
+  return <Banner tone="error" message={title} detail={detail} onRetry={onRetry} />
 }

@@ -3,7 +3,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react'
 import type { Download } from '@/core/downloads/contract'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
-import { Button, IconButton, Menu, useToast, type IconName } from '@/ui'
+import { Button, IconButton, Menu, ToolButton, useToast, type IconName } from '@/ui'
 import { useCore } from '@/hooks/core-context'
 import { useDownloadActions } from '@/hooks/use-download-actions'
 import { useDownloadStatus } from '@/hooks/use-download-status'
@@ -14,10 +14,12 @@ interface Props {
   title: string
   /** An icon alone, for a row. */
   compact?: boolean
+  /** One of a row of `ToolButton`s. */
+  asTool?: boolean
 }
 
 /** One button through all states, so that it keeps the keyboard's focus. */
-export function DownloadControl({ playableRef, title, compact }: Props) {
+export function DownloadControl({ playableRef, title, compact, asTool }: Props) {
   const { downloads } = useCore()
   const { t } = useTranslation('downloads')
   const format = useFormat()
@@ -64,6 +66,8 @@ export function DownloadControl({ playableRef, title, compact }: Props) {
     <>
       {compact ? (
         <IconButton {...shared} label={label} tone={tone ?? 'soft'} />
+      ) : asTool ? (
+        <ToolButton icon={shared.icon} title={words} detail={detail} tone={tone} onPress={shared.onPress} />
       ) : (
         <Button
           {...shared}

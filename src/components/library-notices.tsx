@@ -42,7 +42,7 @@ export function CopyProgress({ catalogue }: { catalogue: Catalogue }) {
   )
 }
 
-/** Stands in for a list while the library has no copy yet. The banner above it gives the cause and Retry. */
+/** Stands in for a list while the library has no copy yet. The status line or a banner gives the cause. */
 export function AwaitingCopy({ catalogue }: { catalogue: Catalogue }) {
   const { t } = useTranslation('library')
   const failure = useFailure(catalogue)

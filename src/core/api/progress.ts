@@ -12,6 +12,8 @@ export interface ServerProgress {
   episodeId: string | null
   positionSec: number
   durationSec: number
+  /** When the record was made. Nothing that we send sets it. */
+  startedAtMs?: number | null
   finishedAtMs: number | null
   hidden: boolean
   updatedAtMs: number
@@ -26,6 +28,7 @@ const recordSchema = v.pipe(
     isFinished: flag,
     hideFromContinueListening: flag,
     lastUpdate: v.number(),
+    startedAt: optionalNumber,
     finishedAt: optionalNumber,
   }),
   v.transform((record): ServerProgress => ({
@@ -33,6 +36,7 @@ const recordSchema = v.pipe(
     episodeId: record.episodeId,
     positionSec: record.currentTime,
     durationSec: record.duration,
+    startedAtMs: record.startedAt,
     finishedAtMs: record.isFinished ? (record.finishedAt ?? record.lastUpdate) : null,
     hidden: record.hideFromContinueListening,
     updatedAtMs: record.lastUpdate,

@@ -41,3 +41,10 @@ export function previousChapterSec(chapters: readonly Chapter[], positionSec: nu
 export function nextChapterSec(chapters: readonly Chapter[], positionSec: number): number | null {
   return chapters[chapterIndexAt(chapters, positionSec) + 1]?.startSec ?? null
 }
+
+export type ChapterState = 'heard' | 'current' | 'ahead'
+
+/** Places are all that is known, so what lies before the current chapter counts as heard. */
+export function chapterState(index: number, currentIndex: number): ChapterState {
+  return index < currentIndex ? 'heard' : index === currentIndex ? 'current' : 'ahead'
+}

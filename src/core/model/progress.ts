@@ -19,6 +19,8 @@ export interface Progress {
   /** The newest place known, wherever it was reached. */
   positionSec: number
   durationSec: number
+  /** When this hearing of it began. */
+  startedAtMs: number | null
   /** Set by a mark or by the true end, never by the share heard. */
   finishedAtMs: number | null
   /** Where the server's own rule starts to count it as finished, once it has. It only changes what is shown. */

@@ -16,6 +16,7 @@ import { openSoundChoices } from './sound/sound-choices'
 import { holds, isPlayIntended } from './state'
 import { createMoveOn } from './up-next/move-on'
 import { createQueue } from './up-next/queue'
+import { nextAfter } from './up-next/what-follows'
 
 /** Wires the controller to the sleep timer, Up Next, the audio port and the accounts. */
 export function createPlayback(base: Foundation, services: PlaybackServices) {
@@ -95,5 +96,7 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
   accounts.beforeRemoving(leave)
   accounts.activeId.subscribe(restoreLastItem)
 
-  return { player, upNext: { ...queue, passedOver }, sleep, drift, sound, carryOver }
+  const after = (ended: PlayableRef) => nextAfter(services, queue.entries.get(), ended)
+
+  return { player, upNext: { ...queue, passedOver, after }, sleep, drift, sound, carryOver }
 }

@@ -59,7 +59,8 @@ export function createProgress(
       edit(ref, (row, atMs) => {
         if (!showsAsFinished(row)) return
         const positionSec = isNearlyOver(row) ? 0 : row.positionSec
-        mark(row, atMs, { finishedAtMs: null, finishedFromSec: null, positionSec })
+        const startedAtMs = positionSec === 0 ? atMs : row.startedAtMs
+        mark(row, atMs, { finishedAtMs: null, finishedFromSec: null, positionSec, startedAtMs })
       }),
 
     setHidden: (ref, hidden) => edit(ref, (row) => tables.put({ ...row, hidden, hiddenUnsent: true })),

@@ -31,6 +31,7 @@ export function merge(local: ProgressRow, record: ServerProgress, moment: MergeM
   const row: ProgressRow = {
     ...local,
     durationSec: local.durationSec || record.durationSec,
+    startedAtMs: local.startedAtMs ?? record.startedAtMs ?? null,
     hidden: local.hiddenUnsent || local.dirty ? local.hidden : record.hidden,
     finishedFromSec: local.needsOverwrite ? local.finishedFromSec : thresholdSec,
     seen: { positionSec, finishedAtMs, updatedAtMs },

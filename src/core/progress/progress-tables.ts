@@ -2,6 +2,7 @@ import { atom } from 'nanostores'
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
 import { isMarkedFinished, overtakingConflict, statusOf, type Place } from '../model/progress'
+import { startAfterHearing } from '../model/listening-dates'
 import { keyOf, type PlayableRef } from '../model/refs'
 import { createEmitter } from '../async/emitter'
 import { isLargeJump } from '../model/timeline'
@@ -96,6 +97,7 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
     const moved = changedHere(row, atMs, {
       positionSec,
       durationSec,
+      startedAtMs: startAfterHearing(row, here),
       finishedAtMs: null,
       hidden: false,
       conflict,

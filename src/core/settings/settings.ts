@@ -3,6 +3,7 @@ import * as v from 'valibot'
 import type { UserStore } from '../store/user-store'
 
 export const SKIP_CHOICES_SEC = [10, 15, 30, 45, 60] as const
+export const THEME_CHOICES = ['system', 'light', 'dark', 'black'] as const
 export const SPEED = { min: 0.5, max: 3, step: 0.1 } as const
 
 /** The nearest speed on offer. Dividing, unlike multiplying by 0.1, gives numbers such as 1.2 exactly. */
@@ -22,6 +23,7 @@ const minuteOfDay = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(24
 const flag = (byDefault: boolean) => v.optional(v.boolean(), byDefault)
 
 const settingsSchema = v.object({
+  theme: v.optional(v.picklist(THEME_CHOICES), 'system'),
   skipBackSec: v.optional(v.picklist(SKIP_CHOICES_SEC), 15),
   skipForwardSec: v.optional(v.picklist(SKIP_CHOICES_SEC), 30),
   defaultSpeed: v.optional(speedSchema, 1),

@@ -1,14 +1,16 @@
 import { View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
-import { DownloadControl } from '@/components/download-control'
+import { ListeningDates } from '@/components/listening-dates'
+import { NextOffer } from '@/components/next-offer'
 import { PlayControl } from '@/components/play-control'
-import { ProgressLine } from '@/components/progress-line'
 import { ResumeOffer } from '@/components/resume-offer'
-import { useIsDownloaded, useIsFinished, useIsMarkedFinished } from '@/hooks/use-item-status'
+import { useIsDownloaded, useIsFinished } from '@/hooks/use-item-status'
+import { useNextAfter } from '@/hooks/use-next-after'
 import type { Chapter, ItemSummary } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
-import { Banner, Button, space } from '@/ui'
+import { Banner, space } from '@/ui'
+import { BookTools } from './book-tools'
 
 interface Props {
   bookRef: PlayableRef
@@ -20,10 +22,9 @@ interface Props {
 }
 
 export function BookActions({ bookRef, book, title, chapters, refused }: Props) {
-  const { progress, player } = useCore()
+  const { player } = useCore()
   const { t } = useTranslation('item')
   const finished = useIsFinished(bookRef)
-  const marked = useIsMarkedFinished(bookRef)
   const downloaded = useIsDownloaded(bookRef)
   if (book.unplayable && !downloaded)
     return <Banner icon="warning" message={t(`unplayable.${book.unplayable}`)} />
@@ -31,30 +32,20 @@ export function BookActions({ bookRef, book, title, chapters, refused }: Props) 
 
   return (
     <View style={{ gap: space.sm }}>
-      <ProgressLine playableRef={bookRef} />
+      <ListeningDates playableRef={bookRef} />
       <ResumeOffer
         playableRef={bookRef}
         chapters={chapters}
         onChosen={(fromSec) => void player.play(bookRef, { fromSec })}
       />
       <PlayControl underOffer playableRef={bookRef} durationSec={book.durationSec} title={title} />
-      <DownloadControl playableRef={bookRef} title={title} />
-      {!marked && (
-        <Button
-          variant="quiet"
-          icon="check"
-          title={t('markFinished')}
-          onPress={() => progress.markFinished(bookRef, book.durationSec)}
-        />
-      )}
-      {finished && (
-        <Button
-          variant="quiet"
-          icon="undo"
-          title={t('markUnfinished')}
-          onPress={() => progress.markUnfinished(bookRef)}
-        />
-      )}
+      <BookTools bookRef={bookRef} book={book} title={title} />
+      {finished && <Sequel bookRef={bookRef} />}
     </View>
   )
+}
+
+function Sequel({ bookRef }: { bookRef: PlayableRef }) {
+  const next = useNextAfter(bookRef)
+  return next && <NextOffer next={next} isAside />
 }

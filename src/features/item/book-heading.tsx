@@ -1,36 +1,41 @@
 import { router } from 'expo-router'
 import { Fragment } from 'react'
 import { View } from 'react-native'
+import { useCore } from '@/hooks/core-context'
 import { groupHref } from '@/hooks/links'
+import { useRowPart } from '@/hooks/use-value'
 import type { NamedKind } from '@/core/catalogue/listing/groups'
 import type { ItemSummary } from '@/core/model/item'
+import { percentHeard, statusOf } from '@/core/model/progress'
+import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
-import { LinkText, space, Text } from '@/ui'
+import { dotted, LinkText, space, Text } from '@/ui'
 
-const TITLE_SIZES = ['display', 'title', 'section'] as const
-const LONG_TITLE = 48
+const TITLE_SIZES = ['display', 'title', 'section', 'book'] as const
+const LONG_TITLE = 40
 
 interface Props {
+  bookRef: PlayableRef
   book: ItemSummary
   title: string
   publishedYear: string | null | undefined
-  centred: boolean
+  /** Beside the cover, with half of a phone's width. */
+  narrow: boolean
 }
 
-export function BookHeading({ book, title, publishedYear, centred }: Props) {
+export function BookHeading({ bookRef, book, title, publishedYear, narrow }: Props) {
   const { t } = useTranslation('item')
-  const format = useFormat()
-  const { libraryId, subtitle, authors, narrators, series, genres, durationSec } = book
-  const facts = [durationSec > 0 && format.duration(durationSec), publishedYear, genres.join(', ')].filter(
-    Boolean,
-  )
+  const { libraryId, subtitle, authors, narrators, series } = book
+  const variant = narrow ? 'small' : 'body'
 
   const link = (kind: NamedKind, name: string) => (
-    <LinkText onPress={() => router.push(groupHref({ libraryId, kind, name, id: null }))}>{name}</LinkText>
+    <LinkText look="name" onPress={() => router.push(groupHref({ libraryId, kind, name, id: null }))}>
+      {name}
+    </LinkText>
   )
   const people = (kind: 'author' | 'narrator', names: string[]) =>
     names.length > 0 && (
-      <Text tone="soft" center={centred}>
+      <Text variant={variant} tone="soft">
         {t(`credit.${kind}`)}{' '}
         {names.map((name, index) => (
           <Fragment key={index}>
@@ -42,28 +47,42 @@ export function BookHeading({ book, title, publishedYear, centred }: Props) {
     )
 
   return (
-    <View style={{ gap: space.sm }}>
-      <Text
-        variant={TITLE_SIZES[Number(centred) + Number(title.length > LONG_TITLE)]}
-        heading={1}
-        center={centred}
-      >
+    <View style={{ gap: narrow ? space.xs : space.sm }}>
+      <Text variant={TITLE_SIZES[2 * Number(narrow) + Number(title.length > LONG_TITLE)]} heading={1}>
         {title}
       </Text>
-      {subtitle ? <Text center={centred}>{subtitle}</Text> : null}
+      {subtitle ? <Text variant={variant}>{subtitle}</Text> : null}
       {people('author', authors)}
       {people('narrator', narrators)}
       {series.map(({ name, sequence }, index) => (
-        <Text key={index} tone="soft" center={centred}>
+        <Text key={index} variant={variant} tone="soft">
           {link('series', name)}
           {sequence === null ? null : ` ${t('sequence', { sequence })}`}
         </Text>
       ))}
-      {facts.length > 0 && (
-        <Text variant="small" tone="soft" center={centred}>
-          {facts.join(' · ')}
-        </Text>
-      )}
+      <Facts bookRef={bookRef} book={book} publishedYear={publishedYear} />
     </View>
   )
+}
+
+function Facts({ bookRef, book, publishedYear }: Pick<Props, 'bookRef' | 'book' | 'publishedYear'>) {
+  const { t } = useTranslation('library')
+  const format = useFormat()
+  const heard = useRowPart(
+    useCore().progress.rows,
+    keyOf(bookRef),
+    (row) =>
+      statusOf(row) === 'in-progress' && t('shareHeard', { share: format.percent(percentHeard(row) / 100) }),
+  )
+  const facts = dotted(
+    book.durationSec > 0 && format.duration(book.durationSec),
+    heard,
+    publishedYear,
+    book.genres.join(', '),
+  )
+  return facts ? (
+    <Text variant="small" tone="soft">
+      {facts}
+    </Text>
+  ) : null
 }

@@ -1,15 +1,14 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
-import { PlayableCover } from '@/components/playable-cover'
-import { useSelected, useValue } from '@/hooks/use-value'
+import { useSelected } from '@/hooks/use-value'
 import type { Playable } from '@/core/model/item'
-import { useFormat, useTranslation } from '@/i18n'
-import { IconButton, ProgressBar, Tap, Text, makeStyles, space, useLayout } from '@/ui'
+import { useTranslation } from '@/i18n'
+import { ProgressBar, Tap, makeStyles, space, useLayout } from '@/ui'
+import { BarControls, BarEnding } from './bar-controls'
+import { CoverAndTitles } from './now-playing'
 import { WayBackOffer } from './sleep-controls'
-import { PlayPause, Skip, Transport } from './transport'
-import { useLoadedItem, useStatusLine } from './use-playback'
-import { Volume } from './volume'
+import { useHasEnded, useLoadedItem } from './use-playback'
 
 const BAR_STEPS = 500
 
@@ -20,15 +19,11 @@ const useStyles = makeStyles(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
   },
-  words: { flex: 1, minWidth: 0 },
-  transport: { width: 260 },
-  end: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.sm },
-  balanced: { flex: 1, paddingLeft: space.md },
+  low: { paddingVertical: space.xs },
+  besideScrubber: { maxWidth: 300 },
 }))
 
 export function MiniPlayer() {
@@ -39,8 +34,8 @@ export function MiniPlayer() {
 function Bar({ playable }: { playable: Playable }) {
   const { t } = useTranslation('player')
   const styles = useStyles()
-  const { mode, wide } = useLayout()
-  const status = useStatusLine(playable)
+  const { mode, wide, short } = useLayout()
+  const hasEnded = useHasEnded(playable)
   return (
     <View role="region" aria-label={t('title')} style={styles.bar}>
       <WayBackOffer />
@@ -48,36 +43,12 @@ function Bar({ playable }: { playable: Playable }) {
       <View style={styles.row}>
         <Tap
           aria-label={t('named', { action: t('open'), title: playable.title })}
-          style={styles.open}
+          style={[styles.open, short && styles.low, mode === 'sidebar' && !hasEnded && styles.besideScrubber]}
           onPress={() => router.navigate('/player')}
         >
-          <PlayableCover playable={playable} size={wide ? 52 : 44} />
-          <View style={styles.words}>
-            <Text variant="tile" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {playable.title}
-            </Text>
-            <Text variant="small" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {status ?? playable.byline}
-            </Text>
-          </View>
+          <CoverAndTitles playable={playable} coverSize={short ? 40 : wide ? 52 : 44} />
         </Tap>
-        {wide ? (
-          <>
-            <View style={styles.transport}>
-              <Transport playable={playable} size="small" />
-            </View>
-            <View style={[styles.end, mode === 'sidebar' && styles.balanced]}>
-              {mode === 'sidebar' && <TimeLeft durationSec={playable.durationSec} />}
-              {mode === 'sidebar' && <Volume />}
-              <IconButton icon="queue" label={t('queue.title')} onPress={() => router.navigate('/up-next')} />
-            </View>
-          </>
-        ) : (
-          <>
-            <Skip direction="skipBack" size={28} />
-            <PlayPause playable={playable} size={44} />
-          </>
-        )}
+        {hasEnded ? <BarEnding playable={playable} /> : <BarControls playable={playable} />}
       </View>
     </View>
   )
@@ -88,19 +59,4 @@ function ShareHeard({ durationSec }: { durationSec: number }) {
     Math.round((sec / durationSec) * BAR_STEPS),
   )
   return <ProgressBar value={steps / BAR_STEPS} height={2} />
-}
-
-function TimeLeft({ durationSec }: { durationSec: number }) {
-  const { player } = useCore()
-  const { t } = useTranslation('player')
-  const format = useFormat()
-  const speed = useValue(player.speed)
-  const time = useSelected(player.positionSec, (sec) =>
-    format.duration(Math.max(durationSec - sec, 0) / speed),
-  )
-  return (
-    <Text variant="small" tone="soft" tabular numberOfLines={1}>
-      {t('left', { time })}
-    </Text>
-  )
 }

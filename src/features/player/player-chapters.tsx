@@ -1,29 +1,29 @@
 import { useCallback } from 'react'
+import { ChapterRow } from '@/components/chapter-row'
 import { useCore } from '@/hooks/core-context'
-import { chapterSpan } from '@/core/model/chapters'
+import { chapterSpan, chapterState } from '@/core/model/chapters'
 import type { Chapter, Playable } from '@/core/model/item'
-import { useFormat } from '@/i18n'
-import { List, Row, rowHeight, useLayout } from '@/ui'
-import { useChapterIndex } from './use-playback'
+import { List, rowHeight, useLayout } from '@/ui'
+import { useChapterIndex, useHasEnded } from './use-playback'
 
 const keyOf = (_chapter: Chapter, index: number) => String(index)
 
 /** Follows the live position. A book's page has a list of its own, which follows the saved one. */
 export function PlayerChapters({ playable, onChosen }: { playable: Playable; onChosen?: () => void }) {
   const { player } = useCore()
-  const format = useFormat()
   const { fontScale } = useLayout()
-  const currentIndex = useChapterIndex(playable)
+  const indexAtPlace = useChapterIndex(playable)
+  const currentIndex = useHasEnded(playable) ? playable.chapters.length : indexAtPlace
 
   const renderItem = useCallback(
     (chapter: Chapter, index: number) => {
       const { startSec, endSec } = chapterSpan(playable.chapters, index, playable.durationSec)
       return (
-        <Row
+        <ChapterRow
           title={chapter.title}
-          value={format.clock(endSec - startSec)}
-          lines={1}
-          current={index === currentIndex}
+          index={index}
+          lengthSec={endSec - startSec}
+          state={chapterState(index, currentIndex)}
           onPress={() => {
             onChosen?.()
             void player.play(playable.ref, { fromSec: player.savedSecOf(startSec) })
@@ -31,7 +31,7 @@ export function PlayerChapters({ playable, onChosen }: { playable: Playable; onC
         />
       )
     },
-    [playable, player, format, currentIndex, onChosen],
+    [playable, player, currentIndex, onChosen],
   )
 
   return (
@@ -40,7 +40,7 @@ export function PlayerChapters({ playable, onChosen }: { playable: Playable; onC
       keyOf={keyOf}
       renderItem={renderItem}
       itemHeight={rowHeight(fontScale, { lines: 1 })}
-      initialIndex={currentIndex}
+      initialIndex={indexAtPlace}
     />
   )
 }

@@ -9,19 +9,19 @@ import type { Playable } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
 import { Menu, Sheet, goBack } from '@/ui'
 import { PlayerChapters } from './player-chapters'
-import { SleepSheet } from './sleep-controls'
-import { SpeedSheet } from './speed-sheet'
 import { UpNextList } from './up-next-list'
 
-export type PlayerSheet = 'speed' | 'sleep' | 'chapters' | 'bookmarks' | 'history' | 'queue' | 'more'
+export type PlayerSheet = 'chapters' | 'bookmarks' | 'history' | 'queue' | 'more'
 
 interface Props {
   playable: Playable
   shown: PlayerSheet | null
   onShow: (sheet: PlayerSheet | null) => void
+  /** Puts Up Next in the menu, where it has no button. */
+  listsQueue?: boolean
 }
 
-export function PlayerSheets({ playable, shown, onShow }: Props) {
+export function PlayerSheets({ playable, shown, onShow, listsQueue }: Props) {
   const { player, settings } = useCore()
   const { t } = useTranslation('player')
   const byChapter = useSelected(settings.values, ({ scrubberSpan }) => scrubberSpan === 'chapter')
@@ -36,8 +36,6 @@ export function PlayerSheets({ playable, shown, onShow }: Props) {
 
   return (
     <>
-      <SpeedSheet open={shown === 'speed'} onClose={onClose} isEpisode={isEpisode} />
-      <SleepSheet open={shown === 'sleep'} onClose={onClose} playable={playable} />
       <Sheet open={shown === 'chapters'} onClose={onClose} title={t('chapters')} scroll={false}>
         <PlayerChapters playable={playable} onChosen={onClose} />
       </Sheet>
@@ -51,6 +49,7 @@ export function PlayerSheets({ playable, shown, onShow }: Props) {
         onClose={onClose}
         title={playable.title}
         actions={[
+          listsQueue && { title: t('queue.title'), icon: 'queue', onPress: () => onShow('queue') },
           { title: t('bookmark.list'), icon: 'bookmark', onPress: () => onShow('bookmarks') },
           { title: t('history'), icon: 'history', onPress: () => onShow('history') },
           chapters.length > 0 && {

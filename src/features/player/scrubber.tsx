@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useState, type ComponentProps } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
 import { useSelected, useValue } from '@/hooks/use-value'
@@ -11,8 +11,10 @@ import { useChapterIndex } from './use-playback'
 const KEY_STEP_SEC = 10
 // Dragging to the far end stays inside the span, instead of leaving the chapter or finishing the book.
 const END_MARGIN_SEC = 1
+const DIGIT_WIDTH = 8
 
-export function Scrubber({ playable }: { playable: Playable }) {
+/** `inline` puts the times at the ends of the track, to fit a bar. */
+export function Scrubber({ playable, inline }: { playable: Playable; inline?: boolean }) {
   const { player, settings } = useCore()
   const { t } = useTranslation('player')
   const format = useFormat()
@@ -31,38 +33,54 @@ export function Scrubber({ playable }: { playable: Playable }) {
   const elapsedSec = drag?.elapsedSec ?? liveSec
   const totalLeftSec = (durationSec - span.startSec - elapsedSec) / speed
 
+  const slider = (
+    <Slider
+      label={t('position')}
+      value={liveSec}
+      max={lengthSec}
+      step={KEY_STEP_SEC}
+      valueText={(sec) => t('positionOf', { elapsed: format.spoken(sec), total: format.spoken(lengthSec) })}
+      onPreview={(sec) => setDrag(sec === null ? null : { span, elapsedSec: sec })}
+      onChange={(sec) => player.seek(span.startSec + Math.max(Math.min(sec, lengthSec - END_MARGIN_SEC), 0))}
+      style={inline && styles.fill}
+    />
+  )
+  const elapsed = format.clock(elapsedSec)
+  const remaining = `−${format.clock((lengthSec - elapsedSec) / speed)}`
+
+  if (inline) {
+    // As wide as the longest time, so that the track keeps its length under the finger.
+    const room = { minWidth: (format.clock(lengthSec).length + 1) * DIGIT_WIDTH }
+    return (
+      <View style={styles.line}>
+        <Time style={[room, styles.end]}>{elapsed}</Time>
+        {slider}
+        <Time style={room}>{remaining}</Time>
+      </View>
+    )
+  }
   return (
     <View>
-      <Slider
-        label={t('position')}
-        value={liveSec}
-        max={lengthSec}
-        step={KEY_STEP_SEC}
-        valueText={(sec) => t('positionOf', { elapsed: format.spoken(sec), total: format.spoken(lengthSec) })}
-        onPreview={(sec) => setDrag(sec === null ? null : { span, elapsedSec: sec })}
-        onChange={(sec) =>
-          player.seek(span.startSec + Math.max(Math.min(sec, lengthSec - END_MARGIN_SEC), 0))
-        }
-      />
+      {slider}
       <View style={styles.times}>
-        <Text variant="small" tone="soft" tabular style={styles.side}>
-          {format.clock(elapsedSec)}
-        </Text>
+        <Time style={styles.side}>{elapsed}</Time>
         {lengthSec < durationSec && !cramped && (
-          <Text variant="small" tone="soft" tabular center style={styles.middle}>
+          <Time center style={styles.middle}>
             {t('left', { time: format.duration(totalLeftSec) })}
-          </Text>
+          </Time>
         )}
-        <Text variant="small" tone="soft" tabular style={[styles.side, styles.end]}>
-          {`−${format.clock((lengthSec - elapsedSec) / speed)}`}
-        </Text>
+        <Time style={[styles.side, styles.end]}>{remaining}</Time>
       </View>
     </View>
   )
 }
 
+const Time = (props: ComponentProps<typeof Text>) => <Text variant="small" tone="soft" tabular {...props} />
+
 const styles = StyleSheet.create({
-  times: { flexDirection: 'row', gap: space.sm, marginBottom: -space.xs },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  times: { flexDirection: 'row', gap: space.sm, marginTop: -space.sm, pointerEvents: 'none' },
   side: { flexGrow: 1, flexShrink: 0, minWidth: 64 },
   middle: { flexShrink: 1 },
   end: { textAlign: 'right' },

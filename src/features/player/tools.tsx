@@ -1,64 +1,84 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
+import { useAddBookmark } from '@/hooks/use-add-bookmark'
 import { useValue } from '@/hooks/use-value'
-import { chapterAt } from '@/core/model/chapters'
 import type { Playable } from '@/core/model/item'
 import { useFormat, useTranslation } from '@/i18n'
-import { IconButton, useToast } from '@/ui'
-import type { PlayerSheet } from './player-sheets'
-import { SleepButton } from './sleep-controls'
+import { Anchor, Button, IconButton } from '@/ui'
+import { SleepButton, SleepSheet } from './sleep-controls'
+import { SpeedSheet } from './speed-sheet'
 
 interface Props {
   playable: Playable
-  showsChapters: boolean
-  onOpen: (sheet: PlayerSheet) => void
+  /** `bare` keeps only the captions that state a value. */
+  look: 'captioned' | 'bare'
+  onShowBookmarks: () => void
+  onOpenChapters?: () => void
 }
 
-export function Tools({ playable, showsChapters, onOpen }: Props) {
-  const { bookmarks, player } = useCore()
+export function Tools({ playable, look, onShowBookmarks, onOpenChapters }: Props) {
+  const { player, sleep } = useCore()
   const { t } = useTranslation('player')
-  const format = useFormat()
-  const toast = useToast()
-  const speed = format.speed(useValue(player.speed))
-
-  function addBookmark() {
-    const positionSec = player.positionSec.get()
-    const title = chapterAt(playable.chapters, positionSec)?.title || t('bookmark.untitled')
-    bookmarks.add(playable.ref, player.savedSecOf(positionSec), title)
-    toast({
-      message: t('bookmark.added', { time: format.clock(positionSec) }),
-      action: { title: t('bookmark.show'), onPress: () => onOpen('bookmarks') },
-    })
-  }
+  const speed = useFormat().speed(useValue(player.speed))
+  const isSleepSet = useValue(sleep.mode) !== 'off'
+  const addBookmark = useAddBookmark(onShowBookmarks)
+  const [shown, setShown] = useState<'speed' | 'sleep' | null>(null)
+  const onClose = () => setShown(null)
+  const uncaptioned = look === 'bare' && { caption: undefined }
 
   return (
     <View style={styles.row}>
-      <IconButton
-        style={styles.tool}
-        icon="speed"
-        label={t('speed.button', { speed })}
-        caption={speed}
-        onPress={() => onOpen('speed')}
-      />
-      <SleepButton style={styles.tool} onPress={() => onOpen('sleep')} />
+      <Anchor style={styles.tool}>
+        {look === 'bare' ? (
+          <Button
+            variant="plain"
+            title={speed}
+            label={t('speed.button', { speed })}
+            onPress={() => setShown('speed')}
+          />
+        ) : (
+          <IconButton
+            icon="speed"
+            label={t('speed.button', { speed })}
+            caption={speed}
+            onPress={() => setShown('speed')}
+          />
+        )}
+        <SpeedSheet open={shown === 'speed'} onClose={onClose} isEpisode={playable.ref.episodeId !== null} />
+      </Anchor>
+      <Anchor style={styles.tool}>
+        <SleepButton
+          style={styles.filling}
+          onPress={() => setShown('sleep')}
+          {...(!isSleepSet && uncaptioned)}
+        />
+        <SleepSheet open={shown === 'sleep'} onClose={onClose} playable={playable} />
+      </Anchor>
       <IconButton
         style={styles.tool}
         icon="addBookmark"
         label={t('bookmark.add')}
         caption={t('bookmark.caption')}
         onPress={addBookmark}
+        {...uncaptioned}
       />
-      {showsChapters && (
+      {onOpenChapters && (
         <IconButton
           style={styles.tool}
           icon="chapters"
           label={t('chapters')}
           caption={t('chapters')}
-          onPress={() => onOpen('chapters')}
+          onPress={onOpenChapters}
+          {...uncaptioned}
         />
       )}
     </View>
   )
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, tool: { flex: 1 } })
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  tool: { flex: 1 },
+  filling: { flexGrow: 1 },
+})

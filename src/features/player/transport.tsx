@@ -40,7 +40,11 @@ export function Skip({ direction, size }: { direction: 'skipBack' | 'skipForward
   )
 }
 
-const SIZES = { large: { chapter: 22, skip: 36, play: 80 }, small: { chapter: 18, skip: 28, play: 44 } }
+const SIZES = {
+  large: { chapter: 22, skip: 36, play: 80 },
+  medium: { chapter: 20, skip: 32, play: 64 },
+  small: { chapter: 18, skip: 28, play: 44 },
+}
 
 export function Transport({ playable, size }: { playable: Playable; size: keyof typeof SIZES }) {
   const { player } = useCore()

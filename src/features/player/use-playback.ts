@@ -1,5 +1,6 @@
 import { useCore } from '@/hooks/core-context'
 import { useCanPlay } from '@/hooks/use-can-play'
+import { useIsMarkedFinished } from '@/hooks/use-item-status'
 import { useSelected } from '@/hooks/use-value'
 import { chapterIndexAt } from '@/core/model/chapters'
 import type { Playable } from '@/core/model/item'
@@ -22,11 +23,19 @@ export function useIsStranded(playable: Playable): boolean {
   return !useCanPlay(playable.ref) && !mayGoOn
 }
 
+/** Finished, and not being heard again. */
+export function useHasEnded({ ref }: Playable): boolean {
+  const isSilent = useSelected(useCore().player.state, (state) => !wantsSound(state))
+  return useIsMarkedFinished(ref) && isSilent
+}
+
 /** The chapter's title, or why there is no sound. */
 export function useStatusLine(playable: Playable): string | undefined {
   const { t } = useTranslation('player')
   const chapter = playable.chapters[useChapterIndex(playable)]
   const phase = useSelected(useCore().player.state, (state) => state.phase)
-  if (useCanPlay(playable.ref) || phase === 'playing') return chapter?.title
+  const canPlay = useCanPlay(playable.ref)
+  if (useHasEnded(playable)) return t('ending.title')
+  if (canPlay || phase === 'playing') return chapter?.title
   return t(phase === 'waiting' ? 'waiting' : 'notDownloaded')
 }

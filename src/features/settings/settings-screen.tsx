@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard'
 import { router } from 'expo-router'
 import { useCore } from '@/hooks/core-context'
 import { useActiveAccount } from '@/hooks/use-account'
-import { SKIP_CHOICES_SEC, SPEED_CHOICES } from '@/core/settings/settings'
+import { SKIP_CHOICES_SEC, SPEED_CHOICES, THEME_CHOICES } from '@/core/settings/settings'
 import { useFormat, useTranslation } from '@/i18n'
 import { ChoiceRow, dotted, host, Row, Screen, Section, SwitchRow, useToast } from '@/ui'
 import { useClearDownloads } from './use-clear-downloads'
@@ -21,6 +21,7 @@ export function SettingsScreen() {
     label: t('short.seconds', { ns: 'common', count: value }),
   }))
   const speeds = SPEED_CHOICES.map((value) => ({ value, label: format.speed(value) }))
+  const themes = THEME_CHOICES.map((value) => ({ value, label: t(`theme.${value}`) }))
 
   async function copyDiagnostics() {
     const copied = await setStringAsync(accounts.diagnostics()).catch(() => false)
@@ -30,12 +31,14 @@ export function SettingsScreen() {
   return (
     <Screen title={t('tabs.settings', { ns: 'common' })} narrow>
       <Row
+        divider
         icon="server"
         title={t('servers')}
         subtitle={account && dotted(account.label, account.username)}
         chevron
         onPress={() => router.push('/servers')}
       />
+      <ChoiceRow icon="theme" title={t('theme.title')} options={themes} {...setting('theme')} />
       <Section title={t('playback')}>
         <ChoiceRow divider title={t('skipBack')} options={skips} {...setting('skipBackSec')} />
         <ChoiceRow divider title={t('skipForward')} options={skips} {...setting('skipForwardSec')} />

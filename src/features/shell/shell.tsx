@@ -8,6 +8,7 @@ import { useValue } from '@/hooks/use-value'
 import { InShellContext, ToastOutlet, host, makeStyles, space, useLayout } from '@/ui'
 import { Navigation } from './navigation'
 import { useInShell } from './stacks'
+import { StatusLine } from './status-line'
 import { StorageNotices } from './storage-notices'
 import { TABS } from './tabs'
 
@@ -16,6 +17,7 @@ const triggers = [...TABS]
 const useStyles = makeStyles(({ colors }) => ({
   shell: { flex: 1, backgroundColor: colors.surface },
   panes: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
   main: { flex: 1, backgroundColor: colors.ground },
   slot: { flex: 1, flexShrink: 1 },
 }))
@@ -28,8 +30,10 @@ export function Shell({ miniPlayer }: { miniPlayer: ReactNode }) {
 function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
   const { accounts } = useCore()
   const styles = useStyles()
-  const { wide } = useLayout()
+  const { wide, short } = useLayout()
+  const isRailFullHeight = wide && short
   const { left, right, bottom } = useSafeAreaInsets()
+  const clearOfRight = { paddingRight: right }
   const { NavigationContent, state, navigation } = useTabsWithTriggers({
     triggers,
     backBehavior: host.backBehavior,
@@ -47,19 +51,25 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
 
   return (
     <NavigationContent>
-      <View style={[styles.shell, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      <View style={[styles.shell, { paddingLeft: left, paddingBottom: bottom }]}>
         <View style={styles.panes}>
           {wide && <Navigation />}
-          <View role="main" style={styles.main}>
-            <InShellContext value>
-              <TabSlot style={styles.slot} />
-            </InShellContext>
-            <Notices />
-            <TabNote />
+          <View style={styles.column}>
+            <View role="main" style={[styles.main, clearOfRight]}>
+              <InShellContext value>
+                <TabSlot style={styles.slot} />
+              </InShellContext>
+              <Notices />
+              <TabNote />
+            </View>
+            <StatusLine />
+            {isRailFullHeight && <View style={clearOfRight}>{miniPlayer}</View>}
           </View>
         </View>
-        {miniPlayer}
-        {!wide && <Navigation />}
+        <View style={clearOfRight}>
+          {!isRailFullHeight && miniPlayer}
+          {!wide && <Navigation />}
+        </View>
       </View>
     </NavigationContent>
   )

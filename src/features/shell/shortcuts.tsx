@@ -1,52 +1,22 @@
 import { router, usePathname } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
+import { SPEED } from '@/core/settings/settings'
 import { useCore } from '@/hooks/core-context'
-import { useTranslation } from '@/i18n'
-import { Row, Sheet, Text, goBack, host, makeStyles, radius, space, type KeyPress } from '@/ui'
+import { useAddBookmark } from '@/hooks/use-add-bookmark'
+import { useFormat, useTranslation } from '@/i18n'
+import { goBack, host, useToast, type KeyPress } from '@/ui'
+import { shortcutFor } from './keys'
+import { ShortcutsSheet } from './shortcuts-sheet'
 
-const SHORTCUTS = [
-  { name: 'toggle', key: ' ' },
-  { name: 'skipBack', key: 'ArrowLeft' },
-  { name: 'skipForward', key: 'ArrowRight' },
-  { name: 'previousChapter', key: 'ArrowLeft', shift: true },
-  { name: 'nextChapter', key: 'ArrowRight', shift: true },
-  { name: 'louder', key: 'ArrowUp', shift: true },
-  { name: 'quieter', key: 'ArrowDown', shift: true },
-  { name: 'search', key: '/' },
-  { name: 'closePlayer', key: 'Escape' },
-  { name: 'list', key: '?' },
-] as const
-
-const KEY_CAPS: Partial<Record<string, string>> = {
-  ArrowLeft: '←',
-  ArrowRight: '→',
-  ArrowUp: '↑',
-  ArrowDown: '↓',
-  Escape: 'Esc',
-}
 const VOLUME_STEPS = 10
 
-// Shift counts only with the arrows, since some keyboards need it to type a slash.
-const find = ({ key, shift }: KeyPress) =>
-  SHORTCUTS.find(
-    (shortcut) => shortcut.key === key && (!key.startsWith('Arrow') || 'shift' in shortcut === shift),
-  )
-
-const useStyles = makeStyles(({ colors }) => ({
-  cap: {
-    minWidth: 32,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-    borderRadius: radius.md,
-    backgroundColor: colors.sunken,
-  },
-}))
-
 export function Shortcuts() {
-  const { t } = useTranslation('shell')
-  const styles = useStyles()
+  const { t } = useTranslation('player')
   const { player, settings, accounts } = useCore()
-  const pathname = usePathname()
+  const format = useFormat()
+  const toast = useToast()
+  const addBookmark = useAddBookmark()
+  const isPlayerOpen = usePathname() === '/player'
   const [listed, setListed] = useState(false)
 
   function turnVolume(steps: number) {
@@ -54,43 +24,38 @@ export function Shortcuts() {
     settings.change({ volume: Math.min(1, Math.max(0, volume)) })
   }
 
+  function turnSpeed(steps: number) {
+    player.setSpeed(player.speed.get() + steps * SPEED.step)
+    toast({ message: t('speed.button', { speed: format.speed(player.speed.get()) }) })
+  }
+
   const onKey = useEffectEvent((press: KeyPress) => {
-    const shortcut = find(press)
-    if (!shortcut) return false
+    const name = shortcutFor(press)
+    if (!name) return false
     const loaded = player.state.get().playable !== null
+    const oncePerPress = (action: () => void) => () => press.repeat || action()
     const action = {
-      toggle: loaded && (() => press.repeat || player.toggle()),
+      toggle: loaded && oncePerPress(player.toggle),
       skipBack: loaded && player.skipBack,
       skipForward: loaded && player.skipForward,
       previousChapter: loaded && player.previousChapter,
       nextChapter: loaded && player.nextChapter,
       louder: loaded && (() => turnVolume(1)),
       quieter: loaded && (() => turnVolume(-1)),
+      faster: loaded && (() => turnSpeed(1)),
+      slower: loaded && (() => turnSpeed(-1)),
+      bookmark: loaded && oncePerPress(addBookmark),
       search:
         accounts.activeId.get() !== null &&
-        (() => (pathname === '/player' ? router.dismissTo : router.navigate)('/search')),
-      closePlayer: pathname === '/player' && goBack,
+        (() => (isPlayerOpen ? router.dismissTo : router.navigate)('/search')),
+      player: loaded && oncePerPress(isPlayerOpen ? goBack : () => router.navigate('/player')),
+      closePlayer: isPlayerOpen && goBack,
       list: () => setListed(true),
-    }[shortcut.name]
+    }[name]
     if (action) action()
     return action !== false
   })
   useEffect(() => host.onShortcut((press) => onKey(press)), [])
 
-  return (
-    <Sheet open={listed} onClose={() => setListed(false)} title={t('shortcuts.title')}>
-      {SHORTCUTS.map((shortcut) => (
-        <Row
-          key={shortcut.name}
-          title={t(`shortcuts.${shortcut.name}`)}
-          accessory={
-            <Text variant="small" strong center style={styles.cap}>
-              {'shift' in shortcut && `${t('keys.shift')} + `}
-              {shortcut.key === ' ' ? t('keys.space') : (KEY_CAPS[shortcut.key] ?? shortcut.key)}
-            </Text>
-          }
-        />
-      ))}
-    </Sheet>
-  )
+  return <ShortcutsSheet open={listed} onClose={() => setListed(false)} />
 }

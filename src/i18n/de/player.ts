@@ -25,6 +25,12 @@ export default {
   history: 'Verlauf',
   jumped: 'Von {{from}} zu {{to}} gesprungen',
   skipFile: 'Datei überspringen',
+  ending: {
+    title: 'Beendet',
+    again: 'Noch einmal hören',
+    playNext: 'Weiterhören',
+    findNext: 'Etwas Neues finden',
+  },
   speed: {
     title: 'Tempo',
     button: 'Tempo {{speed}}',

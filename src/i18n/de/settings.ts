@@ -1,5 +1,6 @@
 export default {
   servers: 'Server',
+  theme: { title: 'Design', system: 'Wie dieses Gerät', light: 'Hell', dark: 'Dunkel', black: 'Tiefschwarz' },
   playback: 'Wiedergabe',
   skipBack: 'Zurückspringen',
   skipForward: 'Vorspringen',

@@ -27,6 +27,16 @@ export default {
     detail: 'Deine Stelle ist gespeichert, und die Wiedergabe läuft weiter.',
   },
   notFound: { title: 'Diese Seite gibt es nicht', home: 'Zum Start' },
+  libraries: 'Bibliotheken',
+  outage: { hint: 'Downloads laufen weiter' },
+  demo: {
+    title: 'Das ist eine Demo',
+    hint: 'Verlassen oder Server hinzufügen',
+    detail:
+      'Diese erfundenen Bücher und Podcasts gehören zur App. Deine eigenen liegen auf deinem Audiobookshelf-Server. Beim Verlassen verschwindet die Demo samt ihren Downloads aus deiner Serverliste.',
+    leave: 'Demo verlassen',
+    addServer: 'Server hinzufügen',
+  },
   keys: { space: 'Leertaste', shift: 'Umschalt' },
   shortcuts: {
     title: 'Tastenkürzel',
@@ -37,7 +47,11 @@ export default {
     nextChapter: 'Nächstes Kapitel',
     louder: 'Lauter',
     quieter: 'Leiser',
+    faster: 'Schneller',
+    slower: 'Langsamer',
+    bookmark: 'Lesezeichen setzen',
     search: 'Suchen',
+    player: 'Player öffnen oder ausblenden',
     closePlayer: 'Player ausblenden',
     list: 'Diese Liste anzeigen',
   },

@@ -25,6 +25,12 @@ export default {
   history: 'History',
   jumped: 'Jumped from {{from}} to {{to}}',
   skipFile: 'Skip this file',
+  ending: {
+    title: 'Finished',
+    again: 'Listen again',
+    playNext: 'Play the next',
+    findNext: 'Find something new',
+  },
   speed: {
     title: 'Speed',
     button: 'Speed {{speed}}',

@@ -1,5 +1,6 @@
 export default {
   servers: 'Servers',
+  theme: { title: 'Theme', system: 'Same as this device', light: 'Light', dark: 'Dark', black: 'True black' },
   playback: 'Playback',
   skipBack: 'Skip back',
   skipForward: 'Skip forward',

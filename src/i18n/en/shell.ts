@@ -24,6 +24,16 @@ export default {
   },
   crash: { title: 'This screen could not be shown', detail: 'Your place is saved, and playback carries on.' },
   notFound: { title: 'There is no such page', home: 'Go to Home' },
+  libraries: 'Libraries',
+  outage: { hint: 'Downloads still play' },
+  demo: {
+    title: 'This is a demo',
+    hint: 'Leave it, or add your server',
+    detail:
+      'These made-up books and podcasts come with the app. Your own are on your Audiobookshelf server. Leaving takes the demo off your list of servers, with its downloads.',
+    leave: 'Leave the demo',
+    addServer: 'Add your server',
+  },
   keys: { space: 'Space', shift: 'Shift' },
   shortcuts: {
     title: 'Keyboard shortcuts',
@@ -34,7 +44,11 @@ export default {
     nextChapter: 'Next chapter',
     louder: 'Volume up',
     quieter: 'Volume down',
+    faster: 'Faster',
+    slower: 'Slower',
+    bookmark: 'Add bookmark',
     search: 'Search',
+    player: 'Open or hide the player',
     closePlayer: 'Hide player',
     list: 'Show this list',
   },

@@ -9,7 +9,13 @@ import { IconButton } from './icon-button'
 import { percentOf } from './progress'
 import { Tap, type TapProps } from './tap'
 
-const TONES = { primary: 'onAccent', secondary: 'ink', quiet: 'accent', danger: 'danger' } as const
+const TONES = {
+  primary: 'onAccent',
+  secondary: 'ink',
+  quiet: 'accent',
+  plain: 'ink',
+  danger: 'danger',
+} as const
 
 interface ButtonProps extends Omit<TapProps, 'children' | 'feedback'> {
   title: string
@@ -43,6 +49,7 @@ const useStyles = makeStyles(({ colors, dark }) => ({
   },
   primary: { backgroundColor: colors.accent },
   secondary: { borderWidth: 1, borderColor: colors.track, paddingHorizontal: space.lg },
+  plain: { paddingHorizontal: space.xs },
   quiet: { paddingHorizontal: space.md },
   danger: { borderWidth: 1, borderColor: colors.danger, paddingHorizontal: space.lg },
   idle: { backgroundColor: colors.sunken, opacity: 1 },

@@ -20,6 +20,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check'
 import CloudDownload from 'lucide-react-native/icons/cloud-download'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
+import Contrast from 'lucide-react-native/icons/contrast'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
@@ -78,6 +79,7 @@ export const glyphs = {
   downloaded: CircleArrowDown,
   stats: ChartNoAxesColumn,
   settings: Settings2,
+  theme: Contrast,
   search: Search,
   close: X,
   check: Check,

@@ -52,7 +52,14 @@ export function IconButton({
         </ProgressRing>
       )}
       {caption ? (
-        <Text variant="caption" tone={tone ?? 'soft'} tabular numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="caption"
+          tone={tone ?? 'soft'}
+          tabular
+          center
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {caption}
         </Text>
       ) : null}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { TINT_OPACITY, clothFor, tintedThemes } from '../theme/palette'
+import { TINT_OPACITY, clothFor, themes, tintedThemes } from '../theme/palette'
 import { ThemeContext, useTheme } from '../theme/theme'
 import { Artwork } from './artwork'
 import type { CoverProps } from './cover'
@@ -14,20 +14,23 @@ interface Props extends Tint {
   children: ReactNode
 }
 
-/** Fills its parent with the colours of a cover, and strengthens the text on it to match. */
+/** Fills its parent with the colours of a cover, and strengthens the text on it to match. Black stays black. */
 export function Backdrop({ source, title, fades, style, children }: Props) {
-  const theme = tintedThemes[useTheme().dark ? 'dark' : 'light']
+  const { name } = useTheme()
+  const theme = name === 'black' ? themes.black : tintedThemes[name]
   const { ground } = theme.colors
   const fade = { backgroundImage: `linear-gradient(180deg, ${ground}00 15%, ${ground} 100%)` }
   return (
     <View style={[styles.backdrop, { backgroundColor: ground }, style]}>
-      <View
-        aria-hidden
-        style={[styles.tint, fades && styles.top, !source && { backgroundColor: clothFor(title) }]}
-      >
-        {source && <Artwork source={source} blurred />}
-        {fades && <View style={[StyleSheet.absoluteFill, fade]} />}
-      </View>
+      {name !== 'black' && (
+        <View
+          aria-hidden
+          style={[styles.tint, fades && styles.top, !source && { backgroundColor: clothFor(title) }]}
+        >
+          {source && <Artwork source={source} blurred />}
+          {fades && <View style={[StyleSheet.absoluteFill, fade]} />}
+        </View>
+      )}
       <ThemeContext value={theme}>{children}</ThemeContext>
     </View>
   )

@@ -1,4 +1,4 @@
-import type { Theme } from '../theme/palette'
+import type { Theme, ThemeChoice } from '../theme/palette'
 
 export interface KeyPress {
   key: string
@@ -19,7 +19,8 @@ export interface Host {
   /** The reader's text size where the platform does not apply it by itself. */
   textScale: number
   loadFonts(): void
-  applyTheme(theme: Theme): void
+  /** Colours what the system draws around and over the app. */
+  applyTheme(theme: Theme, choice: ThemeChoice): void
   setLanguage(language: string): void
   setTitle(title: string): void
   /** The address of a book's page does not say which tab it is in, and a reload needs to know. */

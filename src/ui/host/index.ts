@@ -1,5 +1,5 @@
 import { setBackgroundColorAsync } from 'expo-system-ui'
-import { AccessibilityInfo, Linking, Platform } from 'react-native'
+import { AccessibilityInfo, Appearance, Linking, Platform } from 'react-native'
 import type { Host } from './contract'
 
 const nothing = () => {}
@@ -14,7 +14,8 @@ export const host: Host = {
   serifFamily: Platform.OS === 'ios' ? 'Literata-SemiBold' : 'Literata_600SemiBold',
   textScale: 1,
   loadFonts: nothing,
-  applyTheme({ colors }) {
+  applyTheme({ colors, dark }, choice) {
+    Appearance.setColorScheme(choice === 'system' ? 'auto' : dark ? 'dark' : 'light')
     void setBackgroundColorAsync(colors.ground)
   },
   setLanguage: nothing,

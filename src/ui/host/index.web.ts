@@ -20,7 +20,14 @@ export const host: Host = {
     // Titles stay in the fallback serif if the file does not arrive.
     loadAsync('Literata', { uri: Literata_600SemiBold, display: FontDisplay.SWAP }).catch(() => {})
   },
-  applyTheme({ colors }) {
+  applyTheme({ colors, dark }, choice) {
+    const windowStyle =
+      choice === 'system'
+        ? { background: '', colorScheme: '' }
+        : { background: colors.ground, colorScheme: dark ? 'dark' : 'light' }
+    Object.assign(page.style, windowStyle)
+    // public/index.html reads it, before the first frame.
+    localStorage.setItem('window-style', JSON.stringify(windowStyle))
     page.style.setProperty('--focus', colors.accent)
     page.style.setProperty('--track', colors.track)
     for (const meta of document.querySelectorAll('meta[name="theme-color"]'))

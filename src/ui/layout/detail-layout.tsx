@@ -6,11 +6,11 @@ import { Inset } from './section'
 
 /** Whether a detail screen has two panes here, and how large its cover is. */
 export function useDetailLayout() {
-  const { contentWidth, height, gutter } = useLayout()
-  const twoPane = contentWidth >= 700
+  const { contentWidth, height, gutter, short } = useLayout()
+  const twoPane = contentWidth >= (short ? 560 : 700)
   const asideWidth = contentWidth >= 1000 ? 320 : 260
   const coverSize = Math.round(
-    twoPane ? Math.min(asideWidth, height * 0.45) : Math.min(240, contentWidth * 0.58),
+    twoPane ? Math.min(asideWidth, height * (short ? 0.3 : 0.45)) : Math.min(240, contentWidth * 0.58),
   )
   return { twoPane, coverSize, paneWidth: asideWidth + gutter + space.sm }
 }

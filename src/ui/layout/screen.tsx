@@ -67,6 +67,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.sm,
   },
   wideHeader: { marginTop: space.lg },
+  shortHeader: { minHeight: TARGET, paddingVertical: 0 },
   title: { flex: 1, minWidth: 0, paddingRight: space.md },
   // A tab's name is one word, which must not break: the actions move under it instead.
   wrapping: { flexWrap: 'wrap', alignContent: 'center' },
@@ -89,7 +90,7 @@ export function Screen({
 }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { gutter, wide } = useLayout()
+  const { gutter, wide, short } = useLayout()
   const { top, left, right, bottom } = useSafeAreaInsets()
   const inShell = useContext(InShellContext)
   useWindowTitle(title)
@@ -114,7 +115,7 @@ export function Screen({
         <View
           style={[
             styles.header,
-            wide && styles.wideHeader,
+            short ? styles.shortHeader : wide && styles.wideHeader,
             isTabRoot && styles.wrapping,
             measure,
             { paddingLeft: back ? gutter - space.lg : gutter, paddingRight: gutter - space.md },
@@ -126,7 +127,11 @@ export function Screen({
           <View style={isTabRoot ? styles.whole : styles.title}>
             {header ??
               (!hideTitle && (
-                <Text variant={back ? 'title' : 'display'} heading={1} numberOfLines={2}>
+                <Text
+                  variant={short ? 'section' : back ? 'title' : 'display'}
+                  heading={1}
+                  numberOfLines={short ? 1 : 2}
+                >
                   {title}
                 </Text>
               ))}
@@ -135,11 +140,7 @@ export function Screen({
         </View>
       ) : null}
       {scroll ? (
-        <Page
-          automaticallyAdjustKeyboardInsets
-
-          contentContainerStyle={[styles.content, measure]}
-        >
+        <Page automaticallyAdjustKeyboardInsets contentContainerStyle={[styles.content, measure]}>
           {children}
         </Page>
       ) : (

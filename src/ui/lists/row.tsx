@@ -23,6 +23,8 @@ export interface RowProps extends Omit<TapProps, 'feedback'> {
   /** Sets the title in the book face. */
   serif?: boolean
   danger?: boolean
+  /** Sets the title back, for what is over and done. */
+  muted?: boolean
   /** Cuts the title at this many lines and the subtitle at one. Needed for a fixed height. */
   lines?: number
   /** Draws a hairline underneath. */
@@ -49,6 +51,7 @@ export function Row(props: RowProps) {
     chevron,
     serif,
     danger,
+    muted,
     lines,
     divider,
     label,
@@ -60,7 +63,7 @@ export function Row(props: RowProps) {
   const { colors } = useTheme()
   const { cramped } = useLayout()
   const stacksValue = cramped && !lines
-  const tone = danger ? 'danger' : tap.current ? 'accent' : 'ink'
+  const tone = danger ? 'danger' : tap.current ? 'accent' : muted ? 'soft' : 'ink'
   // With no margin to sit in, the pressed shade reaches a little past the text.
   const side = gutter || space.md
   const padding = {

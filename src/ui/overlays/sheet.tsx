@@ -11,6 +11,8 @@ import { Text } from '../text/text'
 import { themes } from '../theme/palette'
 import { ThemeContext, makeStyles, useTheme } from '../theme/theme'
 import { RAISED, radius, space } from '../theme/tokens'
+import { AnchorContext, usePopoverPlace } from './anchor'
+import { POPOVER_WIDTH } from './popover-place'
 import { QueuedSheet, SheetQueue } from './sheet-queue'
 
 export interface SheetProps {
@@ -25,17 +27,20 @@ export interface SheetProps {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim },
   bottom: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  centre: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xxl },
+  centre: { justifyContent: 'center', alignItems: 'center' },
   panel: {
     flexShrink: 1,
     backgroundColor: colors.surface,
     borderTopLeftRadius: radius.md,
     borderTopRightRadius: radius.md,
     boxShadow: RAISED,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
   },
-  dialog: { width: 480, maxHeight: 720, borderRadius: radius.md, borderWidth: 1, borderColor: colors.rule },
+  dialog: { width: 480, maxHeight: 720, borderRadius: radius.md, borderWidth: 1 },
+  popover: { position: 'absolute', width: POPOVER_WIDTH },
   tall: { height: 640 },
   header: {
     flexDirection: 'row',
@@ -44,6 +49,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingRight: space.sm,
     paddingVertical: space.sm,
   },
+  shortHeader: { paddingVertical: 0 },
   title: { flex: 1, minWidth: 0 },
   scroller: { flexGrow: 0 },
   content: { paddingBottom: space.md },
@@ -58,9 +64,9 @@ const useStyles = makeStyles(({ colors }) => ({
   },
 }))
 
-/** A bottom sheet on a phone and a dialog on a wide screen. Closed, it draws nothing. */
+/** A bottom sheet on a phone and a dialog on a wide screen, or a popover in an `Anchor`. Closed, it draws nothing. */
 export function Sheet(props: SheetProps) {
-  const { dark } = useTheme()
+  const { name } = useTheme()
   // Opening and closing both put something new under the finger.
   useLayoutEffect(() => {
     if (!props.open) return
@@ -78,7 +84,7 @@ export function Sheet(props: SheetProps) {
         aria-label={props.title}
         onRequestClose={props.onClose}
       >
-        <ThemeContext value={themes[dark ? 'dark' : 'light']}>
+        <ThemeContext value={themes[name]}>
           <GutterContext value={space.xl}>
             <SheetQueue>
               <GestureRoot>
@@ -97,19 +103,22 @@ export function Sheet(props: SheetProps) {
 function Panel({ onClose, title, scroll = true, footer, children }: SheetProps) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { wide } = useLayout()
+  const { wide, short } = useLayout()
+  const popover = usePopoverPlace()
   const insets = useSafeAreaInsets()
   const offset = useDragOffset(wide ? 12 : 120)
+  const margin = short ? space.sm : space.xxl
+  const edges = { paddingTop: insets.top + margin, paddingBottom: wide ? insets.bottom + margin : 0 }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, !popover && styles.scrim]}>
       <View
         aria-hidden
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <View style={[styles.bottom, wide && styles.centre, { paddingTop: insets.top + space.xxl }]}>
+      <View style={[styles.bottom, wide && styles.centre, edges]}>
         <MovingView
           offset={offset}
           axis="y"
@@ -118,25 +127,33 @@ function Panel({ onClose, title, scroll = true, footer, children }: SheetProps) 
             styles.panel,
             wide ? styles.dialog : { paddingBottom: insets.bottom },
             !scroll && styles.tall,
+            popover && [styles.popover, popover],
           ]}
         >
-          <DragToDismiss offset={offset} onDismiss={onClose} disabled={wide} style={styles.header}>
+          <DragToDismiss
+            offset={offset}
+            onDismiss={onClose}
+            disabled={wide}
+            style={[styles.header, short && styles.shortHeader]}
+          >
             <Text variant="section" heading={2} numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={t('close')} tone="soft" onPress={onClose} />
           </DragToDismiss>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroller}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fill}>{children}</View>
-          )}
+          <AnchorContext value={null}>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroller}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+          </AnchorContext>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </MovingView>
       </View>

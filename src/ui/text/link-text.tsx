@@ -8,23 +8,27 @@ import { safeLink } from './safe-link'
 
 const useStyles = makeStyles(({ colors }) => ({
   link: { color: colors.accent, textDecorationLine: 'underline' },
+  name: { color: colors.accent, fontWeight: '600' },
 }))
 
 /** A link inside a `Text`, whose size and face it takes. */
 export function LinkText({
   onPress,
   label,
+  look = 'link',
   children,
 }: {
   onPress: () => void
   label?: string
+  /** A `name` stands out by its weight, for credits, where lines would crowd. */
+  look?: 'link' | 'name'
   children: ReactNode
 }) {
   const keyboard = host.isDesktop && {
     onKeyDown: (event: KeyDownEvent) => event.nativeEvent.key === 'Enter' && onPress(),
   }
   return (
-    <NativeText role="link" aria-label={label} onPress={onPress} style={useStyles().link} {...keyboard}>
+    <NativeText role="link" aria-label={label} onPress={onPress} style={useStyles()[look]} {...keyboard}>
       {children}
     </NativeText>
   )

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { CLOTHS, FOIL, TINT_OPACITY, themes, tintedThemes } from './palette'
+import { BINDING_SHADE, CLOTHS, FOIL, TINT_OPACITY, bindingTheme, themes, tintedThemes } from './palette'
 
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16))
 
@@ -17,7 +17,7 @@ function contrast(hex, rgb) {
 
 const inks = ['ink', 'inkSoft', 'accent', 'danger']
 
-describe.each(['light', 'dark'])('the %s theme', (name) => {
+describe.each(Object.keys(themes))('the %s theme', (name) => {
   const { colors } = themes[name]
 
   test.each(inks)('%s is readable on every background', (ink) => {
@@ -26,18 +26,25 @@ describe.each(['light', 'dark'])('the %s theme', (name) => {
     }
   })
 
-  test.each(inks)('%s is readable over the tint of a black or a white cover', (ink) => {
+  test('text on the accent is readable, and the edge of a field is visible', () => {
+    expect(contrast(colors.onAccent, channels(colors.accent))).toBeGreaterThanOrEqual(4.5)
+    expect(contrast(colors.outline, channels(colors.ground))).toBeGreaterThanOrEqual(3)
+  })
+})
+
+describe.each(Object.keys(tintedThemes))('over the tint of a black or a white cover, %s', (name) => {
+  test.each(inks)('%s is readable', (ink) => {
     const tinted = tintedThemes[name].colors
     for (const art of [0, 255]) {
       const mixed = channels(tinted.ground).map((value) => value + (art - value) * TINT_OPACITY)
       expect(contrast(tinted[ink], mixed)).toBeGreaterThanOrEqual(4.5)
     }
   })
+})
 
-  test('text on the accent is readable, and the edge of a field is visible', () => {
-    expect(contrast(colors.onAccent, channels(colors.accent))).toBeGreaterThanOrEqual(4.5)
-    expect(contrast(colors.outline, channels(colors.ground))).toBeGreaterThanOrEqual(3)
-  })
+test('controls are readable on the binding of a white cover', () => {
+  const shaded = channels('#FFFFFF').map((value) => value * (1 - BINDING_SHADE))
+  expect(contrast(bindingTheme.colors.ink, shaded)).toBeGreaterThanOrEqual(4.5)
 })
 
 test.each(CLOTHS)('a title stamped on the cloth %s is readable', (cloth) => {

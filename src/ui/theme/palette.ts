@@ -36,23 +36,45 @@ const dark: Colors = {
   scrim: 'rgba(0,0,0,0.65)',
 }
 
+/** Pixels that are off give no light in a dark room. */
+const black: Colors = {
+  ...dark,
+  ground: '#000000',
+  surface: '#000000',
+  sunken: '#1D1F22',
+  scrim: 'rgba(0,0,0,0.8)',
+}
+
+export type ThemeName = 'light' | 'dark' | 'black'
+export type ThemeChoice = ThemeName | 'system'
+
 export interface Theme {
+  name: ThemeName
   dark: boolean
   colors: Colors
 }
 
 export const themes = {
-  light: { dark: false, colors: light },
-  dark: { dark: true, colors: dark },
-} satisfies Record<string, Theme>
+  light: { name: 'light', dark: false, colors: light },
+  dark: { name: 'dark', dark: true, colors: dark },
+  black: { name: 'black', dark: true, colors: black },
+} satisfies Record<ThemeName, Theme>
 
 /** How much of a cover shows through a backdrop. The tinted themes stay readable over any artwork. */
 export const TINT_OPACITY = 0.28
 
 export const tintedThemes = {
-  light: { dark: false, colors: { ...light, inkSoft: '#383B40', accent: '#741C28', danger: '#751A09' } },
-  dark: { dark: true, colors: { ...dark, inkSoft: '#CDD0D5', accent: '#F6BEC2', danger: '#FFC2AE' } },
+  light: { ...themes.light, colors: { ...light, inkSoft: '#383B40', accent: '#741C28', danger: '#751A09' } },
+  dark: { ...themes.dark, colors: { ...dark, inkSoft: '#CDD0D5', accent: '#F6BEC2', danger: '#FFC2AE' } },
 } satisfies Record<string, Theme>
+
+/** How much a binding is darkened under its controls, so that they are readable over a white cover. */
+export const BINDING_SHADE = 0.62
+
+export const bindingTheme: Theme = {
+  ...themes.dark,
+  colors: { ...dark, ink: '#FFFFFF', inkSoft: '#FFFFFF', accent: '#FFFFFF', track: 'rgba(255,255,255,0.35)' },
+}
 
 export const CLOTHS = [
   '#6E2230',

@@ -1,7 +1,23 @@
 import { inShowOrder } from '../../podcasts/show-preferences'
-import { statusOf } from '../../model/progress'
+import { showsAsFinished, statusOf } from '../../model/progress'
 import { keyOf, type PlayableRef } from '../../model/refs'
 import type { PlaybackServices } from '../services'
+import type { QueueEntry } from './queue'
+
+/** What to offer at an item's end: the first in Up Next that is still to be heard, or else the sequel. */
+export async function nextAfter(
+  services: PlaybackServices,
+  queued: readonly QueueEntry[],
+  ended: PlayableRef,
+): Promise<{ ref: PlayableRef; source: 'queue' | 'sequel' } | null> {
+  const isDue = ({ ref, wasFinished }: QueueEntry) =>
+    keyOf(ref) !== keyOf(ended) && (wasFinished || !showsAsFinished(services.progress.rows.get(keyOf(ref))))
+  const entry = queued.find(isDue)
+  if (entry) return { ref: entry.ref, source: 'queue' }
+  // Without its show's details an episode has no known sequel, and there is nothing to offer.
+  const sequel = await sequelOf(services, ended).catch(() => undefined)
+  return sequel ? { ref: sequel, source: 'sequel' } : null
+}
 
 /** The next book of a series, or the next unplayed episode in the show's order. */
 export async function sequelOf(

@@ -1,0 +1,80 @@
+import { StatusBar } from 'expo-status-bar'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useCoverSource } from '@/components/item-cover'
+import type { Playable } from '@/core/model/item'
+import { useTranslation } from '@/i18n'
+import {
+  Binding,
+  DragToDismiss,
+  IconButton,
+  TARGET,
+  goBack,
+  space,
+  useLayout,
+  type useDragOffset,
+} from '@/ui'
+import { CoverAndTitles, FittedCover } from './now-playing'
+import { isSideBySide, type PlayerShape } from './player-shape'
+import type { PlayerSheet } from './player-sheets'
+import { ExtendSleep } from './sleep-controls'
+import { Volume } from './volume'
+
+const BAR_HEIGHT = TARGET + 2 * space.xs
+const VOLUME_FROM_WIDTH = 480
+const SHARE_BESIDE = 0.46
+
+interface Props {
+  playable: Playable
+  shape: PlayerShape
+  offset: ReturnType<typeof useDragOffset>
+  onOpen: (sheet: PlayerSheet) => void
+}
+
+/** The player's top bar and its cover. A drag down anywhere on it hides the player. */
+export function CoverPane({ playable, shape, offset, onOpen }: Props) {
+  const { t } = useTranslation('player')
+  const common = useTranslation().t
+  const layout = useLayout()
+  const { top, right, bottom, left } = useSafeAreaInsets()
+  const cover = useCoverSource(playable.ref, playable.coverVersion, 'small')
+  const isBeside = isSideBySide(shape)
+  const isCompact = shape === 'compact'
+  const width = Math.round(layout.width * (isBeside ? SHARE_BESIDE : 1))
+  const edges = isBeside ? { paddingBottom: bottom } : { paddingRight: right }
+
+  return (
+    <Binding
+      source={cover}
+      title={playable.ref.episodeId ? playable.byline : playable.title}
+      controlsHeight={top + BAR_HEIGHT}
+      style={[{ width, paddingTop: top, paddingLeft: left }, edges, shape === 'stacked' && styles.grows]}
+    >
+      {!isBeside && <StatusBar style="light" />}
+      <DragToDismiss offset={offset} onDismiss={goBack} style={styles.grows}>
+        <View style={styles.bar}>
+          <IconButton icon="down" size={26} label={t('minimise')} onPress={goBack} />
+          {isCompact ? (
+            <CoverAndTitles playable={playable} coverSize={40} isHeading />
+          ) : (
+            <>
+              <View style={styles.middle}>
+                <ExtendSleep playable={playable} />
+              </View>
+              {width >= VOLUME_FROM_WIDTH && <Volume />}
+              <IconButton icon="queue" label={t('queue.title')} onPress={() => onOpen('queue')} />
+            </>
+          )}
+          <IconButton icon="more" label={common('more')} onPress={() => onOpen('more')} />
+        </View>
+        {!isCompact && <FittedCover playable={playable} />}
+      </DragToDismiss>
+    </Binding>
+  )
+}
+
+const styles = StyleSheet.create({
+  grows: { flexGrow: 1 },
+  bar: { minHeight: BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
+  middle: { flex: 1, alignItems: 'center' },
+})
