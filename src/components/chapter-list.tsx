@@ -2,7 +2,7 @@ import { useCallback, type ReactNode } from 'react'
 import { useCore } from '@/hooks/core-context'
 import { useCanPlay } from '@/hooks/use-can-play'
 import { useRowPart } from '@/hooks/use-value'
-import { chapterIndexAt, chapterState } from '@/core/model/chapters'
+import { chapterReached, chapterState } from '@/core/model/chapters'
 import type { Chapter } from '@/core/model/item'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
@@ -24,9 +24,7 @@ export function ChapterList({ playableRef, chapters, playable, children }: Props
   const { fontScale } = useLayout()
   // A tap that could bring no sound would still move the listener's place.
   const opens = useCanPlay(playableRef) && playable
-  const currentIndex = useRowPart(progress.rows, keyOf(playableRef), (row) =>
-    row && row.positionSec > 0 && row.finishedAtMs === null ? chapterIndexAt(chapters, row.positionSec) : -1,
-  )
+  const currentIndex = useRowPart(progress.rows, keyOf(playableRef), (row) => chapterReached(chapters, row))
   const renderChapter = useCallback(
     ({ title, startSec, endSec }: Chapter, index: number) => (
       <ChapterRow

@@ -77,7 +77,7 @@ test('speed, time left, the scrubber span, Undo and smart rewind work, and outla
   await button(page, 'Pause').click()
 
   await button(page, 'Next chapter').click()
-  await expect(page.getByText('−0:50')).toBeVisible()
+  await expect(page.getByRole('main').getByText('−0:50')).toBeVisible()
   await button(page, 'Undo').click()
   await expect(page.getByText(/^Jumped from/)).toHaveCount(0, { timeout: 3000 })
   await expect(currentChapter(page)).toHaveText([/^Chapter 1/])

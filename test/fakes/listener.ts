@@ -37,6 +37,7 @@ export async function createListener({ server = {}, ...deviceOptions } = {}) {
   return {
     ...world,
     device,
+    otherDevice: world.device,
     /** Holds up requests to a route, on the manual clock. */
     delay: (route: string, ms: number) => void (slow = { route, ms }),
     player: device.core.player,

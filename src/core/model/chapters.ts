@@ -1,4 +1,5 @@
 import type { Chapter } from './item'
+import { isMarkedFinished, type Progress } from './progress'
 
 export interface Span {
   startSec: number
@@ -40,6 +41,15 @@ export function previousChapterSec(chapters: readonly Chapter[], positionSec: nu
 /** Null in the last chapter. */
 export function nextChapterSec(chapters: readonly Chapter[], positionSec: number): number | null {
   return chapters[chapterIndexAt(chapters, positionSec) + 1]?.startSec ?? null
+}
+
+/** The index of the saved place's chapter: -1 before the item is begun, and past the last once it is finished. */
+export function chapterReached(
+  chapters: readonly Chapter[],
+  progress: Pick<Progress, 'positionSec' | 'finishedAtMs'> | undefined,
+): number {
+  if (isMarkedFinished(progress)) return chapters.length
+  return progress?.positionSec ? chapterIndexAt(chapters, progress.positionSec) : -1
 }
 
 export type ChapterState = 'heard' | 'current' | 'ahead'

@@ -74,15 +74,16 @@ function Facts({ bookRef, book, publishedYear }: Pick<Props, 'bookRef' | 'book' 
     (row) =>
       statusOf(row) === 'in-progress' && t('shareHeard', { share: format.percent(percentHeard(row) / 100) }),
   )
-  const facts = dotted(
-    book.durationSec > 0 && format.duration(book.durationSec),
-    heard,
-    publishedYear,
-    book.genres.join(', '),
+  const lines = [
+    dotted(book.durationSec > 0 && format.duration(book.durationSec), heard),
+    dotted(publishedYear, book.genres.join(', ')),
+  ]
+  return lines.map(
+    (line, index) =>
+      line !== '' && (
+        <Text key={index} variant="small" tone="soft">
+          {line}
+        </Text>
+      ),
   )
-  return facts ? (
-    <Text variant="small" tone="soft">
-      {facts}
-    </Text>
-  ) : null
 }

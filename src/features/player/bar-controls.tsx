@@ -66,7 +66,7 @@ function PlayNext({ next: { ref } }: { next: Next }) {
   const { wide } = useLayout()
   const title = useItemLabel(ref)?.title
   if (title === undefined) return null
-  const action = t('ending.playNext')
+  const action = t('ending.next')
   return (
     <Button
       variant="quiet"

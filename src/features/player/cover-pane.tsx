@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useCoverSource } from '@/components/item-cover'
 import type { Playable } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
 import {
@@ -37,7 +36,6 @@ export function CoverPane({ playable, shape, offset, onOpen }: Props) {
   const common = useTranslation().t
   const layout = useLayout()
   const { top, right, bottom, left } = useSafeAreaInsets()
-  const cover = useCoverSource(playable.ref, playable.coverVersion, 'small')
   const isBeside = isSideBySide(shape)
   const isCompact = shape === 'compact'
   const width = Math.round(layout.width * (isBeside ? SHARE_BESIDE : 1))
@@ -45,9 +43,7 @@ export function CoverPane({ playable, shape, offset, onOpen }: Props) {
 
   return (
     <Binding
-      source={cover}
       title={playable.ref.episodeId ? playable.byline : playable.title}
-      controlsHeight={top + BAR_HEIGHT}
       style={[{ width, paddingTop: top, paddingLeft: left }, edges, shape === 'stacked' && styles.grows]}
     >
       {!isBeside && <StatusBar style="light" />}

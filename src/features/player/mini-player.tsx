@@ -23,7 +23,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.md,
   },
   low: { paddingVertical: space.xs },
-  besideScrubber: { maxWidth: 300 },
+  besideScrubber: { flex: 1.5, maxWidth: 320 },
 }))
 
 export function MiniPlayer() {

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Playable } from '@/core/model/item'
 import { keyOf } from '@/core/model/refs'
-import { useTranslation } from '@/i18n'
+import { useFormat, useTranslation } from '@/i18n'
 import { GutterContext, Section, space, useLayout } from '@/ui'
 import { ConflictOffer, useHasTwoPlaces } from './conflict-offer'
 import { Ending } from './ending'
@@ -28,6 +28,7 @@ interface Props {
 /** All of the player that stands on the ground. It scrolls when the text is too large for the window. */
 export function PlayerControls({ playable, shape, onOpen }: Props) {
   const { t } = useTranslation('player')
+  const format = useFormat()
   const { short, height } = useLayout()
   const { top, right, bottom, left } = useSafeAreaInsets()
   const hasTwoPlaces = useHasTwoPlaces(playable)
@@ -75,7 +76,7 @@ export function PlayerControls({ playable, shape, onOpen }: Props) {
       {listsChapters && (
         <View style={[styles.column, styles.fill]}>
           <GutterContext value={space.xl}>
-            <Section title={t('chapters')} />
+            <Section title={t('chapters')} detail={format.number(playable.chapters.length)} />
             <PlayerChapters key={keyOf(playable.ref)} playable={playable} />
           </GutterContext>
         </View>

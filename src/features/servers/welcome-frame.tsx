@@ -27,10 +27,12 @@ const useStyles = makeStyles(({ colors }) => ({
 export function WelcomeFrame({ children }: { children: ReactNode }) {
   const { t } = useTranslation('servers')
   const styles = useStyles()
-  const { width, height, wide, gutter } = useLayout()
+  const { width, height, gutter, short, ...layout } = useLayout()
   const { top, bottom, left, right } = useSafeAreaInsets()
-  const isBeside = width >= SIDE_BY_SIDE_FROM
-  const clothWidth = isBeside ? Math.round(width * 0.48) : width
+  const wide = layout.wide && !short
+  const isBeside = width >= SIDE_BY_SIDE_FROM || (layout.wide && short)
+  const isPoster = isBeside && !short
+  const clothWidth = isBeside ? Math.round(width * (short ? 0.42 : 0.48)) : width
   useWindowTitle(t('welcome.title'))
 
   const cloth = (
@@ -40,17 +42,18 @@ export function WelcomeFrame({ children }: { children: ReactNode }) {
           styles.stamp,
           wide && styles.roomy,
           !isBeside && styles.column,
-          { paddingHorizontal: isBeside ? left + 64 : gutter },
+          { paddingHorizontal: isPoster ? 64 : gutter },
+          isBeside && { marginLeft: left },
         ]}
       >
         <Text
           variant="display"
           maxFontSizeMultiplier={1.4}
-          style={[styles.foil, isBeside && styles.largeName]}
+          style={[styles.foil, isPoster && styles.largeName]}
         >
           {t('appName', { ns: 'common' })}
         </Text>
-        <Text variant={wide ? 'body' : 'small'} style={[styles.foil, isBeside && styles.largeTagline]}>
+        <Text variant={wide ? 'body' : 'small'} style={[styles.foil, isPoster && styles.largeTagline]}>
           {t('welcome.tagline')}
         </Text>
       </View>

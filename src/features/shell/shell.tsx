@@ -55,7 +55,7 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
         <View style={styles.panes}>
           {wide && <Navigation />}
           <View style={styles.column}>
-            <View role="main" style={[styles.main, clearOfRight]}>
+            <View role="main" style={styles.main}>
               <InShellContext value>
                 <TabSlot style={styles.slot} />
               </InShellContext>
@@ -76,10 +76,13 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
 }
 
 function Notices() {
+  const { right } = useSafeAreaInsets()
   if (!useInShell()) return null
   return (
     <>
-      <StorageNotices />
+      <View style={{ paddingRight: right }}>
+        <StorageNotices />
+      </View>
       <ToastOutlet bottom={space.md} />
     </>
   )

@@ -28,7 +28,7 @@ export default {
   ending: {
     title: 'Beendet',
     again: 'Noch einmal hören',
-    playNext: 'Weiterhören',
+    next: 'Weiter',
     findNext: 'Etwas Neues finden',
   },
   speed: {

@@ -28,7 +28,7 @@ export default {
   ending: {
     title: 'Finished',
     again: 'Listen again',
-    playNext: 'Play the next',
+    next: 'Next',
     findNext: 'Find something new',
   },
   speed: {

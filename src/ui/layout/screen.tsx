@@ -12,7 +12,7 @@ import { READING_WIDTH, TARGET, space } from '../theme/tokens'
 import { useLayout } from './layout'
 import { Page } from './reveal'
 
-/** True inside the tabs, whose bars already keep clear of the sides and the bottom of the display. */
+/** True inside the tabs, whose bars already keep clear of the left and the bottom of the display. */
 export const InShellContext = createContext(false)
 
 /** Goes back, or to Home on a screen that was opened by its address. */
@@ -97,7 +97,7 @@ export function Screen({
   const area = useScreenFocus()
 
   const edges = inShell
-    ? { paddingTop: top }
+    ? { paddingTop: top, paddingRight: right }
     : { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: bottom }
   const measure =
     narrow &&

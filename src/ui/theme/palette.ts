@@ -68,14 +68,6 @@ export const tintedThemes = {
   dark: { ...themes.dark, colors: { ...dark, inkSoft: '#CDD0D5', accent: '#F6BEC2', danger: '#FFC2AE' } },
 } satisfies Record<string, Theme>
 
-/** How much a binding is darkened under its controls, so that they are readable over a white cover. */
-export const BINDING_SHADE = 0.62
-
-export const bindingTheme: Theme = {
-  ...themes.dark,
-  colors: { ...dark, ink: '#FFFFFF', inkSoft: '#FFFFFF', accent: '#FFFFFF', track: 'rgba(255,255,255,0.35)' },
-}
-
 export const CLOTHS = [
   '#6E2230',
   '#23405C',
@@ -87,6 +79,11 @@ export const CLOTHS = [
   '#3B4048',
 ] as const
 export const FOIL = '#F3E7CB'
+
+export const bindingTheme: Theme = {
+  ...themes.dark,
+  colors: { ...dark, ink: FOIL, inkSoft: FOIL, accent: FOIL, track: `${FOIL}55` },
+}
 
 export function clothFor(title: string) {
   let hash = 0
