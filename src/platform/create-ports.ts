@@ -1,5 +1,6 @@
 import type { Ports } from '@/core/ports'
 import { createAudio } from './phone/audio/create-audio'
+import { registerPlayButton } from './phone/audio/play-button'
 import { createCache } from './phone/cache'
 import { createDevice } from './phone/device'
 import { createFiles } from './phone/files/create-files'
@@ -10,6 +11,7 @@ import { createStorage } from './phone/storage'
 import { systemClock } from './system-clock'
 
 export async function createPorts(): Promise<Ports> {
+  const withPlayButton = registerPlayButton(systemClock)
   const network = createNetwork()
   const cache = createCache()
   const [device, audio] = await Promise.all([createDevice(), createAudio(systemClock)])
@@ -21,7 +23,7 @@ export async function createPorts(): Promise<Ports> {
     secrets,
     network,
     signInBrowser,
-    audio,
+    audio: withPlayButton(audio),
     files: createFiles(network, systemClock),
     startDemo: null,
   }

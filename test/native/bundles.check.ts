@@ -10,7 +10,7 @@ const output = temporaryFolder()
 
 beforeAll(() => {
   const options = ['-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', output]
-  return run('expo/bin/cli', ['export', ...options, ...(hasCompiler ? [] : ['--no-bytecode'])])
+  return run('node_modules/expo/bin/cli', ['export', ...options, ...(hasCompiler ? [] : ['--no-bytecode'])])
 })
 
 describe.each(['ios', 'android'])('The %s bundle', (platform) => {

@@ -16,9 +16,9 @@ export function temporaryFolder(): string {
   return folder
 }
 
-/** Runs a script from node_modules, offline, as a release build would. */
+/** Runs a script of a project, offline and with no terminal, as a release build would. */
 export async function run(script: string, args: string[], cwd = root): Promise<string> {
   const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' }
-  const command = [join(root, 'node_modules', script), ...args]
+  const command = [join(cwd, script), ...args]
   return (await promisify(execFile)(process.execPath, command, { cwd, env, maxBuffer: 2 ** 26 })).stdout
 }

@@ -9,7 +9,7 @@ const { packages } = JSON.parse(read(root, 'package-lock.json'))
 
 const has = (name: string, path: string) => existsSync(join(root, 'node_modules', name, path))
 const autolink = async (command: string, platform: string) =>
-  JSON.parse(await run('expo/bin/autolinking', [command, '--platform', platform, '--json']))
+  JSON.parse(await run('node_modules/expo/bin/autolinking', [command, '--platform', platform, '--json']))
 
 describe.each(['ios', 'android'])('On %s', (platform) => {
   test('autolinking finds every native package, though all are devDependencies', async () => {
@@ -24,8 +24,12 @@ describe.each(['ios', 'android'])('On %s', (platform) => {
     const native = Object.keys(devDependencies).filter((name) => has(name, platform) && name !== 'jest-expo')
     expect(native).toContain('@kesha-antonov/react-native-background-downloader')
     expect(linked).toEqual(expect.arrayContaining(native))
-    // A prebuilt expo-audio would leave our patch out.
-    expect(expo.configuration.buildFromSource).toContain('expo-audio')
+    expect(linked).toContain(platform === 'ios' ? 'audio-relay' : 'play-button')
+    // A prebuilt module would leave our patch out.
+    const patched = readdirSync(join(root, 'patches'))
+      .filter((patch) => patch.startsWith('expo-') && read(root, 'patches', patch).includes(`/${platform}/`))
+      .map((patch) => patch.split('+')[0])
+    expect(expo.configuration.buildFromSource).toEqual(patched)
   })
 })
 

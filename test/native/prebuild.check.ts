@@ -8,12 +8,27 @@ const require = createRequire(import.meta.url)
 const project = temporaryFolder()
 
 beforeAll(async () => {
-  for (const name of ['package.json', 'app.config.ts', 'plugins', 'assets']) {
+  for (const name of [
+    'package.json',
+    'package-lock.json',
+    'app.config.ts',
+    'plugins',
+    'modules',
+    'scripts',
+    'assets',
+  ]) {
     cpSync(join(root, name), join(project, name), { recursive: true })
   }
   symlinkSync(join(root, 'node_modules'), join(project, 'node_modules'), 'junction')
-  const template = join(root, 'node_modules/expo/template.tgz')
-  await run('expo/bin/cli', ['prebuild', '--no-install', '--template', template], project)
+  // A second run finds the project of the first.
+  for (const name of ['android', 'ios', 'android', 'ios']) {
+    const [, script, ...args] = require('../../package.json').scripts[name].split(' ')
+    await run(script, [...args, '--generate-only'], project)
+  }
+})
+
+test('`npm run android` and `npm run ios` leave package.json as it was', () => {
+  expect(read(project, 'package.json')).toBe(read(root, 'package.json'))
 })
 
 describe('iOS', () => {
@@ -40,6 +55,10 @@ describe('iOS', () => {
     expect(rest).not.toContain('RNBackgroundDownloader')
     expect(appDelegate).toMatch(/keepDownloadsOutOfBackups\(\)\n +return super\.application/)
     expect(read(app, 'AudiobookClient-Bridging-Header.h')).toContain('RNBackgroundDownloader.h')
+  })
+
+  test('lets iOS sleep at once when it wakes the app for downloads with no scene', () => {
+    expect(read(app, 'AppDelegate.swift')).toMatch(/connectedScenes.isEmpty else {\s+completionHandler\(\)/)
   })
 
   test('turns the HTTP cache off before anything can make a request', () => {
@@ -102,7 +121,8 @@ describe('Android', () => {
     )
   })
 
-  test('has the store that the downloader needs', () => {
+  test('has the store that the downloader needs, and keeps R8 from renaming what goes into it', () => {
+    expect(read(project, 'android/app/proguard-rules.pro').match(/-keep class com\.eko\./g)).toHaveLength(1)
     expect(read(project, 'android/app/build.gradle')).toContain('com.tencent:mmkv-shared')
   })
 })

@@ -1,4 +1,4 @@
-import { onIos, start, startServer, trackPaths } from './support/adapters'
+import { GATE, onIos, start, startServer, trackPaths } from './support/adapters'
 import { handset } from './support/handset'
 import { lock, playlist } from './support/system'
 import { freezeTimers, pass } from './support/time'
@@ -11,6 +11,7 @@ describe('Audio', () => {
     byline: 'Ann',
     chapterTitle: 'One',
     artwork: null,
+    span: { lengthSec: 60, sourceStartSec: 0 },
     skipBackSec: 15,
     skipForwardSec: 45,
   }
@@ -21,8 +22,8 @@ describe('Audio', () => {
       durationSec: 60,
     }))
 
-  async function play(from = { index: 0, offsetSec: 0 }) {
-    const app = await start()
+  async function play(from = { index: 0, offsetSec: 0 }, customHeaders = {}) {
+    const app = await start(customHeaders)
     app.audio.setNowPlaying(nowPlaying)
     app.audio.load(1, sourcesOf(app), from, true)
     await pass(1)
@@ -31,7 +32,7 @@ describe('Audio', () => {
 
   test('starts at the place asked for, reports no other on the way, and sends the headers', async () => {
     handset.server.control.fault({ kind: 'require-header', name: 'x-gate', value: 'open' })
-    const app = await play({ index: 1, offsetSec: 20 })
+    const app = await play({ index: 1, offsetSec: 20 }, GATE)
     expect(app.last('status')).toMatchObject({ cue: 1, phase: 'playing', index: 1, offsetSec: 21 })
     expect(app.events.filter(({ index, offsetSec }) => index !== 1 || offsetSec < 20)).toEqual([])
   })
@@ -129,7 +130,7 @@ describe('Audio', () => {
     await pass(0)
     expect(app.all('command').map(({ command }) => command)).toEqual([
       { name: 'skip-back' },
-      { name: 'seek', to: { index: 1, offsetSec: 42 } },
+      { name: 'seek-in-span', offsetSec: 42 },
     ])
     expect(playlist().sound().offsetSec).toBe(1)
   })

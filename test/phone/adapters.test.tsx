@@ -1,7 +1,7 @@
 import { redirectSystemPath } from '@/app/+native-intent'
 import { createPorts } from '@/platform/create-ports'
 import { createDisk, createFakeStorage } from '../fakes/storage'
-import { signIn, start, startServer } from './support/adapters'
+import { GATE, signIn, start, startServer } from './support/adapters'
 import { handset } from './support/handset'
 import { lock, setLink } from './support/system'
 import { pass } from './support/time'
@@ -99,7 +99,7 @@ describe('Network and device', () => {
   const get = (headers = {}) => ({ method: 'GET', headers, signal: new AbortController().signal })
 
   test("a request's header replaces the route's, whatever its case; no reply is stored, and no redirect followed", async () => {
-    const { network } = await start()
+    const { network } = await start(GATE)
     handset.server.control.fault({ kind: 'redirect', to: 'https://elsewhere.test/' })
     const response = await network.fetch(
       'home',
@@ -129,7 +129,7 @@ describe('Network and device', () => {
   test("the socket goes to the server's sub-path with the route's headers", async () => {
     const ports = await start()
     const opened = jest.fn()
-    await signIn(ports, 'https://books.test/audiobookshelf')
+    await signIn(ports, 'https://books.test/audiobookshelf', GATE)
     ports.network.openSocket('home', { opened, closed() {}, received() {} })
     await pass(0)
     const [socket] = handset.process.sockets

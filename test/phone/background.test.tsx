@@ -78,9 +78,12 @@ test('an hour and five minutes on a locked phone, across 13 files and the tokenâ
   const books = [{ id: 'tide', title: 'Tide', files: Array(14).fill(300) }]
   const phone = await playLocked({ library: { books }, accessTokenSec: 3600 })
   await phone.wait(3900)
-  const { playing, index, offsetSec, soundedSec } = phone.sound()
+  const { playing, uri, offsetSec, soundedSec } = phone.sound()
   expect(playing).toBe(true)
   expect(soundedSec).toBeGreaterThan(3898)
+  const index = phone.server.control
+    .item('tide')
+    .media.audioFiles.findIndex(({ ino }) => uri.endsWith(`/${ino}`))
   expect(Math.abs(index * 300 + offsetSec - soundedSec)).toBeLessThan(2)
   expect(soundedSec - phone.server.control.progress('tide').currentTime).toBeLessThan(17)
 })

@@ -1,5 +1,5 @@
 import { filesContract } from '../contracts/files/contract'
-import { start, startServer } from './support/adapters'
+import { GATE, start, startServer } from './support/adapters'
 import { handset } from './support/handset'
 import { pass } from './support/time'
 
@@ -10,5 +10,12 @@ async function until(isDone) {
   expect(await isDone()).toBe(true)
 }
 
-for (const [name, run] of Object.entries(filesContract(expect)))
-  test(name, async () => run({ files: (await start()).files, control: handset.server.control, until }))
+describe.each([
+  ['With a token', {}],
+  ['With a custom header', GATE],
+])('%s', (_name, headers) => {
+  for (const [name, run] of Object.entries(filesContract(expect)))
+    test(name, async () =>
+      run({ files: (await start(headers)).files, control: handset.server.control, until }),
+    )
+})

@@ -91,7 +91,7 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
     else dispatch({ type: 'engine-reported', report: event })
   })
   controller.notices.listen((notice) => notice.type === 'ended' && void afterEnd(notice.ref))
-  const forgetLockScreen = describeToLockScreen(base, services, player)
+  const forgetLockScreen = describeToLockScreen(base, services, player, controller)
   accounts.beforeLeaving(leave)
   accounts.beforeRemoving(leave)
   accounts.activeId.subscribe(restoreLastItem)

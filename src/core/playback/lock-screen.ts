@@ -1,9 +1,30 @@
+import { computed } from 'nanostores'
 import type { Foundation } from '../foundation'
-import { chapterAt } from '../model/chapters'
-import type { RemoteCommand } from '../ports'
+import { chapterAt, chapterSpanAt } from '../model/chapters'
+import { placeAt } from '../model/timeline'
+import type { NowPlaying, RemoteCommand } from '../ports'
 import { wantsSound, type Player } from './contract'
 import type { Controller } from './controller'
+import { toSavedSec } from './engine/timeline'
 import type { PlaybackServices } from './services'
+import type { LoadedItem } from './state'
+
+const chapterSpanOf = ({ real, positionSec }: LoadedItem) =>
+  chapterSpanAt(real.chapters, positionSec, real.durationSec)
+
+function chapterOf(item: LoadedItem): Pick<NowPlaying, 'chapterTitle' | 'span'> {
+  const { startSec, endSec } = chapterSpanOf(item)
+  const { tracks, chapters } = item.real
+  const fileStartSec = tracks[placeAt(tracks, item.positionSec).index]?.startSec ?? 0
+  const isTranscode = item.loaded?.delivery === 'transcode'
+  return {
+    chapterTitle: chapterAt(chapters, item.positionSec)?.title ?? null,
+    span: {
+      lengthSec: Math.max(endSec - startSec, 0),
+      sourceStartSec: isTranscode ? -toSavedSec(item, startSec) : fileStartSec - startSec,
+    },
+  }
+}
 
 /** Carries out what the lock screen, a headset or a media key asks. Nobody can be asked a question there. */
 export function obey(command: RemoteCommand, player: Player, controller: Controller) {
@@ -27,28 +48,33 @@ export function obey(command: RemoteCommand, player: Player, controller: Control
         type: 'jump-requested',
         target: { kind: 'engine-place', place: command.to },
       })
+    case 'seek-in-span': {
+      const { item } = controller.state.get()
+      return item && player.seek(chapterSpanOf(item).startSec + command.offsetSec)
+    }
   }
 }
 
-/** Keeps the lock screen's cover, title, chapter and skip intervals current. */
-export function describeToLockScreen(base: Foundation, services: PlaybackServices, player: Player) {
+/** Keeps the lock screen's cover, title, chapter, scrubber and skip intervals current. */
+export function describeToLockScreen(
+  base: Foundation,
+  services: PlaybackServices,
+  player: Player,
+  controller: Controller,
+) {
   let described = ''
-  let chapterTitle: string | null = null
-
-  function chapterTitleNow() {
-    return chapterAt(player.state.get().playable?.chapters ?? [], player.positionSec.get())?.title ?? null
-  }
+  const chapter = computed(controller.state, ({ item }) => item && chapterOf(item))
 
   function describe() {
     const state = player.state.get()
-    chapterTitle = chapterTitleNow()
     if (!state.playable) described = ''
+    const shownChapter = chapter.get()
     // An item that was only restored stays off the lock screen until it is played.
-    if (!state.playable || (described === '' && !wantsSound(state))) return
+    if (!state.playable || !shownChapter || (described === '' && !wantsSound(state))) return
     const { ref, title, byline, coverVersion } = state.playable
     const { skipBackSec, skipForwardSec } = base.settings.values.get()
     const artwork = services.items.cover(ref, coverVersion, 'large')
-    const nowPlaying = { title, byline, chapterTitle, artwork, skipBackSec, skipForwardSec }
+    const nowPlaying = { title, byline, ...shownChapter, artwork, skipBackSec, skipForwardSec }
     if (JSON.stringify(nowPlaying) === described) return
     described = JSON.stringify(nowPlaying)
     base.ports.audio.setNowPlaying(nowPlaying)
@@ -56,7 +82,7 @@ export function describeToLockScreen(base: Foundation, services: PlaybackService
 
   player.state.listen(describe)
   base.settings.values.listen(describe)
-  player.positionSec.listen(() => chapterTitleNow() !== chapterTitle && describe())
+  computed(chapter, (shown) => JSON.stringify(shown)).listen(describe)
 
   /** Call when the engine has let go of the lock screen. */
   return () => void (described = '')

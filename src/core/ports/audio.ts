@@ -24,6 +24,8 @@ export interface NowPlaying {
   artwork: MediaSource | null
   skipBackSec: number
   skipForwardSec: number
+  /** The chapter, or an item without chapters. The open source starts at `sourceStartSec` of it, often before it. */
+  span: { lengthSec: number; sourceStartSec: number }
 }
 
 export interface SoundEffects {
@@ -44,6 +46,7 @@ export type RemoteCommand =
   /** The headphones have gone, which unlike `pause` is no press of a button. */
   | { name: 'disconnect' }
   | { name: 'seek'; to: AudioPlace }
+  | { name: 'seek-in-span'; offsetSec: number }
 
 /** `seek`: the engine cannot reach the asked place in this source, and has fallen silent. */
 export type AudioFailureReason = 'network' | 'decode' | 'seek' | 'unknown'

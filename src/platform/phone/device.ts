@@ -13,9 +13,10 @@ import type { ConnectionType, Device } from '@/core/ports'
 import { watchMotion } from './motion'
 
 // Whether the internet can be reached says nothing about a server at home, so only the kind of link counts.
-function connectionOf({ type }: NetworkState): ConnectionType {
+// Our patch adds `isMetered`, which the downloader goes by too: a hotspot is Wi-Fi, and a VPN hides its link.
+function connectionOf({ type, isMetered }: NetworkState & { isMetered?: boolean }): ConnectionType {
   if (type === NetworkStateType.NONE) return 'none'
-  return type === NetworkStateType.CELLULAR ? 'cellular' : 'unmetered'
+  return isMetered === false ? 'unmetered' : 'cellular'
 }
 
 function model(): string {

@@ -1,5 +1,5 @@
 import { createEmitter } from '@/core/async/emitter'
-import type { Audio, AudioEvent, AudioSource } from '@/core/ports'
+import type { Audio, AudioEvent, AudioSource, NowPlaying } from '@/core/ports'
 import { type FetchMedia, TranscodeClock } from './transcode-clock'
 
 /**
@@ -12,8 +12,20 @@ export function withItemTime(engine: Audio, fetchMedia: FetchMedia): Audio {
   /** For the load that a far seek needs. */
   let playing = false
   let volume = 1
+  let nowPlaying: NowPlaying | null = null
 
   const applyVolume = () => engine.setVolume(transcode?.leadSec === null ? 0 : volume)
+
+  function showNowPlaying() {
+    if (!nowPlaying) return
+    const sourceStartSec = nowPlaying.span.sourceStartSec + (transcode?.leadSec ?? 0)
+    engine.setNowPlaying({ ...nowPlaying, span: { ...nowPlaying.span, sourceStartSec } })
+  }
+
+  function onMeasured() {
+    applyVolume()
+    showNowPlaying()
+  }
 
   function replace(next: TranscodeClock | null) {
     transcode?.close()
@@ -22,7 +34,7 @@ export function withItemTime(engine: Audio, fetchMedia: FetchMedia): Audio {
   }
 
   function open(cue: number, source: AudioSource, placeSec: number) {
-    const around = { engine, fetchMedia, emit: events.emit, onMeasured: applyVolume }
+    const around = { engine, fetchMedia, emit: events.emit, onMeasured }
     const clock = new TranscodeClock(around, source, cue, placeSec)
     replace(clock)
     engine.load(cue, [source], { index: 0, offsetSec: clock.loadAtSec }, playing)
@@ -63,7 +75,12 @@ export function withItemTime(engine: Audio, fetchMedia: FetchMedia): Audio {
       volume = newVolume
       applyVolume()
     },
+    setNowPlaying(next) {
+      nowPlaying = next
+      showNowPlaying()
+    },
     unload() {
+      nowPlaying = null
       engine.unload()
       replace(null)
     },

@@ -12,15 +12,17 @@ export function startServer() {
   handset.server = { ...server, at: () => server }
 }
 
-export const signIn = (ports, baseUrl = 'https://books.test') =>
+export const GATE = { 'X-Gate': 'open' }
+
+export const signIn = (ports, baseUrl = 'https://books.test', customHeaders = {}) =>
   ports.network.setRoute('home', {
     baseUrl,
-    headers: { Authorization: `Bearer ${handset.server.control.accessToken()}`, 'X-Gate': 'open' },
+    headers: { Authorization: `Bearer ${handset.server.control.accessToken()}`, ...customHeaders },
   })
 
-export async function start() {
+export async function start(customHeaders = {}) {
   const ports = await createPorts()
-  await signIn(ports)
+  await signIn(ports, undefined, customHeaders)
   const events = []
   ports.audio.listen((event) => events.push(event))
   ports.files.listen((event) => events.push(event))

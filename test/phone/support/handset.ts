@@ -1,6 +1,9 @@
 import { createEmitter } from '@/core/async/emitter'
 
-export type Link = 'none' | 'cellular' | 'wifi'
+/** A hotspot is metered Wi-Fi. */
+export type Link = 'none' | 'cellular' | 'hotspot' | 'wifi'
+
+export const isMetered = (link: Link) => link === 'cellular' || link === 'hotspot'
 
 /** What dies with the app. */
 export function newProcess() {
@@ -13,6 +16,10 @@ export function newProcess() {
     playlists: [],
     audioMode: null,
     sockets: new Set(),
+    relay: null,
+    headlessTasks: new Map(),
+    /** Android has started the audio service for a headset's Play. */
+    isAwaitingApp: false,
   }
 }
 
@@ -20,10 +27,14 @@ export function newHandset() {
   return {
     server: null,
     link: 'wifi' as Link,
+    /** The server is then reached only through the tunnel. */
+    hasVpn: false,
     locked: false,
     files: new Map<string, Uint8Array>(),
     folders: new Set(['/app/documents', '/app/cache']),
     freeBytes: 64e9,
+    /** What iOS would clear out to make room. */
+    purgeableBytes: 0,
     keychain: new Map<string, { value: string; accessible?: number }>(),
     transfers: new Map(),
     transferBytesPerSec: Infinity,

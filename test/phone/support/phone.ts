@@ -113,6 +113,18 @@ export async function launchPhone({ user = 'listener', url = '/', ...serverOptio
     sound: () => playlist().sound(),
     lockScreen: () => playlist().lockScreen,
     pressLockScreen: (button: string, seconds?: number) => perform(() => playlist().press(button, seconds)),
+    /** Android only: ends the app, and has a headset's Play start it with no screen. */
+    async pressPlayWhileEnded() {
+      killProcess()
+      await phone.closeWindow()
+      await phone.lock()
+      handset.process.isAwaitingApp = true
+      const starting = startRuntime()
+      void handset.process.headlessTasks.get('PlayButton')?.()()
+      phone.core = await starting
+      await phone.wait(0)
+    },
+    swipeFromRecents: () => phone.closeWindow().then(() => perform(() => (lock(), playlist().removeTask()))),
     startCall: () => perform(() => playlist().startCall()),
     endCall: () => perform(() => playlist().endCall()),
     unplugHeadphones: () => perform(() => playlist().unplug()),

@@ -1,5 +1,6 @@
 import { ReadableStream } from 'node:stream/web'
-import { AppState, Dimensions, NativeModules } from 'react-native'
+import { AppRegistry, AppState, Dimensions, NativeModules, Platform } from 'react-native'
+import { audioRelayModule } from './doubles/audio-relay'
 import { downloaderModule } from './doubles/downloader'
 import { loadSqlite } from './doubles/sqlite'
 import { WebSocketDouble } from './doubles/web-socket'
@@ -8,7 +9,10 @@ import { handset, newHandset } from './handset'
 import { killProcess } from './system'
 import { installTime } from './time'
 
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./doubles/file-system-legacy'))
 NativeModules.RNBackgroundDownloader = downloaderModule
+if (Platform.OS === 'ios') globalThis.expo.modules.AudioRelay = audioRelayModule
+AppRegistry.registerHeadlessTask = (name, provider) => void handset.process.headlessTasks.set(name, provider)
 Object.assign(globalThis, { WebSocket: WebSocketDouble, ReadableStream, self: globalThis })
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' }, configurable: true })
 

@@ -39,6 +39,7 @@ export class Cue {
     else if (this.isUnderWay()) this.advance(status, hasFinished)
     if (this.step === 'replaced') return
     const phase = this.follow(status)
+    if (this.step === 'following') player.window.keepAheadOf(this.seen.index)
     emit({ type: 'status', cue: this.id, phase, index: this.seen.index, offsetSec: this.seen.offsetSec })
   }
 
@@ -71,7 +72,7 @@ export class Cue {
     // A seek to the end may finish before it lands. Any other finish of that time is an old one.
     const isNearEnd = this.seen.lengthSec > 0 && this.seen.offsetSec > this.seen.lengthSec - SLACK_SEC
     const isOver = hasFinished && (this.step === 'following' || (this.step !== 'opening' && isNearEnd))
-    const reachedIndex = isOver ? sources.length : status.currentIndex
+    const reachedIndex = isOver ? player.window.endIndex : status.currentIndex
     for (const source of sources.slice(this.seen.index, reachedIndex))
       if (this.isUnderWay()) this.leave(source)
     if (this.step === 'confirming' && status.isLoaded) this.confirm(status)

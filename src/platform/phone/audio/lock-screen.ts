@@ -23,13 +23,16 @@ export function createLockScreen(playlist: AudioPlaylist) {
   let shown: NowPlaying | null = null
   let artworkUrl: string | undefined
 
-  function metadata({ title, byline, chapterTitle }: NowPlaying) {
+  function metadata({ title, byline, chapterTitle, span }: NowPlaying) {
     // Both systems may leave out the album, so the chapter takes the artist's line.
     return {
       title,
       artist: chapterTitle ?? byline,
       albumTitle: chapterTitle ? byline : undefined,
       artworkUrl,
+      // Our patch reads these two.
+      spanSeconds: span.lengthSec,
+      fileStartSeconds: span.sourceStartSec,
     }
   }
 

@@ -2,6 +2,7 @@ import type { AudioPlaylist } from 'expo-audio'
 import { Platform } from 'react-native'
 import type { AudioPhase, Clock } from '@/core/ports'
 import { type NativeStatus, phaseOf } from './native-status'
+import { SourceWindow } from './source-window'
 
 /** iOS may take a moment to show that it has started or stopped. */
 const OBEY_MS = 500
@@ -12,15 +13,20 @@ export class NativePlayer {
   /** The last word from the core or the system. */
   intent: 'play' | 'pause' = 'pause'
   rate = 1
+  readonly window: SourceWindow
   private toldAtMs = -Infinity
 
   constructor(
     readonly playlist: AudioPlaylist,
     readonly clock: Clock,
-  ) {}
+  ) {
+    this.window = new SourceWindow(playlist)
+  }
 
+  /** Its index counts in the whole list of sources. */
   status(): NativeStatus {
-    return this.playlist.currentStatus
+    const status = this.playlist.currentStatus
+    return { ...status, currentIndex: this.window.startIndex + status.currentIndex }
   }
 
   tell(action: 'play' | 'pause'): void {
@@ -40,7 +46,7 @@ export class NativePlayer {
   silence(): void {
     if (this.onIos) return this.tell('pause')
     if (!this.status().playing) return
-    this.playlist.clear()
+    this.window.clear()
     this.playIfAsked()
   }
 

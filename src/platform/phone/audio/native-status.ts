@@ -6,14 +6,14 @@ export type NativeStatus = AudioPlaylistStatus & {
   error?: { message: string | null; code: number }
   /** Android only. */
   playWhenReady?: boolean
-  remoteCommand?: RemoteCommand['name']
+  remoteCommand?: Exclude<RemoteCommand['name'], 'seek-in-span'>
   remoteSeconds?: number
 }
 
 export function commandOf(status: NativeStatus): RemoteCommand | null {
   const name = status.remoteCommand
   if (name !== 'seek') return name ? { name } : null
-  return { name, to: { index: status.currentIndex, offsetSec: status.remoteSeconds ?? 0 } }
+  return { name: 'seek-in-span', offsetSec: status.remoteSeconds ?? 0 }
 }
 
 /** iOS calls any empty buffer "buffering", so there the intent tells a stall from a pause. */

@@ -1,5 +1,6 @@
 import type { AudioEvent, AudioPlace, AudioSource } from '@/core/ports'
 import { checkAddress } from '../check-address'
+import { throughRelay } from './relay'
 import { Cue, type CueContext } from './cue'
 import type { NativePlayer } from './native-player'
 import { commandOf, type NativeStatus, reasonOf } from './native-status'
@@ -35,7 +36,7 @@ export class PlaylistDriver {
   seek(id: number, to: AudioPlace): void {
     const { cue } = this
     if (cue?.step === 'checking') Object.assign(cue, { id, seen: { ...cue.seen, ...to } })
-    else if (cue?.step === 'failed') this.load(id, this.context.sources, to, this.player.intent === 'play')
+    else if (cue?.step === 'failed') this.reload(id, to)
     else if (cue) this.goTo(id, to, cue.step === 'ended')
   }
 
@@ -51,7 +52,7 @@ export class PlaylistDriver {
   pause(): void {
     const { player } = this
     // Pausing a player that a call has paused would stop Android from resuming after the call.
-    if (player.intent === 'play' || player.status().playing) player.tell('pause')
+    if (player.onIos || player.intent === 'play' || player.status().playing) player.tell('pause')
     player.intent = 'pause'
     this.refresh()
   }
@@ -59,7 +60,7 @@ export class PlaylistDriver {
   unload(): void {
     this.replaceCue(null)
     this.player.intent = 'pause'
-    this.player.playlist.clear()
+    this.player.window.clear()
   }
 
   refresh(): void {
@@ -68,13 +69,12 @@ export class PlaylistDriver {
 
   receive(event: NativeStatus): void {
     const { cue, player } = this
-    if (!cue) return
-    // Android's Play button reaches only the player, whose stream may be dead and so never start.
-    const isPlayPressed = player.intent === 'pause' && cue.step !== 'ended' && player.status().playWhenReady
+    // Android's Play button reaches only the player, which may have a dead stream or none, and so never start.
+    const isPlayPressed = player.intent === 'pause' && cue?.step !== 'ended' && player.status().playWhenReady
     const command = commandOf(event) ?? (isPlayPressed ? ({ name: 'play' } as const) : null)
     // Android also "finishes" when its list is emptied.
-    cue.refresh(event.didJustFinish && event.trackCount > 0)
-    if (event.error) cue.fail(reasonOf(event.error.code), event.error.message ?? '')
+    cue?.refresh(event.didJustFinish && event.trackCount > 0)
+    if (event.error) cue?.fail(reasonOf(event.error.code), event.error.message ?? '')
     if (command) this.context.emit({ type: 'command', command })
   }
 
@@ -85,17 +85,27 @@ export class PlaylistDriver {
   }
 
   private open(id: number, place: AudioPlace) {
-    for (const { uri, headers } of this.context.sources) this.player.playlist.add({ uri, headers })
-    this.goTo(id, place, false)
+    const { player, context } = this
+    const cue = this.replaceCue(new Cue(context, id, 'opening', place))
+    player.window.open(player.onIos ? throughRelay(context.sources) : context.sources, place.index)
+    this.turnTo(cue, false)
   }
 
   private goTo(id: number, place: AudioPlace, reopen: boolean) {
+    if (!this.player.window.holds(place.index)) return this.reload(id, place)
+    this.turnTo(this.replaceCue(new Cue(this.context, id, 'opening', place)), reopen)
+  }
+
+  private reload(id: number, place: AudioPlace) {
+    this.load(id, this.context.sources, place, this.player.intent === 'play')
+  }
+
+  private turnTo(cue: Cue, reopen: boolean) {
     const { player } = this
-    const cue = this.replaceCue(new Cue(this.context, id, 'opening', place))
-    if (reopen || player.playlist.currentIndex !== place.index) {
+    if (reopen || player.status().currentIndex !== cue.seen.index) {
       // Or iOS would sound the start of the file until the seek lands.
       if (player.onIos) player.tell('pause')
-      player.playlist.skipTo(place.index)
+      player.window.skipTo(cue.seen.index)
     }
     cue.refresh()
   }

@@ -1,55 +1,58 @@
 import {
+  createDownloadTask,
   getExistingDownloadTasks,
   setConfig,
-  type DownloadTask,
   type ErrorHandlerParams,
 } from '@kesha-antonov/react-native-background-downloader'
 import { Platform } from 'react-native'
 import { createEmitter } from '@/core/async/emitter'
 import { createTurns } from '@/core/async/one-at-a-time'
 import type { Clock, Files, Network, TransferEvent, TransferFailure } from '@/core/ports'
-import { androidResuming } from './android-resuming'
 import { createIosResuming } from './ios-resuming'
 import { discard, fileAt, folderAt, isWithin, pathOf } from './locations'
+import { createPartFileResuming } from './part-file-resuming'
+import { PROGRESS_INTERVAL_MS, type Task } from './resuming'
 import { storedFiles } from './stored-files'
 
 /** Both systems queue transfers, and neither lets an app in the background begin once that queue has run dry. */
 const TRANSFER_LIMIT = 100
 /** POSIX's ENOSPC, Cocoa's, and NSURLErrorCannotWriteToFile. */
 const NO_SPACE_CODES = [28, 640, -3003]
+const NO_SPACE_WORDS = /ENOSPC|No space left|Code=640\b/
 
 function failureOf({ error, errorCode }: ErrorHandlerParams): TransferFailure {
-  if (NO_SPACE_CODES.includes(errorCode) || error.includes('ENOSPC')) return { reason: 'no-space' }
+  if (NO_SPACE_CODES.includes(errorCode) || NO_SPACE_WORDS.test(error)) return { reason: 'no-space' }
   if (errorCode >= 200 && errorCode < 600) return { reason: 'refused', status: errorCode }
   return { reason: 'network', detail: error }
 }
 
 export function createFiles(network: Pick<Network, 'media'>, clock: Clock): Files {
   // Setting the cellular rule or the number of connections here would cancel every transfer on iOS.
-  setConfig({ progressInterval: 1000, progressMinBytes: 1 })
-  const resuming = Platform.OS === 'ios' ? createIosResuming(clock) : androidResuming
+  setConfig({ progressInterval: PROGRESS_INTERVAL_MS, progressMinBytes: 1 })
+  const resuming =
+    Platform.OS === 'ios' ? createIosResuming(clock) : createPartFileResuming(createDownloadTask)
   const events = createEmitter<TransferEvent>()
-  const running = new Map<string, DownloadTask>()
+  const running = new Map<string, Task>()
   // A pause or removal must not overtake the start before it.
   const inTurn = createTurns()
 
   const progressed = (path: string, receivedBytes: number) =>
     events.emit({ type: 'progressed', path, receivedBytes })
 
-  function finish(path: string): TransferEvent {
+  function finish(path: string, task: Task | null): TransferEvent {
     try {
-      resuming.finish(path)
+      resuming.finish(path, task)
       return { type: 'finished', path }
     } catch (error) {
       return { type: 'failed', path, ...failureOf({ error: String(error), errorCode: -1 }) }
     }
   }
 
-  function watch(path: string, task: DownloadTask) {
+  function watch(path: string, task: Task) {
     running.set(path, task)
     task.begin((reply) => {
       if (!running.has(path)) return
-      resuming.began(path, reply)
+      resuming.began(path, reply, task)
       progressed(path, 0)
     })
     task.progress(({ bytesDownloaded }) => running.has(path) && progressed(path, bytesDownloaded))
@@ -57,7 +60,7 @@ export function createFiles(network: Pick<Network, 'media'>, clock: Clock): File
       resuming.ended(path)
       if (running.delete(path)) events.emit(outcome())
     }
-    task.done(() => end(() => finish(path)))
+    task.done(() => end(() => finish(path, task)))
     task.error((error) => end(() => ({ type: 'failed', path, ...failureOf(error) })))
   }
 
@@ -77,7 +80,7 @@ export function createFiles(network: Pick<Network, 'media'>, clock: Clock): File
       const checking = resuming.check(path, source)
       await inTurn(async () => {
         await pause(path)
-        if (resuming.isWhole(path)) return events.emit(finish(path))
+        if (resuming.isWhole(path)) return events.emit(finish(path, null))
         const failure = await checking
         if (failure) return events.emit({ type: 'failed', path, ...failure })
         fileAt(path).parentDirectory.create({ intermediates: true, idempotent: true })

@@ -1,93 +1,38 @@
-import {
-  completeHandler,
-  createDownloadTask,
-  getExistingDownloadTasks,
-  type DownloadTask,
-} from '@kesha-antonov/react-native-background-downloader'
-import type { Clock, TransferFailure } from '@/core/ports'
-import { checkAddress } from '../check-address'
-import { fileAt, isWithin, taskIdOf } from './locations'
-import type { Resuming } from './resuming'
-import { filesIn } from './stored-files'
+import type { Clock } from '@/core/ports'
+import { hasLastingSecret } from '../lasting-secret'
+import { createInAppTasks, InAppTask } from './in-app-task'
+import { createPartFileResuming } from './part-file-resuming'
+import type { Resuming, Task } from './resuming'
+import { createSessionResuming } from './session-resuming'
 
-/** iOS wakes the app for about 30 s when its transfers end, and puts it back to sleep once it says so. */
-const AWAKE_MS = 15_000
-
-/**
- * The system holds the partial file and repeats the first request to continue it. Giving that request new headers
- * makes the downloader save the rest of the file without its start, so it is never done: once the old token
- * is refused, the file starts over.
- */
+/** The system downloads in the background, unless that would give it a lasting secret. Then the app does. */
 export function createIosResuming(clock: Clock): Resuming {
-  const paused = new Map<string, DownloadTask>()
-  const checks = new Map<string, Promise<TransferFailure | null>>()
-  let cancelSleep = () => {}
-
-  /** A task that was paused before its first byte cannot be resumed, and is not listed. */
-  async function resumable(task: DownloadTask) {
-    return (await getExistingDownloadTasks()).find(({ id, state }) => id === task.id && state === 'PAUSED')
-  }
+  const session = createSessionResuming(clock)
+  const inApp = createPartFileResuming(createInAppTasks(clock))
+  const resumingOf = (task: Task | null) => (task === null || task instanceof InAppTask ? inApp : session)
 
   return {
-    check(path, source) {
-      // A book's files are handed over together, and one answer serves them all.
-      const [folder = path] = path.split('/')
-      const check = checks.get(folder) ?? checkAddress(source, clock).finally(() => checks.delete(folder))
-      checks.set(folder, check)
-      return check
+    isWhole: inApp.isWhole,
+    check: (path, source) => (hasLastingSecret(source) ? inApp : session).check(path, source),
+    async start(transfer, source, watch) {
+      const [chosen, other] = hasLastingSecret(source) ? [inApp, session] : [session, inApp]
+      await other.forget(transfer.path)
+      return chosen.start(transfer, source, watch)
     },
-    async start({ path, allowCellular }, source, watch) {
-      const earlier = paused.get(path)
-      paused.delete(path)
-      const unchanged =
-        earlier?.metadata.uri === source.uri && earlier.metadata.allowCellular === allowCellular
-      const resumed = unchanged ? await resumable(earlier) : undefined
-      if (resumed) {
-        watch(resumed)
-        await resumed.resume()
-        return { receivedBytes: resumed.bytesDownloaded }
-      }
-      await earlier?.stop()
-      const task = createDownloadTask({
-        id: taskIdOf(path),
-        url: source.uri,
-        destination: fileAt(path).uri,
-        headers: source.headers,
-        isAllowedOverMetered: allowCellular,
-        metadata: { uri: source.uri, allowCellular },
-      })
-      watch(task)
-      task.start()
-      return null
-    },
-    async pause(path, task) {
-      paused.set(path, task)
-      await task.pause()
-    },
-    async adopt(path, task) {
-      paused.set(path, task)
-    },
-    began() {},
-    isWhole: () => false,
+    pause: (path, task) => resumingOf(task).pause(path, task),
+    adopt: session.adopt,
+    began: (path, reply, task) => resumingOf(task).began(path, reply, task),
     list(folder, running) {
-      const unfinished = [...paused, ...running]
-        .filter(([path]) => isWithin(folder, path) && !fileAt(path).exists)
-        .map(([path, task]) => ({
-          name: fileAt(path).name,
-          sizeBytes: task.bytesDownloaded,
-          isFinished: false,
-        }))
-      return [...filesIn(folder), ...unfinished]
+      const files = [
+        ...session.list(folder, running).filter(({ isFinished }) => !isFinished),
+        ...inApp.list(folder, running),
+      ]
+      return [...new Map(files.map((file) => [file.name, file])).values()]
     },
-    finish() {},
-    ended(path) {
-      cancelSleep()
-      cancelSleep = clock.setTimer(AWAKE_MS, () => void completeHandler(taskIdOf(path)))
-    },
-    async forget(folder) {
-      for (const [path, task] of [...paused]) {
-        if (isWithin(folder, path) && paused.delete(path)) await task.stop()
-      }
+    finish: (path, task) => resumingOf(task).finish(path, task),
+    ended: session.ended,
+    async forget(path) {
+      await Promise.all([session.forget(path), inApp.forget(path)])
     },
   }
 }

@@ -1,4 +1,5 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system'
+import { Directory, File, FileMode } from 'expo-file-system'
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy'
 import type { Files, StoredFile } from '@/core/ports'
 import { discard, fileAt, folderAt } from './locations'
 
@@ -46,6 +47,7 @@ export const storedFiles = {
     draft.moveSync(fileAt(path), { overwrite: true })
   },
   folders: async () => entriesOf('').flatMap((entry) => (entry instanceof Directory ? entry.name : [])),
-  freeBytes: async () => Paths.availableDiskSpace,
+  // Only the older call counts what iOS would clear out to make room.
+  freeBytes: getFreeDiskStorageAsync,
   source: (path) => ({ uri: fileAt(path).uri }),
 } satisfies Partial<Files>

@@ -1,4 +1,5 @@
 import { handset } from '../handset'
+import { isPatched } from './patches'
 import { onIos, PlayerEngine } from './player-engine'
 
 const TOP_RATE = 3
@@ -12,6 +13,8 @@ class PlaylistDouble {
   currentRate = 1
   sinceTickMs = 0
   interrupted = false
+  /** Each call of `add` holds up Android's JavaScript until the main thread has answered. */
+  addedCount = 0
   lockScreen = null
 
   constructor(public updateInterval: number) {
@@ -75,7 +78,7 @@ class PlaylistDouble {
 
   play() {
     // Android refuses audio focus to a background app without a foreground service.
-    if (onIos() || !handset.locked || this.lockScreen) this.setPlaying(true)
+    if (onIos() || !handset.locked || this.lockScreen || this.process.isAwaitingApp) this.setPlaying(true)
   }
   pause() {
     if (!onIos()) this.interrupted = false
@@ -89,6 +92,7 @@ class PlaylistDouble {
     this.engine.stop(state, { didJustFinish: finishes })
   }
   add(source) {
+    this.addedCount++
     if (this.engine.sources.push(source) === 1) this.engine.open(0)
     else this.emit()
   }
@@ -106,7 +110,7 @@ class PlaylistDouble {
   }
 
   setActiveForLockScreen(active: boolean, metadata, options) {
-    const mayStartService = onIos() || !handset.locked || this.lockScreen
+    const mayStartService = onIos() || !handset.locked || this.lockScreen || this.process.isAwaitingApp
     this.lockScreen = active && mayStartService ? { ...metadata, options } : null
   }
   updateLockScreenMetadata(metadata) {
@@ -116,28 +120,56 @@ class PlaylistDouble {
     this.lockScreen = null
   }
 
-  /** 'play', 'pause', 'skip-back', 'skip-forward' or 'seek'; on Android also a headset's 'previous' and 'next'. */
+  /** 'play', 'pause', 'skip-back', 'skip-forward' or 'seek', or a headset's 'previous', 'next' or 'stop'. */
   press(button: string, seconds = 0) {
     if (!this.lockScreen) throw new Error('The lock screen shows no player')
+    if (button === 'stop') return this.pressStop()
+    if (button === 'previous' || button === 'next') return this.pressTrackButton(button)
     if (button === 'play' && !onIos() && this.engine.state === 'idle') this.engine.moveTo(this.engine.timeSec)
     if (button === 'play' && this.engine.state === 'ended') this.engine.moveTo(0)
     const isPlayOrPause = button === 'play' || button === 'pause'
     if (isPlayOrPause) this.setPlaying(button === 'play')
-    if (onIos() ? button === 'previous' || button === 'next' : isPlayOrPause) return
-    if (button === 'next' && this.engine.index + 1 === this.engine.sources.length) return
-    this.emit({ remoteCommand: button, remoteSeconds: seconds })
+    if (onIos() || !isPlayOrPause) this.emit({ remoteCommand: button, remoteSeconds: seconds })
   }
+  pressStop() {
+    if (onIos()) return
+    if (isPatched('override fun stop()')) this.pause()
+    else this.engine.stop('idle')
+  }
+  pressTrackButton(button: 'previous' | 'next') {
+    const hasNext = this.engine.index + 1 < this.engine.sources.length || isPatched('COMMAND_SEEK_TO_NEXT')
+    if (!onIos() && (button === 'previous' || hasNext)) this.emit({ remoteCommand: button })
+    if (onIos() && isPatched('nextTrackCommand.isEnabled'))
+      this.emit({ remoteCommand: button === 'next' ? 'skip-forward' : 'skip-back' })
+  }
+  /** Android's Recents. Media3 pauses unless it has itself put the service in the foreground. */
+  removeTask() {
+    if (!isPatched('override fun onTaskRemoved')) this.setPlaying(false)
+  }
+  /** iOS has cut the sound by the time that it tells the app, and Android's test of it fails while buffering. */
   startCall() {
-    this.interrupted = this.engine.sounding
-    if (this.interrupted) this.setPlaying(false)
+    const knowsIntent = isPatched(onIos() ? '?.wantsToPlay' : 'if (playable.player.playWhenReady)')
+    this.interrupted = knowsIntent ? this.engine.playWhenReady : !onIos() && this.engine.sounding
+    if (onIos() || this.interrupted) this.setPlaying(false)
+    if (onIos() && this.interrupted) this.emit({ remoteCommand: 'pause' })
   }
   endCall() {
     if (this.interrupted) this.setPlaying(true)
+    if (onIos() && this.interrupted) this.emit({ remoteCommand: 'play' })
     this.interrupted = false
   }
   unplug() {
+    if (isPatched(onIos() ? 'interruptedPlayers.removeAll()' : 'BECOMING_NOISY')) this.interrupted = false
     this.setPlaying(false)
     if (onIos()) this.emit({ remoteCommand: 'pause' })
+  }
+  /** What the system's scrubber shows. */
+  scrubber() {
+    const { spanSeconds, fileStartSeconds = 0 } = isPatched('fileStartSeconds') ? this.lockScreen : {}
+    return {
+      atSec: this.engine.timeSec + fileStartSeconds,
+      lengthSec: spanSeconds ?? this.engine.durationSec,
+    }
   }
   sound() {
     const { sounding, sources, index, timeSec, rate, soundedSec } = this.engine

@@ -1,6 +1,7 @@
 import { DeviceEventEmitter, Platform } from 'react-native'
-import { handset, reachFollowing, reachServer } from '../handset'
+import { handset, isMetered, reachFollowing, reachServer } from '../handset'
 import { writeFile } from './file-system'
+import { isPatched } from './patches'
 
 const STATES = { TaskRunning: 0, TaskSuspended: 1, TaskCanceling: 2, TaskCompleted: 3 }
 const CANCELLED = -999
@@ -29,11 +30,17 @@ class NativeTransfer {
   }
 
   get mayRun() {
-    return handset.link === 'wifi' || (handset.link === 'cellular' && this.options.isAllowedOverMetered)
+    const { link } = handset
+    const isSpared =
+      onIos() && !isPatched('allowsExpensiveNetworkAccess') ? link === 'cellular' : isMetered(link)
+    return link !== 'none' && (this.options.isAllowedOverMetered || !isSpared)
   }
   emit(name: string, event: object) {
     const body = { id: this.options.id, ...event }
-    DeviceEventEmitter.emit(`download${name}`, name === 'Progress' ? [body] : body)
+    DeviceEventEmitter.emit(
+      `${onIos() ? 'onDownload' : 'download'}${name}`,
+      name === 'Progress' ? [body] : body,
+    )
   }
   tick(elapsedMs: number) {
     this.allowanceBytes = Math.ceil((handset.transferBytesPerSec * elapsedMs) / 1000)
@@ -69,6 +76,9 @@ class NativeTransfer {
 
   async receive(signal: AbortSignal) {
     const { url, destination } = this.options
+    const isBound =
+      !onIos() && !this.options.isAllowedOverMetered && !isPatched('connection = url.openConnection()')
+    if (isBound && handset.hasVpn) throw new Error('Unable to resolve host')
     const headers = { ...this.options.headers }
     if (this.bytes.length > 0) headers.Range = `bytes=${this.bytes.length}-`
     if (this.bytes.length > 0 && onIos()) headers['If-Range'] = this.etag
@@ -100,10 +110,19 @@ class NativeTransfer {
   }
 }
 
+/** On iOS it is a TurboModule with its own emitters, which the library's JavaScript treats differently. */
+const iosEmitters = ['Begin', 'Progress', 'Complete', 'Failed'].map((name) => [
+  `onDownload${name}`,
+  (listener) => {
+    const { process } = handset
+    return DeviceEventEmitter.addListener(`onDownload${name}`, (event) => process.alive && listener(event))
+  },
+])
+
 /** The native module only: the library's own JavaScript runs on top of it. */
 export const downloaderModule = {
-  ...STATES,
-  documents: '/app/documents',
+  ...(onIos() && Object.fromEntries(iosEmitters)),
+  getConstants: () => ({ ...STATES, documents: '/app/documents' }),
   addListener() {},
   removeListeners() {},
   async completeHandler() {

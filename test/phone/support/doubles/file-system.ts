@@ -1,7 +1,7 @@
 import { posix } from 'node:path'
 import { handset } from '../handset'
 
-export const FileMode = { ReadOnly: 'r' }
+export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' }
 
 export const pathOfUri = (uri: string) => decodeURI(uri.replace('file://', '')).replace(/\/$/, '')
 const under = (folder: string, paths) => [...paths].filter((path) => `${path}/`.startsWith(`${folder}/`))
@@ -95,9 +95,14 @@ export class File extends Entry {
     this.path = target.path
   }
   open() {
+    const { path } = this
     const bytes = this.bytesSync()
     return {
       offset: 0,
+      writeBytesSync(more) {
+        writeFile(path, Buffer.concat([handset.files.get(path).subarray(0, this.offset), more]))
+        this.offset += more.length
+      },
       async readBytes(length) {
         return Uint8Array.from(bytes.subarray(this.offset, this.offset + length))
       },

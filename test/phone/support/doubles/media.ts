@@ -1,6 +1,7 @@
 import { Platform } from 'react-native'
 import { measureAudio } from '../../../../demo-server/media/audio'
-import { handset, reachFollowing, reachServer } from '../handset'
+import { handset, reachServer } from '../handset'
+import { reachAsIosPlayer } from './audio-relay'
 import { pathOfUri } from './file-system'
 
 const HEAD_BYTES = 512
@@ -11,7 +12,7 @@ const failure = (code: number) => Object.assign(new Error('Source error'), { cod
 
 async function download(uri: string, headers): Promise<{ bytes: Buffer; sizeBytes: number }> {
   try {
-    const response = await (Platform.OS === 'ios' ? reachFollowing : reachServer)(uri, { headers })
+    const response = await (Platform.OS === 'ios' ? reachAsIosPlayer : reachServer)(uri, { headers })
     if (!response.ok) throw failure(2004)
     const bytes = Buffer.from(await response.arrayBuffer())
     return { bytes, sizeBytes: Number(response.headers.get('content-range')?.split('/')[1] ?? bytes.length) }

@@ -1,6 +1,5 @@
-import { createDownloadTask, type DownloadTask } from '@kesha-antonov/react-native-background-downloader'
 import { discard, fileAt, taskIdOf } from './locations'
-import type { Resuming } from './resuming'
+import type { Resuming, Task, TaskOptions } from './resuming'
 import { filesIn } from './stored-files'
 
 const partial = (path: string) => fileAt(`${path}.part`)
@@ -12,7 +11,7 @@ const fullSize = (path: string) => fileAt(`${path}.size`)
  * The downloader's own resume repeats the old token, and after a restart has none. So a pause ends the task,
  * and a new one continues the file (see the patch).
  */
-async function pause(path: string, task: DownloadTask) {
+async function pause(path: string, task: Task) {
   // Stopping deletes the task's file.
   if (partial(path).exists) partial(path).moveSync(paused(path), { overwrite: true })
   await task.stop()
@@ -26,13 +25,14 @@ function discardPartial(path: string) {
   for (const file of [partial, paused, version, fullSize]) discard(file(path))
 }
 
-export const androidResuming: Resuming = {
+/** For tasks that write straight to a file of ours, and continue the one that they find. */
+export const createPartFileResuming = (createTask: (options: TaskOptions) => Task): Resuming => ({
   check: async () => null,
   async start({ path, allowCellular }, source, watch) {
     restore(path)
     if (!version(path).exists) discard(partial(path))
     const receivedBytes = partial(path).exists ? partial(path).size : 0
-    const task = createDownloadTask({
+    const task = createTask({
       id: taskIdOf(path),
       url: source.uri,
       destination: partial(path).uri,
@@ -76,4 +76,4 @@ export const androidResuming: Resuming = {
   },
   ended() {},
   forget: async (path) => discardPartial(path),
-}
+})
