@@ -4,6 +4,7 @@ import { createConnection, type ManagedConnection } from '../connection/create-c
 import { createServerClocks } from '../connection/server-clock'
 import type { Foundation } from '../foundation'
 import { accountSchema, type Account } from '../model/account'
+import { cleanDeviceName } from '../model/device-name'
 import { waitAtMost } from '../time/wait-at-most'
 import { createAccountHooks } from './account-hooks'
 import { createAccountScope, createPerAccount, type AccountScope } from './account-scope'
@@ -99,7 +100,9 @@ export async function createAccounts(base: Foundation): Promise<SavedAccounts> {
       clientVersion: device.appVersion,
       // The server names a device by these two, and takes no name as such.
       manufacturer: CLIENT_NAME,
-      model: device.model,
+      get model() {
+        return cleanDeviceName(base.settings.values.get().deviceName) || device.model
+      },
     },
     remembersSignIn: ports.secrets.survivesRestart,
     connection: (accountId) => entryOf(accountId).connection,

@@ -2,11 +2,13 @@ export interface Place {
   positionSec: number
   /** On the server's clock. */
   atMs: number
+  /** Of the other device that reached it, once that is known. */
+  deviceName?: string
 }
 
 /** This device and another have different places in one item. */
 export interface Conflict {
-  /** Null when this device has never played the item. */
+  /** Null when this device has no place of its own: it has never played the item, or has handed it over. */
   here: Place | null
   there: Place
   newer: 'here' | 'there'

@@ -34,6 +34,7 @@ function subjectOf(event: PlaybackEvent, { item }: PlaybackState): PlayableRef |
 function factsAbout(
   { ports, settings }: Foundation,
   parts: PlaybackParts,
+  role: Role,
   ref: PlayableRef | undefined,
 ): Facts {
   const connection = ref && parts.accounts.scope(ref.accountId)?.connection
@@ -42,6 +43,7 @@ function factsAbout(
     serverNowMs: connection?.serverNowMs() ?? ports.clock.nowMs(),
     row: ref && parts.progress.rows.get(keyOf(ref)),
     queueIndex: ref ? parts.upNext.entries.get().findIndex((entry) => keyOf(entry.ref) === keyOf(ref)) : -1,
+    isPlayingElsewhere: role === LISTENING && ref !== undefined && parts.progress.handOff.mustTakeOver(ref),
     isOnline: connection?.status.get() === 'online',
     hasNetwork: ports.device.connection.get() !== 'none',
     inForeground: ports.device.inForeground.get(),
@@ -62,7 +64,8 @@ export function createController(base: Foundation, parts: PlaybackParts, role = 
   let isReducing = false
 
   function take(event: PlaybackEvent) {
-    const [next, effects] = reduce(state.get(), event, factsAbout(base, parts, subjectOf(event, state.get())))
+    const facts = factsAbout(base, parts, role, subjectOf(event, state.get()))
+    const [next, effects] = reduce(state.get(), event, facts)
     for (const effect of effects) if (effect.type !== 'notify' && role.runs(effect)) run(effect)
     state.set(next)
     for (const effect of effects) if (effect.type === 'notify') notices.emit(effect.notice)

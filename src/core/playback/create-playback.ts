@@ -7,6 +7,7 @@ import { createController } from './controller'
 import { createPlayer } from './create-player'
 import { createDriftSearch } from './drift/create-drift-search'
 import { describeItem } from './effect-runner'
+import { takeTurnsWithOtherDevices } from './hand-off'
 import { describeToLockScreen, obey } from './lock-screen'
 import { openSavedPlayback } from './saved-playback'
 import type { PlaybackServices } from './services'
@@ -92,6 +93,7 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
   })
   controller.notices.listen((notice) => notice.type === 'ended' && void afterEnd(notice.ref))
   const forgetLockScreen = describeToLockScreen(base, services, player, controller)
+  takeTurnsWithOtherDevices(progress.handOff, controller)
   accounts.beforeLeaving(leave)
   accounts.beforeRemoving(leave)
   accounts.activeId.subscribe(restoreLastItem)

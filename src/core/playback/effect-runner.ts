@@ -79,6 +79,14 @@ export function createEffectRunner(
         return audio.unload()
       case 'find-item':
         return void find(effect.request)
+      case 'take-over':
+        return void parts.progress.handOff.takeOver(effect.request.ref, () =>
+          dispatch({
+            type: 'item-found',
+            request: effect.request,
+            found: describeItem(parts, effect.playable),
+          }),
+        )
       case 'attach-item':
         return void (item = createItemRunner(base, parts, effect.found, dispatch))
       case 'detach-item':

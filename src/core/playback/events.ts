@@ -50,6 +50,7 @@ export interface Facts {
   serverNowMs: number
   row: Progress | undefined
   queueIndex: number
+  isPlayingElsewhere: boolean
   isOnline: boolean
   hasNetwork: boolean
   inForeground: boolean
@@ -102,6 +103,8 @@ export type Effect =
   | EngineEffect
   | ItemEffect
   | { type: 'find-item'; request: PlayRequest }
+  /** Ends in `item-found`. */
+  | { type: 'take-over'; request: PlayRequest; playable: Playable }
   | { type: 'attach-item'; found: FoundItem }
   | { type: 'detach-item' }
   | { type: 'save-last-item'; playable: Playable }

@@ -3,6 +3,7 @@ import type { Progress } from '../model/progress'
 import type { PlayableRef } from '../model/refs'
 import type { Unsubscribe } from '../async/emitter'
 import type { Rows } from '../store/table'
+import type { HandOff } from './hand-off/contract'
 
 export const HISTORY_KINDS = [
   'paused',
@@ -40,6 +41,8 @@ export interface HistoryEntry {
   positionSec: number
   toSec: number | null
   atMs: number
+  /** The other device that has a part in it, once that is known. */
+  deviceName?: string
 }
 
 /** Writes what the player does with one item. It decides when to save and when to wake the sync. */
@@ -79,6 +82,7 @@ export interface ProgressService extends ProgressCarrier {
   history: Rows<{ entries: HistoryEntry[] }>
   /** Reports each change of a place or a mark, and each new conflict, once it has been saved. */
   onPlaceChanged(listener: (change: PlaceChange) => void): Unsubscribe
+  handOff: HandOff
   record(ref: PlayableRef, durationSec: number): Recorder
   /** Asks the server whether another device has moved this item. */
   check(ref: PlayableRef): void

@@ -1,9 +1,10 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
 import { isMarkedFinished, isNearlyOver, showsAsFinished } from '../model/progress'
-import { keyOf, type PlayableRef } from '../model/refs'
+import type { PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
 import { createProgressCarrier } from './carry-over'
+import { choosePlace } from './choose-place'
 import type { ProgressService } from './contract'
 import { openProgressTables } from './progress-tables'
 import { createProgressSync } from './progress-sync'
@@ -36,6 +37,7 @@ export function createProgress(
     listVersion: tables.listVersion,
     history: tables.history.rows,
     onPlaceChanged: tables.onPlaceChanged,
+    handOff: progressSync.handOff,
     check: progressSync.check,
     hasUnsent: progressSync.hasUnsent,
 
@@ -65,16 +67,6 @@ export function createProgress(
 
     setHidden: (ref, hidden) => edit(ref, (row) => tables.put({ ...row, hidden, hiddenUnsent: true })),
 
-    choose: (ref, side) =>
-      edit(ref, (row, atMs) => {
-        if (!row.conflict) return
-        const { here, there, newer } = row.conflict
-        const chosen = side === 'here' && here ? here : there
-        if (chosen === here) tables.history.add(keyOf(ref), { kind: 'elsewhere', ...there, toSec: null })
-        else if (here) tables.history.add(keyOf(ref), { kind: 'replaced', ...here, toSec: there.positionSec })
-        const alreadyStands = chosen === row.conflict[newer]
-        const settled = { ...row, conflict: null }
-        tables.put(alreadyStands ? settled : changedHere(settled, atMs, { positionSec: chosen.positionSec }))
-      }),
+    choose: (ref, side) => edit(ref, () => choosePlace(tables, ref, side)),
   }
 }

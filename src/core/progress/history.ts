@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import type { UserStore } from '../store/user-store'
 import { HISTORY_KINDS, type HistoryEntry, type HistoryKind } from './contract'
+import { LONGEST_REPORT_GAP_MS, speedBetween } from './hand-off/other-device'
 
 const MAX_ENTRIES = 100
 const SAME_PLACE_SEC = 0.01
@@ -11,6 +12,7 @@ const entrySchema = v.object({
   positionSec: v.number(),
   toSec: v.nullable(v.number()),
   atMs: v.number(),
+  deviceName: v.optional(v.string()),
 })
 
 export function openHistory(store: UserStore) {
@@ -24,6 +26,17 @@ export function openHistory(store: UserStore) {
       if (entries.length > MAX_ENTRIES) entries.splice(leastMissed(entries), 1)
       rows.set(key, { entries })
     },
+    /** For a device whose name was found after its place had been listed. */
+    name(key: string, positionSec: number, deviceName: string) {
+      const isFromIt = (entry: HistoryEntry) =>
+        entry.kind === 'replaced'
+          ? entry.toSec === positionSec
+          : entry.kind === 'elsewhere' && entry.positionSec === positionSec
+      const entries = rows
+        .get(key)
+        ?.entries.map((entry) => (isFromIt(entry) ? { ...entry, deviceName } : entry))
+      if (entries) rows.set(key, { entries })
+    },
   }
 }
 
@@ -33,8 +46,18 @@ function leastMissed(entries: HistoryEntry[]): number {
   return oldestPause >= MAX_ENTRIES / 2 ? oldestPause : entries.length - 1
 }
 
+/** A device that plays on beside this one is listed once, at its latest place. */
+const isNextReport = (entry: HistoryEntry, other: HistoryEntry) =>
+  entry.kind === 'elsewhere' &&
+  other.kind === 'elsewhere' &&
+  entry.deviceName !== undefined &&
+  entry.deviceName === other.deviceName &&
+  entry.atMs - other.atMs < LONGEST_REPORT_GAP_MS &&
+  speedBetween(other, entry) !== null
+
 /** One move is seen from several sides: as a pause, a jump and a conflict. It is listed once. */
 function supersedes(entry: HistoryEntry, other: HistoryEntry): boolean {
+  if (isNextReport(entry, other)) return true
   if (Math.abs(entry.positionSec - other.positionSec) > SAME_PLACE_SEC) return false
   if (other.kind === entry.kind || other.kind === 'paused') return true
   return PLACES_LEFT.includes(entry.kind) && PLACES_LEFT.includes(other.kind)

@@ -1,7 +1,9 @@
 import type { Connection } from '../api/connection'
+import { sessionIdInEvent } from '../api/item-sessions'
 import { progressInSessionEvent, progressInUserEvent, type ServerProgress } from '../api/progress'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
 import type { Rows } from '../store/table'
+import type { OtherDevices } from './hand-off/other-devices'
 import type { ProgressRow } from './progress-row'
 import { isNews, newestByKey } from './puller'
 import { isOwnWrite } from './record-origin'
@@ -14,6 +16,7 @@ const isEcho = (row: ProgressRow, record: ServerProgress) =>
 export function watchLiveProgress(
   connection: Connection,
   rows: Rows<ProgressRow>,
+  others: OtherDevices,
   onChanged: (refs: PlayableRef[]) => void,
 ) {
   const { accountId } = connection
@@ -26,7 +29,13 @@ export function watchLiveProgress(
 
   connection.onLive('user_item_progress_updated', (payload) => {
     const record = progressInSessionEvent(payload)
-    if (record) onChanged(changedAmong(newestByKey(accountId, [record])))
+    if (!record) return
+    const ref = refOf({ accountId, ...record })
+    const row = rows.get(keyOf(ref))
+    others.noteEvent(sessionIdInEvent(payload), record)
+    // A first write reaches the record before its session exists to say whose it is.
+    const namesWriter = !(row && isOwnWrite(row, record)) && others.isUnexplained(ref, record)
+    onChanged(namesWriter ? [ref] : changedAmong(newestByKey(accountId, [record])))
   })
 
   connection.onLive('user_updated', (payload) => {

@@ -5,18 +5,22 @@ import type { HistoryEntry } from './contract'
 import type { ProgressRow } from './progress-row'
 import { cameLate, finishedTooSoon, isUnheard, movedElsewhere, ruleThresholdSec } from './record-origin'
 
-interface Merged {
+export interface Merged {
   row: ProgressRow
   /** The place that did not stand. */
   history: HistoryEntry | null
 }
 
-interface MergeMoment {
+export interface MergeMoment {
   nowMs: number
   /** From `finishRulesFor`, for a record that is news to the row. */
   finishRules: readonly FinishRule[]
   /** When the row last changed before a Play or seek that was made without knowing the server's record. */
   uninformedSinceMs?: number
+  /** Of the device that wrote the record. */
+  deviceName?: string
+  /** Set while two devices play, when the later Play decides and not the later write. */
+  stands?: 'here' | 'there'
 }
 
 /** Places closer than this are the same to a listener. */
@@ -42,18 +46,19 @@ export function merge(local: ProgressRow, record: ServerProgress, moment: MergeM
   if (isNewFinish && finishedTooSoon(local, record, moment.finishRules)) {
     return { row: { ...toRepair, overwriteFromSec: thresholdSec }, history: null }
   }
-  if (!movedElsewhere(local, record)) return { row, history: null }
+  if (!moment.stands && !movedElsewhere(local, record)) return { row, history: null }
 
   // No record can be newer than the moment at which it was read, whatever its writer's clock said.
-  const there = { positionSec, atMs: Math.min(updatedAtMs, moment.nowMs) }
+  const there = { positionSec, atMs: Math.min(updatedAtMs, moment.nowMs), deviceName: moment.deviceName }
   const theirs = thresholdSec === null ? record : { ...record, finishedAtMs: null }
-  if (isUnheard(local, record)) {
+  if (!moment.stands && isUnheard(local, record)) {
     const hasPlace = local.positionSec > 0 || local.finishedAtMs !== null
     return hasPlace ? keep(row, theirs, there) : { row, history: null }
   }
   const changesAnything = differ(placeOf(local), there) || theirs.finishedAtMs !== null
   const sinceMs = (changesAnything ? moment.uninformedSinceMs : undefined) ?? local.updatedAtMs
-  const thereIsNewer = there.atMs + (local.dirty ? 0 : CLOCK_ERROR_MS) > sinceMs
+  const isLater = there.atMs + (local.dirty ? 0 : CLOCK_ERROR_MS) > sinceMs
+  const thereIsNewer = moment.stands ? moment.stands === 'there' : isLater
   return thereIsNewer
     ? adopt({ ...row, finishedFromSec: thresholdSec }, theirs, there)
     : keep(row, theirs, there)
@@ -65,7 +70,7 @@ const placeOf = (row: ProgressRow): Place => ({ positionSec: row.positionSec, at
 function adopt(row: ProgressRow, record: ServerProgress, there: Place): Merged {
   const before = placeOf(row)
   const following = overtakingConflict(row) !== null
-  const started = row.positionSec > 0 && row.finishedAtMs === null
+  const started = row.positionSec > 0 && row.finishedAtMs === null && !row.isHandedOver
   const here = following ? (row.conflict?.here ?? null) : started ? before : null
   const worthOffering = record.finishedAtMs === null && (here ? differ(here, there) : there.positionSec > 0)
   return {
@@ -83,7 +88,7 @@ function adopt(row: ProgressRow, record: ServerProgress, there: Place): Merged {
     // Following a device as it plays would otherwise add an entry every few seconds.
     history:
       !following && before.positionSec > 0 && before.positionSec !== there.positionSec
-        ? { kind: 'replaced', ...before, toSec: there.positionSec }
+        ? { kind: 'replaced', ...before, toSec: there.positionSec, deviceName: there.deviceName }
         : null,
   }
 }

@@ -1,7 +1,11 @@
 import * as v from 'valibot'
 import { refFields, refOf, type PlayableRef } from '../model/refs'
 
-const placeSchema = v.object({ positionSec: v.number(), atMs: v.number() })
+const placeSchema = v.object({
+  positionSec: v.number(),
+  atMs: v.number(),
+  deviceName: v.optional(v.string()),
+})
 
 export const progressRowSchema = v.object({
   ...refFields,
@@ -14,8 +18,16 @@ export const progressRowSchema = v.object({
   updatedAtMs: v.number(),
   dirty: v.boolean(),
   conflict: v.nullable(
-    v.object({ here: v.nullable(placeSchema), there: placeSchema, newer: v.picklist(['here', 'there']) }),
+    v.object({
+      here: v.nullable(placeSchema),
+      there: placeSchema,
+      newer: v.picklist(['here', 'there']),
+      /** How long the listener has played on from `here` without choosing. */
+      ignoredSec: v.optional(v.number()),
+    }),
   ),
+  /** Another device has gone on from the place that was reached here. */
+  isHandedOver: v.optional(v.boolean(), false),
   /** Counts local changes of place, so that a reply clears only what was sent. */
   revision: v.number(),
   /** The unsent change is one that a session cannot carry, such as a mark. */
@@ -45,6 +57,7 @@ export function blankRow(ref: PlayableRef): ProgressRow {
     updatedAtMs: 0,
     dirty: false,
     conflict: null,
+    isHandedOver: false,
     revision: 0,
     needsOverwrite: false,
     overwriteFromSec: null,
@@ -56,7 +69,14 @@ export function blankRow(ref: PlayableRef): ProgressRow {
 
 /** The row after the listener changed its place or mark on this device. */
 export function changedHere(row: ProgressRow, atMs: number, change: Partial<ProgressRow>): ProgressRow {
-  return { ...row, updatedAtMs: atMs, dirty: true, revision: row.revision + 1, ...change }
+  return {
+    ...row,
+    updatedAtMs: atMs,
+    dirty: true,
+    isHandedOver: false,
+    revision: row.revision + 1,
+    ...change,
+  }
 }
 
 /** The row as one that the server must be given anew. It keeps its time, so that newer listening still stands. */

@@ -4,6 +4,8 @@ import type { Foundation } from '../foundation'
 import { keyOf, refOf, type PlayableRef } from '../model/refs'
 import type { Sync, UnsentChange } from '../sync/contract'
 import { isRefusal } from '../sync/outbox'
+import { createHandOff } from './hand-off/create-hand-off'
+import { watchOtherDevices } from './hand-off/other-devices'
 import { createItemChecks } from './item-checks'
 import type { ProgressTables } from './progress-tables'
 import { watchLiveProgress } from './live-progress'
@@ -18,7 +20,9 @@ const IDLE_AFTER_MS = 6_000
 
 /** Progress as a part of the sync: each item is pulled, merged and then sent, oldest first. */
 export function createProgressSync(base: Foundation, accounts: Accounts, sync: Sync, tables: ProgressTables) {
-  const puller = createPuller(base, tables, sync.losses)
+  const others = watchOtherDevices(base, accounts, check)
+  const handOff = createHandOff(base, { accounts, tables, others, check })
+  const puller = createPuller(base, tables, sync.losses, { others, ...handOff })
   const sendUnsent = createSender(base, accounts, tables, sync)
   const checks = createItemChecks(base.ports, puller.pullOne)
   const hasUnsent = (ref: PlayableRef) =>
@@ -30,7 +34,7 @@ export function createProgressSync(base: Foundation, accounts: Accounts, sync: S
   }
 
   const liveWatches = accounts.perAccount(({ accountId, connection }) =>
-    watchLiveProgress(connection, tables.rows, (refs) =>
+    watchLiveProgress(connection, tables.rows, others, (refs) =>
       refs.length > MOST_SINGLE_CHECKS ? void sync.refresh(accountId) : refs.forEach(check),
     ),
   )
@@ -86,6 +90,7 @@ export function createProgressSync(base: Foundation, accounts: Accounts, sync: S
   })
 
   return {
+    handOff: handOff.handOff,
     check,
     hasUnsent,
     insist: puller.ignoreAnswer,

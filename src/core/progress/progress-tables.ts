@@ -7,9 +7,15 @@ import { keyOf, type PlayableRef } from '../model/refs'
 import { createEmitter } from '../async/emitter'
 import { isLargeJump } from '../model/timeline'
 import type { HistoryEntry, Origin, PlaceChange } from './contract'
+import { stampFrom } from './hand-off/play-stamp'
 import { openHistory } from './history'
 import { blankRow, changedHere, progressRowSchema, type ProgressRow } from './progress-row'
 import { openSessions, roundedSec } from './sessions'
+
+/** A stamp may lead the clock by this much. Beyond it, the clock has been set back. */
+const MOST_LEAD_MS = 1000
+/** Listening on for this long is a choice as well. */
+const CHOSEN_AFTER_SEC = 60
 
 interface Heard {
   ref: PlayableRef
@@ -82,6 +88,15 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
 
   const rowOf = (ref: PlayableRef) => rows.get(keyOf(ref)) ?? blankRow(ref)
 
+  const clockMs = (accountId: string) => Math.round(accounts.connection(accountId).serverNowMs())
+
+  /** Never the same twice running, because the server lets a tie go to whichever write arrives last. */
+  function nowMs(accountId: string) {
+    const atMs = clockMs(accountId)
+    const clockHasMoved = atMs > lastStampMs || atMs < lastStampMs - MOST_LEAD_MS
+    return (lastStampMs = clockHasMoved ? atMs : lastStampMs + 1)
+  }
+
   function saveHeard() {
     const heard = unsaved
     unsaved = null
@@ -93,7 +108,9 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
     const here = { positionSec, atMs }
     const overtaking = overtakingConflict(row)
     if (overtaking?.here) return put({ ...row, conflict: { ...overtaking, here } }, null, 'player')
-    const conflict = row.conflict && !overtaking ? { ...row.conflict, here } : null
+    const ignoredSec = (row.conflict?.ignoredSec ?? 0) + listenedSec
+    const isOpen = !overtaking && ignoredSec < CHOSEN_AFTER_SEC
+    const conflict = row.conflict && isOpen ? { ...row.conflict, here, ignoredSec } : null
     const moved = changedHere(row, atMs, {
       positionSec,
       durationSec,
@@ -123,11 +140,12 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
     change,
     /** Only inside `change`. */
     put,
-    /** Never the same twice running, because the server lets a tie go to whichever write arrives last. */
-    nowMs(accountId: string) {
-      const nowMs = Math.round(accounts.connection(accountId).serverNowMs())
-      const clockHasMoved = nowMs > lastStampMs || nowMs < lastStampMs - 1000
-      return (lastStampMs = clockHasMoved ? nowMs : lastStampMs + 1)
+    nowMs,
+    /** The time for a place, which also tells other devices whether the sound goes on. */
+    stamp: (accountId: string, isPlaying: boolean) => (lastStampMs = stampFrom(nowMs(accountId), isPlaying)),
+    /** Makes later stamps follow one from a device that reads the server's clock a little differently. */
+    stampAfter(accountId: string, atMs: number) {
+      if (atMs - clockMs(accountId) < MOST_LEAD_MS) lastStampMs = Math.max(lastStampMs, atMs)
     },
     unsentRows: (accountId: string) =>
       [...unsentKeys].flatMap((key) => rows.get(key) ?? []).filter((row) => row.accountId === accountId),

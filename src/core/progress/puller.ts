@@ -14,13 +14,18 @@ import { openEtags } from '../sync/etags'
 import type { Losses } from '../sync/losses'
 import { createUrgentSlicer } from '../time/slicer'
 import { finishRulesFor } from './finish-rules'
+import type { HandOffService } from './hand-off/create-hand-off'
+import { nameConflict } from './hand-off/name-conflict'
+import type { OtherDevices } from './hand-off/other-devices'
 import { trackLostPlaces } from './lost-places'
-import { merge } from './merge'
+import { merge, type MergeMoment } from './merge'
 import type { ProgressRow } from './progress-row'
 import type { ProgressTables } from './progress-tables'
+import { isOwnWrite } from './record-origin'
 import { createUnansweredPlays } from './unanswered-plays'
 
 const MERGED_AT_ONCE = 25
+const MOST_PLAYING_AT_ONCE = 3
 
 export function isNews(row: ProgressRow | undefined, record: ServerProgress): boolean {
   const seen = row?.seen
@@ -44,11 +49,25 @@ export const newestByKey = (accountId: string, records: ServerProgress[]) =>
   atOnce(keepNewest(accountId, records))
 
 /** Brings the server's records into the tables. */
-export function createPuller(base: Foundation, tables: ProgressTables, losses: Losses) {
+export function createPuller(
+  base: Foundation,
+  tables: ProgressTables,
+  losses: Losses,
+  handOff: HandOffService & { others: OtherDevices },
+) {
+  const { others } = handOff
   const inSlices = createUrgentSlicer(base)
   const etags = openEtags(base.store, 'progress')
   const lostPlaces = trackLostPlaces(tables, losses)
   const unanswered = createUnansweredPlays(tables)
+
+  function merged(ref: PlayableRef, record: ServerProgress, moment: MergeMoment) {
+    lostPlaces.recordFound(tables.rowOf(ref), record)
+    return merge(tables.rowOf(ref), record, {
+      ...moment,
+      uninformedSinceMs: unanswered.uninformedSinceMs(ref),
+    })
+  }
 
   function take(
     accountId: string,
@@ -56,11 +75,23 @@ export function createPuller(base: Foundation, tables: ProgressTables, losses: L
     finishRules: FinishRule[],
     nowMs = tables.nowMs(accountId),
   ) {
-    const ref = refOf({ accountId, ...record })
-    const moment = { nowMs, finishRules, uninformedSinceMs: unanswered.uninformedSinceMs(ref) }
-    lostPlaces.recordFound(tables.rowOf(ref), record)
-    const { row, history } = merge(tables.rowOf(ref), record, moment)
+    const { row, history } = merged(refOf({ accountId, ...record }), record, { nowMs, finishRules })
     tables.put(row, history)
+  }
+
+  const mayBePlaying = (ref: PlayableRef, record: ServerProgress) =>
+    others.isUnexplained(ref, record) && !isOwnWrite(tables.rowOf(ref), record)
+
+  /** For a record whose writer may be playing still. */
+  async function takeRecent(connection: Connection, record: ServerProgress, finishRules: FinishRule[]) {
+    const { accountId } = connection
+    const ref = refOf({ accountId, ...record })
+    const other = await others.identify(connection, record)
+    if (!other || (record.finishedAtMs !== null && !other.isPlaying))
+      return tables.change(() => take(accountId, record, finishRules))
+    const moment = { nowMs: tables.nowMs(accountId), finishRules, deviceName: other.deviceName }
+    const isUnanswered = unanswered.uninformedSinceMs(ref) !== undefined
+    handOff.meet(other, isUnanswered, (stands) => merged(ref, record, { ...moment, stands }))
   }
 
   function* readAll(accountId: string, inputs: unknown[]) {
@@ -112,9 +143,13 @@ export function createPuller(base: Foundation, tables: ProgressTables, losses: L
       // The list may yet return to the state that its tag stands for, while our rows have moved on.
       const row = tables.rowOf(ref)
       if (row.dirty || (record ? isNews(row, record) : row.seen)) etags.set(ref.accountId, null)
-      if (record) tables.change(() => take(ref.accountId, record, finishRules))
-      else await takeAbsence(connection, ref)
+      const isRecent = record && mayBePlaying(ref, record)
+      if (!record) await takeAbsence(connection, ref)
+      else if (isRecent) await takeRecent(connection, record, finishRules)
+      else tables.change(() => take(ref.accountId, record, finishRules))
       unanswered.remove(ref)
+      handOff.informed(ref)
+      if (record && !isRecent) await nameConflict(tables, others, connection, { ...record, ...refOf(ref) })
     },
 
     async pullAll(connection: Connection) {
@@ -122,7 +157,13 @@ export function createPuller(base: Foundation, tables: ProgressTables, losses: L
       const changed = await fetchAllProgress(connection, etags.get(accountId))
       if (!changed) return
       const { records, news } = await inSlices(readAll(accountId, changed.reply.mediaProgress))
-      const absent = await inSlices(takeAll(accountId, records, news, await finishRulesFor(connection, news)))
+      const finishRules = await finishRulesFor(connection, news)
+      const recent = news
+        .slice(0, MOST_PLAYING_AT_ONCE)
+        .filter((record) => mayBePlaying(refOf({ accountId, ...record }), record))
+      const older = news.filter((record) => !recent.includes(record))
+      const absent = await inSlices(takeAll(accountId, records, older, finishRules))
+      for (const record of recent) await takeRecent(connection, record, finishRules)
       for (const row of absent) await takeAbsence(connection, row)
       etags.set(accountId, changed.etag)
     },

@@ -1,6 +1,7 @@
 import { overtakingConflict } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { HistoryEntry, Recorder } from './contract'
+import { stampFrom } from './hand-off/play-stamp'
 import type { ProgressTables } from './progress-tables'
 import { changedHere, type ProgressRow } from './progress-row'
 
@@ -24,6 +25,7 @@ export function createRecorder(
 ): Recorder {
   let durationSec = firstDurationSec
   let lastHeardSec: number | null = null
+  let lastHeardAtMs = 0
   let savedPositionSec = -Infinity
   let unsavedSec = 0
   let unsentSec = 0
@@ -31,7 +33,18 @@ export function createRecorder(
   const nowMs = () => tables.nowMs(ref.accountId)
 
   function hear(positionSec: number, listenedSec: number) {
-    tables.hear({ ref, durationSec, positionSec: Math.max(positionSec, 0), listenedSec, atMs: nowMs() })
+    const atMs = (lastHeardAtMs = tables.stamp(ref.accountId, lastHeardSec !== null))
+    tables.hear({ ref, durationSec, positionSec: Math.max(positionSec, 0), listenedSec, atMs })
+  }
+
+  /** Tells other devices that the sound has stopped. A pause is no listening, so the place gets no newer. */
+  function stampAsStopped() {
+    const row = tables.rowOf(ref)
+    if (row.updatedAtMs !== lastHeardAtMs) return
+    const atMs = stampFrom(lastHeardAtMs, false)
+    tables.stampAfter(ref.accountId, atMs)
+    tables.sessions.extend(ref, row.positionSec, row.positionSec, 0, atMs)
+    tables.put(changedHere(row, atMs, {}), null, 'player')
   }
 
   function send() {
@@ -65,11 +78,15 @@ export function createRecorder(
   }
 
   return {
-    started: sync.verify,
+    started() {
+      // The first sound is sent at once, so that a device which is playing the same item stops.
+      unsentSec = SEND_EVERY_SEC
+      sync.verify()
+    },
 
     advanced(positionSec, listenedSec) {
-      hear(positionSec, listenedSec)
       lastHeardSec = positionSec
+      hear(positionSec, listenedSec)
       unsavedSec += listenedSec
       unsentSec += listenedSec
       if (unsavedSec >= SAVE_EVERY_SEC || Math.abs(positionSec - savedPositionSec) >= SAVE_EVERY_SEC) {
@@ -97,9 +114,10 @@ export function createRecorder(
       const positionSec = lastHeardSec
       if (positionSec === null) return
       lastHeardSec = null
-      tables.change(() =>
-        tables.history.add(keyOf(ref), { kind: 'paused', positionSec, toSec: null, atMs: nowMs() }),
-      )
+      tables.change(() => {
+        stampAsStopped()
+        tables.history.add(keyOf(ref), { kind: 'paused', positionSec, toSec: null, atMs: nowMs() })
+      })
       send()
     },
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
+import type { Place } from '../model/progress'
 import { keyOf, refFields, refOf, type PlayableRef } from '../model/refs'
 import { createDayReader } from '../model/server-day'
 import type { Receipt } from '../sync/receipts'
@@ -14,6 +15,8 @@ const sessionSchema = v.object({
   startedAtMs: v.number(),
   updatedAtMs: v.number(),
   unsent: v.boolean(),
+  /** The total in the latest upload. */
+  sentSec: v.optional(v.number(), 0),
   /** The total in an upload whose outcome is unknown. */
   inDoubtSec: v.nullable(v.number()),
 })
@@ -26,7 +29,7 @@ const NEW_SESSION_AFTER_MS = 30 * 60_000
 export const roundedSec = (seconds: number) => Math.round(seconds * 1000) / 1000
 
 /** Listening time, kept until the server has it. */
-export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
+export function openSessions({ store, ports, settings }: Foundation, accounts: Accounts) {
   const table = store.table('sessions', sessionSchema)
   const rowId = (session: ListeningSession) => `${session.accountId}/${session.id}`
   const dayReaders = new Map<string | null, (atMs: number) => string>()
@@ -50,9 +53,17 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
 
   function newSession(ref: PlayableRef, startSec: number, atMs: number): ListeningSession {
     const times = { startedAtMs: atMs, updatedAtMs: atMs }
-    const amounts = { startSec, positionSec: startSec, listenedSec: 0, inDoubtSec: null }
+    const amounts = { startSec, positionSec: startSec, listenedSec: 0, sentSec: 0, inDoubtSec: null }
     return { ...refOf(ref), id: ports.device.newId(), ...times, ...amounts, unsent: true }
   }
+
+  function openOf(ref: PlayableRef) {
+    const open = table.get(openId ?? '')
+    return open && keyOf(open) === keyOf(ref) ? open : undefined
+  }
+
+  // Other devices remember a session's name.
+  settings.values.listen((now, before) => now.deviceName !== before?.deviceName && (openId = null))
 
   function dropSent() {
     for (const session of table.all()) {
@@ -74,6 +85,31 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
       if (session !== open) dropSent()
     },
 
+    openSinceMs: (ref: PlayableRef) => openOf(ref)?.startedAtMs ?? -Infinity,
+
+    /** Has a session that starts no earlier than `sinceMs` sent, even before anything has been heard. */
+    announce(ref: PlayableRef, sinceMs: number, { positionSec, atMs }: Place) {
+      const open = openOf(ref)
+      const isCurrent = open && open.startedAtMs >= sinceMs && continues(open, ref, atMs)
+      const session = isCurrent ? open : newSession(ref, positionSec, sinceMs)
+      openId = rowId(session)
+      table.set(openId, { ...session, positionSec, updatedAtMs: atMs, unsent: true })
+    },
+
+    /** What is heard next begins a new one. */
+    close(ref: PlayableRef) {
+      if (openOf(ref)) openId = null
+    },
+
+    /** Closes it at that time. The last `sharedSec` are another device's to count, unless they have been sent. */
+    end(ref: PlayableRef, atMs: number, sharedSec: number) {
+      const open = openOf(ref)
+      if (!open) return
+      const listenedSec = Math.max(roundedSec(open.listenedSec - sharedSec), open.sentSec)
+      table.update(rowId(open), { listenedSec, updatedAtMs: atMs, unsent: true })
+      openId = null
+    },
+
     /**
      * An upload in doubt may still arrive, and would then lower a later total under the same id.
      * So its total is final, and what was heard since moves to a session of its own.
@@ -82,7 +118,7 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
       for (const session of table.all()) {
         const { inDoubtSec, listenedSec } = session
         if (session.accountId !== accountId || inDoubtSec === null || listenedSec === inDoubtSec) continue
-        const rest = { ...session, id: ports.device.newId(), inDoubtSec: null }
+        const rest = { ...session, id: ports.device.newId(), sentSec: 0, inDoubtSec: null }
         table.set(rowId(rest), { ...rest, listenedSec: roundedSec(listenedSec - inDoubtSec) })
         table.update(rowId(session), { listenedSec: inDoubtSec })
         if (openId === rowId(session)) openId = rowId(rest)
@@ -113,7 +149,7 @@ export function openSessions({ store, ports }: Foundation, accounts: Accounts) {
     sending(session: ListeningSession) {
       // A copy that is already in doubt stays so, whatever becomes of this one.
       if (session.inDoubtSec !== null && openId === rowId(session)) openId = null
-      table.update(rowId(session), { inDoubtSec: session.listenedSec })
+      table.update(rowId(session), { sentSec: session.listenedSec, inDoubtSec: session.listenedSec })
     },
 
     accepted(sent: ListeningSession) {

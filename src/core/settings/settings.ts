@@ -27,6 +27,8 @@ const settingsSchema = v.object({
   skipBackSec: v.optional(v.picklist(SKIP_CHOICES_SEC), 15),
   skipForwardSec: v.optional(v.picklist(SKIP_CHOICES_SEC), 30),
   defaultSpeed: v.optional(speedSchema, 1),
+  /** Empty for the model's name. */
+  deviceName: v.optional(v.string(), ''),
   wifiOnly: flag(true),
   smartRewind: flag(true),
   scrubberSpan: v.optional(v.picklist(['chapter', 'book']), 'chapter'),

@@ -86,6 +86,10 @@ export function play(draft: Draft, request: PlayRequest, found: FoundItem | null
   const target = found ? newItem(found, draft) : state.item
   if (!target) return
   const refusal = reasonToRefuse(target, request, draft)
+  if (facts.isPlayingElsewhere && !refusal) {
+    Object.assign(state, { opening: request, question: null, failure: null })
+    return draft.emit({ type: 'take-over', request, playable: target.stated })
+  }
   const mustAsk = fromSec === undefined && conflictAnswer(by, facts) === 'ask'
   state.opening = null
   state.failure = refusal && { ref, cause: refusal }

@@ -1,0 +1,173 @@
+import { atom, computed } from 'nanostores'
+import type { Accounts } from '../../accounts/contract'
+import { WEB_CLIENT_NAME } from '../../api/item-sessions'
+import { closeStream } from '../../api/streams'
+import { createEmitter } from '../../async/emitter'
+import type { Foundation } from '../../foundation'
+import { keyOf, type PlayableRef } from '../../model/refs'
+import { waitAtMost } from '../../time/wait-at-most'
+import { choosePlace } from '../choose-place'
+import type { Merged } from '../merge'
+import { changedHere } from '../progress-row'
+import type { ProgressTables } from '../progress-tables'
+import type { HandOff } from './contract'
+import type { OtherDevice } from './other-device'
+import type { OtherDevices } from './other-devices'
+import { saveTurn, standingSide } from './take-turn'
+import { ANSWER_WITHIN_MS, turnAfter } from './turn'
+
+const SILENT_AT_MOST_MS = 2_000
+/** A player that has had no sound for this long is not being listened to. */
+const SOUNDED_WITHIN_MS = 45_000
+
+interface Play {
+  sinceMs: number
+  isInformed: boolean
+  awaited: { deviceId: string; untilMs: number; onAnswer(): void } | null
+}
+
+interface Parts {
+  accounts: Accounts
+  tables: ProgressTables
+  others: OtherDevices
+  /** Reads the item's record, and then sends what is unsent. */
+  check(ref: PlayableRef): void
+}
+
+export type HandOffService = ReturnType<typeof createHandOff>
+
+export function createHandOff({ ports, scheduler, log }: Foundation, parts: Parts) {
+  const { accounts, tables, others, check } = parts
+  const overtakings = createEmitter<OtherDevice>()
+  const playingKey = atom<string | null>(null)
+  /** What is playing, and what is being taken over. */
+  const plays = new Map<string, Play>()
+  const lastPlayMs = new Map<string, number>()
+  const nowMsOf = (ref: PlayableRef) => tables.nowMs(ref.accountId)
+
+  function begin(ref: PlayableRef, isInformed: boolean): Play {
+    const play = { sinceMs: nowMsOf(ref), isInformed, awaited: null }
+    plays.set(keyOf(ref), play)
+    lastPlayMs.set(keyOf(ref), play.sinceMs)
+    return play
+  }
+
+  /** Another client plays on, except for the server's web player, which stops when its session is closed. */
+  function askToStop(other: OtherDevice, play: Play) {
+    const { ref, session } = other
+    if (!other.runsThisApp && session.clientName !== WEB_CLIENT_NAME) return
+    others.stopped(other)
+    if (!other.runsThisApp)
+      return void closeStream(accounts.connection(ref.accountId), session).catch((error: unknown) =>
+        log.note('sync', 'could not stop the web player', error),
+      )
+    tables.change(() => {
+      const row = changedHere(tables.rowOf(ref), tables.stamp(ref.accountId, true), { conflict: null })
+      tables.sessions.announce(ref, play.sinceMs, { positionSec: row.positionSec, atMs: row.updatedAtMs })
+      tables.put(row)
+    })
+    check(ref)
+  }
+
+  function awaitAnswer({ ref, session }: OtherDevice, play: Play): Promise<void> {
+    // Without a socket, the answer has to be fetched.
+    for (const delayMs of [SILENT_AT_MOST_MS / 2, ANSWER_WITHIN_MS])
+      scheduler.after(delayMs, () => play.awaited && check(ref))
+    const untilMs = nowMsOf(ref) + 2 * ANSWER_WITHIN_MS
+    return new Promise((onAnswer) => (play.awaited = { deviceId: session.deviceId, untilMs, onAnswer }))
+  }
+
+  function turnOf(other: OtherDevice, play: Play, isUnanswered: boolean) {
+    const { ref } = other
+    const nowMs = nowMsOf(ref)
+    tables.change()
+    const { positionSec, updatedAtMs } = tables.rowOf(ref)
+    const own = {
+      sinceMs: Math.max(play.sinceMs, tables.sessions.openSinceMs(ref)),
+      deviceId: accounts.deviceInfo.deviceId,
+      positionSec,
+      isUninformed: isUnanswered && !play.isInformed,
+      awaitedDeviceId: play.awaited && nowMs < play.awaited.untilMs ? play.awaited.deviceId : null,
+    }
+    const turn = turnAfter(own, other, nowMs)
+    const isSilent = nowMs - Math.max(updatedAtMs, play.sinceMs) > SOUNDED_WITHIN_MS
+    return turn === 'overrule' && isSilent ? null : turn
+  }
+
+  /** Merges a record that `other` has written. `merge` is told which place stands, if a turn decides that. */
+  function meet(other: OtherDevice, isUnanswered: boolean, merge: (stands?: 'here' | 'there') => Merged) {
+    const play = plays.get(keyOf(other.ref))
+    const turn = play ? turnOf(other, play, isUnanswered) : null
+    const playsOn = turn === 'follow' || turn === 'overrule'
+    tables.stampAfter(other.ref.accountId, other.atMs)
+    if (turn && !playsOn) overtakings.emit(other)
+    tables.change(() => {
+      const merged = merge(turn ? standingSide(turn) : undefined)
+      if (turn) return saveTurn(tables, turn, other, merged)
+      tables.put(merged.row, merged.history)
+      // The start of a session is what tells other devices when Play was pressed.
+      if (!play) tables.sessions.close(other.ref)
+    })
+    if (!play || !playsOn) return
+    play.isInformed = true
+    if (other.isPlaying) {
+      if (turn === 'follow' && other.runsThisApp && !play.awaited) void awaitAnswer(other, play)
+      askToStop(other, play)
+    } else if (turn === 'follow') {
+      play.awaited?.onAnswer()
+      play.awaited = null
+    }
+  }
+
+  const handOff: HandOff = {
+    playingElsewhere: computed([others.recent, playingKey], (recent, key) =>
+      recent
+        .filter((other) => other.isPlaying && keyOf(other.ref) !== key)
+        .sort((a, b) => b.sinceMs - a.sinceMs),
+    ),
+    onOvertaken: overtakings.listen,
+    onSecondDevice: others.onSecondDevice,
+
+    mustTakeOver: (ref) =>
+      !plays.has(keyOf(ref)) &&
+      others.playing(ref) !== undefined &&
+      accounts.connection(ref.accountId).status.get() === 'online',
+
+    async takeOver(ref, startPlaying) {
+      const other = others.playing(ref)
+      // A client that has played on through an earlier Play here is not the one being listened to.
+      const isLeftRunning = other && (lastPlayMs.get(keyOf(ref)) ?? -Infinity) > other.sinceMs
+      tables.change(() => choosePlace(tables, ref, isLeftRunning && !other.runsThisApp ? 'here' : 'there'))
+      const play = begin(ref, true)
+      const answer = other?.runsThisApp ? awaitAnswer(other, play) : null
+      if (other) askToStop(other, play)
+      // A locked phone that makes no sound runs no timers, so it plays and lets the answer move it.
+      if (answer && ports.device.inForeground.get()) await waitAtMost(scheduler, SILENT_AT_MOST_MS, answer)
+      // Never before this call has returned, since the player is still taking the request.
+      await Promise.resolve()
+      startPlaying()
+      if (playingKey.get() !== keyOf(ref)) plays.delete(keyOf(ref))
+    },
+
+    setPlaying(playing) {
+      const key = playing && keyOf(playing.ref)
+      if (key === playingKey.get()) return
+      plays.delete(playingKey.get() ?? '')
+      if (playing) {
+        const play = plays.get(keyOf(playing.ref)) ?? begin(playing.ref, false)
+        if (playing.isPlaceChosen) Object.assign(play, { isInformed: true, awaited: null })
+      }
+      playingKey.set(key)
+    },
+  }
+
+  return {
+    handOff,
+    meet,
+    /** The server has said where the item stands. */
+    informed(ref: PlayableRef) {
+      const play = plays.get(keyOf(ref))
+      if (play) play.isInformed = true
+    },
+  }
+}
