@@ -83,6 +83,19 @@ describe.each([
     expect([cause(), row('tale').finishedAtMs]).toEqual([undefined, expect.any(Number)])
   })
 
+  test.each(['paused', 'playing'])(
+    'skips none of the next file when its own is excluded while %s',
+    async (state) => {
+      const { device, pauseAt, resume, control } = await withBook([100, 100, 300], { live })
+      await pauseAt(170)
+      if (state === 'playing') await resume(2)
+      control.excludeFile('tale', 1)
+      await resume(40)
+      const spans = device.audio.heard().filter(({ source }) => source.durationSec > 200)
+      expect(spans[0].fromSec).toBe(0)
+    },
+  )
+
   test('stays at the same audio when files are put before it', async () => {
     const { pauseAt, resume, wait, heard, row, control } = await withBook([100, 100], { live })
     await pauseAt(130)

@@ -54,3 +54,31 @@ test('odd chapters are left out and the rest put in order', () => {
     'Two',
   ])
 })
+
+test('a book is as long as the files that are not excluded, and its chapters end with them', () => {
+  const chapters = [
+    { title: 'Late', start: 45, end: 60 },
+    { title: 'Two', start: 12, end: 50 },
+    { title: 'One', start: 0, end: 20 },
+  ]
+  const audioFiles = [{ duration: 30 }, { duration: 40, exclude: true }]
+  expect(detailOf(item('book', { duration: 70, tracks: [track], audioFiles, chapters }))).toMatchObject({
+    durationSec: 30,
+    excludedSec: 40,
+    chapters: [
+      { title: 'One', startSec: 0, endSec: 12 },
+      { title: 'Two', startSec: 12, endSec: 30 },
+    ],
+  })
+})
+
+test('an episode’s chapters end with its audio', () => {
+  const chapters = [
+    { start: 0, end: 90 },
+    { start: 90, end: 100 },
+  ]
+  const episodes = [{ id: 'a', duration: 100, audioTrack: track, chapters }]
+  expect(detailOf(item('podcast', { episodes })).episodes).toMatchObject([
+    { durationSec: 30, chapters: [{ startSec: 0, endSec: 30 }] },
+  ])
+})

@@ -75,10 +75,12 @@ export function resumePositionSec(progress: Extent | undefined): number {
 }
 
 /** A place past the stated length lies in audio that is longer than stated, or missing for now. */
-export function timeLeftSec(progress: Extent | undefined, statedSec: number): number {
-  const fromSec = resumePositionSec(progress)
-  return Math.max((fromSec > statedSec ? (progress?.durationSec ?? 0) : statedSec) - fromSec, 0)
+export function knownLengthSec(progress: Extent | undefined, statedSec: number): number {
+  return progress && progress.positionSec > statedSec ? Math.max(progress.durationSec, statedSec) : statedSec
 }
+
+export const timeLeftSec = (progress: Extent | undefined, statedSec: number) =>
+  Math.max(knownLengthSec(progress, statedSec) - resumePositionSec(progress), 0)
 
 /** The conflict, while another device's place is the newer one and the listener has yet to settle it. */
 export function overtakingConflict(progress: Pick<Progress, 'conflict'> | undefined): Conflict | null {

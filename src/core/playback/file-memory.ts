@@ -4,7 +4,9 @@ import type { Playable, Track } from '../model/item'
 /** A saved place, with the file that it was in when this device saved it. */
 export const filePlaceSchema = v.object({
   savedSec: v.number(),
-  inFile: v.nullable(v.object({ fileId: v.string(), offsetSec: v.number() })),
+  inFile: v.nullable(
+    v.object({ fileId: v.string(), offsetSec: v.number(), nextFileId: v.optional(v.string()) }),
+  ),
 })
 export type FilePlace = v.InferOutput<typeof filePlaceSchema>
 

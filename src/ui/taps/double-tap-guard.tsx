@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
-  cover: { position: 'absolute', width: 2 * REACH_DP, height: 2 * REACH_DP },
+  cover: { position: 'absolute', width: 2 * REACH_DP, height: 2 * REACH_DP, userSelect: 'none' },
 })

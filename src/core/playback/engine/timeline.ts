@@ -54,9 +54,9 @@ export const toSavedSec = ({ stated, real }: Timelines, positionSec: number) =>
 
 export function filePlaceAt(timelines: Timelines, positionSec: number): FilePlace {
   const { index, offsetSec } = placeAt(timelines.real.tracks, positionSec)
-  const fileId = timelines.real.tracks[index]?.fileId
+  const [fileId, nextFileId] = timelines.real.tracks.slice(index, index + 2).map((track) => track.fileId)
   // The start of an item stays its start, whichever file comes first.
-  const inFile = fileId === undefined || positionSec === 0 ? null : { fileId, offsetSec }
+  const inFile = fileId === undefined || positionSec === 0 ? null : { fileId, offsetSec, nextFileId }
   return { savedSec: toSavedSec(timelines, positionSec), inFile }
 }
 
@@ -67,8 +67,10 @@ export const fileIndexOf = ({ real }: Timelines, { inFile }: FilePlace) =>
 /** A place follows its file when others are added, removed or reordered. */
 export function positionOfPlace(timelines: Timelines, place: FilePlace): number {
   const index = fileIndexOf(timelines, place)
-  if (index === -1 || !place.inFile) return toRealSec(timelines, place.savedSec)
-  return positionInFile(timelines.real, index, place.inFile.offsetSec)
+  if (place.inFile && index !== -1) return positionInFile(timelines.real, index, place.inFile.offsetSec)
+  // Its file was replaced or taken out. In either case, none of the one that followed has been heard.
+  const next = timelines.real.tracks.find(({ fileId }) => fileId === place.inFile?.nextFileId)
+  return Math.min(toRealSec(timelines, place.savedSec), next?.startSec ?? Infinity)
 }
 
 const OVERRUN_GUESS = { afterSec: 1, aheadSec: 30, renewWithinSec: 15 }

@@ -2,9 +2,11 @@ import { atom } from 'nanostores'
 import type { Foundation } from '../../foundation'
 import { showsAsFinished } from '../../model/progress'
 import { keyOf, type PlayableRef } from '../../model/refs'
+import { waitAtMost } from '../../time/wait-at-most'
 import { canPlayNow } from '../can-play'
 import type { Controller } from '../controller'
 import type { PlaybackParts } from '../effect-runner'
+import { playbackFailureOf } from '../sources/failures'
 import { ANSWER_WITHIN_MS } from '../sources/source-runner'
 import { holds, isPlayIntended } from '../state'
 import type { QueueEntry } from './queue'
@@ -22,16 +24,28 @@ export function createMoveOn(
   parts: PlaybackParts,
   controller: Controller,
 ) {
-  const { accounts, progress, sync, upNext } = parts
+  const { accounts, downloads, libraries, progress, sync, upNext } = parts
   const passedOver = atom<readonly PassedOver[]>([])
 
-  /** It may have been finished on another device a moment ago. */
-  async function isFinished(ref: PlayableRef): Promise<boolean> {
+  /** Audio that was fetched ahead would let a deleted book start. An episode's details are too large to ask for. */
+  async function isGone(ref: PlayableRef): Promise<boolean> {
+    if (ref.episodeId !== null || downloads.local(ref)) return false
+    return libraries.details.refresh(ref).then(
+      () => false,
+      (error: unknown) => playbackFailureOf(error).kind === 'no-audio',
+    )
+  }
+
+  /** It may have been finished on another device, or deleted, a moment ago. */
+  async function reasonNotToStart({ ref, wasFinished }: QueueEntry): Promise<PassedOver['reason'] | null> {
+    let gone = false
     if (accounts.connection(ref.accountId).status.get() === 'online') {
       progress.check(ref)
-      await Promise.race([sync.push(ref.accountId), scheduler.sleep(ANSWER_WITHIN_MS)])
+      const answers = [sync.push(ref.accountId), isGone(ref).then((answer) => (gone = answer))]
+      await waitAtMost(scheduler, ANSWER_WITHIN_MS, Promise.all(answers))
     }
-    return showsAsFinished(progress.rows.get(keyOf(ref)))
+    if (gone) return 'gone'
+    return !wasFinished && showsAsFinished(progress.rows.get(keyOf(ref))) ? 'finished' : null
   }
 
   /** Null once there is sound, or the listener has taken over. */
@@ -49,11 +63,12 @@ export function createMoveOn(
     const { commands } = controller.state.get()
     const hasListenerActed = () => controller.state.get().commands !== commands
 
-    async function isSettledBy({ ref, title, wasFinished }: QueueEntry): Promise<boolean> {
+    async function isSettledBy(entry: QueueEntry): Promise<boolean> {
+      const { ref, title } = entry
       if (!canPlayNow(parts, ref)) return false
-      const isOver = !wasFinished && (await isFinished(ref))
+      const knownReason = await reasonNotToStart(entry)
       if (hasListenerActed()) return true
-      const reason = isOver ? 'finished' : await reasonItFails(ref)
+      const reason = knownReason ?? (await reasonItFails(ref))
       if (!reason) return true
       passed.push({ ref, title, reason })
       if (reason !== 'unplayable') upNext.remove(ref)
