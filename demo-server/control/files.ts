@@ -31,7 +31,9 @@ export function fileControl(state: State) {
   function insert(book: Book, file: AudioFile, index = book.files.length): void {
     book.files = [...book.files.slice(0, index), file, ...book.files.slice(index)]
     book.missing = false
+    file.isJustScanned = true
     scanned(book)
+    delete file.isJustScanned
   }
 
   /** The track editor changes neither `media.duration` nor `updatedAt`. */

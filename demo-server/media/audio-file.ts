@@ -14,4 +14,6 @@ export interface AudioFile {
   tagBytes?: number
   /** What the server still states, when the file has changed since it was scanned. */
   lastScan?: { sizeBytes: number; modifiedAtMs: number }
+  /** While the scan that found it announces it, its track has no type. */
+  isJustScanned?: boolean
 }

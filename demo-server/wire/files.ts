@@ -75,11 +75,12 @@ export function tracksJson(item: Item, playable: Playable) {
   let reachedSec = 0
   return audioFilesJson(item, playable)
     .filter(({ exclude }) => !exclude)
-    .map((file) => {
+    .map((file, index) => {
       const startOffset = reachedSec
       reachedSec += file.duration
       return {
         ...file,
+        mimeType: playable.files[index]?.isJustScanned ? undefined : file.mimeType,
         title: file.metadata.filename,
         startOffset,
         contentUrl: `/api/items/${item.id}/file/${file.ino}`,

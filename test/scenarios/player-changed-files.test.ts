@@ -96,6 +96,16 @@ describe.each([
     },
   )
 
+  test('plays a file that was just scanned as a file, though the event names no type', async () => {
+    const { device, pauseAt, resume, wait, heard, control } = await withBook([30], { live })
+    await pauseAt(25)
+    control.addFile('tale', 100)
+    await wait(2)
+    expect(device.core.player.state.get().playable.tracks.at(-1).mimeType).toBe('audio/mpeg')
+    await resume(15)
+    expect(heard()).toMatchObject({ index: 1, source: { mimeType: 'audio/mpeg' } })
+  })
+
   test('stays at the same audio when files are put before it', async () => {
     const { pauseAt, resume, wait, heard, row, control } = await withBook([100, 100], { live })
     await pauseAt(130)

@@ -82,3 +82,13 @@ test('an episode’s chapters end with its audio', () => {
     { durationSec: 30, chapters: [{ startSec: 0, endSec: 30 }] },
   ])
 })
+
+test.each([
+  ['.mp3', 'audio/mpeg'],
+  ['.M4B', 'audio/mp4'],
+  ['.opus', 'audio/ogg'],
+  ['.wma', 'audio/x-ms-wma'],
+])('a %s file that is announced without a type is %s', (ext, mimeType) => {
+  const tracks = [{ ...track, mimeType: undefined, metadata: { size: 9, ext } }]
+  expect(detailOf(item('book', { tracks })).tracks).toMatchObject([{ mimeType }])
+})

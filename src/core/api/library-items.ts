@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import type { Chapter, Episode, ItemDetail, ItemSummary, Track } from '../model/item'
 import { tidyAudio, tidyEpisode } from '../model/tidy-audio'
+import { mimeTypeOfExtension } from './audio-types'
 import { amount, flag, optionalListOf, optionalNumber, readAs, text, uncheckedList } from './fields'
 
 const id = v.pipe(v.string(), v.nonEmpty())
@@ -24,13 +25,14 @@ const track = v.pipe(
     duration: amount,
     mimeType: text,
     codec: optionalText,
-    metadata: v.fallback(v.object({ size: amount }), { size: 0 }),
+    metadata: v.fallback(v.object({ size: amount, ext: text }), { size: 0, ext: '' }),
   }),
   v.transform((found): Track => ({
     fileId: found.contentUrl.slice(found.contentUrl.lastIndexOf('/') + 1),
     startSec: found.startOffset,
     durationSec: found.duration,
-    mimeType: found.mimeType,
+    // The event that announces a newly scanned file leaves its type out.
+    mimeType: found.mimeType || mimeTypeOfExtension(found.metadata.ext),
     codec: found.codec,
     sizeBytes: found.metadata.size,
   })),
