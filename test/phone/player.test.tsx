@@ -90,3 +90,13 @@ test('with timers frozen and no screen, the true end moves on to Up Next', async
   expect([phone.lockScreen().title, phone.sound().playing]).toEqual(['Coda', true])
   expect(phone.server.control.progress('tide').isFinished).toBe(true)
 })
+
+test('the reason for a failure leaves once there is sound again', async () => {
+  const phone = await launchPhone({ library, url: '/item/tide' })
+  await phone.wait(1)
+  await phone.run((core) => core.player.play(phone.ref('tide'), { fromSec: 900 }))
+  expect(screen.getByText(/ends before your place/)).toBeTruthy()
+  await phone.run((core) => core.player.play(phone.ref('tide')))
+  await phone.until(() => phone.sound().playing)
+  expect(screen.queryByText(/ends before your place/)).toBeNull()
+})

@@ -27,8 +27,11 @@ export function useFailureToast() {
         ? { title: t('markFinished', { ns: 'item' }), onPress: () => progress.markFinished(ref, 0) }
         : { title: t('skipFile'), onPress: () => void player.play(ref, { fromSec }) }
     }
+    let shownMessage: string | null = null
     return player.failure.listen((failure) => {
-      if (failure) toast({ message: messageOf(failure.cause), action: actionFor(failure.ref, failure.cause) })
+      if (!failure) return toast((current) => (current?.message === shownMessage ? null : current))
+      shownMessage = messageOf(failure.cause)
+      toast({ message: shownMessage, action: actionFor(failure.ref, failure.cause) })
     })
   }, [player, progress, t, failureText, toast])
 }

@@ -40,6 +40,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   alarming: { backgroundColor: colors.accentWash },
   bannerWords: { flexGrow: 1, flexShrink: 1, flexBasis: 150, padding: space.md },
+  // They wrap as one, or Dismiss would take a line by itself.
+  bannerActions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
 }))
 
 interface EmptyProps {
@@ -138,11 +140,13 @@ export function Banner({
           </Text>
         ) : null}
       </View>
-      {onRetry && <Button variant="quiet" title={t('retry')} onPress={onRetry} />}
-      {action && <Button variant="quiet" {...action} />}
-      {onDismiss && (
-        <IconButton icon="close" size={18} tone="soft" label={t('dismiss')} onPress={onDismiss} />
-      )}
+      <View style={styles.bannerActions}>
+        {onRetry && <Button variant="quiet" title={t('retry')} onPress={onRetry} />}
+        {action && <Button variant="quiet" {...action} />}
+        {onDismiss && (
+          <IconButton icon="close" size={18} tone="soft" label={t('dismiss')} onPress={onDismiss} />
+        )}
+      </View>
     </View>
   )
 }

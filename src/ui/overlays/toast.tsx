@@ -32,7 +32,7 @@ const ShowContext = createContext<Dispatch<SetStateAction<Toast | null>>>(() => 
 const CurrentContext = createContext<Toast | null>(null)
 
 /** Returns a function that shows a toast in place of the current one. */
-export const useToast = (): ((toast: Toast | null) => void) => useContext(ShowContext)
+export const useToast = () => useContext(ShowContext)
 
 /** Shows a toast for as long as it is given, unless another takes its place. Memoise it. */
 export function useHeldToast(toast: Toast | null) {
