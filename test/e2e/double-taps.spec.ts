@@ -28,3 +28,22 @@ test('a double tap neither answers a question nor falls through its closing shee
   await page.clock.runFor(1_000)
   await expect.poll(under).not.toBe('second-tap-cover')
 })
+
+test('a double tap on Mark finished leaves the mark, and the place in the credits', async ({
+  app,
+  page,
+  server,
+}) => {
+  server.control.addBook({ id: 'weir', title: 'Weir', durationSec: 3000 })
+  server.control.setProgress('weir', { currentTime: 2960, duration: 3000 })
+  await app.signIn()
+  await app.open('/item/weir')
+  await page.clock.install()
+  await expect(page.getByRole('button', { name: 'Mark unfinished' })).toBeVisible()
+  await page.clock.pauseAt(Date.now() + 10_000)
+  await page.getByRole('button', { name: 'Mark finished' }).dblclick({ delay: 50 })
+  await page.clock.resume()
+  await expect
+    .poll(() => server.control.progress('weir'))
+    .toMatchObject({ isFinished: true, currentTime: 2960 })
+})

@@ -67,3 +67,11 @@ test('a download that is gone from the server still opens and plays', async () =
   await phone.wait(2)
   expect(phone.sound().playing).toBe(true)
 })
+
+test('a book that is longer than stated shows the length that its share is of', async () => {
+  const { phone, press } = await launch('/browse')
+  phone.server.control.setProgress('one', { currentTime: 900, duration: 1800 })
+  await phone.run((core) => core.sync.refresh(phone.ref('one').accountId))
+  await press('button', /^First Light/)
+  expect(screen.getByText(/30 min.*50% heard/)).toBeTruthy()
+})

@@ -5,6 +5,7 @@ import { NextOffer } from '@/components/next-offer'
 import { PlayControl } from '@/components/play-control'
 import { ResumeOffer } from '@/components/resume-offer'
 import { useIsDownloaded, useIsFinished } from '@/hooks/use-item-status'
+import { useLengthSec } from '@/hooks/use-length'
 import { useNextAfter } from '@/hooks/use-next-after'
 import type { Chapter, ItemSummary } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
@@ -26,6 +27,7 @@ export function BookActions({ bookRef, book, title, chapters, refused }: Props) 
   const { t } = useTranslation('item')
   const finished = useIsFinished(bookRef)
   const downloaded = useIsDownloaded(bookRef)
+  const lengthSec = useLengthSec(bookRef, book.durationSec)
   if (book.unplayable && !downloaded)
     return <Banner icon="warning" message={t(`unplayable.${book.unplayable}`)} />
   if (refused && !downloaded) return null
@@ -38,7 +40,7 @@ export function BookActions({ bookRef, book, title, chapters, refused }: Props) 
         chapters={chapters}
         onChosen={(fromSec) => void player.play(bookRef, { fromSec })}
       />
-      <PlayControl underOffer playableRef={bookRef} durationSec={book.durationSec} title={title} />
+      <PlayControl underOffer playableRef={bookRef} durationSec={lengthSec} title={title} />
       <BookTools bookRef={bookRef} book={book} title={title} />
       {finished && <Sequel bookRef={bookRef} />}
     </View>

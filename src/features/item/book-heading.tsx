@@ -3,6 +3,7 @@ import { Fragment } from 'react'
 import { View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
 import { groupHref } from '@/hooks/links'
+import { useLengthSec } from '@/hooks/use-length'
 import { useRowPart } from '@/hooks/use-value'
 import type { NamedKind } from '@/core/catalogue/listing/groups'
 import type { ItemSummary } from '@/core/model/item'
@@ -68,6 +69,7 @@ export function BookHeading({ bookRef, book, title, publishedYear, narrow }: Pro
 function Facts({ bookRef, book, publishedYear }: Pick<Props, 'bookRef' | 'book' | 'publishedYear'>) {
   const { t } = useTranslation('library')
   const format = useFormat()
+  const lengthSec = useLengthSec(bookRef, book.durationSec)
   const heard = useRowPart(
     useCore().progress.rows,
     keyOf(bookRef),
@@ -75,7 +77,7 @@ function Facts({ bookRef, book, publishedYear }: Pick<Props, 'bookRef' | 'book' 
       statusOf(row) === 'in-progress' && t('shareHeard', { share: format.percent(percentHeard(row) / 100) }),
   )
   const lines = [
-    dotted(book.durationSec > 0 && format.duration(book.durationSec), heard),
+    dotted(lengthSec > 0 && format.duration(lengthSec), heard),
     dotted(publishedYear, book.genres.join(', ')),
   ]
   return lines.map(

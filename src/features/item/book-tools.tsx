@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native'
 import { DownloadControl } from '@/components/download-control'
 import type { ItemSummary } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
-import { useCore } from '@/hooks/core-context'
 import { useIsFinished, useIsMarkedFinished } from '@/hooks/use-item-status'
+import { useMarking } from '@/hooks/use-marking'
 import { useTranslation } from '@/i18n'
 import { ToolButton } from '@/ui'
 
@@ -15,27 +15,15 @@ interface Props {
 
 /** The lesser actions of a book's page, in one row under Play. */
 export function BookTools({ bookRef, book, title }: Props) {
-  const { progress } = useCore()
+  const { markFinished, markUnfinished } = useMarking(bookRef, book.durationSec)
   const { t } = useTranslation('item')
   const finished = useIsFinished(bookRef)
   const marked = useIsMarkedFinished(bookRef)
   return (
     <View style={styles.row}>
       <DownloadControl asTool playableRef={bookRef} title={title} />
-      {!marked && (
-        <ToolButton
-          icon="check"
-          title={t('markFinished')}
-          onPress={() => progress.markFinished(bookRef, book.durationSec)}
-        />
-      )}
-      {finished && (
-        <ToolButton
-          icon="undo"
-          title={t('markUnfinished')}
-          onPress={() => progress.markUnfinished(bookRef)}
-        />
-      )}
+      {!marked && <ToolButton icon="check" title={t('markFinished')} onPress={markFinished} />}
+      {finished && <ToolButton icon="undo" title={t('markUnfinished')} onPress={markUnfinished} />}
     </View>
   )
 }
