@@ -19,6 +19,11 @@ const HISTORY = [
   { item: 'A Tide for the Taking', share: 0.42, daysAgo: [4, 3, 2, 1] },
 ]
 
+const PLAYLISTS = {
+  'For the Train': ['A Key for Every Door', 'Contour Lines', 'Rooms Facing West'],
+  'Want to listen': ['The Weight of Rain', 'Signal from Ardent', 'The Last Ferry to Orrow'],
+}
+
 function loadHistory(state: State): void {
   const account = accountControl(state)
   for (const { item, episode, share, daysAgo } of HISTORY) {
@@ -37,17 +42,17 @@ function loadHistory(state: State): void {
   }
   account.addBookmark('A Tide for the Taking', { time: 1312, title: 'The table laid for two' })
   account.addBookmark('A Tide for the Taking', { time: 4260, title: 'Who sent the lemons?' })
-  userNamed(state).playlists.push({
-    id: nextId(state),
-    name: 'For the Train',
-    libraryId: state.libraryIds.book,
-    description: null,
-    createdAt: state.now(),
-    lastUpdate: state.now(),
-    items: ['A Key for Every Door', 'Contour Lines', 'Rooms Facing West'].map(
-      (title) => mediaNamed(state, title).ref,
-    ),
-  })
+  for (const [name, titles] of Object.entries(PLAYLISTS)) {
+    userNamed(state).playlists.push({
+      id: nextId(state),
+      name,
+      libraryId: state.libraryIds.book,
+      description: null,
+      createdAt: state.now(),
+      lastUpdate: state.now(),
+      items: titles.map((title) => mediaNamed(state, title).ref),
+    })
+  }
 }
 
 export function loadDemo(state: State, assetsDir = join(__dirname, 'assets')): void {

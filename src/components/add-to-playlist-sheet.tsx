@@ -1,11 +1,11 @@
 import { useState } from 'react'
-import { cleanName, entryKey, playlistsIn, type PlaylistEntry } from '@/core/model/playlist'
+import { cleanName, entryKey, playlistsIn } from '@/core/model/playlist'
 import type { PlayableRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
 import { CheckRow, Row, Sheet, useToast } from '@/ui'
 import { useCore } from '@/hooks/core-context'
 import { PlaylistNameForm } from './playlist-name-form'
-import { useItemLabel } from '@/hooks/use-item-label'
+import { usePlaylistEntry } from '@/hooks/use-playlist-entry'
 import { usePlaylistRemoval } from '@/hooks/use-playlist-removal'
 import { useShownPlaylist } from '@/hooks/use-shown-playlist'
 import { useRows } from '@/hooks/use-value'
@@ -26,18 +26,12 @@ export function AddToPlaylistSheet(props: Props) {
   )
 }
 
-/** Its words stand until the server sends its own. */
-function useEntry(ref: PlayableRef): PlaylistEntry {
-  const { title = '', byline = '', durationSec = 0, coverVersion = null } = useItemLabel(ref) ?? {}
-  return { itemId: ref.itemId, episodeId: ref.episodeId, title, byline, durationSec, coverVersion }
-}
-
 function Choices({ playableRef, libraryId, onClose }: Props) {
   const { playlists } = useCore()
   const { t } = useTranslation('playlists')
   const toast = useToast()
   const { removeEntry } = usePlaylistRemoval()
-  const entry = useEntry(playableRef)
+  const entry = usePlaylistEntry(playableRef)
   const shown = useShownPlaylist()
   const choices = playlistsIn(useRows(playlists.rows), playableRef.accountId, libraryId)
   const [naming, setNaming] = useState(choices.length === 0)

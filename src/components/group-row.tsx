@@ -1,16 +1,21 @@
 import { router } from 'expo-router'
 import { memo } from 'react'
 import type { Group, GroupKind } from '@/core/catalogue/listing/groups'
-import { useTranslation } from '@/i18n'
+import { useFormat, useTranslation } from '@/i18n'
 import { Cover, dotted, Row, rowHeight, useLayout } from '@/ui'
-import { ItemCover } from './item-cover'
-import { ROW_COVER } from './item-row'
+import { useCoverSource } from './item-cover'
+import { ROW_COVER, RowCover } from './item-row'
 import { groupHref } from '@/hooks/links'
+import { useCoverMenu } from '@/hooks/use-cover-menu'
+import { useGroupSummary } from '@/hooks/use-group-summary'
 
-export const isPerson = (kind: GroupKind) => kind === 'author' || kind === 'narrator'
+const TITLES_NAMED = 6
+
+/** A series or collection is heard in its order, and is shown by a cover. */
+export const hasOrder = (kind: GroupKind) => kind === 'series' || kind === 'collection'
 
 export const groupRowHeight = (kind: GroupKind, fontScale: number) =>
-  rowHeight(fontScale, isPerson(kind) ? { lines: 1 } : { leading: ROW_COVER })
+  rowHeight(fontScale, hasOrder(kind) ? { leading: ROW_COVER } : { lines: 2 })
 
 interface Props {
   accountId: string
@@ -19,30 +24,63 @@ interface Props {
   note?: string
 }
 
-export const GroupRow = memo(function GroupRow({ accountId, group, note }: Props) {
-  const { t } = useTranslation('library')
-  const { cramped } = useLayout()
-  const { name, items } = group
-  const size = dotted(note, t('bookCount', { count: items.length }))
-  const shared = {
-    title: name,
-    label: `${name}, ${size}`,
-    lines: 1,
-    onPress: () => router.push(groupHref(group)),
-  }
-  if (isPerson(group.kind)) return <Row {...shared} value={cramped ? undefined : size} chevron divider />
-
-  const [first] = items
-  const cover = first ? (
-    <ItemCover
-      itemRef={{ accountId, itemId: first.id }}
-      coverVersion={first.coverVersion}
-      mediaType="book"
-      title={name}
-      size={ROW_COVER}
-    />
-  ) : (
-    <Cover source={null} title={name} size={ROW_COVER} />
-  )
-  return <Row {...shared} serif subtitle={size} leading={cover} chevron />
+export const GroupRow = memo(function GroupRow(props: Props) {
+  return hasOrder(props.group.kind) ? <OrderedRow {...props} /> : <NameRow {...props} />
 })
+
+function NameRow({ group, note }: Props) {
+  const { t } = useTranslation('library')
+  const { number } = useFormat()
+  const { cramped } = useLayout()
+  const { name, kind, items } = group
+  const isPerson = kind === 'author' || kind === 'narrator'
+  const count = items.length
+  const size = dotted(
+    note,
+    isPerson ? t('bookCount', { count }) : t('titleCount', { count, total: number(count) }),
+  )
+  return (
+    <Row
+      title={name}
+      subtitle={dotted(...items.slice(0, TITLES_NAMED).map(({ title }) => title))}
+      label={`${name}, ${size}`}
+      lines={1}
+      value={cramped ? undefined : size}
+      chevron
+      divider
+      onPress={() => router.push(groupHref(group))}
+    />
+  )
+}
+
+/** What a row and a tile show of a series or collection: the cover and menu of the book that is next in it. */
+export function useGroupFace(accountId: string, group: Group) {
+  const { face, authors, ...summary } = useGroupSummary(accountId, group)
+  const ref = { accountId, itemId: face?.id ?? '', episodeId: null }
+  return {
+    ...summary,
+    byline: authors.join(', '),
+    source: useCoverSource(ref, face?.coverVersion ?? null, 'small'),
+    presses: { onPress: () => router.push(groupHref(group)), ...useCoverMenu(face ? ref : null) },
+  }
+}
+
+function OrderedRow({ accountId, group, note }: Props) {
+  const { source, byline, tally, finishedShare, presses } = useGroupFace(accountId, group)
+  return (
+    <Row
+      serif
+      lines={1}
+      chevron
+      title={group.name}
+      subtitle={dotted(note, tally, byline)}
+      label={[group.name, note, tally, byline].filter(Boolean).join(', ')}
+      leading={
+        <RowCover share={finishedShare} size={ROW_COVER}>
+          <Cover source={source} title={group.name} size={ROW_COVER} />
+        </RowCover>
+      }
+      {...presses}
+    />
+  )
+}

@@ -2,9 +2,11 @@ import { router, type Href } from 'expo-router'
 import { memo } from 'react'
 import type { ItemSummary, MediaType } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
+import { useTranslation } from '@/i18n'
 import { dotted, Tile } from '@/ui'
 import { useCoverSource } from './item-cover'
 import { itemHref } from '@/hooks/links'
+import { useCoverMenu } from '@/hooks/use-cover-menu'
 import { useItemMarks } from '@/hooks/use-item-marks'
 import { useItemWords } from '@/hooks/use-item-words'
 
@@ -18,7 +20,8 @@ interface PlayableTileProps {
   size: number
   /** Comes before the byline, as a book's number in its series does. */
   note?: string
-  onLongPress?: () => void
+  /** It cannot play while the server is out of reach. */
+  dimmed?: boolean
 }
 
 export function PlayableTile({
@@ -30,22 +33,27 @@ export function PlayableTile({
   href,
   ...tile
 }: PlayableTileProps) {
+  const { t } = useTranslation('player')
   const { share, badge, spoken } = useItemMarks(playableRef)
+  const isShow = mediaType === 'podcast' && playableRef.episodeId === null
   return (
     <Tile
       {...tile}
+      {...useCoverMenu(isShow ? null : playableRef)}
       source={useCoverSource(playableRef, coverVersion, 'small')}
       kind={mediaType}
       subtitle={dotted(note, byline)}
       progress={share}
       badge={badge}
-      label={[tile.title, note, byline, ...spoken].filter(Boolean).join(', ')}
+      label={[tile.title, note, byline, ...spoken, tile.dimmed && t('notDownloaded')]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.push(href)}
     />
   )
 }
 
-interface ItemTileProps extends Pick<PlayableTileProps, 'size' | 'note' | 'onLongPress'> {
+interface ItemTileProps extends Pick<PlayableTileProps, 'size' | 'note' | 'dimmed'> {
   accountId: string
   item: ItemSummary
 }

@@ -25,8 +25,8 @@ export async function createCore(ports: Ports) {
   const libraries = await createLibraries(base, { accounts, progress })
   const catalogue = { accounts, sync, progress, bookmarks, shows, libraries }
   const offline = createDownloads(base, catalogue)
-  const browsing = createBrowsing(base, { ...catalogue, ...offline })
   const episodes = createEpisodeIndex(base, { ...catalogue, ...offline })
+  const browsing = createBrowsing(base, { ...catalogue, ...offline, episodes, playlists })
   const items = createItems({ libraries, episodes, ...offline, ...browsing })
   const podcasts = createPodcasts(base, { ...catalogue, episodes })
   const playback = createPlayback(base, { ...catalogue, ...offline, items, episodes })

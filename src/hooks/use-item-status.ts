@@ -1,5 +1,6 @@
 import { isMarkedFinished, showsAsFinished } from '@/core/model/progress'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
+import { wantsSound } from '@/core/playback/contract'
 import { useCore } from './core-context'
 import { useRowPart, useSelected } from './use-value'
 
@@ -14,6 +15,13 @@ export function useIsMarkedFinished(ref: PlayableRef): boolean {
 
 export function useIsDownloaded(ref: PlayableRef): boolean {
   return useRowPart(useCore().downloads.rows, keyOf(ref), (row) => row?.state === 'complete')
+}
+
+export function useIsSounding(ref: PlayableRef): boolean {
+  return useSelected(
+    useCore().player.state,
+    (state) => wantsSound(state) && state.playable !== null && keyOf(state.playable.ref) === keyOf(ref),
+  )
 }
 
 /** Whether it is the item in the player, sounding or not. */

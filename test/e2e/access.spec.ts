@@ -107,7 +107,7 @@ test.describe('on a small phone with text at twice the size', () => {
     await expect(page.getByText('This connection is not encrypted')).toBeInViewport()
     await button(page, 'Connect anyway').click()
 
-    await expect(button(page, 'See all')).toBeInViewport({ ratio: 1 })
+    await expect(button(page, 'See all: Recently added')).toBeInViewport({ ratio: 1 })
     await button(page, /^The Donau/).click()
     await button(page, 'More').click()
     await expect(button(page, 'Close')).toBeInViewport({ ratio: 1 })

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest'
-import { NO_FILTER, titlesIn } from '@/core/browse/filter-lists'
 import { collectionGroups } from '@/core/catalogue/listing/groups'
 import { fold } from '@/core/model/text'
 import { ACCOUNTS } from '../../demo-server/options'
@@ -71,21 +70,8 @@ async function browsing(library = {}, options = {}) {
   await world.wait(1)
   const catalogue = () => device.core.libraries.catalogue(world.control.libraryIds.book)
   const group = (kind, name) => idsOf(catalogue().listing.get().groups[kind].get(fold(name)).items)
-  const titles = ({ sort = 'title', text = '', ...filter }) => {
-    const { accounts, progress, downloads } = device.core
-    const marks = {
-      accountId: accounts.activeId.get(),
-      progress: progress.rows.all(),
-      downloads: downloads.rows.all(),
-    }
-    return titlesIn(
-      catalogue().listing.get(),
-      { sort, text, filter: { ...NO_FILTER, ...filter } },
-      marks,
-    ).map(({ item }) => item.id)
-  }
   const shelf = (name) => idsOf(device.core.home.shelves.get()[name])
-  return { world, device, catalogue, group, titles, shelf }
+  return { world, device, catalogue, group, shelf }
 }
 
 test('Acceptance 3, Browse by narrator: only items naming that narrator appear, commas or not', async () => {
@@ -104,33 +90,6 @@ test('a series is in order of its numbers, and spellings of an author make one g
   const { group } = await browsing()
   expect(group('series', 'Harrow, Old and New')).toEqual(['one', 'half', 'paper', 'two', 'ten', 'none'])
   expect(group('author', 'Émile Aubry')).toEqual(['half', 'one'])
-})
-
-test('titles sort by title, author and date added, ignoring case and accents', async () => {
-  const { titles } = await browsing()
-  expect(titles({ sort: 'title' })).toEqual(['ten', 'half', 'two', 'one', 'none', 'paper'])
-  expect(titles({ sort: 'author' })).toEqual(['half', 'one', 'two', 'paper', 'ten', 'none'])
-  expect(titles({ sort: 'added' })).toEqual(['none', 'ten', 'half', 'paper', 'two', 'one'])
-})
-
-test('filters narrow the titles by name, status, download and genre, offline too', async () => {
-  const { world, device, titles } = await browsing()
-  world.control.setProgress('half', { currentTime: 60 })
-  world.control.setProgress('one', { currentTime: 600, isFinished: true })
-  await world.until(device.core.sync.refresh(device.ref('one').accountId))
-  device.core.downloads.add([device.ref('two')])
-  await world.wait(30)
-  device.setConnection('none')
-  await device.restart()
-  await world.wait(1)
-
-  expect(titles({ text: ' ECHO ' })).toEqual(['two'])
-  expect(titles({ status: 'in-progress' })).toEqual(['half'])
-  expect(titles({ status: 'finished' })).toEqual(['one'])
-  expect(titles({ status: 'not-started' })).toEqual(['ten', 'two', 'none', 'paper'])
-  expect(titles({ downloaded: true })).toEqual(['two'])
-  expect(titles({ genre: 'Sea' })).toEqual(['two', 'one'])
-  expect(titles({ genre: 'Sea', status: 'finished' })).toEqual(['one'])
 })
 
 test('a collection keeps its order and leaves out what the user may not open', async () => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { titlesIn, NO_FILTER } from '@/core/browse/filter-lists'
+import { named } from '@/core/browse/named'
 import { MAX_ITEMS } from '@/core/catalogue/copy/copy-policy'
 import { createWorld } from '../fakes/world'
 
@@ -39,6 +39,11 @@ async function copied(books, options = {}) {
   return { world, device, ...wire, bookPages, reopen }
 }
 
+const oldestIn = (device) =>
+  catalogueOf(device)
+    .items.get()
+    .reduce((oldest, item) => (item.addedAtMs < oldest.addedAtMs ? item : oldest))
+
 test('a big library starts on its saved Home, finds its last title, and asks for no item', async () => {
   const { world, device, seen, forget, bookPages } = await copied(10_000)
   expect(itemsOf(device)).toHaveLength(10_000)
@@ -54,8 +59,9 @@ test('a big library starts on its saved Home, finds its last title, and asks for
   expect(catalogueOf(device).listing.get()).toBeNull()
 
   await world.wait(1)
-  const view = { sort: 'title', text: last.title, filter: NO_FILTER }
-  expect(titlesIn(catalogueOf(device).listing.get(), view, {}).map(({ item }) => item)).toContainEqual(last)
+  expect(named(catalogueOf(device).listing.get().titles, last.title).map(({ item }) => item)).toContainEqual(
+    last,
+  )
 
   world.control.clearFaults()
   await world.until(device.core.libraries.refresh())
@@ -107,7 +113,7 @@ test('a large library is checked page by page every ten minutes at most, and new
   expect(bookPages()).toEqual([])
 
   await world.wait(3600)
-  world.control.editBook(catalogueOf(device).listing.get().titles.added.at(-1).item.id, { title: 'Renamed' })
+  world.control.editBook(oldestIn(device).id, { title: 'Renamed' })
   await reopen()
   expect(
     bookPages()
@@ -123,7 +129,7 @@ test('a large library is checked page by page every ten minutes at most, and new
 
 test('an edit that a large library missed while the app was closed shows within ten minutes, by itself', async () => {
   const { world, device, reopen } = await copied(1100)
-  world.control.editBook(catalogueOf(device).listing.get().titles.added.at(-1).item.id, { title: 'Renamed' })
+  world.control.editBook(oldestIn(device).id, { title: 'Renamed' })
   await reopen()
   await world.wait(610)
   await world.until(device.core.libraries.completeAll())
@@ -150,7 +156,7 @@ test('a deleted book leaves only after a pass that reached the end', async () =>
 test('a book that slips between pages during a pass is not taken for deleted', async () => {
   const { world, device, seen } = await copied(600)
   const before = itemsOf(device)
-  const oldest = catalogueOf(device).listing.get().titles.added.at(-1).item
+  const oldest = oldestIn(device)
   world.control.addBook({ title: 'Just In', addedAtMs: world.time.nowMs() })
   seen.beforePage = async (index) => {
     if (index !== 2) return

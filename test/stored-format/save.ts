@@ -21,6 +21,7 @@ async function liveOnline(world, { core, ref }) {
   const { accountId } = ref('weir')
   core.settings.change({ skipBackSec: 30, wifiOnly: false, smartRewind: false })
   core.libraries.select(world.control.libraryIds.podcast)
+  core.libraryViews.change(accountId, world.control.libraryIds.book, { layout: 'list' })
   core.shows.change({ accountId, itemId: 'notes' }, { order: 'oldest' })
   core.downloads.add([ref('weir'), ref('bells'), ref('notes', 'e1')])
   await world.wait(5)

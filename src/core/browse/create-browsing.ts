@@ -1,8 +1,26 @@
+import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
-import { createSearch } from './search/create-search'
-import type { Libraries } from '../catalogue/contract'
+import type { Playlists } from '../playlists/contract'
+import { createProfiles } from './create-profiles'
 import { createHome, type HomeServices } from './home/create-home'
+import { createLibraryViews } from './library-views'
+import { createSearch, type SearchServices } from './search/create-search'
+import { createTitles } from './titles/create-titles'
+import { createWantToListen } from './want-to-listen'
 
-export function createBrowsing(base: Foundation, services: HomeServices & { libraries: Libraries }) {
-  return { home: createHome(base, services), search: createSearch(base, services.libraries) }
+type Services = Omit<HomeServices, 'wantToListen' | 'libraryViews'> &
+  SearchServices & { accounts: Accounts; playlists: Playlists }
+
+export function createBrowsing(base: Foundation, services: Services) {
+  const own = {
+    wantToListen: createWantToListen(services.playlists),
+    libraryViews: createLibraryViews(base.store),
+  }
+  return {
+    ...own,
+    home: createHome(base, { ...services, ...own }),
+    titles: createTitles(base, services),
+    profiles: createProfiles(base, services.accounts),
+    search: createSearch(base, services),
+  }
 }

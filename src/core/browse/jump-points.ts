@@ -1,11 +1,14 @@
-import { sortKeyOf } from '../model/text'
-import { authorKeyOf, type Title, type TitleSort } from '../catalogue/listing/sorted-listing'
+import { nameKeyWithout, type NameKey, type Title } from '../catalogue/listing/sorted-listing'
+import { authorKeyFor } from './titles/sort-titles'
+import type { TitleSort } from './titles/view'
 
 /** A place in a sorted list that can be jumped to. */
 export interface JumpPoint {
   label: string
   index: number
 }
+
+const WITHOUT_VALUE = '–'
 
 /** In the order of sort keys. Scripts with hundreds of characters get one entry each. */
 function initialOf(sortKey: string): string {
@@ -36,14 +39,32 @@ function jumpPointsOf<Entry>(entries: readonly Entry[], labelOf: (entry: Entry) 
   return jumpPoints
 }
 
-export function nameJumpPoints(entries: readonly { foldedName: string }[]): JumpPoint[] {
-  return jumpPointsOf(entries, ({ foldedName }) => initialOf(sortKeyOf(foldedName)))
+export function nameJumpPoints(entries: readonly { foldedName: string }[], keyOf: NameKey): JumpPoint[] {
+  return jumpPointsOf(entries, (entry) => initialOf(keyOf(entry)))
 }
 
-/** Initials, or years when sorted by the date added. */
-export function titleJumpPoints(titles: readonly Title[], sort: TitleSort): JumpPoint[] {
-  if (sort === 'title') return nameJumpPoints(titles)
-  return jumpPointsOf(titles, ({ item }) =>
-    sort === 'author' ? initialOf(authorKeyOf(item)) : String(new Date(item.addedAtMs).getFullYear()),
-  )
+/** Initials, years or decades. The other sorts have only their two ends. */
+export function titleJumpPoints(
+  titles: readonly Title[],
+  sort: TitleSort,
+  ignoredPrefixes: readonly string[],
+): JumpPoint[] {
+  switch (sort) {
+    case 'title':
+      return nameJumpPoints(titles, nameKeyWithout(ignoredPrefixes))
+    case 'author':
+    case 'surname': {
+      const keyOf = authorKeyFor(sort)
+      return jumpPointsOf(titles, (title) => {
+        const key = keyOf(title)
+        return key === null ? WITHOUT_VALUE : initialOf(key)
+      })
+    }
+    case 'added':
+      return jumpPointsOf(titles, ({ item }) => String(new Date(item.addedAtMs).getFullYear()))
+    case 'year':
+      return jumpPointsOf(titles, ({ item: { year } }) => (year ? String(year - (year % 10)) : WITHOUT_VALUE))
+    default:
+      return []
+  }
 }

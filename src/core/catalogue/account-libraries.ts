@@ -17,6 +17,7 @@ interface Parts {
   connection: Connection
   cache: AccountCache
   inSlices: RunInSlices
+  ignoredPrefixes(): readonly string[]
   /** Called when the list, or any library's listing, has changed. */
   onChanged(): void
 }
@@ -24,7 +25,8 @@ interface Parts {
 export type AccountLibraries = ReturnType<typeof openAccountLibraries>
 
 /** The libraries of one account, for as long as it is the active one. */
-export function openAccountLibraries(base: Foundation, { connection, cache, inSlices, onChanged }: Parts) {
+export function openAccountLibraries(base: Foundation, { onChanged, ...shared }: Parts) {
+  const { connection, cache } = shared
   const list = atom<readonly Library[]>([])
   const status = atom<ListStatus>({ known: false, failure: null })
   const open = new Map<string, { catalogue: UpdatableCatalogue; life: AbortController }>()
@@ -35,11 +37,7 @@ export function openAccountLibraries(base: Foundation, { connection, cache, inSl
     if (existing) return existing.catalogue
     const own = new AbortController()
     if (life.signal.aborted) own.abort()
-    const catalogue = createCatalogue(
-      base,
-      { libraryId, connection, cache, inSlices, signal: own.signal },
-      onChanged,
-    )
+    const catalogue = createCatalogue(base, { ...shared, libraryId, signal: own.signal }, onChanged)
     open.set(libraryId, { catalogue, life: own })
     return catalogue
   }

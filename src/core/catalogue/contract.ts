@@ -18,6 +18,8 @@ export interface Details {
   state(ref: ItemRef): ReadableAtom<DetailState>
   /** What has been loaded already. It loads nothing. */
   inMemory(ref: ItemRef): ItemDetail | null
+  /** The saved copy or null, without keeping it in memory or calling the server. */
+  saved(ref: ItemRef): Promise<ItemDetail | null>
   /** The saved copy when there is one, else the server's. Rejects with a ServerError. */
   get(ref: ItemRef): Promise<ItemDetail>
   /** Always the server's; calls at the same time share one request. Rejects with a ServerError. */
@@ -98,4 +100,5 @@ export interface Libraries {
   nextInSeries(ref: ItemRef): Promise<ItemSummary | null>
   details: Details
   cover(ref: ItemRef, coverVersion: number | null, size: 'small' | 'large'): Cover | null
+  authorPhoto(accountId: string, authorId: string, photoVersion: number): Cover | null
 }

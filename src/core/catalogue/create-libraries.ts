@@ -17,7 +17,7 @@ import { refreshLibrariesWhenDue, refreshLibrary } from './refresh-libraries'
 import { bookAfter, seriesOf } from './listing/series-order'
 
 interface Services {
-  accounts: Pick<Accounts, 'activeId' | 'connection' | 'scope' | 'perAccount'>
+  accounts: Pick<Accounts, 'rows' | 'activeId' | 'connection' | 'scope' | 'perAccount'>
   progress: Pick<ProgressService, 'rows'>
 }
 
@@ -54,7 +54,8 @@ export async function createLibraries(
     const connection = accounts.connection(accountId)
     const cache = openAccountCache(base, connection)
     const onChanged = () => changes.set(changes.get() + 1)
-    const libraries = openAccountLibraries(base, { connection, cache, inSlices, onChanged })
+    const ignoredPrefixes = () => accounts.rows.get(accountId)?.ignoredPrefixes ?? []
+    const libraries = openAccountLibraries(base, { connection, cache, inSlices, ignoredPrefixes, onChanged })
     stopRefreshing = refreshLibrariesWhenDue(base, {
       libraries,
       details,
@@ -79,6 +80,7 @@ export async function createLibraries(
   details.onGone(({ accountId, itemId }) => {
     for (const one of cataloguesOf(accountId)) void one.apply({ removeId: itemId })
   })
+  accounts.rows.watchAll(() => catalogues.get().forEach((one) => one.followPrefixes()))
   accounts.activeId.listen((accountId) => void activate(accountId))
   await activate(accounts.activeId.get())
 
@@ -89,7 +91,7 @@ export async function createLibraries(
     catalogues,
     details,
     summary,
-    cover: createCovers(accounts),
+    ...createCovers(accounts),
     catalogue,
     items: (libraryId) => catalogue(libraryId)?.items ?? noItems,
     select(libraryId) {

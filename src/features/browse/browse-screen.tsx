@@ -7,12 +7,11 @@ import { SearchButton } from '@/components/search-button'
 import { useCatalogue } from '@/hooks/use-catalogue'
 import { useValue } from '@/hooks/use-value'
 import type { GroupKind } from '@/core/catalogue/listing/groups'
-import { TITLE_SORTS } from '@/core/catalogue/listing/sorted-listing'
 import { useTranslation } from '@/i18n'
-import { IconButton, Screen, space, Tabs, TARGET, useLayout } from '@/ui'
+import { Button, IconButton, Screen, space, Tabs, TARGET, useLayout } from '@/ui'
 import { CollectionsTab, NamedGroupsTab } from './group-tabs'
 import { LibraryMenu } from './library-menu'
-import { TitlesTab } from './titles-tab'
+import { Titles } from './titles/titles'
 import { useFollowedParam } from './use-followed-param'
 
 const BOOK_TABS = ['titles', 'series', 'collections', 'authors', 'narrators'] as const
@@ -35,7 +34,6 @@ export function BrowseScreen({ episodeList }: Props) {
   const library = useValue(libraries.selected)
   const catalogue = useCatalogue(library?.id)
   const [chosenTab, setTab] = useFollowedParam('tab', TABS)
-  const [sort, setSort] = useFollowedParam('sort', TITLE_SORTS)
   const { gutter, cramped } = useLayout()
   const title = t('tabs.browse', { ns: 'common' })
 
@@ -58,7 +56,12 @@ export function BrowseScreen({ episodeList }: Props) {
       actions={
         <>
           <LibraryMenu />
-          <IconButton icon="playlist" label={t('playlists')} onPress={() => router.push('/playlists')} />
+          <Button
+            variant="quiet"
+            shortIcon="playlist"
+            title={t('playlists')}
+            onPress={() => router.push('/playlists')}
+          />
           <SearchButton />
         </>
       }
@@ -84,7 +87,7 @@ export function BrowseScreen({ episodeList }: Props) {
       <LibraryBanner catalogue={catalogue} />
       <CopyProgress catalogue={catalogue} />
       {tab === 'titles' ? (
-        <TitlesTab key={key} {...shared} mediaType={library.mediaType} sort={sort} onSort={setSort} />
+        <Titles key={key} {...shared} />
       ) : tab === 'latest' || tab === 'in-progress' ? (
         episodeList(library.id, tab)
       ) : tab === 'collections' ? (

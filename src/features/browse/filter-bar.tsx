@@ -14,7 +14,7 @@ export function FilterBar({ text, onText, children }: Props) {
   const { t } = useTranslation()
   const gutter = useGutter()
   return (
-    <View style={[styles.bar, { paddingLeft: gutter, paddingRight: children ? gutter - space.md : gutter }]}>
+    <View style={[styles.bar, { paddingLeft: gutter, paddingRight: children ? gutter - space.sm : gutter }]}>
       <FilterField label={t('filter')} value={text} onChangeText={onText} style={styles.field} />
       {children ? <View style={styles.buttons}>{children}</View> : null}
     </View>

@@ -3,13 +3,16 @@ import { AwaitingCopy, CopyProgress, LibraryBanner, NoLibrary } from '@/componen
 import { useCatalogue, useListing } from '@/hooks/use-catalogue'
 import { useRouteParams } from '@/hooks/use-route-params'
 import { useSelected, useValue } from '@/hooks/use-value'
+import { NO_FILTER, orderBy } from '@/core/browse/titles/view'
 import type { Catalogue } from '@/core/catalogue/contract'
-import { NAMED_KINDS, type NamedKind } from '@/core/catalogue/listing/groups'
+import { NAMED_KINDS, SUBJECT_KINDS, type NamedKind } from '@/core/catalogue/listing/groups'
 import { fold } from '@/core/model/text'
 import { useTranslation } from '@/i18n'
 import { EmptyState, Screen } from '@/ui'
 import { AwaitingCollections } from './awaiting-collections'
-import { GroupItems } from './group-items'
+import { GroupBooks } from './group/group-books'
+import { AuthorBooks } from './group/author-books'
+import { Titles } from './titles/titles'
 import { useCollectionName, useCollections } from './use-collections'
 
 export function GroupScreen() {
@@ -25,10 +28,18 @@ export function GroupScreen() {
   const hasLibraries = useSelected(libraries.list, (list) => list.length > 0)
   const collectionName = useCollectionName(catalogue, id)
   const namedKind = NAMED_KINDS.find((known) => known === kind)
+  const subjectKind = SUBJECT_KINDS.find((known) => known === kind)
 
   function content() {
     if (accountId === null || !catalogue) return hasLibraries ? <Gone /> : <NoLibrary />
     const shared = { accountId, catalogue }
+    if (subjectKind)
+      return (
+        <Titles
+          {...shared}
+          preset={{ order: orderBy('title'), filter: { ...NO_FILTER, [subjectKind]: name } }}
+        />
+      )
     return namedKind ? (
       <NamedGroup {...shared} kind={namedKind} name={name} />
     ) : (
@@ -53,14 +64,16 @@ interface Props {
 function NamedGroup({ accountId, catalogue, kind, name }: Props & { kind: NamedKind; name: string }) {
   const listing = useListing(catalogue)
   const group = listing?.groups[kind].get(fold(name))
-  if (group) return <GroupItems accountId={accountId} group={group} />
+  if (listing && group?.kind === 'author')
+    return <AuthorBooks accountId={accountId} listing={listing} author={group} />
+  if (group) return <GroupBooks accountId={accountId} group={group} />
   return listing?.complete ? <Gone /> : <AwaitingCopy catalogue={catalogue} />
 }
 
 function Collection({ accountId, catalogue, id }: Props & { id: string | undefined }) {
   const { groups, failure } = useCollections(catalogue)
   const group = groups?.find((collection) => collection.id === id)
-  if (group) return <GroupItems accountId={accountId} group={group} />
+  if (group) return <GroupBooks accountId={accountId} group={group} />
   return groups ? <Gone /> : <AwaitingCollections catalogue={catalogue} failure={failure} />
 }
 

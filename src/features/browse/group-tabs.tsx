@@ -1,12 +1,13 @@
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
-import { GroupRow, groupRowHeight, isPerson } from '@/components/group-row'
+import { GroupRow, groupRowHeight, hasOrder } from '@/components/group-row'
 import { AwaitingCopy } from '@/components/library-notices'
 import { useListing } from '@/hooks/use-catalogue'
-import { named } from '@/core/browse/filter-lists'
+import { named } from '@/core/browse/named'
 import type { Catalogue } from '@/core/catalogue/contract'
-import type { Group, GroupKind, NamedKind } from '@/core/catalogue/listing/groups'
+import type { Group, NamedKind } from '@/core/catalogue/listing/groups'
+import { groupKeyIn } from '@/core/catalogue/listing/sorted-listing'
 import { nameJumpPoints } from '@/core/browse/jump-points'
 import { useTranslation } from '@/i18n'
 import { EmptyState, Grid, List, READING_WIDTH, useLayout, type ListHandle } from '@/ui'
@@ -25,7 +26,15 @@ export function NamedGroupsTab({ accountId, catalogue, kind }: TabProps & { kind
   const listing = useListing(catalogue)
   const groups = useMemo(() => [...(listing?.groups[kind].values() ?? [])], [listing, kind])
   const awaiting = listing?.complete ? null : <AwaitingCopy catalogue={catalogue} />
-  return <GroupList accountId={accountId} kind={kind} groups={groups} awaiting={awaiting} />
+  return (
+    <GroupList
+      accountId={accountId}
+      kind={kind}
+      groups={groups}
+      ignoredPrefixes={listing?.ignoredPrefixes}
+      awaiting={awaiting}
+    />
+  )
 }
 
 export function CollectionsTab({ accountId, catalogue }: TabProps) {
@@ -36,15 +45,16 @@ export function CollectionsTab({ accountId, catalogue }: TabProps) {
 
 interface ListProps {
   accountId: string
-  kind: GroupKind
+  kind: NamedKind | 'collection'
   groups: readonly Group[]
+  ignoredPrefixes?: readonly string[]
   /** Shown for an empty list that may yet fill. */
   awaiting: ReactElement | null
 }
 
 const keyOf = (group: Group) => group.id ?? group.foldedName
 
-function GroupList({ accountId, kind, groups, awaiting }: ListProps) {
+function GroupList({ accountId, kind, groups, ignoredPrefixes = [], awaiting }: ListProps) {
   const { libraries } = useCore()
   const { t } = useTranslation('library')
   const { fontScale, gutter, wide } = useLayout()
@@ -73,7 +83,7 @@ function GroupList({ accountId, kind, groups, awaiting }: ListProps) {
         message={t(`emptyHint.${kind}`)}
       />
     )
-  const asCovers = wide && !isPerson(kind)
+  const asCovers = wide && hasOrder(kind)
   const shared = {
     data: shown,
     empty: awaiting ?? empty,
@@ -86,7 +96,7 @@ function GroupList({ accountId, kind, groups, awaiting }: ListProps) {
         {shown.length >= SHORTEST_JUMPED_LIST && (
           <JumpButton
             count={shown.length}
-            jumpPoints={() => nameJumpPoints(shown)}
+            jumpPoints={() => nameJumpPoints(shown, groupKeyIn({ ignoredPrefixes }, kind))}
             onJump={(index) => list.current?.jumpTo(index)}
           />
         )}

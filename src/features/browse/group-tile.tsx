@@ -1,10 +1,7 @@
-import { router } from 'expo-router'
 import { memo } from 'react'
-import { useCoverSource } from '@/components/item-cover'
-import { groupHref } from '@/hooks/links'
+import { useGroupFace } from '@/components/group-row'
 import type { Group } from '@/core/catalogue/listing/groups'
-import { useTranslation } from '@/i18n'
-import { Tile } from '@/ui'
+import { dotted, Tile } from '@/ui'
 
 interface Props {
   accountId: string
@@ -12,18 +9,17 @@ interface Props {
   size: number
 }
 
-/** A series or collection, shown by its first book's cover. */
 export const GroupTile = memo(function GroupTile({ accountId, group, size }: Props) {
-  const { t } = useTranslation('library')
-  const [first] = group.items
-  const source = useCoverSource({ accountId, itemId: first?.id ?? '' }, first?.coverVersion ?? null, 'small')
+  const { source, byline, tally, finishedShare, presses } = useGroupFace(accountId, group)
   return (
     <Tile
       source={source}
       size={size}
       title={group.name}
-      subtitle={t('bookCount', { count: group.items.length })}
-      onPress={() => router.push(groupHref(group))}
+      subtitle={dotted(tally, byline)}
+      label={[group.name, tally, byline].filter(Boolean).join(', ')}
+      progress={finishedShare}
+      {...presses}
     />
   )
 })

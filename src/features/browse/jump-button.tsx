@@ -25,7 +25,13 @@ export function JumpButton({ count, jumpPoints, onJump }: Props) {
 
   return (
     <>
-      <IconButton icon="jump" label={t('jump.title')} onPress={() => setOpen(true)} />
+      <IconButton
+        icon="jump"
+        size={20}
+        label={t('jump.title')}
+        caption={t('jump.short')}
+        onPress={() => setOpen(true)}
+      />
       <Sheet open={open} onClose={() => setOpen(false)} title={t('jump.title')}>
         <Inset>
           <View style={styles.keys}>

@@ -4,10 +4,13 @@ import { useValue } from '@/hooks/use-value'
 import { useTranslation } from '@/i18n'
 import { Button, Chip, ChoiceSheet, IconButton, useLayout } from '@/ui'
 
+/** What the rest of a phone's header takes. */
+const TITLE_AND_ACTIONS_WIDTH = 268
+
 export function LibraryMenu() {
   const { libraries } = useCore()
   const { t } = useTranslation('library')
-  const { wide } = useLayout()
+  const { wide, cramped, contentWidth } = useLayout()
   const [open, setOpen] = useState(false)
   const list = useValue(libraries.list)
   const selected = useValue(libraries.selected)
@@ -22,8 +25,13 @@ export function LibraryMenu() {
 
   return (
     <>
-      {wide ? (
-        <Chip menu title={selected.name} style={{ maxWidth: 260 }} {...opener} />
+      {!cramped ? (
+        <Chip
+          menu
+          title={selected.name}
+          style={{ maxWidth: wide ? 260 : contentWidth - TITLE_AND_ACTIONS_WIDTH }}
+          {...opener}
+        />
       ) : (
         <IconButton icon={selected.mediaType} {...opener} />
       )}

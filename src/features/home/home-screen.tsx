@@ -10,8 +10,8 @@ import { useValue } from '@/hooks/use-value'
 import type { Library } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
 import { EmptyState, Screen } from '@/ui'
-import { ContinueListening } from './continue-listening'
-import { DownloadedShelf, SeriesAndRecent } from './shelves'
+import { ShelfChoices } from './shelf-choices'
+import { Shelves } from './shelves'
 import { LibraryChips } from './library-chips'
 import { RestoreQuestion } from './restore-question'
 
@@ -45,19 +45,12 @@ export function HomeScreen({ episodeShelves }: Props) {
       {catalogue ? <LibraryBanner catalogue={catalogue} /> : <NoLibrary />}
       <RestoreQuestion />
       {catalogue && !shelves && <AwaitingCopy catalogue={catalogue} />}
-      {library && shelves && (
-        <>
-          {library.mediaType === 'podcast' && episodeShelves(library.id)}
-          <ContinueListening accountId={accountId} items={shelves.continueListening} />
-          <SeriesAndRecent
-            accountId={accountId}
-            continueSeries={shelves.continueSeries}
-            recentlyAdded={shelves.recentlyAdded}
-          />
-          {shelves.recentlyAdded.length === 0 && <EmptyLibrary library={library} />}
-        </>
+      {library?.mediaType === 'podcast' && shelves && episodeShelves(library.id)}
+      {library && shelves?.recentlyAdded.length === 0 && <EmptyLibrary library={library} />}
+      <Shelves key={library?.id} accountId={accountId} />
+      {library && Boolean(shelves?.recentlyAdded.length) && (
+        <ShelfChoices accountId={accountId} library={library} />
       )}
-      <DownloadedShelf />
       {catalogue && <CopyProgress catalogue={catalogue} />}
     </Screen>
   )

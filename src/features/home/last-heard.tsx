@@ -4,6 +4,7 @@ import { ItemCover, useCoverSource } from '@/components/item-cover'
 import { itemHref } from '@/hooks/links'
 import { PlayControl } from '@/components/play-control'
 import { ProgressLine } from '@/components/progress-line'
+import { useCoverMenu } from '@/hooks/use-cover-menu'
 import { useItemWords } from '@/hooks/use-item-words'
 import type { ItemSummary } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
@@ -12,17 +13,17 @@ import { Backdrop, IconButton, Inset, radius, space, Tap, Text, useLayout } from
 interface Props {
   accountId: string
   item: ItemSummary
-  onMore: () => void
 }
 
 /** The book that was played last, one tap from sounding again. */
-export function LastHeard({ accountId, item, onMore }: Props) {
+export function LastHeard({ accountId, item }: Props) {
   const { t } = useTranslation('library')
   const { wide, cramped, gutter, fontScale } = useLayout()
   const { title, byline } = useItemWords(item)
   const ref = { accountId, itemId: item.id, episodeId: null }
   const source = useCoverSource(ref, item.coverVersion, 'small')
-  const opens = { feedback: 'dim', onPress: () => router.push(itemHref(item)) } as const
+  const menu = useCoverMenu(ref)
+  const opens = { feedback: 'dim', onPress: () => router.push(itemHref(item)), ...menu } as const
   const label = [title, byline].filter(Boolean).join(', ')
 
   const cover = (
@@ -52,7 +53,7 @@ export function LastHeard({ accountId, item, onMore }: Props) {
       <View style={styles.play}>
         <PlayControl playableRef={ref} durationSec={item.durationSec} title={title} />
       </View>
-      <IconButton icon="more" label={t('moreFor', { title })} onPress={onMore} />
+      <IconButton icon="more" label={t('moreFor', { title })} onPress={menu?.onLongPress} />
     </View>
   )
 

@@ -1,95 +1,60 @@
-import { router } from 'expo-router'
+import { useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
-import { ItemTile, PlayableTile } from '@/components/item-tile'
-import { playableHref } from '@/hooks/links'
 import { useValue } from '@/hooks/use-value'
-import type { ItemSummary } from '@/core/model/item'
-import { keyOf } from '@/core/model/refs'
-import { useTranslation } from '@/i18n'
-import { Section, Shelf, useLayout, wideShelfWidth } from '@/ui'
+import type { ShownShelf } from '@/core/browse/home/arrange-shelves'
+import { useLayout, wideShelfWidth } from '@/ui'
+import { ContinueListening } from './continue-listening'
+import { HomeShelf } from './home-shelf'
 
-interface ItemShelfProps {
-  title: string
-  accountId: string
-  items: readonly ItemSummary[]
-  /** For a shelf beside another. */
-  width?: number
-  onSeeAll?: () => void
+/** These fill the screen. The others wait until it has been drawn. */
+const FIRST_LINES = 3
+/** A heading with its action needs the room of this many covers. */
+const NARROWEST_IN_COVERS = 2
+
+type Line = [first: ShownShelf, beside?: ShownShelf]
+
+function linesOf(shelves: readonly ShownShelf[], leavesRoom: (shelf: ShownShelf) => boolean): Line[] {
+  const lines: Line[] = []
+  for (const shelf of shelves) {
+    const last = lines[lines.length - 1]
+    if (
+      last?.length === 1 &&
+      ![last[0].name, shelf.name].includes('continueListening') &&
+      leavesRoom(last[0])
+    )
+      last[1] = shelf
+    else lines.push([shelf])
+  }
+  return lines
 }
 
-function ItemShelf({ title, accountId, items, width, onSeeAll }: ItemShelfProps) {
-  const { t } = useTranslation()
-  const { gutter } = useLayout()
-  if (items.length === 0) return null
-  return (
-    <Section title={title} action={onSeeAll && { title: t('seeAll'), onPress: onSeeAll }}>
-      <View style={{ paddingLeft: width ? gutter : 0 }}>
-        <Shelf
-          width={width && width - gutter}
-          data={items}
-          keyOf={({ id }) => id}
-          renderItem={(item, size) => <ItemTile accountId={accountId} item={item} size={size} />}
-        />
-      </View>
-    </Section>
-  )
-}
-
-interface Props {
-  accountId: string
-  continueSeries: readonly ItemSummary[]
-  recentlyAdded: readonly ItemSummary[]
-}
-
-/** A wide screen has room for both on one line, as long as few series are under way. */
-export function SeriesAndRecent({ accountId, continueSeries, recentlyAdded }: Props) {
-  const { t } = useTranslation('library')
+/** On a wide screen, a short shelf has the next one beside it. */
+export function Shelves({ accountId }: { accountId: string }) {
   const { wide, contentWidth, fontScale, gutter } = useLayout()
-  const seriesWidth = gutter + wideShelfWidth(continueSeries.length)
-  const beside = wide && fontScale <= 1 && continueSeries.length > 0 && seriesWidth < contentWidth / 2
-  const recentWidth = beside ? contentWidth - seriesWidth : undefined
-  return (
-    <View style={beside && styles.beside}>
-      <View style={beside && { width: seriesWidth + gutter, marginRight: -gutter }}>
-        <ItemShelf title={t('continueSeries')} accountId={accountId} items={continueSeries} />
-      </View>
-      <View style={{ width: recentWidth }}>
-        <ItemShelf
-          title={t('recentlyAdded')}
-          accountId={accountId}
-          items={recentlyAdded}
-          width={recentWidth}
-          onSeeAll={() => router.navigate('/browse?tab=titles&sort=added')}
-        />
-      </View>
-    </View>
-  )
-}
+  const shelves = useValue(useCore().home.shown)
+  const lineCount = useDeferredValue(shelves.length, FIRST_LINES)
+  const widthOf = ({ items }: ShownShelf) =>
+    gutter + wideShelfWidth(Math.max(items.length, NARROWEST_IN_COVERS))
+  const lines = linesOf(shelves, (shelf) => wide && fontScale <= 1 && widthOf(shelf) < contentWidth / 2)
 
-export function DownloadedShelf() {
-  const { t } = useTranslation('library')
-  const downloads = useValue(useCore().home.downloaded)
-  if (downloads.length === 0) return null
-  return (
-    <Section title={t('downloaded')}>
-      <Shelf
-        data={downloads}
-        keyOf={({ ref }) => keyOf(ref)}
-        renderItem={({ ref, title, byline, coverVersion }, size) => (
-          <PlayableTile
-            playableRef={ref}
-            mediaType={ref.episodeId === null ? 'book' : 'podcast'}
-            title={title}
-            byline={byline}
-            coverVersion={coverVersion}
-            href={playableHref(ref)}
-            size={size}
-          />
+  return lines.slice(0, Math.max(lineCount, FIRST_LINES)).map(([first, beside]) => {
+    if (first.name === 'continueListening')
+      return <ContinueListening key={first.name} accountId={accountId} items={first.items} />
+    const restWidth = contentWidth - widthOf(first)
+    return (
+      <View key={first.name} style={beside && styles.beside}>
+        <View style={beside && { width: widthOf(first) + gutter, marginRight: -gutter }}>
+          <HomeShelf accountId={accountId} shelf={first} />
+        </View>
+        {beside && (
+          <View key={beside.name} style={{ width: restWidth }}>
+            <HomeShelf accountId={accountId} shelf={beside} width={restWidth} />
+          </View>
         )}
-      />
-    </Section>
-  )
+      </View>
+    )
+  })
 }
 
 const styles = StyleSheet.create({ beside: { flexDirection: 'row' } })

@@ -23,7 +23,7 @@ import {
   useDetailLayout,
 } from '@/ui'
 import { EntryRow } from './entry-row'
-import { playlistIdAt } from './links'
+import { playlistIdAt } from '@/hooks/links'
 import { PlaylistCover } from './playlist-cover'
 import { EntryMenu, PlaylistMenu } from './playlist-menus'
 import { useExtent } from './use-extent'

@@ -9,7 +9,7 @@ import { useRows, useValue } from '@/hooks/use-value'
 import { playlistsIn } from '@/core/model/playlist'
 import { useTranslation } from '@/i18n'
 import { Chip, ChipRow, EmptyState, IconButton, List, LoadingState, Row, Screen, Sheet } from '@/ui'
-import { playlistHref } from './links'
+import { playlistHref } from '@/hooks/links'
 import { PlaylistCover } from './playlist-cover'
 import { useExtent } from './use-extent'
 

@@ -2,7 +2,8 @@ import { useCallback, useEffect, useMemo, useState } from 'react'
 import { ConnectionBanner } from '@/components/connection-banner'
 import { useCore } from '@/hooks/core-context'
 import { GroupRow, groupRowHeight } from '@/components/group-row'
-import { ItemRow, ROW_COVER } from '@/components/item-row'
+import { ItemRow, PlayableRow, ROW_COVER } from '@/components/item-row'
+import { playableHref } from '@/hooks/links'
 import { useValue } from '@/hooks/use-value'
 import { useFormat, useTranslation } from '@/i18n'
 import { Banner, EmptyState, FilterField, List, rowHeight, Screen, Section, useLayout } from '@/ui'
@@ -29,6 +30,10 @@ export function SearchScreen() {
         return <ItemRow accountId={accountId} item={line.item} note={line.libraryName} />
       if (line.type === 'group')
         return <GroupRow accountId={accountId} group={line.group} note={line.libraryName} />
+      if (line.type === 'episode') {
+        const { ref, ...label } = line.episode
+        return <PlayableRow {...label} playableRef={ref} mediaType="podcast" href={playableHref(ref)} />
+      }
       const { kind, shown, count } = line
       const detail = shown < count ? t('search.best', { shown, total: number(count) }) : number(count)
       return <Section title={t(`search.section.${kind}`)} detail={detail} />

@@ -2,6 +2,7 @@ import { SplashScreen } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { atom, type ReadableAtom } from 'nanostores'
 import { useEffect, useState, type ReactNode } from 'react'
+import { CoverMenuProvider } from '@/components/cover-menu'
 import { CoreContext } from '@/hooks/core-context'
 import { useSelected } from '@/hooks/use-value'
 import type { Core } from '@/core/create-core'
@@ -43,7 +44,9 @@ export function AppRoot({ starting, children }: { starting: Promise<Core>; child
         {start.state === 'failed' && <StartFailure error={start.error} />}
         {start.state === 'ready' && (
           <CoreContext value={start.core}>
-            <RootStack />
+            <CoverMenuProvider>
+              <RootStack />
+            </CoverMenuProvider>
             <Shortcuts />
             <TinyWindow />
             {children}

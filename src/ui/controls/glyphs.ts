@@ -29,11 +29,13 @@ import Folder from 'lucide-react-native/icons/folder'
 import Gauge from 'lucide-react-native/icons/gauge'
 import HardDrive from 'lucide-react-native/icons/hard-drive'
 import Headphones from 'lucide-react-native/icons/headphones'
+import Heart from 'lucide-react-native/icons/heart'
 import History from 'lucide-react-native/icons/history'
 import House from 'lucide-react-native/icons/house'
 import Info from 'lucide-react-native/icons/info'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import Layers from 'lucide-react-native/icons/layers'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import LibraryBig from 'lucide-react-native/icons/library-big'
 import List from 'lucide-react-native/icons/list'
 import ListEnd from 'lucide-react-native/icons/list-end'
@@ -107,6 +109,9 @@ export const glyphs = {
   filter: ListFilter,
   sort: ArrowUpDown,
   jump: CaseUpper,
+  covers: LayoutGrid,
+  list: List,
+  want: Heart,
   moveUp: ArrowUp,
   moveDown: ArrowDown,
   delete: Trash,

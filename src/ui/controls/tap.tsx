@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react'
 import {
   Pressable,
+  type GestureResponderEvent,
   type KeyDownEvent,
   type PressableProps,
   type StyleProp,
@@ -57,8 +58,18 @@ export function Tap({
     onPress?.()
   }
 
+  // A right click, or the keyboard's menu key, does what a long press does.
+  const onContextMenu = (event: GestureResponderEvent) => {
+    event.preventDefault()
+    rest.onLongPress?.(event)
+  }
+
   const platformProps = host.isDesktop
-    ? { 'aria-current': current || undefined, onKeyDown: handleKey }
+    ? {
+        'aria-current': current || undefined,
+        onKeyDown: handleKey,
+        ...(rest.onLongPress && { onContextMenu }),
+      }
     : { 'aria-selected': current }
 
   return (

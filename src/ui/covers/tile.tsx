@@ -2,12 +2,16 @@ import { StyleSheet, View } from 'react-native'
 import type { IconName } from '../controls/glyphs'
 import { Icon } from '../controls/icon'
 import { ProgressBar } from '../controls/progress'
-import { Tap } from '../controls/tap'
+import { Tap, type TapProps } from '../controls/tap'
 import { Text } from '../text/text'
+import { useTheme } from '../theme/theme'
 import { radius, space, typeScale } from '../theme/tokens'
 import { Cover, type CoverProps } from './cover'
 
-interface Props extends Omit<CoverProps, 'raised'> {
+interface Props
+  extends
+    Omit<CoverProps, 'raised'>,
+    Pick<TapProps, 'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'> {
   subtitle?: string
   /** From 0 to 1. The bar shows above 0. */
   progress?: number
@@ -15,8 +19,9 @@ interface Props extends Omit<CoverProps, 'raised'> {
   badge?: IconName
   /** The accessible name. It must start with the title. */
   label?: string
+  /** For what cannot be used now. The words only soften, so that they stay readable. */
+  dimmed?: boolean
   onPress: () => void
-  onLongPress?: () => void
 }
 
 const CAPTION_GAP = 10
@@ -24,18 +29,21 @@ const CAPTION_GAP = 10
 export const tileHeight = (size: number, fontScale: number) =>
   Math.ceil(size + CAPTION_GAP + 2 + (2 * typeScale.tile.line + typeScale.caption.line) * fontScale)
 
-export function Tile({ subtitle, progress = 0, badge, label, onPress, onLongPress, ...cover }: Props) {
+export function Tile(props: Props) {
+  const { subtitle, progress = 0, badge, label, dimmed, source, preview, title, size, kind, ...tap } = props
+  const { colors } = useTheme()
+  const cover = { source, preview, title, size, kind }
   return (
     <Tap
       aria-label={label ?? (subtitle ? `${cover.title}, ${subtitle}` : cover.title)}
       feedback="dim"
-      onPress={onPress}
-      onLongPress={onLongPress}
+      {...tap}
       style={[styles.tile, { width: cover.size }]}
     >
       <Cover {...cover} />
+      {dimmed && <View style={[styles.veil, { height: size, backgroundColor: colors.ground }]} />}
       {progress > 0 && <ProgressBar value={progress} style={[styles.progress, { top: cover.size + 3 }]} />}
-      <Text variant="tile" numberOfLines={2} style={styles.title}>
+      <Text variant="tile" tone={dimmed ? 'soft' : 'ink'} numberOfLines={2} style={styles.title}>
         {cover.title}
       </Text>
       <View style={styles.second}>
@@ -50,6 +58,7 @@ export function Tile({ subtitle, progress = 0, badge, label, onPress, onLongPres
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.md, outlineOffset: 3 },
+  veil: { position: 'absolute', left: 0, right: 0, opacity: 0.65 },
   progress: { position: 'absolute', left: 0, right: 0 },
   title: { marginTop: CAPTION_GAP },
   second: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: 2 },

@@ -10,14 +10,20 @@ import { rowsAtom } from '../../store/rows-atom'
 import { createSlicer } from '../../time/slicer'
 import { openAccountCache } from '../../cache/account-cache'
 import type { Catalogue, Libraries } from '../../catalogue/contract'
-import { itemsOn, NO_SHELVES, shelvesOf, type Shelves } from './shelves'
 import { folderOf } from '../../catalogue/copy/library-source'
+import { bookProgressOf } from '../book-progress'
+import type { LibraryViews } from '../library-views'
+import type { WantToListen } from '../want-to-listen'
+import { arrangeShelves, type ShownShelf } from './arrange-shelves'
+import { itemsOn, NO_SHELVES, shelvesOf, type Shelves } from './shelves'
 
 export interface HomeServices {
   accounts: Pick<Accounts, 'connection' | 'activeId'>
   libraries: Pick<Libraries, 'selected' | 'catalogue' | 'list'>
   progress: Pick<ProgressService, 'rows' | 'listVersion'>
   downloads: Pick<Downloads, 'rows'>
+  wantToListen: WantToListen
+  libraryViews: LibraryViews
 }
 
 interface Home {
@@ -25,6 +31,10 @@ interface Home {
   shelves: ReadableAtom<Shelves | null>
   /** The complete downloads to show with them, newest first. They need no copy of the library. */
   downloaded: ReadableAtom<readonly Download[]>
+  /** Both, as Home shows them. */
+  shown: ReadableAtom<readonly ShownShelf[]>
+  /** Fills Discover with other books. */
+  shuffle(): void
   /** An item on the shelves, which may be opened before its library has been loaded. */
   summary(ref: ItemRef): ItemSummary | undefined
 }
@@ -34,41 +44,63 @@ const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(
 /** Home is saved by itself, small, so that it can be drawn before the library has been loaded. */
 export function createHome(
   base: Foundation,
-  { accounts, libraries, progress, downloads }: HomeServices,
+  { accounts, libraries, progress, downloads, wantToListen, libraryViews }: HomeServices,
 ): Home {
   const shelves = atom<Shelves | null>(null)
+  const isOnline = atom(true)
   const inSlices = createSlicer(base)
-  let followed: Catalogue | null = null
-  let stopFollowing = () => {}
+  let followed: { catalogue: Catalogue; shuffle(): void; stop(): void } | null = null
 
   function follow(accountId: string, catalogue: Catalogue) {
-    const cache = openAccountCache(base, accounts.connection(accountId))
-    const key = `${folderOf(catalogue.libraryId)}/home`
+    const { libraryId } = catalogue
+    const connection = accounts.connection(accountId)
+    const cache = openAccountCache(base, connection)
+    const key = `${folderOf(libraryId)}/home`
     let saved: Shelves | null = null
+    let shuffles = false
+    // A Home that an older version saved has fewer shelves.
+    const loaded = cache
+      .read<Shelves>(key)
+      .then((found) => void (saved = found && { ...NO_SHELVES, ...found }))
 
     const update = oneAtATime(async () => {
-      if (followed !== catalogue) return
+      await loaded
+      if (followed?.catalogue !== catalogue) return
       const listing = catalogue.listing.get()
-      const firstItems = catalogue.firstItems.get()
-      if (!saved && !firstItems && !listing?.complete && !listing?.items.length) return
+      if (!saved && !catalogue.firstItems.get() && !listing?.complete && !listing?.items.length) return
+      const kept = { ...NO_SHELVES, ...saved, ...(shuffles && { discover: [] }) }
+      shuffles = false
       const next = await inSlices(
-        shelvesOf({ accountId, catalogue, progress: progress.rows, saved: saved ?? NO_SHELVES }),
+        shelvesOf({
+          catalogue,
+          progress: await inSlices(bookProgressOf(accountId, progress.rows.all())),
+          wantedIds: wantToListen.itemIds({ accountId, libraryId }),
+          saved: kept,
+          nowMs: connection.serverNowMs(),
+        }),
       )
-      if (followed !== catalogue) return
+      if (followed?.catalogue !== catalogue) return
       if (!isSame(next, shelves.get())) shelves.set(next)
       if (!isSame(next, saved)) void cache.write(key, (saved = next))
     })
 
-    void cache.read<Shelves>(key).then((found) => {
-      saved ??= found
-      return update()
-    })
+    void update()
     const stops = [
       catalogue.listing.listen(update),
       catalogue.firstItems.listen(update),
       progress.listVersion.listen(update),
+      wantToListen.watchAll(update),
+      connection.status.subscribe((status) => isOnline.set(status === 'online')),
     ]
-    return () => stops.forEach((stop) => stop())
+    return {
+      catalogue,
+      shuffle: () =>
+        void catalogue.load().then(() => {
+          shuffles = true
+          return update()
+        }),
+      stop: () => stops.forEach((stop) => stop()),
+    }
   }
 
   const complete = computed([rowsAtom(downloads.rows), accounts.activeId], (rows, accountId) =>
@@ -78,16 +110,22 @@ export function createHome(
     const elsewhere = new Set(list.flatMap(({ id }) => (id === selected?.id ? [] : id)))
     return rows.filter(({ libraryId }) => !elsewhere.has(libraryId)).sort((a, b) => b.addedAtMs - a.addedAtMs)
   })
+  const hidden = computed(
+    [accounts.activeId, libraries.selected, rowsAtom(libraryViews.rows)],
+    (accountId, library) => libraryViews.get(accountId ?? '', library?.id ?? '').hiddenShelves,
+  )
+  const shown = computed([shelves, downloaded, hidden, isOnline], (shelves, downloaded, hidden, isOnline) =>
+    arrangeShelves({ shelves: shelves ?? NO_SHELVES, downloaded, hidden, isOnline }),
+  )
 
   function followSelection() {
     const accountId = accounts.activeId.get()
     const selectedId = libraries.selected.get()?.id
     const catalogue = selectedId ? libraries.catalogue(selectedId) : null
-    if (catalogue === followed) return
-    stopFollowing()
-    followed = catalogue
+    if (catalogue === (followed?.catalogue ?? null)) return
+    followed?.stop()
     shelves.set(null)
-    stopFollowing = accountId && catalogue ? follow(accountId, catalogue) : () => {}
+    followed = accountId && catalogue ? follow(accountId, catalogue) : null
   }
 
   libraries.selected.subscribe(followSelection)
@@ -96,5 +134,5 @@ export function createHome(
     accountId === accounts.activeId.get()
       ? itemsOn(shelves.get() ?? NO_SHELVES).find(({ id }) => id === itemId)
       : undefined
-  return { shelves, downloaded, summary }
+  return { shelves, downloaded, shown, summary, shuffle: () => followed?.shuffle() }
 }

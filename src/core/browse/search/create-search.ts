@@ -1,11 +1,13 @@
 import { atom, computed, type ReadableAtom } from 'nanostores'
+import type { Accounts } from '../../accounts/contract'
 import type { Foundation } from '../../foundation'
 import type { Libraries } from '../../catalogue/contract'
 import type { Listing } from '../../catalogue/listing/sorted-listing'
 import { oneAtATime } from '../../async/one-at-a-time'
 import { createSlicer } from '../../time/slicer'
 import { find, type ResultSection } from './find'
-import { buildWordIndex, type WordIndex } from './word-index'
+import { knownEpisodesOf, type EpisodeSources } from './known-episodes'
+import { buildEpisodeIndex, buildWordIndex, type WordIndex } from './word-index'
 
 interface Finder {
   /** False while some library has not been copied or prepared in full. */
@@ -16,20 +18,25 @@ interface Finder {
 interface Search {
   /** Covers all libraries of the active account, and is replaced when they change. */
   finder: ReadableAtom<Finder>
-  /** Says that the listener is about to search, so that libraries left uncopied to save data are now wanted. */
+  /** Says that the listener is about to search, so that episodes, and libraries left uncopied to save data, are now wanted. */
   prepare(): Promise<void>
 }
 
-export function createSearch(
-  base: Foundation,
-  libraries: Pick<Libraries, 'catalogues' | 'completeAll' | 'checkAll'>,
-): Search {
+export interface SearchServices extends EpisodeSources {
+  accounts: Pick<Accounts, 'activeId'>
+  libraries: Libraries
+}
+
+export function createSearch(base: Foundation, services: SearchServices): Search {
+  const { accounts, libraries } = services
   const inSlices = createSlicer(base)
   const prepared = new WeakMap<object, { listing: Listing; index: WordIndex }>()
   const builds = atom(0)
-  const finder = computed([libraries.catalogues, builds], (catalogues): Finder => {
+  const episodeIndex = atom<{ accountId: string; index: WordIndex } | null>(null)
+  const finder = computed([libraries.catalogues, episodeIndex, builds], (catalogues, episodes): Finder => {
     const found = catalogues.map((catalogue) => prepared.get(catalogue))
     const indexes = found.flatMap((entry) => entry?.index ?? [])
+    if (episodes?.accountId === accounts.activeId.get()) indexes.push(episodes.index)
     return {
       complete: found.every((entry) => entry?.listing.complete),
       find: (query) => find(indexes, query),
@@ -45,6 +52,13 @@ export function createSearch(
     }
   })
 
+  const prepareEpisodes = oneAtATime(async () => {
+    const accountId = accounts.activeId.get()
+    if (accountId === null) return
+    const episodes = await knownEpisodesOf(accountId, services, inSlices)
+    episodeIndex.set({ accountId, index: await inSlices(buildEpisodeIndex(episodes)) })
+  })
+
   libraries.catalogues.subscribe(() => void prepareChanged())
 
   return {
@@ -52,6 +66,7 @@ export function createSearch(
     async prepare() {
       await libraries.completeAll()
       await prepareChanged()
+      await prepareEpisodes()
       // Nothing tells an account that a book has been hidden from it.
       void libraries.checkAll()
     },

@@ -73,6 +73,48 @@ test.each(['', '   ', 'zzzz', '1985', '(.*)', 'salt zeppelin'])('“%s” finds 
   expect(find([library], query)).toEqual([])
 })
 
+const written = indexOf([
+  { title: 'Goblet', authors: ['J. K. Rowling'] },
+  { title: 'Hobbit', authors: ['JRR Tolkien'] },
+  { title: 'Spider-Man' },
+  { title: 'Batman' },
+  { title: 'Pride & Prejudice' },
+  { title: 'War and Peace' },
+  { title: 'Catch-22' },
+  { title: 'Star Wars' },
+  { title: 'S.P.Q.R.' },
+  { title: 'Dr. No' },
+  { title: 'The Three Musketeers' },
+  { title: 'Henry IV' },
+  { title: 'Ender’s Game', authors: ['Herta Müller'] },
+  { title: 'Wick', series: [{ name: 'Lamps', sequence: '1' }] },
+  { title: 'Oil', series: [{ name: 'Lamps', sequence: '7' }] },
+])
+
+test.each([
+  ['jk rowling', 'Goblet'],
+  ['j.k.rowling', 'Goblet'],
+  ['jkrowling', 'Goblet'],
+  ['j. r. r. tolkien', 'Hobbit'],
+  ['the hobbit by tolkein', 'Hobbit'],
+  ['spiderman', 'Spider-Man'],
+  ['spider man', 'Spider-Man'],
+  ['bat-man', 'Batman'],
+  ['pride and prejudice', 'Pride & Prejudice'],
+  ['pride an', 'Pride & Prejudice'],
+  ['war & peace', 'War and Peace'],
+  ['catch22', 'Catch-22'],
+  ['starwars', 'Star Wars'],
+  ['spqr', 'S.P.Q.R.'],
+  ['doctor no', 'Dr. No'],
+  ['3 musketeers', 'The Three Musketeers'],
+  ['henry 4', 'Henry IV'],
+  ['enders game mueller', 'Ender’s Game'],
+  ['lamps book 7', 'Oil'],
+])('typed as “%s”, it is %s', (query, title) => {
+  expect(booksFor(query, [written])).toEqual([title])
+})
+
 test('the section with the best match comes first', () => {
   expect(find([library], 'maren').map((section) => [section.kind, namesIn(section)])).toEqual([
     ['author', ['Maren Oakhollow']],

@@ -1,7 +1,9 @@
+import { otherFormsOf } from './spellings'
+
 /** How well a word answers a typed term; 0 for not at all. */
 export type Rater = (word: string) => number
 
-const RATING = { whole: 40, start: 30, inside: 15, wholeWithTypo: 8, startWithTypo: 2 }
+const RATING = { whole: 40, start: 30, otherForm: 25, inside: 15, wholeWithTypo: 8, startWithTypo: 2 }
 const SHORTEST_INSIDE = 3
 const SHORTEST_WITH_TYPO = 3
 
@@ -11,9 +13,11 @@ const IDEOGRAPH_OR_KANA = /([\u3041-\u3096\u3400-\u9fff][\u3099\u309a]?)/
 
 export function strictRater(term: string): Rater {
   const mayBeInside = term.length >= SHORTEST_INSIDE || UNSPACED.test(term)
+  const otherForms = otherFormsOf(term)
   return (word) => {
     const at = word.indexOf(term)
     if (at === 0) return word.length === term.length ? RATING.whole : RATING.start
+    if (otherForms.includes(word)) return RATING.otherForm
     return at > 0 && mayBeInside ? RATING.inside : 0
   }
 }

@@ -23,6 +23,8 @@ export interface UpdatableCatalogue extends Catalogue {
   apply(change: { put?: readonly ItemSummary[]; removeId?: string }): Promise<void>
   /** Makes the next refresh check every page. */
   doubt(): Promise<void>
+  /** Lists a loaded copy anew if the ignored prefixes have changed. */
+  followPrefixes(): void
 }
 
 /** One library's copy, and the listing made from it. */
@@ -42,11 +44,16 @@ export function createCatalogue(base: Foundation, source: Source, onListed: () =
 
   const relist = oneAtATime(async () => {
     const { complete } = copy.manifest
-    const isCurrent = listedRevision === copy.revision() && listing.get()?.complete === complete
+    const prefixes = source.ignoredPrefixes()
+    const listed = listing.get()
+    const isCurrent =
+      listedRevision === copy.revision() &&
+      listed?.complete === complete &&
+      listed.ignoredPrefixes.join() === prefixes.join()
     if (isCurrent || signal.aborted) return
     listedRevision = copy.revision()
     listedCount = copy.entries.size
-    const built = await inSlices(buildListing(libraryId, copy.entries.values(), complete))
+    const built = await inSlices(buildListing(libraryId, copy.entries.values(), complete, prefixes))
     items.set(built.items)
     listing.set(built)
     onListed()
@@ -108,6 +115,7 @@ export function createCatalogue(base: Foundation, source: Source, onListed: () =
       if (removeId) copy.remove(removeId)
       if (copy.revision() !== before) await Promise.all([relist(), copy.save()])
     },
+    followPrefixes: () => void loading?.then(relist),
     async doubt() {
       await load()
       copy.manifest.checkedAtMs = 0

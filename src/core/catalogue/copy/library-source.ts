@@ -8,6 +8,8 @@ export interface Source {
   connection: Connection
   cache: AccountCache
   inSlices: RunInSlices
+  /** The leading words that sorting passes over. */
+  ignoredPrefixes(): readonly string[]
   /** Aborts when the account stops being active or the library is gone. */
   signal: AbortSignal
 }

@@ -106,6 +106,10 @@ export function createDetails(
   return {
     state: (ref) => hold(ref).state,
     inMemory: (ref) => held.get(itemKeyOf(ref))?.state.get().item ?? null,
+    async saved({ accountId, itemId }) {
+      const shelf = shelves.get(accountId)
+      return (await shelf?.has(itemId)) ? ((await shelf?.read(itemId))?.item ?? null) : null
+    },
     async get(ref) {
       const entry = hold(ref)
       await entry.loaded

@@ -5,7 +5,10 @@ import { each, sorted, type Work } from '../../async/interruptible-work'
 /** The kinds of group that items name themselves. */
 export const NAMED_KINDS = ['author', 'series', 'narrator'] as const
 export type NamedKind = (typeof NAMED_KINDS)[number]
-export type GroupKind = NamedKind | 'collection'
+/** The kinds that only Search makes groups of. */
+export const SUBJECT_KINDS = ['genre', 'tag'] as const
+export type SubjectKind = (typeof SUBJECT_KINDS)[number]
+export type GroupKind = NamedKind | SubjectKind | 'collection'
 
 export interface Group {
   libraryId: string
@@ -18,9 +21,12 @@ export interface Group {
   items: ItemSummary[]
 }
 
-function namesOf(item: ItemSummary, kind: NamedKind): readonly string[] {
-  if (kind === 'series') return item.series.map(({ name }) => name)
-  return kind === 'author' ? item.authors : item.narrators
+export const NAMES_OF: Record<NamedKind | SubjectKind, (item: ItemSummary) => readonly string[]> = {
+  author: ({ authors }) => authors,
+  series: ({ series }) => series.map(({ name }) => name),
+  narrator: ({ narrators }) => narrators,
+  genre: ({ genres }) => genres,
+  tag: ({ tags = [] }) => tags,
 }
 
 export function sequenceIn(series: Pick<Group, 'name' | 'foldedName'>, item: ItemSummary): string | null {
@@ -46,7 +52,7 @@ function* inSequence(series: Group): Work<ItemSummary[]> {
 /** Spellings of a name that differ only in case or accents make one group. */
 export function* buildGroups(
   libraryId: string,
-  kind: NamedKind,
+  kind: NamedKind | SubjectKind,
   items: readonly ItemSummary[],
 ): Work<Group[]> {
   const byFoldedName = new Map<string, Group>()
@@ -61,7 +67,7 @@ export function* buildGroups(
   }
 
   yield* each(items, (item) => {
-    for (const name of namesOf(item, kind)) {
+    for (const name of NAMES_OF[kind](item)) {
       const members = (bySpelling.get(name) ?? groupFor(name)).items
       if (members[members.length - 1] !== item) members.push(item)
     }

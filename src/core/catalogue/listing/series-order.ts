@@ -22,6 +22,37 @@ export function bookAfter(series: Group, item: ItemSummary, statusOf: StatusOf):
   return index < 0 ? null : (series.items.slice(index + 1).find(isNext) ?? null)
 }
 
+/** False for a book whose series has an earlier one that is yet to be heard. */
+export function isPlaceToStart(listing: Listing, item: ItemSummary, statusOf: StatusOf): boolean {
+  const isUnheard = (book: ItemSummary) => !book.unplayable && statusOf(book) !== 'finished'
+  return seriesOf(listing, item).every(
+    (series) => sequenceIn(series, item) === null || series.items.find(isUnheard) === item,
+  )
+}
+
+/** The book after the furthest finished one. */
+function bookAfterFinished(series: Group, statusOf: StatusOf): ItemSummary | null {
+  const done = series.items.filter((item) => statusOf(item) === 'finished')
+  const furthest = done.filter((item) => sequenceIn(series, item) !== null).pop() ?? done.pop()
+  return furthest ? bookAfter(series, furthest, statusOf) : null
+}
+
+export interface SeriesProgress {
+  finishedCount: number
+  /** The one under way, else the one after the furthest finished, else the first that is left. */
+  next: ItemSummary | null
+}
+
+export function progressIn(series: Group, statusOf: StatusOf): SeriesProgress {
+  const playable = series.items.filter(({ unplayable }) => !unplayable)
+  const firstThatIs = (status: ListeningStatus) => playable.find((item) => statusOf(item) === status)
+  return {
+    finishedCount: series.items.filter((item) => statusOf(item) === 'finished').length,
+    next:
+      firstThatIs('in-progress') ?? bookAfterFinished(series, statusOf) ?? firstThatIs('not-started') ?? null,
+  }
+}
+
 /** For each series of the finished books in which nothing is under way, the book to start. */
 export function* booksToContinueWith(
   listing: Listing,
@@ -35,9 +66,7 @@ export function* booksToContinueWith(
   function visit(series: Group) {
     visited.add(series)
     if (series.items.some((item) => statusOf(item) === 'in-progress')) return
-    const done = series.items.filter((item) => statusOf(item) === 'finished')
-    const furthest = done.filter((item) => sequenceIn(series, item) !== null).pop() ?? done.pop()
-    const next = furthest && bookAfter(series, furthest, statusOf)
+    const next = bookAfterFinished(series, statusOf)
     if (next) books.add(next)
   }
 

@@ -106,6 +106,7 @@ export function createEpisodeIndex(base: Foundation, { accounts, libraries, down
     /** Counts the changes to what `known` gives. */
     changes,
     known,
+    all: (accountId: string) => [...indexOf(accountId).held.values()],
     loaded: (accountId: string) => indexOf(accountId).loaded,
     remember,
     /** Null when the server no longer has it. Rejects with a ServerError. */

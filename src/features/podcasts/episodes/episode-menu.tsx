@@ -2,9 +2,7 @@ import { router } from 'expo-router'
 import { useCallback, useState } from 'react'
 import { useCore } from '@/hooks/core-context'
 import { PlayableMenu, type MenuPart } from '@/components/playable-menu'
-import { useDownloadActions } from '@/hooks/use-download-actions'
-import { useRow } from '@/hooks/use-value'
-import { keyOf } from '@/core/model/refs'
+import { useDownloadMenuAction } from '@/hooks/use-download-menu-action'
 import type { ShowEpisode } from '@/core/model/playable'
 import { useTranslation } from '@/i18n'
 import type { MenuAction } from '@/ui'
@@ -37,16 +35,6 @@ interface Props {
   linksToShow: boolean
 }
 
-function useDownloadAction({ ref }: ShowEpisode): MenuAction {
-  const { t } = useTranslation('downloads')
-  const actions = useDownloadActions()
-  const download = useRow(useCore().downloads.rows, keyOf(ref))
-  if (!download || download.state === 'failed')
-    return { title: t('download'), icon: 'download', onPress: () => actions.add([ref]) }
-  const title = t(download.state === 'complete' ? 'remove' : 'cancel')
-  return { title, icon: 'delete', onPress: () => void actions.remove(download) }
-}
-
 function EpisodeMenu({ entry, part, onPart, linksToShow }: Props) {
   const { t } = useTranslation('podcasts')
   const { ref, show, episode } = entry
@@ -63,7 +51,7 @@ function EpisodeMenu({ entry, part, onPart, linksToShow }: Props) {
       chapters={episode.chapters}
       shown={part}
       onShow={onPart}
-      first={[...useMarkActions(entry).all, useDownloadAction(entry)]}
+      first={[...useMarkActions(entry).all, useDownloadMenuAction(ref)]}
       last={linksToShow ? [openShow] : []}
     />
   )

@@ -58,7 +58,7 @@ export function EpisodeShelves({ libraryId }: { libraryId: string }) {
 
   return (
     <View style={!hasColumns && styles.measure}>
-      {section('in-progress', t('continueListening', { ns: 'library' }), inProgress)}
+      {section('in-progress', t('shelf.continueListening', { ns: 'library' }), inProgress)}
       {section(
         'latest',
         t('shelves.latest'),

@@ -1,0 +1,103 @@
+import type { Page } from '@playwright/test'
+import { expect, test } from './support'
+import { expectAccessible } from './support/access'
+import { button, tab } from './support/controls'
+
+test.use({ serverOptions: { library: 'demo', ignorePrefixes: true }, viewport: { width: 390, height: 844 } })
+
+const cover = (page: Page, title: string) =>
+  page.getByRole('main').getByRole('button', { name: new RegExp(`^${title},`) })
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true })
+const shelfNames = (page: Page) => page.getByRole('main').getByRole('heading', { level: 2 })
+
+async function expectAbove(page: Page, first: string, second: string) {
+  const top = async (title: string) => (await cover(page, title).boundingBox())?.y ?? NaN
+  await expect.poll(async () => (await top(first)) < (await top(second))).toBe(true)
+}
+
+test('Browse sorts, filters with a count and remembers, and See all ignores what it remembers', async ({
+  app,
+  page,
+}) => {
+  await app.signIn()
+  await tab(page, 'Browse').click()
+  await button(page, 'Show list').click()
+  await expectAbove(page, 'Bitter Oranges', 'A Key for Every Door')
+
+  await button(page, 'Tag').click()
+  await page.getByRole('radio', { name: /^Bedtime ?3 titles/ }).click()
+  await button(page, /^Sort by/).click()
+  await page.getByRole('radio', { name: 'Length' }).click()
+  await expectAbove(page, 'The Fox Who Kept Winter', 'Contour Lines')
+  await button(page, /^Sort by/).click()
+  await tab(page, 'Longest first').click()
+  await expectAbove(page, 'Contour Lines', 'The Fox Who Kept Winter')
+  await expectAccessible(page, 'Titles as a filtered list')
+
+  await app.open('/')
+  await button(page, 'See all: Recently added').click()
+  await expect(page.getByText('14 titles · Date added, Newest first')).toBeVisible()
+  await tab(page, 'Browse').click()
+  await expect(page.getByText('3 titles · Bedtime · Length, Longest first')).toBeVisible()
+  await expect(button(page, 'Show covers')).toBeVisible()
+})
+
+test('a cover’s menu fills Want to listen, shelves can be hidden, and offline what can play comes first', async ({
+  app,
+  page,
+  server,
+}) => {
+  const wanted = () => server.control.playlists().find(({ name }) => name === 'Want to listen')?.items ?? []
+  await app.signIn()
+  await expect(shelfNames(page)).toContainText([
+    'Want to listen',
+    'More from your narrators',
+    'Discover',
+    'Listen again',
+  ])
+  await cover(page, 'The Fox Who Kept Winter').last().click({ button: 'right' })
+  await button(page, 'Want to listen').click()
+  await expect.poll(() => wanted()[0]?.libraryItemId).toBe(server.control.itemId('The Fox Who Kept Winter'))
+  await cover(page, 'The Fox Who Kept Winter').last().click({ delay: 700 })
+  await expect(button(page, 'Remove from Want to listen')).toBeVisible()
+  await button(page, 'Download').click()
+  await expect(heading(page, 'Downloaded')).toBeVisible()
+
+  await button(page, 'Choose shelves').click()
+  await page.getByRole('switch', { name: 'Discover' }).click()
+  await button(page, 'Close').click()
+  await expect(heading(page, 'Discover')).toBeHidden()
+
+  await app.goOffline()
+  await expect(shelfNames(page).first()).toHaveText('Downloaded')
+  await expect(cover(page, 'A Key for Every Door').first()).toHaveAccessibleName(/Not downloaded/)
+})
+
+test('Search leads to an author, a series and its next book, and to tags and episodes', async ({
+  app,
+  page,
+}) => {
+  await app.signIn()
+  await button(page, 'Podcasts, Podcast library').click()
+  await expect(page.getByText('Last Bus, First Bus').first()).toBeVisible()
+  await button(page, 'Search').click()
+  const field = page.getByRole('textbox', { name: 'Search' })
+  await field.fill('root and branch')
+  await expect(cover(page, 'Root & Branch')).toBeVisible()
+  await field.fill('lastbus')
+  await expect(cover(page, 'Last Bus, First Bus')).toBeVisible()
+  await field.fill('bookclub')
+  await button(page, 'Book club, 2 titles').click()
+  await expect(cover(page, 'Bitter Oranges')).toBeVisible()
+  await button(page, 'Back').click()
+
+  await field.fill('achterby')
+  await button(page, 'Desmond Achterby, 2 books').click()
+  await expect(page.getByText(/lost property office/)).toBeVisible()
+  await expect(page.locator('img[src*="/api/authors/"]')).toHaveJSProperty('naturalWidth', 800)
+  await button(page, 'Inspector Quill, 1 of 2 finished').click()
+  await expect(page.getByText(/^Quiet crimes/)).toBeVisible()
+  await expectAccessible(page, 'Series')
+  await button(page, 'Continue with book 2').click()
+  await expect(cover(page, 'A Key for Every Door')).toHaveAccessibleName(/heard/)
+})
