@@ -11,7 +11,7 @@ function project(platform) {
       pattern.replace('(?!(', `(?!(${esmPackages}|`),
     ),
     moduleNameMapper: {
-      '^expo-(audio|crypto|file-system|network|secure-store|sensors|sqlite|web-browser)$': `${doubles}/$1.ts`,
+      '^expo-(audio|crypto|file-system|haptics|network|secure-store|sensors|sqlite|web-browser)$': `${doubles}/$1.ts`,
       '^expo/fetch$': `${doubles}/fetch.ts`,
       '^@/runtime$': '<rootDir>/test/phone/support/runtime.ts',
       '^@/(.*)$': '<rootDir>/src/$1',

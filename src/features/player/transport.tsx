@@ -32,6 +32,7 @@ export function Skip({ direction, size }: { direction: 'skipBack' | 'skipForward
   return (
     <IconButton
       icon={direction}
+      haptic
       size={size}
       seconds={seconds}
       label={t(direction, { seconds })}
@@ -57,6 +58,7 @@ export function Transport({ playable, size }: { playable: Playable; size: keyof 
       {hasChapters && (
         <IconButton
           icon="previous"
+          haptic
           size={chapter}
           label={t('previousChapter')}
           onPress={player.previousChapter}
@@ -68,6 +70,7 @@ export function Transport({ playable, size }: { playable: Playable; size: keyof 
       {hasChapters && (
         <IconButton
           icon="next"
+          haptic
           size={chapter}
           label={t('nextChapter')}
           disabled={isLastChapter}

@@ -82,6 +82,7 @@ export function PlayButton({ playing, label, size = TARGET, busy, style, ...rest
     <Tap
       aria-label={label}
       aria-busy={busy}
+      haptic
       feedback="dim"
       style={[styles.play, { borderRadius: size }, style]}
       {...rest}

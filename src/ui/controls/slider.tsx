@@ -116,7 +116,10 @@ export function Slider({
         disabled={disabled}
         onDrag={(at) => preview(valueAt(at))}
         onRelease={(at) => {
-          if (at !== null) onChange(valueAt(at))
+          if (at !== null) {
+            host.giveHaptic()
+            onChange(valueAt(at))
+          }
           preview(null)
         }}
       />

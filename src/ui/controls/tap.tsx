@@ -17,6 +17,8 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
   feedback?: 'wash' | 'dim'
   /** Marks the one current entry of a list, such as the chapter that is playing. */
   current?: boolean
+  /** For controls that are pressed without looking. */
+  haptic?: boolean
   style?: StyleProp<ViewStyle>
   children?: ReactNode
   ref?: Ref<ViewInstance>
@@ -44,12 +46,18 @@ export function Tap({
   feedback = 'wash',
   role = 'button',
   current,
+  haptic,
   style,
   onPress,
   onKeyDown,
   ...rest
 }: TapProps) {
   const styles = useStyles()
+
+  function press() {
+    if (haptic) host.giveHaptic()
+    onPress?.()
+  }
 
   function handleKey(event: KeyDownEvent) {
     onKeyDown?.(event)
@@ -75,7 +83,7 @@ export function Tap({
   return (
     <Pressable
       role={role}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress && press}
       style={(state) => [
         rest.disabled && styles.disabled,
         style,

@@ -28,6 +28,8 @@ export interface Host {
   /** For a screen that has come into view: moves the focus to where it last was in `area`, or to its top. Call the result on leaving. */
   keepFocus(area: unknown): () => void
   openLink(url: string): Promise<unknown>
+  /** A light tick under the finger, if the system's settings allow it. */
+  giveHaptic(): void
   /** Speaks a message where live regions do not. */
   announce(message: string): void
   /** Reports keys that the focused control has no use for. The listener says whether it took the key. */

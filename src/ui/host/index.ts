@@ -1,3 +1,4 @@
+import { AndroidHaptics, impactAsync, ImpactFeedbackStyle, performAndroidHapticsAsync } from 'expo-haptics'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { AccessibilityInfo, Appearance, Linking, Platform } from 'react-native'
 import type { Host } from './contract'
@@ -23,6 +24,11 @@ export const host: Host = {
   noteTab: nothing,
   keepFocus: () => nothing,
   openLink: (url) => Linking.openURL(url),
+  giveHaptic() {
+    // On Android an impact would use the vibrator, which needs a permission and ignores the touch setting.
+    if (Platform.OS === 'ios') void impactAsync(ImpactFeedbackStyle.Light)
+    else void performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+  },
   announce(message) {
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message)
   },

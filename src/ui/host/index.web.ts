@@ -45,6 +45,7 @@ export const host: Host = {
   },
   keepFocus,
   openLink: async (url) => window.open(url, '_blank', 'noopener,noreferrer'),
+  giveHaptic() {},
   announce() {},
   onShortcut(listener) {
     // A button clicked with the mouse keeps the focus, but its owner does not expect Space to press it.

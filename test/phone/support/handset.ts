@@ -40,6 +40,7 @@ export function newHandset() {
     transferBytesPerSec: Infinity,
     /** How often the app has told iOS that it may be put back to sleep. */
     sleepRequests: 0,
+    haptics: [] as string[],
     /** Plays the listener's part in the system browser, and gives the address that it returns to. */
     browse: async (_url: string): Promise<string | null> => null,
     process: newProcess(),

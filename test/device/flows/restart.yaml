@@ -1,0 +1,4 @@
+appId: ${APP_ID}
+---
+- launchApp
+- extendedWaitUntil: { visible: 'Open player, Tide', timeout: 60000 }
