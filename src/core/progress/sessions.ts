@@ -128,7 +128,7 @@ export function openSessions({ store, ports, settings }: Foundation, accounts: A
     /** Under its old id, so that what the backup holds of it is not counted twice. */
     sendAgain(receipt: Receipt) {
       const startedAtMs = Math.round(receipt.updatedAtMs - receipt.listenedSec * 1000)
-      const remade = { ...receipt, startedAtMs, inDoubtSec: null, unsent: true }
+      const remade = { ...receipt, startedAtMs, sentSec: 0, inDoubtSec: null, unsent: true }
       table.set(rowId(remade), { ...(table.get(rowId(remade)) ?? remade), unsent: true })
     },
 
