@@ -63,7 +63,8 @@ export default {
   confirmRemove: {
     title: '„{{title}}“ entfernen?',
     gone: 'Der Server hat diese Aufnahme nicht mehr. Dies ist die einzige Kopie; du kannst sie nicht erneut herunterladen.',
-    changed: 'Der Server hat jetzt eine andere Aufnahme. Von dieser ist dies die einzige Kopie.',
+    changed:
+      'Die Dateien auf dem Server haben sich seit dem Download geändert. Dies ist die einzige Kopie dieser Fassung.',
     'not-allowed': 'Dein Konto darf diesen Titel nicht mehr herunterladen. Du bekommst ihn nicht zurück.',
     unconfirmed:
       'Der Server hat nicht bestätigt, dass er diese Aufnahme noch hat. Vielleicht kannst du sie nicht erneut herunterladen.',

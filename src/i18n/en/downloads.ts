@@ -63,7 +63,7 @@ export default {
   confirmRemove: {
     title: 'Remove “{{title}}”?',
     gone: 'The server no longer has this audio. This is the only copy, and you can’t download it again.',
-    changed: 'The server now has different audio. This is the only copy of this recording.',
+    changed: 'The server’s files have changed since the download. This is the only copy of this version.',
     'not-allowed': 'Your account can no longer download this, so you can’t get it back.',
     unconfirmed:
       'The server has not confirmed that it still has this audio, so you may not be able to download it again.',
