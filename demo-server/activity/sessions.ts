@@ -124,7 +124,9 @@ export function reportSession(state: State, user: User, report: SessionReport, d
     user.sessions.push(session)
   }
 
-  const progressSynced = (progressOf(user, session)?.lastUpdate ?? -Infinity) <= updatedAt
-  if (progressSynced) applyPosition(state, user, session, updatedAt)
+  // A known session moves the book that the report names, but the episode that it was first stored with.
+  const heard = session.episodeId ? session : { ...session, libraryItemId: item.id }
+  const progressSynced = (progressOf(user, heard)?.lastUpdate ?? -Infinity) <= updatedAt
+  if (progressSynced) applyPosition(state, user, heard, updatedAt)
   return { id, success: true, progressSynced }
 }

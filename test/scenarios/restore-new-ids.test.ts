@@ -42,6 +42,23 @@ describe.each(['missing', 'removed'] as const)('A moved folder whose old item is
     phone.expectSettled()
   })
 
+  test('plays on under its new id, and the old one leaves Continue listening', async () => {
+    const { world, control, phone, positionSec } = await setUpWithTide()
+    phone.core.player.resume()
+    await world.wait(3)
+    const id = control.moveFolder('tide', { oldItem })
+    await world.wait(27)
+    phone.core.player.pause()
+    await world.wait(20)
+
+    expect(control.progress(id).currentTime).toBeCloseTo(positionSec + 30 * 1.5, -0.6)
+    expect(control.stats().totalTime).toBeCloseTo(70, -0.6)
+    const underOldId = control.sessions().filter(({ libraryItemId }) => libraryItemId === 'tide')
+    expect(underOldId).toMatchObject([{ timeListening: expect.closeTo(40, -0.3) }])
+    expect(phone.core.home.shelves.get().continueListening.map((item) => item.id)).toEqual([id])
+    phone.expectSettled()
+  })
+
   test('gets what was heard offline meanwhile, counted once', async () => {
     const { control, phone } = await setUpWithTide()
     let id = ''

@@ -28,7 +28,7 @@ export function createProgressCarrier(tables: ProgressTables, sync: Sync): Progr
     for (const entry of tables.history.rows.get(keyOf(from))?.entries ?? [])
       tables.history.add(keyOf(to), entry)
     tables.history.rows.remove(keyOf(from))
-    tables.sessions.moveUnsent(from, refOf(to))
+    tables.sessions.moveUnsent(from, refOf(to), sync.receipts.of(to.accountId))
     sync.losses.drop(placeLossId(from))
     if (!isStarted(source)) return source.dirty && tables.put(leftBehind(source, to))
 
@@ -54,6 +54,13 @@ export function createProgressCarrier(tables: ProgressTables, sync: Sync): Progr
       tables.change(() => carry(from, to, durationSec))
       sync.recount(from.accountId)
       void sync.push(to.accountId)
+    },
+    leaveBehind(from, to) {
+      tables.change(() => {
+        tables.sessions.moveUnsent(from, refOf(to), sync.receipts.of(to.accountId))
+        if (tables.rowOf(from).dirty) tables.put(leftBehind(tables.rowOf(from), to))
+      })
+      sync.recount(from.accountId)
     },
     sendAgain(ref) {
       tables.change(() => isOnlyHere(ref) && tables.put(sentAgain(tables.rowOf(ref))))

@@ -66,6 +66,8 @@ export interface Recorder {
 export interface ProgressCarrier {
   /** Moves the place, mark, history and unsent listening time. A newer place in `to` stands. */
   carryOver(from: PlayableRef, to: PlayableRef, durationSec: number): void
+  /** After `carryOver`, for the last moment that the player records on letting go of the old item. */
+  leaveBehind(from: PlayableRef, to: PlayableRef): void
   /** Whether the server's record went with its item, so that the place is on this device alone. */
   isOnlyHere(ref: PlayableRef): boolean
   /** Sends such a place, dated as it was. */

@@ -136,13 +136,21 @@ export function openSessions({ store, ports, settings }: Foundation, accounts: A
       for (const session of table.all()) if (keyOf(session) === keyOf(ref)) table.remove(rowId(session))
     },
 
-    /** Each keeps its id, so that a total which the server has had is not counted again. */
-    moveUnsent(from: PlayableRef, to: PlayableRef) {
+    /**
+     * The server keeps a session with its first item, so what was heard since a receipt gets a new one. Any other
+     * keeps its id, so that a total which the server may have had is not counted again.
+     */
+    moveUnsent(from: PlayableRef, to: PlayableRef, receipts: Receipt[]) {
       for (const session of table.all().filter((row) => keyOf(row) === keyOf(from))) {
-        const moved = { ...session, ...to }
+        const receipt = session.inDoubtSec === null && receipts.find(({ id }) => id === session.id)
+        const rest = receipt && {
+          id: ports.device.newId(),
+          listenedSec: roundedSec(session.listenedSec - receipt.listenedSec),
+        }
+        const moved = { ...session, ...to, ...rest }
         if (openId === rowId(session)) openId = null
         table.remove(rowId(session))
-        if (session.unsent) table.set(rowId(moved), moved)
+        if (session.unsent && moved.listenedSec > 0) table.set(rowId(moved), moved)
       }
     },
 

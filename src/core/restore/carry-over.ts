@@ -24,6 +24,7 @@ export function carryOver(
   progress.carryOver(from, to, playable.durationSec)
   bookmarks.carryOver(from, to)
   services.carryOver(from, playable)
+  progress.leaveBehind(from, to)
   downloads.handOver(from, to, item)
 
   const preference = shows.rows.get(itemKeyOf(from))
