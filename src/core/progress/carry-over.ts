@@ -28,7 +28,7 @@ export function createProgressCarrier(tables: ProgressTables, sync: Sync): Progr
     for (const entry of tables.history.rows.get(keyOf(from))?.entries ?? [])
       tables.history.add(keyOf(to), entry)
     tables.history.rows.remove(keyOf(from))
-    tables.sessions.moveUnsent(from, refOf(to), sync.receipts.of(to.accountId))
+    tables.sessions.moveUnsent(from, refOf(to))
     sync.losses.drop(placeLossId(from))
     if (!isStarted(source)) return source.dirty && tables.put(leftBehind(source, to))
 
@@ -57,7 +57,7 @@ export function createProgressCarrier(tables: ProgressTables, sync: Sync): Progr
     },
     leaveBehind(from, to) {
       tables.change(() => {
-        tables.sessions.moveUnsent(from, refOf(to), sync.receipts.of(to.accountId))
+        tables.sessions.moveUnsent(from, refOf(to))
         if (tables.rowOf(from).dirty) tables.put(leftBehind(tables.rowOf(from), to))
       })
       sync.recount(from.accountId)

@@ -137,17 +137,15 @@ export function openSessions({ store, ports, settings }: Foundation, accounts: A
     },
 
     /**
-     * The server keeps a session with its first item, so what was heard since a receipt gets a new one. Any other
-     * keeps its id, so that a total which the server may have had is not counted again.
+     * The server keeps a session with its first item, so what was heard since its last upload gets a new one.
+     * One in doubt keeps its id, so that a total which the server may have had is not counted again.
      */
-    moveUnsent(from: PlayableRef, to: PlayableRef, receipts: Receipt[]) {
+    moveUnsent(from: PlayableRef, to: PlayableRef) {
       for (const session of table.all().filter((row) => keyOf(row) === keyOf(from))) {
-        const receipt = session.inDoubtSec === null && receipts.find(({ id }) => id === session.id)
-        const rest = receipt && {
-          id: ports.device.newId(),
-          listenedSec: roundedSec(session.listenedSec - receipt.listenedSec),
-        }
-        const moved = { ...session, ...to, ...rest }
+        const { listenedSec, sentSec, inDoubtSec } = session
+        const isOnServer = sentSec > 0 && inDoubtSec === null && from.accountId === to.accountId
+        const rest = { id: ports.device.newId(), listenedSec: roundedSec(listenedSec - sentSec), sentSec: 0 }
+        const moved = { ...session, ...to, ...(isOnServer && rest) }
         if (openId === rowId(session)) openId = null
         table.remove(rowId(session))
         if (session.unsent && moved.listenedSec > 0) table.set(rowId(moved), moved)
