@@ -157,3 +157,22 @@ test('playing on past the stated length leaves the record unfinished, at the usu
   expect(control.progress('tide').currentTime).toBeGreaterThan(460)
   expect(control.stats().totalTime).toBeGreaterThan(190)
 })
+
+test('the start of an item that is shorter than the time remaining is not taken for a mark', async () => {
+  const { world, device, listen } = await setUp({ markAsFinishedTimeRemaining: 3600 })
+  await listen(0, 20)
+  device.core.player.seek(0)
+  await world.wait(10)
+  const second = await world.device()
+  await world.wait(2)
+  expect([shownOn(device).isMarked, shownOn(second).isMarked]).toEqual([false, false])
+})
+
+test("a device stops showing a library's finish as soon as its own write has taken it back", async () => {
+  const { world, control, device, listen } = await setUp(NINETY_PERCENT)
+  await listen(2750, 20)
+  await device.restart()
+  device.core.player.seek(2800)
+  await world.wait(1)
+  expect([control.progress('tide').isFinished, shownOn(device).status]).toEqual([false, 'in-progress'])
+})

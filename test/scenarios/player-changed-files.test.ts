@@ -199,3 +199,12 @@ test('a book is transcoded as far as its first format goes, and played directly 
   ])
   expect(row('tale').finishedAtMs).not.toBeNull()
 })
+
+test('a file that goes missing is not made up for by one that was excluded before', async () => {
+  const { control, play, wait, cause, row } = await withBook([60, 100, 30], { live: true })
+  control.excludeFile('tale', 1)
+  await play('tale', 3)
+  control.removeFile('tale', 1)
+  await wait(90)
+  expect([cause(), row('tale').finishedAtMs]).toEqual(['audio-missing', null])
+})

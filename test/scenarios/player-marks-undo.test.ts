@@ -186,3 +186,16 @@ test('going back after sleeping into the next book names the first, and restores
   expect(['bells', 'lamp-1'].map((id) => control.progress(id).isFinished)).toEqual([false, false])
   expect([row('lamp-1').positionSec, row('weir').positionSec]).toEqual([0, 0])
 })
+
+test('Undo after the end leaves in the queue what was passed over', async () => {
+  const { device, player, play, wait, queued, loadedId } = await setUp()
+  device.core.upNext.add([device.ref('bells'), device.ref('long')])
+  device.core.progress.markFinished(device.ref('bells'), 90)
+  await play('weir', 2)
+  player.seek(478)
+  await wait(5)
+  expect(loadedId()).toBe('long')
+  player.undoJump()
+  await wait(20)
+  expect([loadedId(), queued()]).toEqual(['weir', ['bells', 'long']])
+})

@@ -128,3 +128,13 @@ test('the nightly schedule starts it by itself, and rests for the night once tur
   await wait(2)
   expect(sleep.mode.get()).toBe('minutes')
 })
+
+test('a seek past the end of the chapter moves the timer along, also between two statuses', async () => {
+  const { player, sleep, play, wait, phase, row } = await inBed()
+  await play('weir', 2.2, { fromSec: 100 })
+  sleep.startUntilChapterEnd()
+  player.seek(300)
+  expect([phase(), row('weir').positionSec, sleep.remainingSec.get()]).toEqual(['playing', 300, 100])
+  await wait(120)
+  expect([phase(), row('weir').positionSec]).toEqual(['paused', 400])
+})

@@ -134,7 +134,7 @@ test('a mark keeps the position and its date, and undoing it keeps the position 
 
 test('from 98% the server is not told "finished", and Mark unfinished starts over', async () => {
   const { world, control, device } = await setUp()
-  device.core.progress.record(device.ref('tide'), DURATION_SEC).moved(0, 14_200)
+  device.core.progress.record(device.ref('tide'), DURATION_SEC).moved(14_200)
   await world.wait(1)
   expect(control.progress('tide')).toMatchObject({ isFinished: false, currentTime: 14_200 })
   device.core.progress.markUnfinished(device.ref('tide'))

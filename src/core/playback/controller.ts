@@ -27,6 +27,8 @@ export interface Role {
 
 const LISTENING: Role = { initial: IDLE, takes: () => true, runs: () => true }
 
+const isMove = ({ type }: Notice) => type === 'placed' || type === 'loaded'
+
 function subjectOf(event: PlaybackEvent, { item }: PlaybackState): PlayableRef | undefined {
   return 'found' in event ? event.found.playable.ref : item?.stated.ref
 }
@@ -68,7 +70,10 @@ export function createController(base: Foundation, parts: PlaybackParts, role = 
     const [next, effects] = reduce(state.get(), event, facts)
     for (const effect of effects) if (effect.type !== 'notify' && role.runs(effect)) run(effect)
     state.set(next)
-    for (const effect of effects) if (effect.type === 'notify') notices.emit(effect.notice)
+    const news = effects.flatMap((effect) => (effect.type === 'notify' ? effect.notice : []))
+    // Listeners see only the new state, and would take a jump for a place that was reached by playing.
+    for (const notice of [...news.filter(isMove), ...news.filter((notice) => !isMove(notice))])
+      notices.emit(notice)
   }
 
   function dispatch(event: PlaybackEvent) {

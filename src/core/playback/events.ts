@@ -83,12 +83,17 @@ type EngineEffect =
   | { type: 'set-rate'; speed: number }
   | { type: 'play-audio' | 'pause-audio' | 'unload-audio' }
 
+export interface Lengths {
+  wholeSec: number
+  statedSec: number
+}
+
 /** In saved seconds. */
 type RecordEffect =
-  | { type: 'record-start' | 'record-stop' | 'accept-other-place' }
-  | { type: 'record-heard'; savedSec: number; listenedSec: number; durationSec: number }
-  | { type: 'record-move'; fromSec: number; savedSec: number; durationSec: number }
-  | { type: 'record-end'; durationSec: number }
+  | { type: 'record-start' | 'record-stop' | 'record-interruption' | 'accept-other-place' }
+  | { type: 'record-heard'; savedSec: number; listenedSec: number; lengths: Lengths }
+  | { type: 'record-move'; savedSec: number; lengths: Lengths }
+  | { type: 'record-end'; lengths: Lengths }
   | { type: 'remember-files'; memory: FileMemory }
 
 export type SourceEffect =

@@ -16,14 +16,14 @@ export const fileMemorySchema = v.object({
   /** Only of files that differ from what is stated, by `lengthKeyOf`. A guess stands until the end is heard. */
   lengths: v.record(v.string(), v.object({ sec: v.number(), isGuess: v.boolean() })),
   /** The most audio that the item has had. */
-  fullest: v.object({ fileCount: v.number(), statedSec: v.number() }),
+  fullest: v.object({ fileCount: v.number(), statedSec: v.number(), excludedSec: v.optional(v.number(), 0) }),
 })
 export type FileMemory = v.InferOutput<typeof fileMemorySchema>
 
 export const NO_MEMORY: FileMemory = {
   place: { savedSec: 0, inFile: null },
   lengths: {},
-  fullest: { fileCount: 0, statedSec: 0 },
+  fullest: { fileCount: 0, statedSec: 0, excludedSec: 0 },
 }
 
 /** A file that is rewritten in place keeps its id. */
@@ -34,12 +34,13 @@ const SAME_AUDIO_WITHIN_SEC = 5
 /** Files that were merged, or that the library's keeper has excluded, are not lost. */
 export function hasLostAudio({ fullest }: FileMemory, stated: Playable): boolean {
   const heldSec = stated.durationSec + (stated.excludedSec ?? 0)
-  return stated.tracks.length < fullest.fileCount && heldSec < fullest.statedSec - SAME_AUDIO_WITHIN_SEC
+  return stated.tracks.length < fullest.fileCount && heldSec < fullest.statedSec + fullest.excludedSec - SAME_AUDIO_WITHIN_SEC
 }
 
 export function withVersion(memory: FileMemory, stated: Playable): FileMemory {
   if (hasLostAudio(memory, stated)) return memory
-  return { ...memory, fullest: { fileCount: stated.tracks.length, statedSec: stated.durationSec } }
+  const { tracks, durationSec: statedSec, excludedSec = 0 } = stated
+  return { ...memory, fullest: { fileCount: tracks.length, statedSec, excludedSec } }
 }
 
 const SAVED_TO_SEC = 0.002

@@ -27,16 +27,18 @@ export function createItemRunner(
 
   return {
     run(effect: ItemEffect) {
-      if ('durationSec' in effect) recorder.resized(effect.durationSec)
+      if ('lengths' in effect) recorder.resized(effect.lengths.wholeSec, effect.lengths.statedSec)
       switch (effect.type) {
         case 'record-start':
           return recorder.started()
         case 'record-heard':
           return recorder.advanced(effect.savedSec, effect.listenedSec)
         case 'record-move':
-          return recorder.moved(effect.fromSec, effect.savedSec)
+          return recorder.moved(effect.savedSec)
         case 'record-stop':
           return recorder.stopped()
+        case 'record-interruption':
+          return recorder.interrupted()
         case 'record-end':
           return recorder.ended()
         case 'accept-other-place':

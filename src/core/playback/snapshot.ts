@@ -13,6 +13,7 @@ export const snapshotSchema = v.object({
     finishedAtMs: v.nullable(v.number()),
     finishedFromSec: v.nullable(v.number()),
     hidden: v.boolean(),
+    updatedAtMs: v.optional(v.nullable(v.number()), null),
   }),
   /** -1 when it was not in Up Next. */
   queueIndex: v.number(),
@@ -24,7 +25,20 @@ export function snapshotOf(
   place: FilePlace,
   { row, queueIndex }: { row: Progress | undefined; queueIndex: number },
 ): Snapshot {
-  const { durationSec = 0, finishedAtMs = null, finishedFromSec = null, hidden = false } = row ?? {}
-  const progress = { positionSec: place.savedSec, durationSec, finishedAtMs, finishedFromSec, hidden }
+  const {
+    durationSec = 0,
+    finishedAtMs = null,
+    finishedFromSec = null,
+    hidden = false,
+    updatedAtMs = 0,
+  } = row ?? {}
+  const progress = {
+    positionSec: place.savedSec,
+    durationSec,
+    finishedAtMs,
+    finishedFromSec,
+    hidden,
+    updatedAtMs,
+  }
   return { ref, place, progress, queueIndex }
 }

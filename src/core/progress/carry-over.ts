@@ -32,7 +32,7 @@ export function createProgressCarrier(tables: ProgressTables, sync: Sync): Progr
     sync.losses.drop(placeLossId(from))
     if (!isStarted(source)) return source.dirty && tables.put(leftBehind(source, to))
 
-    const sourceStands = !isStarted(target) || source.updatedAtMs >= target.updatedAtMs
+    const sourceStands = source.updatedAtMs >= target.updatedAtMs
     const [newer, older] = sourceStands ? [source, target] : [target, source]
     const isWorthKeeping = older.positionSec > 0 && older.positionSec !== newer.positionSec
     const olderPlace = { positionSec: older.positionSec, toSec: newer.positionSec, atMs: older.updatedAtMs }

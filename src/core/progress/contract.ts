@@ -33,7 +33,7 @@ export interface PlaceChange {
 export type ProgressSnapshot = Pick<
   Progress,
   'positionSec' | 'durationSec' | 'finishedAtMs' | 'finishedFromSec' | 'hidden'
->
+> & { updatedAtMs: number | null }
 
 export interface HistoryEntry {
   kind: HistoryKind
@@ -52,13 +52,15 @@ export interface Recorder {
   /** Audio was heard up to here. `listenedSec` is the real time spent playing since the last call. */
   advanced(positionSec: number, listenedSec: number): void
   /** The listener chose a place. A rewind that the app makes by itself is not reported. */
-  moved(fromSec: number, toSec: number): void
+  moved(toSec: number): void
   /** Playback paused or the item is being unloaded. It records nothing unless something was heard. */
   stopped(): void
+  /** A mark or another device's place has stopped the sound, and stands as it is. */
+  interrupted(): void
   /** The true end was reached. */
   ended(): void
-  /** The item has turned out to have another length. */
-  resized(durationSec: number): void
+  /** The item has turned out to have another length. `statedSec` is the server's word for the files being played. */
+  resized(durationSec: number, statedSec: number): void
   /** The listener took back what was done since the snapshot. */
   restored(snapshot: ProgressSnapshot): void
 }

@@ -35,5 +35,5 @@ export function finishThresholdSec(rules: readonly FinishRule[], isEpisode: bool
         ? (durationSec * percentComplete) / 100
         : durationSec - (remainingSec ?? DEFAULT_REMAINING_SEC),
     )
-  return Math.max(0, Math.min(durationSec - DEFAULT_REMAINING_SEC, ...thresholds))
+  return Math.min(durationSec - DEFAULT_REMAINING_SEC, ...thresholds)
 }

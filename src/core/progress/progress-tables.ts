@@ -7,6 +7,7 @@ import { keyOf, type PlayableRef } from '../model/refs'
 import { createEmitter } from '../async/emitter'
 import { isLargeJump } from '../model/timeline'
 import type { HistoryEntry, Origin, PlaceChange } from './contract'
+import { AT_END_WITHIN_SEC } from './finish-rules'
 import { stampFrom } from './hand-off/play-stamp'
 import { openHistory } from './history'
 import { blankRow, changedHere, progressRowSchema, type ProgressRow } from './progress-row'
@@ -20,6 +21,7 @@ const CHOSEN_AFTER_SEC = 60
 interface Heard {
   ref: PlayableRef
   durationSec: number
+  statedSec: number
   positionSec: number
   listenedSec: number
   atMs: number
@@ -38,6 +40,12 @@ function entryForLeaving(row: ProgressRow, to: Place): HistoryEntry | null {
   const move = { positionSec: row.positionSec, toSec: to.positionSec, atMs: to.atMs }
   if (isMarkedFinished(row)) return { kind: 'reopened', ...move }
   return isLargeJump(row.positionSec, to.positionSec) ? { kind: 'jumped', ...move } : null
+}
+
+/** A session that reaches the stated length finishes the item, which other devices would take for the true end. */
+function overwriteFromSec(row: ProgressRow, { positionSec, statedSec }: Heard): number | null {
+  const fromSec = statedSec - AT_END_WITHIN_SEC - 1
+  return positionSec > fromSec ? Math.min(fromSec, row.overwriteFromSec ?? Infinity) : row.overwriteFromSec
 }
 
 export type ProgressTables = ReturnType<typeof openProgressTables>
@@ -104,6 +112,7 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
     const { ref, durationSec, listenedSec, atMs } = heard
     const positionSec = roundedSec(heard.positionSec)
     const row = rowOf(ref)
+    sessions.closeIfResized(heard.statedSec)
     sessions.extend(ref, row.positionSec, positionSec, listenedSec, atMs)
     const here = { positionSec, atMs }
     const overtaking = overtakingConflict(row)
@@ -117,6 +126,9 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
       startedAtMs: startAfterHearing(row, here),
       finishedAtMs: null,
       hidden: false,
+      // A session clears a mark only if its place differs from the server's, and is not near the end.
+      needsOverwrite: row.needsOverwrite || isMarkedFinished(row),
+      overwriteFromSec: overwriteFromSec(row, heard),
       conflict,
     })
     put(moved, entryForLeaving(row, here), 'player')

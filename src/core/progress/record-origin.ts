@@ -1,5 +1,6 @@
 import type { FinishRule } from '../api/finish-rules'
 import type { ServerProgress } from '../api/progress'
+import type { Place } from '../model/progress'
 import { AT_END_WITHIN_SEC, finishThresholdSec, mayBeFinishedByRule } from './finish-rules'
 import type { ProgressRow } from './progress-row'
 
@@ -17,9 +18,17 @@ export function cameLate(row: ProgressRow, record: ServerProgress): boolean {
   return isOwnWrite(row, record) && (markIsUndone || record.updatedAtMs < (row.seen?.updatedAtMs ?? 0))
 }
 
+/** A write of ours whose reply was lost, under a later date. */
+function isRedatedOwnWrite({ dirty, sent, seen }: ProgressRow, record: ServerProgress): boolean {
+  const isUnanswered = ({ atMs }: Place) => atMs > (seen?.updatedAtMs ?? 0)
+  const isSame = ({ positionSec, atMs }: Place) =>
+    positionSec === record.positionSec && (record.finishedAtMs ?? atMs) === atMs
+  return dirty && sent.some((place) => isUnanswered(place) && isSame(place))
+}
+
 /** Hiding an item, or an idle client repeating itself, moves the record's time although nobody listened. */
 export function movedElsewhere(row: ProgressRow, record: ServerProgress): boolean {
-  if (isOwnWrite(row, record)) return false
+  if (isOwnWrite(row, record) || isRedatedOwnWrite(row, record)) return false
   return row.seen?.positionSec !== record.positionSec || row.seen.finishedAtMs !== record.finishedAtMs
 }
 

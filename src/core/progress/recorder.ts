@@ -4,6 +4,7 @@ import type { HistoryEntry, Recorder } from './contract'
 import { stampFrom } from './hand-off/play-stamp'
 import type { ProgressTables } from './progress-tables'
 import { changedHere, type ProgressRow } from './progress-row'
+import { roundedSec } from './sessions'
 
 const SAVE_EVERY_SEC = 1
 const SEND_EVERY_SEC = 15
@@ -17,6 +18,9 @@ interface ItemSync {
   insist(): void
 }
 
+const isNewerOnServer = ({ seen, sent }: ProgressRow, thanMs: number) =>
+  (seen?.updatedAtMs ?? 0) > thanMs || sent.some(({ atMs }) => atMs > thanMs)
+
 export function createRecorder(
   tables: ProgressTables,
   sync: ItemSync,
@@ -24,6 +28,7 @@ export function createRecorder(
   firstDurationSec: number,
 ): Recorder {
   let durationSec = firstDurationSec
+  let statedSec = firstDurationSec
   let lastHeardSec: number | null = null
   let lastHeardAtMs = 0
   let savedPositionSec = -Infinity
@@ -34,7 +39,7 @@ export function createRecorder(
 
   function hear(positionSec: number, listenedSec: number) {
     const atMs = (lastHeardAtMs = tables.stamp(ref.accountId, lastHeardSec !== null))
-    tables.hear({ ref, durationSec, positionSec: Math.max(positionSec, 0), listenedSec, atMs })
+    tables.hear({ ref, durationSec, statedSec, positionSec: Math.max(positionSec, 0), listenedSec, atMs })
   }
 
   /** Tells other devices that the sound has stopped. A pause is no listening, so the place gets no newer. */
@@ -67,7 +72,6 @@ export function createRecorder(
     entryOf: (before: ProgressRow) => HistoryEntry,
     atMs: number,
   ) {
-    sync.insist()
     lastHeardSec = null
     tables.change(() => {
       const row = withoutConflict(change.positionSec)
@@ -99,7 +103,7 @@ export function createRecorder(
       if (unsentSec >= SEND_EVERY_SEC) send()
     },
 
-    moved(_fromSec, toSec) {
+    moved(toSec) {
       sync.verify()
       tables.change(() => {
         withoutConflict(toSec)
@@ -121,20 +125,34 @@ export function createRecorder(
       send()
     },
 
+    interrupted() {
+      lastHeardSec = null
+    },
+
     ended() {
       const atMs = nowMs()
       const atEnd = { positionSec: durationSec, durationSec, finishedAtMs: atMs }
+      sync.insist()
       overwrite(atEnd, () => ({ kind: 'ended', positionSec: durationSec, toSec: null, atMs }), atMs)
     },
 
-    resized(newDurationSec) {
+    resized(newDurationSec, newStatedSec) {
       durationSec = newDurationSec
+      statedSec = newStatedSec
     },
 
-    restored(snapshot) {
+    restored({ updatedAtMs, ...place }) {
       const atMs = nowMs()
-      const toSec = snapshot.positionSec
-      overwrite(snapshot, ({ positionSec }) => ({ kind: 'jumped', positionSec, toSec, atMs }), atMs)
+      const toSec = roundedSec(place.positionSec)
+      // What the server never learned of leaves no trace, so another device's listening since then still stands.
+      const isTraceless = updatedAtMs !== null && !isNewerOnServer(tables.rowOf(ref), updatedAtMs)
+      if (!isTraceless) sync.insist()
+      const datedMs = isTraceless ? stampFrom(updatedAtMs + 1, false) : atMs
+      overwrite(
+        { ...place, positionSec: toSec },
+        ({ positionSec }) => ({ kind: 'jumped', positionSec, toSec, atMs }),
+        datedMs,
+      )
     },
   }
 }

@@ -31,7 +31,8 @@ export function createSender(
 
   /** A session never carries a place over the one that stands, nor a time that is yet to come. */
   function reportOf(session: ListeningSession, row: ProgressRow, nowMs: number): SessionReport {
-    const latestMs = sessionWouldFinish(row) ? Math.min(row.updatedAtMs, nowMs) - 1 : nowMs
+    const recordMs = row.dirty ? row.updatedAtMs : (row.seen?.updatedAtMs ?? row.updatedAtMs)
+    const latestMs = sessionWouldFinish(row) ? Math.min(recordMs, nowMs) - 1 : nowMs
     const updatedAtMs = Math.min(session.updatedAtMs, latestMs)
     const couldStand = updatedAtMs >= Math.min(row.updatedAtMs, nowMs)
     const positionSec = couldStand ? row.positionSec : session.positionSec
@@ -109,10 +110,12 @@ export function createSender(
     // A change that was discarded meanwhile is left for the next pull to find.
     if (row.dirty && tables.rowOf(ref).sent.length > 0) {
       const seen = { positionSec: place.positionSec, finishedAtMs: row.finishedAtMs, updatedAtMs: place.atMs }
+      // An overwrite also takes back a finish by the library's rule.
+      const known = overwrite ? { seen, finishedFromSec: null } : { seen }
       amend(ref, (latest) =>
         latest.revision === row.revision
-          ? { seen, updatedAtMs: place.atMs, dirty: false, needsOverwrite: false }
-          : { seen },
+          ? { ...known, updatedAtMs: place.atMs, dirty: false, needsOverwrite: false }
+          : known,
       )
     }
 

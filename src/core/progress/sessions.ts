@@ -34,6 +34,7 @@ export function openSessions({ store, ports, settings }: Foundation, accounts: A
   const rowId = (session: ListeningSession) => `${session.accountId}/${session.id}`
   const dayReaders = new Map<string | null, (atMs: number) => string>()
   let openId: string | null = null
+  let lastStatedSec = 0
 
   function sameServerDay(accountId: string, firstMs: number, secondMs: number): boolean {
     const zone = accounts.rows.get(accountId)?.timeZone ?? null
@@ -73,6 +74,12 @@ export function openSessions({ store, ports, settings }: Foundation, accounts: A
 
   return {
     unsent: (accountId: string) => table.all().filter((row) => row.accountId === accountId && row.unsent),
+
+    /** The server measures a session against the length that the item had when it began. */
+    closeIfResized(statedSec: number) {
+      if (statedSec !== lastStatedSec) openId = null
+      lastStatedSec = statedSec
+    },
 
     extend(ref: PlayableRef, fromSec: number, positionSec: number, listenedSec: number, atMs: number) {
       const open = openId === null ? undefined : table.get(openId)

@@ -1,13 +1,7 @@
 import { isMarkedFinished, overtakingConflict, type Progress } from '../../model/progress'
 import { timelinesOf } from '../engine/timeline'
 import { NO_MEMORY, placeFor, withVersion, type FilePlace } from '../file-memory'
-import {
-  conflictAnswer,
-  reasonNotToFinish,
-  restingSec,
-  versionToPlay,
-  wholeLengthSec,
-} from '../resume-policy'
+import { conflictAnswer, reasonNotToFinish, restingSec, versionToPlay } from '../resume-policy'
 import { hasSameFiles } from '../sources/delivery'
 import { snapshotOf } from '../snapshot'
 import { isPlayIntended, NO_RECOVERY, type Versions } from '../state'
@@ -15,7 +9,7 @@ import type { ItemDraft } from './draft'
 import { fail, halt } from './intent'
 import { offerUndo, withdrawUndo } from './jumps'
 import { moveTo, reload } from './load-sources'
-import { recordHeard, recordUnread, remember, setPosition } from './record'
+import { lengthsOf, recordHeard, recordUnread, remember, setPosition } from './record'
 
 /** While playing, the saved place trails the live one. */
 const SAME_PLACE_SEC = { playing: 10, paused: 0.25 }
@@ -53,15 +47,11 @@ export function itemDescribed(draft: ItemDraft, versions: Versions) {
 /** The engine is not paused here: its statuses keep a locked phone awake until the next item is loaded. */
 function finish(draft: ItemDraft) {
   const { item, emit } = draft
-  const durationSec = wholeLengthSec(item)
+  const lengths = lengthsOf(item)
   halt(draft)
   item.cue = null
-  remember(draft, { place: { savedSec: durationSec, inFile: null } })
-  emit(
-    { type: 'record-end', durationSec },
-    { type: 'close-stream' },
-    { type: 'dequeue', ref: item.stated.ref },
-  )
+  remember(draft, { place: { savedSec: lengths.wholeSec, inFile: null } })
+  emit({ type: 'record-end', lengths }, { type: 'close-stream' }, { type: 'dequeue', ref: item.stated.ref })
   emit({ type: 'notify', notice: { type: 'ended', ref: item.stated.ref } })
 }
 
@@ -84,7 +74,7 @@ export function itemConfirmed(draft: ItemDraft) {
 /** What is still in the air belongs before the change, so it is dropped. */
 function stopUnrecorded(draft: ItemDraft) {
   halt(draft)
-  draft.emit({ type: 'pause-audio' })
+  draft.emit({ type: 'pause-audio' }, { type: 'record-interruption' })
 }
 
 function meetNewerPlace(draft: ItemDraft, answer: 'ask' | 'follow', ownPlace: FilePlace) {
@@ -110,6 +100,8 @@ export function progressChanged(draft: ItemDraft, before: Progress | undefined) 
   const isNewMark = isMarkedFinished(facts.row) && facts.row?.finishedAtMs !== before?.finishedAtMs
   const hasMoved = savedSec !== (before?.positionSec ?? 0)
   withdrawUndo(draft)
+  // Like Undo, a refused tap would go back to a place that has been replaced since.
+  if (item.intent.kind === 'play') item.intent = { kind: 'play', by: item.intent.by }
   if (hasMoved) {
     item.memory = { ...item.memory, place: placeFor(item.memory, savedSec) }
     item.isPlaceChosen = false

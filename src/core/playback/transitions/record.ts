@@ -1,9 +1,16 @@
 import { placeAt } from '../../model/timeline'
 import { unreadSec } from '../engine/listening-meter'
 import { filePlaceAt, positionInFile } from '../engine/timeline'
+import type { Lengths } from '../events'
 import type { FileMemory } from '../file-memory'
 import { wholeLengthSec } from '../resume-policy'
+import type { LoadedItem } from '../state'
 import type { ItemDraft } from './draft'
+
+export const lengthsOf = (item: LoadedItem): Lengths => ({
+  wholeSec: wholeLengthSec(item),
+  statedSec: item.stated.durationSec,
+})
 
 export function remember({ item, emit }: ItemDraft, change: Partial<FileMemory> = {}) {
   item.memory = { ...item.memory, ...change }
@@ -19,25 +26,18 @@ export function setPosition({ item, facts }: ItemDraft, positionSec: number) {
 export function recordHeard(draft: ItemDraft, listenedSec: number) {
   const { item, emit } = draft
   const place = filePlaceAt(item, item.positionSec)
-  const durationSec = wholeLengthSec(item)
   // Past a file's stated end the saved place stands still, and only the memory has the true one.
   if (listenedSec > 0 && place.savedSec === item.memory.place.savedSec) remember(draft, { place })
   else item.memory = { ...item.memory, place }
-  emit({ type: 'record-heard', savedSec: place.savedSec, listenedSec, durationSec })
+  emit({ type: 'record-heard', savedSec: place.savedSec, listenedSec, lengths: lengthsOf(item) })
   emit({ type: 'notify', notice: { type: 'heard', listenedSec } })
 }
 
 /** The listener chose a place. */
 export function recordMove(draft: ItemDraft, toSec: number) {
   const { item, emit } = draft
-  const fromSec = item.memory.place.savedSec
   remember(draft, { place: filePlaceAt(item, toSec) })
-  emit({
-    type: 'record-move',
-    fromSec,
-    savedSec: item.memory.place.savedSec,
-    durationSec: wholeLengthSec(item),
-  })
+  emit({ type: 'record-move', savedSec: item.memory.place.savedSec, lengths: lengthsOf(item) })
 }
 
 /** Counts what was played since the last status. */

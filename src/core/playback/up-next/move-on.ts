@@ -63,6 +63,12 @@ export function createMoveOn(
     const { commands } = controller.state.get()
     const hasListenerActed = () => controller.state.get().commands !== commands
 
+    /** Undo puts the queue back as it was. An entry that stays is only passed over again. */
+    async function removeUnlessUndone(ref: PlayableRef) {
+      if (controller.state.get().undo) await controller.until(({ undo }) => !undo)
+      if (!hasListenerActed()) upNext.remove(ref)
+    }
+
     async function isSettledBy(entry: QueueEntry): Promise<boolean> {
       const { ref, title } = entry
       if (!canPlayNow(parts, ref)) return false
@@ -71,7 +77,7 @@ export function createMoveOn(
       const reason = knownReason ?? (await reasonItFails(ref))
       if (!reason) return true
       passed.push({ ref, title, reason })
-      if (reason !== 'unplayable') upNext.remove(ref)
+      if (reason !== 'unplayable') void removeUnlessUndone(ref)
       return false
     }
 
