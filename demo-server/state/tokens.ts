@@ -42,13 +42,14 @@ function signedClaims(state: State, token: string) {
   return v.parse(Claims, JSON.parse(Buffer.from(body, 'base64url').toString()))
 }
 
-export const hasExpired = (state: State, token: string) =>
-  state.now() >= (signedClaims(state, token)?.exp ?? Infinity) * 1000
+const isPast = (state: State, expirySec = Infinity) => state.now() >= expirySec * 1000
+
+export const hasExpired = (state: State, token: string) => isPast(state, signedClaims(state, token)?.exp)
 
 /** A token without a type is the legacy one, which never expires. */
 export function readToken(state: State, token: string) {
   const claims = signedClaims(state, token)
-  if (!claims || hasExpired(state, token)) return undefined
+  if (!claims || isPast(state, claims.exp)) return undefined
   if (claims.type === 'access' && claims.serial < state.oldestAccessSerial) return undefined
   const user = state.users.find(({ id }) => id === claims.userId)
   return user && { user, type: claims.type }

@@ -8,6 +8,7 @@ export interface HeardSpan {
   index: number
   fromSec: number
   toSec: number
+  isMuted: boolean
 }
 
 interface PlayheadListeners {
@@ -22,6 +23,7 @@ interface PlayheadListeners {
 /** Where the fake engine is in its sources, and how much of them it has buffered. It knows no clock. */
 export class Playhead {
   readonly heard: HeardSpan[] = []
+  isMuted = false
   sources: AudioSource[] = []
   index = 0
   offsetSec = 0
@@ -79,7 +81,10 @@ export class Playhead {
     let soundedSec = 0
     while (this.phase() === 'playing') {
       const { offsetSec, source } = this
-      const endSec = Math.min(this.lengthSec, Math.max(offsetSec, this.traits.endsEarlyAtSec(source)))
+      const endSec = Math.min(
+        this.lengthSec,
+        Math.max(offsetSec, this.traits.endsEarlyAtSec(source, offsetSec)),
+      )
       const stepSec = Math.min(bySec - soundedSec, Math.min(this.bufferedToSec, endSec) - offsetSec)
       if (stepSec > 0) this.sound(stepSec)
       soundedSec += Math.max(stepSec, 0)
@@ -122,8 +127,9 @@ export class Playhead {
   private sound(stepSec: number) {
     const { source, index, offsetSec } = this
     const last = this.heard.at(-1)
-    if (last?.source === source && last.toSec === offsetSec) last.toSec += stepSec
-    else this.heard.push({ source, index, fromSec: offsetSec, toSec: offsetSec + stepSec })
+    const { isMuted } = this
+    if (last?.source === source && last.toSec === offsetSec && last.isMuted === isMuted) last.toSec += stepSec
+    else this.heard.push({ source, index, fromSec: offsetSec, toSec: offsetSec + stepSec, isMuted })
     this.offsetSec += stepSec
   }
 

@@ -13,7 +13,7 @@ export const defaultTraits = () => ({
    */
   seekOutcome: (_source: AudioSource): 'lands' | 'refused' | 'ignored' | 'restarts' => 'lands',
   /** Takes this place for the source's end, as a player does whose connection was closed cleanly. */
-  endsEarlyAtSec: (_source: AudioSource) => Infinity,
+  endsEarlyAtSec: (_source: AudioSource, _offsetSec: number) => Infinity,
   /** The pauses in a source, each from and to a second, which the engine leaps over when asked to. */
   silences: (_source: AudioSource): [number, number][] => [],
   /** iOS only falls silent. */

@@ -74,7 +74,11 @@ export function createFakeAudio(clock: ManualClock, access: SourceAccess = {}) {
       catchUp()
       rate = value
     },
-    setVolume: (value) => void (volume = value),
+    setVolume(value) {
+      catchUp()
+      volume = value
+      head.isMuted = value === 0
+    },
     setEffects(value) {
       catchUp()
       effects = value

@@ -1,32 +1,65 @@
 import { ACCOUNTS } from '../../demo-server/options'
 import { createStandIn } from '../../demo-server/stand-in'
+import type { Book } from './books'
 
-const BOOKS = [
-  { id: 'first', title: 'First', durationSec: 12_000 },
-  { id: 'second', title: 'Second', durationSec: 4_000 },
-]
+const FILE_COUNTS = { First: 3, Second: 1, Third: 2 }
 
-/** A backend is a server with an account that has listened to nothing. */
-export async function standInBackend(time) {
-  const server = createStandIn({ now: time.nowMs, rateLimit: false, library: { books: BOOKS } })
+/** A backend is a server with an account that has listened to nothing. With `control`, it can be changed. */
+export async function standInBackend({ time, newFile, finishRule }) {
+  const books = Object.entries(FILE_COUNTS).map(([title, count]) => {
+    const book: Book = { title, ids: [title], versions: [] }
+    book.versions.push({ files: Array.from({ length: count }, () => newFile(book)), excluded: [] })
+    return book
+  })
+  const specs = books.map(({ title, versions: [{ files }] }) => ({
+    id: title,
+    title,
+    authors: ['Anon'],
+    chapters: 3,
+    files: files.map(({ statedSec, trueSec }) => ({
+      durationSec: statedSec,
+      trueDurationSec: trueSec,
+      kbps: 8,
+    })),
+  }))
+  const server = createStandIn({ now: time.nowMs, rateLimit: false, finishRule, library: { books: specs } })
   const { control } = server
+  for (const { title, versions } of books)
+    control.item(title).media.tracks.forEach(({ ino }, index) => (versions[0].files[index].ino = ino))
   return {
     address: 'https://books.test',
     account: ACCOUNTS.listener,
-    books: BOOKS,
+    books,
+    server,
+    control,
     fetch: (request) => server.fetch(request),
     restart: () => server.restart(),
     read: async () => ({
-      progress: BOOKS.flatMap(({ id }) => control.progress(id) ?? []),
+      progress: books.flatMap(({ ids }) => control.progress(ids.at(-1)) ?? []),
       bookmarks: control.bookmarks(),
-      listenedSec: control.stats().totalTime,
+      sessions: control.sessions(),
     }),
   }
 }
 
+/** The oracle tells files apart by their lengths, so a book that repeats one is left out. */
+function booksOf(items): Book[] {
+  const lengths = new Set()
+  return items.flatMap(({ id, media: { tracks, metadata } }) => {
+    const isUsable = ({ duration, codec }) =>
+      duration > 20 && ['mp3', 'aac'].includes(codec) && !lengths.has(duration) && lengths.add(duration)
+    if (tracks.length === 0 || !tracks.every(isUsable)) return []
+    const book: Book = { title: metadata.title, ids: [id], versions: [] }
+    const files = tracks.map(({ ino, duration }) => ({ book, ino, statedSec: duration, trueSec: duration }))
+    book.versions.push({ files, excluded: [] })
+    return book
+  })
+}
+
 /** Makes a new user on a real server, whose replies are re-dated to the simulated clock. */
 export const realBackend =
-  (address: string, admin: { username: string; password: string }) => async (time) => {
+  (address: string, admin: { username: string; password: string }) =>
+  async ({ time }) => {
     async function call(path, token, body?) {
       const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` }
       const reply = await fetch(address + path, {
@@ -40,17 +73,21 @@ export const realBackend =
     const tokenOf = async (account) => (await call('/login', '', account)).user.accessToken
 
     const account = { username: `simulated-${crypto.randomUUID()}`, password: 'simulated' }
-    await call('/api/users', await tokenOf(admin), { ...account, type: 'user', isActive: true })
+    const permissions = { accessExplicitContent: true }
+    await call('/api/users', await tokenOf(admin), { ...account, type: 'user', isActive: true, permissions })
     const token = await tokenOf(account)
     const library = (await call('/api/libraries', token)).libraries.find(
       ({ mediaType }) => mediaType === 'book',
     )
-    const longest = await call(`/api/libraries/${library.id}/items?limit=2&sort=media.duration&desc=1`, token)
+    const { results } = await call(`/api/libraries/${library.id}/items?limit=20`, token)
+    const { libraryItems } = await call('/api/items/batch/get', token, {
+      libraryItemIds: results.map(({ id }) => id),
+    })
 
     return {
       address,
       account,
-      books: longest.results.map(({ id, media }) => ({ id, durationSec: media.duration })),
+      books: booksOf(libraryItems).slice(0, 3),
       async fetch(request) {
         const reply = await fetch(request)
         const body = await reply.arrayBuffer()
@@ -61,8 +98,8 @@ export const realBackend =
       restart() {},
       async read() {
         const { mediaProgress, bookmarks } = await call('/api/me', token)
-        const { totalTime } = await call('/api/me/listening-stats', token)
-        return { progress: mediaProgress, bookmarks, listenedSec: totalTime }
+        const { sessions } = await call('/api/me/listening-sessions?itemsPerPage=1000', token)
+        return { progress: mediaProgress, bookmarks, sessions }
       },
     }
   }

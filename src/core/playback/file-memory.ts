@@ -34,7 +34,10 @@ const SAME_AUDIO_WITHIN_SEC = 5
 /** Files that were merged, or that the library's keeper has excluded, are not lost. */
 export function hasLostAudio({ fullest }: FileMemory, stated: Playable): boolean {
   const heldSec = stated.durationSec + (stated.excludedSec ?? 0)
-  return stated.tracks.length < fullest.fileCount && heldSec < fullest.statedSec + fullest.excludedSec - SAME_AUDIO_WITHIN_SEC
+  return (
+    stated.tracks.length < fullest.fileCount &&
+    heldSec < fullest.statedSec + fullest.excludedSec - SAME_AUDIO_WITHIN_SEC
+  )
 }
 
 export function withVersion(memory: FileMemory, stated: Playable): FileMemory {

@@ -13,7 +13,8 @@ function withPlaceOf(target: ProgressRow, source: ProgressRow, durationSec: numb
   // Another device that has carried over hides the old item, which says nothing of the new one.
   const hidden = source.hidden && (target.hidden || !isStarted(target))
   const place = { positionSec, finishedAtMs, finishedFromSec, updatedAtMs, hidden }
-  return sentAgain({ ...target, ...place, durationSec, conflict: null })
+  // A true end past the stated length stays an end.
+  return sentAgain({ ...target, ...place, durationSec: Math.max(durationSec, positionSec), conflict: null })
 }
 
 /** An item whose files are missing keeps its record, which would stay in Continue listening on every device. */

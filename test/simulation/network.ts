@@ -2,10 +2,10 @@ const lost = () => new TypeError('fetch failed: ECONNRESET')
 const WRITES_PROGRESS = /local-all|progress\/batch/
 
 /** The network between the devices and the server, and all that can go wrong on it. */
-export function createWeather(dice, time) {
+export function createNetwork(dice, time) {
   const underWay = new Set()
   const delayed = []
-  const weather = {
+  const network = {
     faultPercent: 0,
     serverDown: false,
 
@@ -16,8 +16,8 @@ export function createWeather(dice, time) {
         underWay.add(done)
         return reply
       }
-      if (weather.serverDown) throw new TypeError('fetch failed: ECONNREFUSED')
-      if (!dice.chance(weather.faultPercent)) return deliver(request)
+      if (network.serverDown) throw new TypeError('fetch failed: ECONNREFUSED')
+      if (!dice.chance(network.faultPercent)) return deliver(request)
 
       const fault = dice.pick(['lost request', 'lost reply', 'duplicate', 'bad gateway', 'late'])
       if (fault === 'bad gateway') return new Response('Bad Gateway', { status: 502 })
@@ -33,13 +33,15 @@ export function createWeather(dice, time) {
 
     /** Lets a request that a proxy was holding reach the server, long after its sender gave up. */
     async releaseDelayed() {
+      const count = delayed.length
       while (delayed.length > 0) await delayed.shift()()
+      return count
     },
 
     /** Each timer that fell due meanwhile runs once, as on a device that slept. */
     async doze(seconds: number) {
       time.skip(seconds * 1000)
-      await weather.wait(0)
+      await network.wait(0)
     },
 
     /** Simulated time stands still while a request is with the server. */
@@ -53,5 +55,5 @@ export function createWeather(dice, time) {
       }
     },
   }
-  return weather
+  return network
 }
