@@ -9,6 +9,7 @@ import {
 } from 'react-native'
 import { useTranslation } from '@/i18n'
 import { host } from '../host'
+import { useFieldInView } from '../layout/reveal'
 import { Text } from '../text/text'
 import { makeStyles, useTheme } from '../theme/theme'
 import { TARGET, radius, space, typeScale } from '../theme/tokens'
@@ -88,6 +89,7 @@ export function TextField({
   const styles = useStyles()
   const noteId = useId()
   const { focused, inputProps } = useFocusRing(rest)
+  const view = useFieldInView(focused)
   const [revealed, setRevealed] = useState(false)
   const masked = kind === 'password' || kind === 'secret'
   const note = error || hint
@@ -97,7 +99,7 @@ export function TextField({
   }, [error])
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={view} style={[styles.field, style]}>
       <Text variant="small" strong aria-hidden>
         {label}
       </Text>

@@ -1,10 +1,11 @@
 import { useLayoutEffect, type ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from '@/i18n'
 import { IconButton } from '../controls/icon-button'
 import { DragToDismiss, GestureRoot, MovingView, useDragOffset } from '../gestures/drag'
 import { GutterContext, useLayout } from '../layout/layout'
+import { Page } from '../layout/reveal'
 import { DoubleTapGuard } from '../taps/double-tap-guard'
 import { blockSecondTap } from '../taps/last-touch'
 import { Text } from '../text/text'
@@ -143,13 +144,12 @@ function Panel({ onClose, title, scroll = true, footer, children }: SheetProps) 
           </DragToDismiss>
           <AnchorContext value={null}>
             {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <Page
                 style={styles.scroller}
                 contentContainerStyle={styles.content}
               >
                 {children}
-              </ScrollView>
+              </Page>
             ) : (
               <View style={styles.fill}>{children}</View>
             )}
