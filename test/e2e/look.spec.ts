@@ -5,7 +5,15 @@ import { createPresets } from './support/presets'
 
 const series = (sequence) => [{ name: 'Lamps', sequence }]
 const books = [
-  { id: 'tide', title: 'Tide', authors: ['Ann Reed'], description: 'A boat drifts in.', files: [100, 100, 100], chapters: 3, series: series('1') },
+  {
+    id: 'tide',
+    title: 'Tide',
+    authors: ['Ann Reed'],
+    description: 'A boat drifts in.',
+    files: [100, 100, 100],
+    chapters: 3,
+    series: series('1'),
+  },
   { id: 'ebb', title: 'Ebb', durationSec: 60, series: series('2') },
 ]
 test.use({ serverOptions: { library: { books } }, contextOptions: { reducedMotion: 'reduce' } })
@@ -22,7 +30,11 @@ async function drag(page, from, { x = 0, y = 0 }) {
   await page.mouse.up()
 }
 
-test('a phone keeps clear of its notch, home bar and keyboard, upright and on its side', async ({ app, page, login }) => {
+test('a phone keeps clear of its notch, home bar and keyboard, upright and on its side', async ({
+  app,
+  page,
+  login,
+}) => {
   const { show, expectClear } = await createPresets(page)
   await show('phone')
   await app.open()
@@ -46,11 +58,17 @@ test('a phone keeps clear of its notch, home bar and keyboard, upright and on it
 
   for (const preset of ['phoneOnItsSide', 'tablet', 'phone'] as const) {
     await show(preset)
-    await expectClear(page.getByRole('navigation').getByRole('tab').or(controlsIn(bar(page))).or(button(page, /^(Back|More)$/)))
+    await expectClear(
+      page
+        .getByRole('navigation')
+        .getByRole('tab')
+        .or(controlsIn(bar(page)))
+        .or(button(page, /^(Back|More)$/)),
+    )
     await button(page, /^Open player/).click()
     await expect(button(page, 'Chapters')).toBeVisible()
     await expectClear(controlsIn(page.getByRole('main')))
-    await drag(page, page.getByRole('main').locator('img').first(), { y: 110 })
+    await drag(page, page.getByRole('main').locator('img').last(), { y: 110 })
     await expect(bar(page)).toBeVisible()
   }
 
@@ -63,11 +81,15 @@ test('a phone keeps clear of its notch, home bar and keyboard, upright and on it
   await expect(page.getByText('Offline', { exact: true })).toHaveCount(0)
 
   await app.open('/servers')
-  await drag(page, page.getByRole('main').getByText(login.username).first(), { x: -120 })
+  await drag(page, button(page, /^Edit/), { x: -200 })
   await expect(page.getByRole('dialog', { name: /^Delete/ })).toBeVisible()
 })
 
-test('the desktop’s bar, keys and compact player lead to a book’s end, and on to the next', async ({ app, page, server }) => {
+test('the desktop’s bar, keys and compact player lead to a book’s end, and on to the next', async ({
+  app,
+  page,
+  server,
+}) => {
   const { show, expectClear } = await createPresets(page)
   await app.signIn()
   await app.open('/item/tide')
@@ -98,18 +120,29 @@ test('the desktop’s bar, keys and compact player lead to a book’s end, and o
   await expect(button(page, /^Chapter \d, heard/)).toHaveCount(2)
   await expectSound(page)
   await scrubber(page).press('End')
-  await expect(page.getByRole('main').getByText(/^Began .+ · Ended .+/).filter({ visible: true })).toBeVisible()
+  await expect(
+    page
+      .getByRole('main')
+      .getByText(/^Began .+ · Ended .+/)
+      .filter({ visible: true }),
+  ).toBeVisible()
   await expectAccessible(page, 'The end of a book')
   await page.keyboard.press('p')
   await expect(button(page, 'Next, Ebb')).toBeVisible()
   await expect(button(page, 'Play, Ebb')).toBeVisible()
   await page.keyboard.press('p')
-  await page.getByRole('group', { name: 'Next in the series' }).getByRole('button', { name: 'Play', exact: true }).click()
+  await page
+    .getByRole('group', { name: 'Next in the series' })
+    .getByRole('button', { name: 'Play', exact: true })
+    .click()
   await expect(page.getByRole('heading', { name: 'Ebb' })).toBeVisible()
   await expect.poll(async () => (await soundOf(page)).playing).toBe(true)
 })
 
-test('the demo says how to leave it, the sidebar leads on, and true black is there before the app is', async ({ app, page }) => {
+test('the demo says how to leave it, the sidebar leads on, and true black is there before the app is', async ({
+  app,
+  page,
+}) => {
   const { show } = await createPresets(page)
   const edgeOf = async (text) => (await text.boundingBox()).x
   await show('phone')
@@ -124,18 +157,26 @@ test('the demo says how to leave it, the sidebar leads on, and true black is the
   await page.getByRole('radio', { name: 'True black' }).click()
 
   await show('desktop')
-  await expect(page.getByRole('link', { name: 'Playlists' })).toBeVisible()
+  await expect(page.getByRole('group', { name: 'Libraries' })).toBeVisible()
 
   // Browse was hidden while the theme and the window changed.
   await tab(page, 'Browse').click()
   await expect(author).toHaveCSS('color', 'rgb(236, 237, 239)')
   const title = page.getByRole('heading', { name: 'Browse' })
-  await expect.poll(() => edgeOf(button(page, /^Desmond/).locator('> *').first())).toBe(await edgeOf(title))
+  await expect
+    .poll(() =>
+      edgeOf(
+        button(page, /^Desmond/)
+          .locator('> *')
+          .first(),
+      ),
+    )
+    .toBe(await edgeOf(title))
 
   const sidebar = page.getByRole('navigation')
   await sidebar.getByRole('button', { name: /^Podcasts/ }).click()
   await expect(tab(page, 'Latest')).toBeVisible()
-  await sidebar.getByRole('link', { name: 'Playlists' }).click()
+  await sidebar.getByRole('button', { name: 'Playlists' }).click()
   await expect(page.getByRole('heading', { name: 'Playlists' })).toBeVisible()
   await sidebar.getByRole('button', { name: 'Search' }).click()
   await expect(page.getByRole('textbox', { name: 'Search' })).toBeFocused()

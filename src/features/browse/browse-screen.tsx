@@ -22,6 +22,8 @@ const KIND_OF_TAB = { series: 'series', authors: 'author', narrators: 'narrator'
   GroupKind
 >
 
+const openPlaylists = () => router.push('/playlists')
+
 interface Props {
   /** Draws a podcast library's tabs of episodes. */
   episodeList: (libraryId: string, list: 'latest' | 'in-progress') => ReactNode
@@ -34,7 +36,7 @@ export function BrowseScreen({ episodeList }: Props) {
   const library = useValue(libraries.selected)
   const catalogue = useCatalogue(library?.id)
   const [chosenTab, setTab] = useFollowedParam('tab', TABS)
-  const { gutter, cramped } = useLayout()
+  const { gutter, cramped, short, mode } = useLayout()
   const title = t('tabs.browse', { ns: 'common' })
 
   if (accountId === null || !library || !catalogue) {
@@ -48,42 +50,47 @@ export function BrowseScreen({ episodeList }: Props) {
   const tab = tabs.includes(chosenTab) ? chosenTab : 'titles'
   const key = `${library.id}/${tab}`
   const shared = { accountId, catalogue }
+  const tabStrip = (
+    <View>
+      <Tabs
+        label={t('browseBy')}
+        options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+        style={cramped && library.mediaType === 'podcast' && { marginRight: TARGET + space.sm }}
+      />
+      {library.mediaType === 'podcast' && (
+        <IconButton
+          icon="add"
+          tone="accent"
+          label={t('addPodcast')}
+          style={{ position: 'absolute', right: gutter - space.md }}
+          onPress={() => router.push('/podcast-search')}
+        />
+      )}
+    </View>
+  )
 
   return (
     <Screen
       title={title}
       scroll={false}
+      header={short ? <View style={{ marginLeft: -gutter }}>{tabStrip}</View> : undefined}
       actions={
         <>
           <LibraryMenu />
-          <Button
-            variant="quiet"
-            shortIcon="playlist"
-            title={t('playlists')}
-            onPress={() => router.push('/playlists')}
-          />
+          {short ? (
+            <IconButton icon="playlist" label={t('playlists')} onPress={openPlaylists} />
+          ) : (
+            mode !== 'sidebar' && (
+              <Button variant="quiet" shortIcon="playlist" title={t('playlists')} onPress={openPlaylists} />
+            )
+          )}
           <SearchButton />
         </>
       }
     >
-      <View>
-        <Tabs
-          label={t('browseBy')}
-          options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-          style={cramped && library.mediaType === 'podcast' && { marginRight: TARGET + space.sm }}
-        />
-        {library.mediaType === 'podcast' && (
-          <IconButton
-            icon="add"
-            tone="accent"
-            label={t('addPodcast')}
-            style={{ position: 'absolute', right: gutter - space.md }}
-            onPress={() => router.push('/podcast-search')}
-          />
-        )}
-      </View>
+      {!short && tabStrip}
       <LibraryBanner catalogue={catalogue} />
       <CopyProgress catalogue={catalogue} />
       {tab === 'titles' ? (

@@ -18,7 +18,7 @@ interface Props {
 /** The book that was played last, one tap from sounding again. */
 export function LastHeard({ accountId, item }: Props) {
   const { t } = useTranslation('library')
-  const { wide, cramped, gutter, fontScale } = useLayout()
+  const { wide, short, cramped, gutter, fontScale } = useLayout()
   const { title, byline } = useItemWords(item)
   const ref = { accountId, itemId: item.id, episodeId: null }
   const source = useCoverSource(ref, item.coverVersion, 'small')
@@ -32,20 +32,20 @@ export function LastHeard({ accountId, item }: Props) {
       coverVersion={item.coverVersion}
       mediaType="book"
       title={title}
-      size={wide ? 180 : cramped ? 72 : 112}
+      size={short ? 104 : wide ? 180 : cramped ? 72 : 112}
     />
   )
   const words = (
     <>
       <View>
-        <Text variant={wide ? 'title' : 'section'} numberOfLines={2}>
+        <Text variant={wide && !short ? 'title' : 'section'} numberOfLines={short ? 1 : 2}>
           {title}
         </Text>
         <Text variant="small" tone="soft" numberOfLines={1}>
           {byline}
         </Text>
       </View>
-      <ProgressLine playableRef={ref} />
+      {!short && <ProgressLine playableRef={ref} />}
     </>
   )
   const actions = (
@@ -59,7 +59,11 @@ export function LastHeard({ accountId, item }: Props) {
 
   if (wide)
     return (
-      <Backdrop source={source} title={title} style={[styles.band, { marginHorizontal: gutter }]}>
+      <Backdrop
+        source={source}
+        title={title}
+        style={[styles.band, short && styles.low, { marginHorizontal: gutter }]}
+      >
         <Tap aria-label={label} style={styles.cover} {...opens}>
           {cover}
         </Tap>
@@ -96,6 +100,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     overflow: 'hidden',
   },
+  low: { padding: space.md, marginTop: 0 },
   book: { flexDirection: 'row', gap: space.lg },
   cover: { outlineOffset: 3 },
   words: { flex: 1, justifyContent: 'center', gap: space.md },

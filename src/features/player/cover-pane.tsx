@@ -39,12 +39,13 @@ export function CoverPane({ playable, shape, offset, onOpen }: Props) {
   const isBeside = isSideBySide(shape)
   const isCompact = shape === 'compact'
   const width = Math.round(layout.width * (isBeside ? SHARE_BESIDE : 1))
-  const edges = isBeside ? { paddingBottom: bottom } : { paddingRight: right }
+  // The status bar has one colour, so it stands either on the cloth or on the ground.
+  const edges = isBeside ? { marginTop: top, paddingBottom: bottom } : { paddingTop: top, paddingRight: right }
 
   return (
     <Binding
       title={playable.ref.episodeId ? playable.byline : playable.title}
-      style={[{ width, paddingTop: top, paddingLeft: left }, edges, shape === 'stacked' && styles.grows]}
+      style={[{ width, paddingLeft: left }, edges, shape === 'stacked' && styles.grows]}
     >
       {!isBeside && <StatusBar style="light" />}
       <DragToDismiss offset={offset} onDismiss={goBack} style={styles.grows}>

@@ -82,12 +82,7 @@ export function SidebarLibraries() {
           )}
         </NavigationItem>
       ))}
-      <NavigationItem
-        role="link"
-        icon="playlist"
-        title={t('playlists')}
-        onPress={() => router.navigate('/playlists')}
-      />
+      <NavigationItem icon="playlist" title={t('playlists')} onPress={() => router.navigate('/playlists')} />
     </View>
   )
 }

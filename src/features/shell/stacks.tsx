@@ -1,14 +1,12 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useSegments } from 'expo-router'
-import { useMemo, type ReactNode } from 'react'
+import { useMemo } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { ContextRelay, TARGET, ToastOutlet, space, useReducedMotion, useTheme } from '@/ui'
+import { TARGET, ToastOutlet, space, useReducedMotion, useTheme } from '@/ui'
 import { ScreenCrash } from './failure-screens'
 import { StorageNotices } from './storage-notices'
 
 /** A covered screen keeps its state, and stops rendering until it is uncovered. */
 const SCREENS_ABOVE_TO_REST = 1
-
-const relayed = ({ children }: { children: ReactNode }) => <ContextRelay>{children}</ContextRelay>
 
 export function RootStack() {
   const { dark, colors } = useTheme()
@@ -23,7 +21,6 @@ export function RootStack() {
       <Stack
         unstable_screenErrorBoundary={ScreenCrash}
         activityEnabled={SCREENS_ABOVE_TO_REST}
-        screenLayout={relayed}
         screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
       >
         <Stack.Screen name="(tabs)" />
@@ -62,7 +59,6 @@ export function TabStack() {
   return (
     <Stack
       activityEnabled={SCREENS_ABOVE_TO_REST}
-      screenLayout={relayed}
       screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
     />
   )

@@ -52,7 +52,12 @@ export function SliderTrack({ fraction, isHeld, disabled, onDrag, onRelease }: S
     onUpdate: follow,
     onDeactivate: release,
   })
-  const tap = useTapGesture({ testID: 'slider-tap', enabled: !disabled, maxDuration: LONGEST_TAP_MS, onDeactivate: release })
+  const tap = useTapGesture({
+    testID: 'slider-tap',
+    enabled: !disabled,
+    maxDuration: LONGEST_TAP_MS,
+    onDeactivate: release,
+  })
   const gesture = useCompetingGestures(pan, tap)
   const filled = useAnimatedStyle(() => ({ width: `${100 * (underFinger.get() ?? fraction)}%` }))
 

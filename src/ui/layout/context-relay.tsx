@@ -5,7 +5,7 @@ import { ThemeContext, useTheme } from '../theme/theme'
 import { GutterContext, LayoutContext, useLayout } from './layout'
 
 /**
- * Goes around each screen. React does not carry a context's change past the first reader in a hidden Activity,
+ * React does not carry a context's change past the first reader in a hidden Activity,
  * so memoised rows would keep the old theme and margins. This provides them anew as the screen comes back.
  */
 export function ContextRelay({ children }: { children: ReactNode }) {

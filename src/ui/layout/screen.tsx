@@ -1,42 +1,19 @@
-import { router, useFocusEffect } from 'expo-router'
-import { createContext, useCallback, useContext, useRef, type ReactNode } from 'react'
-import { KeyboardAvoidingView, Platform, View, type ViewInstance } from 'react-native'
+import { createContext, useContext, type ReactNode } from 'react'
+import { KeyboardAvoidingView, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from '@/i18n'
 import { IconButton } from '../controls/icon-button'
 import { Backdrop, type Tint } from '../covers/backdrop'
-import { host } from '../host'
 import { Text } from '../text/text'
 import { makeStyles } from '../theme/theme'
 import { READING_WIDTH, TARGET, space } from '../theme/tokens'
+import { ContextRelay } from './context-relay'
 import { useLayout } from './layout'
+import { goBack, useScreenFocus, useWindowTitle } from './navigation'
 import { Page } from './reveal'
 
 /** True inside the tabs, whose bars already keep clear of the left and the bottom of the display. */
 export const InShellContext = createContext(false)
-
-/** Goes back, or to Home on a screen that was opened by its address. */
-export function goBack() {
-  if (router.canGoBack()) router.back()
-  else router.replace('/')
-}
-
-export function useWindowTitle(title: string) {
-  const appName = useTranslation().t('appName')
-  useFocusEffect(
-    useCallback(
-      () => host.setTitle(title && title !== appName ? `${title} – ${appName}` : appName),
-      [title, appName],
-    ),
-  )
-}
-
-/** Give the result to a screen's outer view, which then takes the keyboard's focus as it comes into view. */
-export function useScreenFocus() {
-  const area = useRef<ViewInstance>(null)
-  useFocusEffect(useCallback(() => host.keepFocus(area.current), []))
-  return area
-}
 
 interface Props {
   title: string
@@ -77,17 +54,15 @@ const useStyles = makeStyles(({ colors }) => ({
   content: { flexGrow: 1, paddingBottom: space.xxl },
 }))
 
-export function Screen({
-  title,
-  hideTitle,
-  header,
-  back,
-  actions,
-  scroll = true,
-  narrow,
-  tint,
-  children,
-}: Props) {
+export function Screen(props: Props) {
+  return (
+    <ContextRelay>
+      <Frame {...props} />
+    </ContextRelay>
+  )
+}
+
+function Frame({ title, hideTitle, header, back, actions, scroll = true, narrow, tint, children }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const { gutter, wide, short } = useLayout()

@@ -4,7 +4,7 @@ import { Button } from '../controls/button'
 import { Text } from '../text/text'
 import { makeStyles } from '../theme/theme'
 import { TARGET, space } from '../theme/tokens'
-import { GutterContext, useGutter } from './layout'
+import { GutterContext, useGutter, useLayout } from './layout'
 
 const useStyles = makeStyles(() => ({
   section: { marginTop: space.lg },
@@ -46,8 +46,9 @@ interface SectionProps {
 
 export function Section({ title, detail, action, children }: SectionProps) {
   const styles = useStyles()
+  const { short } = useLayout()
   return (
-    <View style={styles.section}>
+    <View style={!short && styles.section}>
       <View style={[styles.heading, { paddingHorizontal: useGutter() }]}>
         <Text variant="section" heading={2} style={styles.title}>
           {title}

@@ -144,10 +144,7 @@ function Panel({ onClose, title, scroll = true, footer, children }: SheetProps) 
           </DragToDismiss>
           <AnchorContext value={null}>
             {scroll ? (
-              <Page
-                style={styles.scroller}
-                contentContainerStyle={styles.content}
-              >
+              <Page style={styles.scroller} contentContainerStyle={styles.content}>
                 {children}
               </Page>
             ) : (

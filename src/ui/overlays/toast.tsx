@@ -87,7 +87,8 @@ const useStyles = makeStyles(({ colors }) => ({
 /** Where toasts appear: at this distance from an edge of its parent. */
 export function ToastOutlet(edge: { top: number } | { bottom: number }) {
   const toast = useContext(CurrentContext)
-  const inverse = themes[useTheme().dark ? 'light' : 'dark']
+  // True black is for dark rooms, where a white toast would dazzle.
+  const inverse = themes[useTheme().name === 'dark' ? 'light' : 'dark']
   return (
     <View aria-live="polite" style={[useStyles().outlet, edge]}>
       <ThemeContext value={inverse}>{toast && <ToastView key={toast.message} {...toast} />}</ThemeContext>

@@ -30,7 +30,12 @@ export async function createPresets(page: Page) {
             all
               .filter((control) => {
                 const { top, right, bottom, left } = control.getBoundingClientRect()
-                const gaps = [top - insets.top, left - insets.left, width - insets.right - right, height - insets.bottom - bottom]
+                const gaps = [
+                  top - insets.top,
+                  left - insets.left,
+                  width - insets.right - right,
+                  height - insets.bottom - bottom,
+                ]
                 return Math.min(...gaps) < -0.5
               })
               .map((control) => control.ariaLabel ?? control.textContent),
