@@ -40,7 +40,9 @@ export function CoverPane({ playable, shape, offset, onOpen }: Props) {
   const isCompact = shape === 'compact'
   const width = Math.round(layout.width * (isBeside ? SHARE_BESIDE : 1))
   // The status bar has one colour, so it stands either on the cloth or on the ground.
-  const edges = isBeside ? { marginTop: top, paddingBottom: bottom } : { paddingTop: top, paddingRight: right }
+  const edges = isBeside
+    ? { marginTop: top, paddingBottom: bottom }
+    : { paddingTop: top, paddingRight: right }
 
   return (
     <Binding
