@@ -18,6 +18,8 @@ const config: ExpoConfig = {
       // Any other key beside this one would make iOS ignore it.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
       NSLocalNetworkUsageDescription: 'Connects to your audiobook server when it is on this network.',
+      // The share sheet's Save Image needs it.
+      NSPhotoLibraryAddUsageDescription: 'Saves the picture of your year.',
     },
   },
   android: {

@@ -1,8 +1,15 @@
+import { readFile } from 'node:fs/promises'
 import { expect, test } from './support'
+import { expectAccessible } from './support/access'
+import { button, tab } from './support/controls'
 
 const DAY_MS = 86_400_000
 
-test.use({ serverOptions: { library: { books: [{ id: 'tide', title: 'Tide', durationSec: 9000 }] } } })
+test.use({
+  serverOptions: {
+    library: { books: [{ id: 'tide', title: 'Tide', authors: ['Ada <Marsh> & Co'], durationSec: 9000 }] },
+  },
+})
 
 test('Acceptance 12, Statistics offline: cached numbers show with an "as of" date', async ({
   app,
@@ -31,4 +38,22 @@ test('Acceptance 12, Statistics offline: cached numbers show with an "as of" dat
 
   await app.goOnline()
   await expect(page.getByText(/^as of/)).toBeHidden()
+})
+
+test('Your year shows the finished books, and is saved as a picture', async ({ app, page, server }) => {
+  server.control.listen('tide', { toSec: 9000, listenedSec: 7200, atMs: Date.now() })
+  await app.signIn()
+  await tab(page, 'Statistics').click()
+  await button(page, 'Your year').click()
+  await expect(
+    page.getByRole('img', {
+      name: /2 hours\. 1 book finished\. 1 day\. Top authors: Ada <Marsh> & Co\. Tide/,
+    }),
+  ).toBeVisible()
+  await expectAccessible(page, 'Your year')
+
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save picture').click()])
+  const png = await readFile(await download.path())
+  expect(download.suggestedFilename()).toMatch(/^listening-\d{4}\.png$/)
+  expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([1080, 1680])
 })

@@ -68,6 +68,9 @@ export function createStats({ store, log }: Foundation, { accounts, sync, progre
     })
   })
 
+  const bookRows = (accountId: string) =>
+    progress.rows.all().filter((row) => row.accountId === accountId && row.episodeId === null)
+
   return {
     /** By `snapshotId`. */
     snapshots,
@@ -77,13 +80,16 @@ export function createStats({ store, log }: Foundation, { accounts, sync, progre
     current,
     /** Never rejects. */
     refresh: async (accountId: string) => readers.get(accountId)?.(),
+    yearFacts: (accountId: string, { secByDay, today }: StatsSnapshot) => ({
+      secByDay,
+      today,
+      timeZone: accounts.rows.get(accountId)?.timeZone ?? null,
+      progress: bookRows(accountId),
+    }),
     /** Newest first. */
     finishedBooks: (accountId: string) =>
-      progress.rows
-        .all()
-        .filter(
-          (row) => row.accountId === accountId && row.episodeId === null && statusOf(row) === 'finished',
-        )
+      bookRows(accountId)
+        .filter((row) => statusOf(row) === 'finished')
         .map((row) => ({ itemId: row.itemId, atMs: row.finishedAtMs ?? row.updatedAtMs }))
         .sort((a, b) => b.atMs - a.atMs),
   }

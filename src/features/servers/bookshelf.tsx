@@ -1,6 +1,6 @@
 import { View } from 'react-native'
-import Svg, { G, Rect } from 'react-native-svg'
-import { CLOTHS, FOIL } from '@/ui'
+import Svg, { Rect } from 'react-native-svg'
+import { FOIL, Spine } from '@/ui'
 
 // Widths and heights in hundredths of the shelf's height. The heights rise and fall like a spoken phrase.
 const WIDTHS = [13, 10, 16, 11, 14, 9, 17, 12, 10, 15, 11]
@@ -13,9 +13,7 @@ function booksFor(length: number) {
   for (let index = 0, x = -4; x < length; index++) {
     const width = WIDTHS[index % WIDTHS.length] ?? 0
     const height = HEIGHTS[index % HEIGHTS.length] ?? 0
-    // The first cloth is the panel's own colour.
-    const cloth = CLOTHS[1 + ((index * 3) % (CLOTHS.length - 1))]
-    books.push({ x, width, height, cloth, isPale: index % 7 === 4, hasLabel: index % 3 !== 1 })
+    books.push({ index, x, y: 100 - height, width, height })
     x += width + GAP
   }
   return books
@@ -26,16 +24,10 @@ export function Bookshelf({ width, height }: { width: number; height: number }) 
   return (
     <View aria-hidden>
       <Svg width={width} height={height} viewBox={`0 0 ${length} ${100 + BOARD}`}>
-        {booksFor(length).map((book) => {
-          const stamp = book.isPale ? CLOTHS[0] : FOIL
-          return (
-            <G key={book.x} transform={`translate(${book.x} ${100 - book.height})`}>
-              <Rect width={book.width} height={book.height} rx={0.8} fill={book.isPale ? FOIL : book.cloth} />
-              <Rect x={1} width={1.4} height={book.height} fill={FOIL} opacity={0.1} />
-              {[5, 7, book.height - 6].map((y) => (
-                <Rect key={y} y={y} width={book.width} height={0.6} fill={stamp} opacity={0.7} />
-              ))}
-              {book.hasLabel && (
+        {booksFor(length).map((book) => (
+          <Spine key={book.x} {...book}>
+            {(stamp) =>
+              book.index % 3 !== 1 && (
                 <Rect
                   x={book.width / 2 - 0.8}
                   y={13}
@@ -45,10 +37,10 @@ export function Bookshelf({ width, height }: { width: number; height: number }) 
                   fill={stamp}
                   opacity={0.55}
                 />
-              )}
-            </G>
-          )
-        })}
+              )
+            }
+          </Spine>
+        ))}
         <Rect y={100} width={length} height={BOARD} fill={FOIL} />
       </Svg>
     </View>

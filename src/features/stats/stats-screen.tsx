@@ -7,7 +7,7 @@ import { useConnectionStatus } from '@/hooks/use-account'
 import { useRow, useValue } from '@/hooks/use-value'
 import { snapshotId, type StatsSnapshot } from '@/core/stats/create-stats'
 import { useTranslation } from '@/i18n'
-import { EmptyState, LoadingState, Screen, useLayout } from '@/ui'
+import { Button, EmptyState, LoadingState, Screen, useLayout } from '@/ui'
 import { DailyMinutes } from './daily-minutes'
 import { Figures } from './figures'
 import { MostListened, RecentlyFinished } from './item-lists'
@@ -36,7 +36,19 @@ export function StatsScreen() {
   const failure = failures[accountId]
   const isUnavailable = !online || Boolean(failure)
   return (
-    <Screen title={t('title')}>
+    <Screen
+      title={t('title')}
+      actions={
+        Boolean(snapshot?.totalSec) && (
+          <Button
+            variant="quiet"
+            title={t('year.title')}
+            shortIcon="browse"
+            onPress={() => router.push('/your-year')}
+          />
+        )
+      }
+    >
       <ConnectionBanner failure={failure} onRetry={() => void stats.refresh(accountId)} />
       {snapshot ? (
         <Report accountId={accountId} snapshot={snapshot} outdated={!online || !current[accountId]} />
