@@ -37,7 +37,7 @@ const CORE = [
 // prettier-ignore
 const DOWNLOADS = [
   'contract', 'records', 'transfer', 'context', 'server-file',
-  'disk', 'saved', 'queue', 'removal', 'found', 'hand-over', 'commands',
+  'disk', 'saved', 'documents', 'queue', 'removal', 'found', 'hand-over', 'commands',
 ]
 
 // prettier-ignore

@@ -21,6 +21,7 @@ export const callSchemas = {
   writeText: v.object({ path: v.string(), text: v.string() }),
   listFiles: path,
   removeFiles: path,
+  viewDocument: path,
   listFolders: v.null(),
   freeBytes: v.null(),
   networkId: v.null(),

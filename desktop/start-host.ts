@@ -28,6 +28,8 @@ export interface HostOptions {
   openKeychain(): Promise<Keychain | null>
   /** Shows a sign-in page. Its reply comes back through `finishSignIn` or a second launch. */
   openSignIn(url: string): Promise<void>
+  /** Shows a downloaded ebook or PDF in the system's viewer. */
+  openDocument(file: string): Promise<void>
   demoAssetsDir?: string
   /** How long a closed window has to come back, as it does on a reload. */
   graceMs?: number
@@ -81,6 +83,7 @@ async function serve(main: Listener, options: HostOptions, onClose: OnClose) {
     transfers,
     demo,
     openSignIn: options.openSignIn,
+    openDocument: options.openDocument,
   }
   const windows = createWindows({
     answer: createCalls(services),

@@ -26,6 +26,7 @@ const saltmarsh = (sequence: string) => ({
   genres: ['Fiction'],
   tags: ['By the sea', 'Cosy'],
   publisher: 'Samphire Audio',
+  documents: [{ name: 'A map of the marsh.pdf' }],
 })
 const quill = (sequence: string) => ({
   ...READERS.ben,

@@ -38,12 +38,20 @@ export interface BookDetails {
   language?: string
   asin?: string
   isbn?: string
+  /** The first is the book's ebook, and the rest are supplementary. */
+  documents?: DocumentSpec[]
   explicit?: boolean
   missing?: boolean
   /** `false` for none, or an image on disk. Otherwise one is drawn. */
   cover?: false | string
   /** Rewrites the item as it is sent in lists, to make odd data. */
   patchRow?: (row: Record<string, unknown>) => unknown
+}
+
+export interface DocumentSpec {
+  name: string
+  /** In place of a file of the type that the name says. */
+  content?: string
 }
 
 export interface BookSpec extends BookDetails {

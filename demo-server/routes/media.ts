@@ -7,7 +7,7 @@ import { fileBytes } from '../media/file-bytes'
 import { FORMATS } from '../media/formats'
 import { hlsPlaylist, SEGMENT_SEC } from '../media/hls'
 import { transcodeSegment } from '../media/transcoder'
-import { filesOf } from '../state/catalogue'
+import { documentsOf, filesOf } from '../state/catalogue'
 import type { AudioFile } from '../media/audio-file'
 import type { Item } from '../state/model'
 import { type OpenSession, PLAY_METHOD } from '../state/under-way'
@@ -29,9 +29,12 @@ function sendAudio(c: Call, item: Item, file: AudioFile | undefined, asDownload 
 
 function sendItemFile(c: Call, asDownload: boolean): Response {
   const item = itemOf(c)
-  const file = filesOf(item).find(({ ino }) => ino === c.req.param('ino')) ?? refuse(404)
+  const isAsked = ({ ino }: { ino: string }) => ino === c.req.param('ino')
+  const file = filesOf(item).find(isAsked) ?? documentsOf(item).find(isAsked) ?? refuse(404)
   if (asDownload && !c.var.user.download) refuse(403)
-  return sendAudio(c, item, file, asDownload)
+  if (!('bytes' in file)) return sendAudio(c, item, file, asDownload)
+  const type = getMimeType(file.name) ?? 'application/octet-stream'
+  return sendFile(c, inMemory(file.bytes), { type, modifiedAtMs: item.addedAtMs })
 }
 
 function segmentOf(state: State, { transcoder, playable, record }: OpenSession, index: number) {

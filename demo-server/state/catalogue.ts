@@ -1,4 +1,5 @@
 import { generateBooks, generateEpisodes } from '../library/generate'
+import { documentBytes } from '../media/document-bytes'
 import type { BookSpec, EpisodeSpec, FileSpec, LibrarySpec, ShowSpec } from '../library/specs'
 import { FORMATS } from '../media/formats'
 import type { AudioFile } from '../media/audio-file'
@@ -40,7 +41,7 @@ export function addBook(state: State, spec: BookSpec): Book {
     path: `${FOLDERS.book}/${spec.authors?.[0] ?? 'Unknown'}/${spec.title}`,
     addedAtMs,
     updatedAtMs: addedAtMs,
-    ebookOnly,
+    documents: spec.documents ?? (ebookOnly ? [{ name: `${spec.title}.epub` }] : undefined),
     chapters: spec.chapters ?? 0,
     files: (ebookOnly ? [] : files).map((file, index) => {
       const fileSpec = typeof file === 'number' ? { durationSec: file } : file
@@ -48,6 +49,13 @@ export function addBook(state: State, spec: BookSpec): Book {
     }),
   })
 }
+
+export const documentsOf = (item: Item) =>
+  ((item.mediaType === 'book' && item.documents) || []).map((document, index) => ({
+    ino: `${item.ino}0${index}`,
+    name: document.name,
+    bytes: documentBytes(document),
+  }))
 
 export function addEpisode(state: State, show: Show, spec: EpisodeSpec): Episode {
   const id = spec.id ?? nextId(state)

@@ -22,7 +22,6 @@ interface ItemBase {
 
 export interface Book extends ItemBase, BookDetails, Playable {
   mediaType: 'book'
-  ebookOnly: boolean
 }
 
 export interface Episode extends Playable {

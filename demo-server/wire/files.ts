@@ -2,7 +2,7 @@ import { posix } from 'node:path'
 import type { ChaptersSpec } from '../library/specs'
 import { fileBytes } from '../media/file-bytes'
 import { FORMATS } from '../media/formats'
-import { durationOf, filesOf } from '../state/catalogue'
+import { documentsOf, durationOf, filesOf } from '../state/catalogue'
 import type { AudioFile } from '../media/audio-file'
 import type { Item, Playable } from '../state/model'
 
@@ -32,18 +32,25 @@ function fileJson(item: Item, file: AudioFile) {
   }
 }
 
-export const libraryFilesJson = (item: Item) =>
-  filesOf(item).map((file) => ({ ...fileJson(item, file), isSupplementary: null, fileType: 'audio' }))
+export const documentsJson = (item: Item) =>
+  documentsOf(item).map(({ ino, name, bytes }, index) => ({
+    ino,
+    metadata: fileMetadata(item, name, bytes.length, item.addedAtMs),
+    isSupplementary: index > 0,
+    addedAt: item.addedAtMs,
+    updatedAt: item.addedAtMs,
+    fileType: /\.(epub|pdf|mobi|azw3|cb[rz])$/i.test(name) ? 'ebook' : 'unknown',
+  }))
 
-export const ebookJson = (item: Item) => ({
-  ino: `${item.ino}0`,
-  metadata: fileMetadata(item, `${item.title}.epub`, 1024, item.addedAtMs),
-  isSupplementary: null,
-  addedAt: item.addedAtMs,
-  updatedAt: item.addedAtMs,
-  fileType: 'ebook',
-  ebookFormat: 'epub',
-})
+export const libraryFilesJson = (item: Item) => [
+  ...filesOf(item).map((file) => ({ ...fileJson(item, file), isSupplementary: null, fileType: 'audio' })),
+  ...documentsJson(item),
+]
+
+export function ebookJson(item: Item) {
+  const [ebook] = documentsJson(item)
+  return ebook ? { ...ebook, ebookFormat: ebook.metadata.ext.slice(1).toLowerCase() } : null
+}
 
 export function audioFilesJson(item: Item, { files, excludedFiles = [] }: Playable) {
   return [...excludedFiles, ...files].map((file) => ({

@@ -51,7 +51,7 @@ export function rowJson(state: State, item: Item) {
           numAudioFiles: files.length,
           numChapters: typeof item.chapters === 'number' ? item.chapters : item.chapters.length,
           duration: durationOf(item),
-          ebookFormat: item.ebookOnly ? 'epub' : undefined,
+          ebookFormat: ebookJson(item)?.ebookFormat,
         }
   return {
     ...itemFacts(state, item),
@@ -96,8 +96,7 @@ export const expandedEpisodeJson = (state: State, show: Show, episode: Episode) 
 function contents(state: State, item: Item, asEpisode: typeof episodeJson) {
   if (item.mediaType === 'podcast')
     return { episodes: item.episodes.map((episode) => asEpisode(state, item, episode)) }
-  const ebookFile = item.ebookOnly ? ebookJson(item) : null
-  return { audioFiles: audioFilesJson(item, item), chapters: chaptersJson(item), ebookFile }
+  return { audioFiles: audioFilesJson(item, item), chapters: chaptersJson(item), ebookFile: ebookJson(item) }
 }
 
 const scanFacts = (state: State, item: Item) => ({

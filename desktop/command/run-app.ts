@@ -7,6 +7,7 @@ import { type Host, startHost } from '../start-host'
 import { type Addresses, AlreadyRunning, callRunningHost } from '../storage/instance'
 import type { Command } from '../system/programs'
 import { openSignInPage } from '../system/sign-in'
+import { openInViewer } from '../system/viewer'
 import { openWindow } from '../system/window'
 import type { Arguments } from './arguments'
 
@@ -32,6 +33,7 @@ async function startOrFind(args: Arguments, installation: Installation): Promise
       dataDir,
       port,
       openKeychain: async () => (args['no-keychain'] ? null : openSystemKeychain()),
+      openDocument: openInViewer,
       openSignIn: (url) => openSignInPage(url, [...command, '--data-dir', dataDir], dataDir),
     })
   } catch (error) {

@@ -1,4 +1,5 @@
 import * as v from 'valibot'
+import { documentFormatOf } from '../../src/core/ports/files'
 import type { Demo } from '../demo'
 import type { DownloadFolder } from '../downloads/folder'
 import type { Transfers } from '../downloads/transfers'
@@ -20,6 +21,7 @@ export interface Services {
   transfers: Transfers
   demo: Demo
   openSignIn(url: string): Promise<void>
+  openDocument(file: string): Promise<void>
 }
 
 type Handlers = {
@@ -53,6 +55,10 @@ export function createCalls(services: Services) {
     freeBytes: () => folder.freeBytes(),
     networkId: readNetworkId,
     startDemo: () => demo.start(),
+    viewDocument({ path }) {
+      if (!documentFormatOf(path)) throw new Refusal('Only documents are opened.')
+      return services.openDocument(folder.locate(path))
+    },
     openSignIn({ url }) {
       // The address comes from a server, and the system would start any program that a scheme names.
       if (!/^https?:\/\//i.test(url)) throw new Refusal('The sign-in page is not a web address.')

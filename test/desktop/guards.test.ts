@@ -122,6 +122,8 @@ test('only a web address goes to the system browser', async () => {
   const opened: string[] = []
   const window = await openWindow((await testHost({ openSignIn: async (url) => void opened.push(url) })).url)
   await expect(window.call('openSignIn', { url: 'file:///bin/program' })).rejects.toThrow('not a web address')
+  await expect(window.call('viewDocument', { path: 'folder/page.html' })).rejects.toThrow('Only documents')
+  await expect(window.call('viewDocument', { path: '../rows.pdf' })).rejects.toThrow('outside the downloads')
   await window.call('openSignIn', { url: 'https://id.test/a b' })
   expect(opened).toEqual(['https://id.test/a%20b'])
 })

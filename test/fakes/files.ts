@@ -31,6 +31,7 @@ export function createFakeFiles({ clock, network, disk }: { clock: ManualClock; 
   const volume: ReturnType<typeof createVolume> = (disk.volume ??= createVolume())
   const running = new Map<string, { transfer: Transfer; controller: AbortController }>()
   const events = createEmitter<TransferEvent>()
+  const viewed = []
   /** Of audio and covers. */
   const paths = () => [...volume.finished.keys(), ...volume.partial.keys()]
   const usedBytes = () =>
@@ -154,6 +155,8 @@ export function createFakeFiles({ clock, network, disk }: { clock: ManualClock; 
     ],
     freeBytes: async () => freeBytes(),
     source: (path: string) => ({ uri: `file:///downloads/${path}` }),
+    viewed,
+    view: async (path: string, document) => void viewed.push({ path, ...document }),
     listen: events.listen,
   }
 }

@@ -27,6 +27,8 @@ async function liveOnline(world, { core, ref }) {
   await world.wait(5)
   await world.until(core.downloads.remove(ref('bells')))
   await world.until(core.stats.refresh(accountId))
+  const { documents } = await world.until(core.libraries.details.refresh(ref('harbor')))
+  await world.until(core.downloads.openDocument(ref('harbor'), documents[0]))
 }
 
 async function liveOffline(world, { core, ref }) {

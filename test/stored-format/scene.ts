@@ -14,7 +14,7 @@ export const SERVER = {
       { id: 'weir', title: 'Über das „Wehr“ 雪', files: [120, 120, 120], chapters },
       { id: 'bells', title: 'Bells', files: [30, 30] },
       { id: 'orchard', title: 'Orchard', durationSec: 3600 },
-      { id: 'harbor', title: 'Harbor', durationSec: 600 },
+      { id: 'harbor', title: 'Harbor', durationSec: 600, documents: [{ name: 'Charts.pdf' }] },
       { id: 'lamp', title: 'Lamp', durationSec: 600 },
     ],
     shows: [{ id: 'notes', title: 'Notes', episodes: [episode('e1', 1), episode('e2', 2)] }],

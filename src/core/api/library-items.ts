@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import type { Chapter, Episode, ItemDetail, ItemSummary, Track } from '../model/item'
 import { tidyAudio, tidyEpisode } from '../model/tidy-audio'
+import { documentsSchema } from './documents'
 import { mimeTypeOfExtension } from './audio-types'
 import { amount, flag, optionalListOf, optionalNumber, readAs, text, uncheckedList } from './fields'
 
@@ -88,6 +89,7 @@ const row = v.object({
 
 export const expandedItem = v.object({
   ...itemFields,
+  libraryFiles: documentsSchema,
   media: v.object({
     ...mediaFields,
     chapters,
@@ -200,6 +202,7 @@ export function* detailOfExpanded(found: ExpandedItem): Generator<void, ItemDeta
     chapters: media.chapters,
     tracks: media.tracks,
     ...(excludedSec > 0 && { excludedSec }),
+    ...(found.libraryFiles.length > 0 && { documents: found.libraryFiles }),
     episodes,
     serverFetchesEpisodes: media.autoDownloadEpisodes,
   })

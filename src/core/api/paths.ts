@@ -11,10 +11,12 @@ export const itemPath = (itemId: string, ...rest: (string | null)[]) =>
 export const libraryPath = (libraryId: string, rest: string) => pathUnder('/api/libraries', libraryId, rest)
 export const podcastPath = (itemId: string, ...rest: string[]) => pathUnder('/api/podcasts', itemId, ...rest)
 
-export const trackPath = (itemId: string, { fileId }: Track) => itemPath(itemId, 'file', fileId)
+export const trackPath = (itemId: string, { fileId }: Pick<Track, 'fileId'>) =>
+  itemPath(itemId, 'file', fileId)
 
 /** Unlike the streaming route, this one checks the account's permission to download. */
-export const downloadPath = (itemId: string, track: Track) => `${trackPath(itemId, track)}/download`
+export const downloadPath = (itemId: string, file: Pick<Track, 'fileId'>) =>
+  `${trackPath(itemId, file)}/download`
 
 /** Without `ts` the server forbids caching. */
 const pictureQuery = (version: number, widthPx: number, format: string) =>

@@ -16,6 +16,7 @@ interface Helpers {
   enqueue: Enqueue
   removeDownloads: RemoveDownloads
   found: ReturnType<typeof createFound>
+  documents: { removeAll(): Promise<void> }
 }
 
 type Commands = Pick<Downloads, 'add' | 'pause' | 'resume' | 'removalRisks' | 'remove' | 'removeAll'>
@@ -23,7 +24,7 @@ type Commands = Pick<Downloads, 'add' | 'pause' | 'resume' | 'removalRisks' | 'r
 /** What the listener can ask for. */
 export function createCommands(context: DownloadContext, helpers: Helpers): Commands {
   const { ports, accounts, tables } = context
-  const { queue, enqueue, removeDownloads, found } = helpers
+  const { queue, enqueue, removeDownloads, found, documents } = helpers
   const rowOf = (ref: PlayableRef) => tables.rows.get(keyOf(ref))
 
   function resume(ref: PlayableRef) {
@@ -70,6 +71,7 @@ export function createCommands(context: DownloadContext, helpers: Helpers): Comm
     },
     async removeAll() {
       await decline(tables.rows.all())
+      await documents.removeAll()
       for (const { folder } of found.folders.get()) await found.remove(folder)
     },
   }

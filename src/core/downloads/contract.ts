@@ -1,9 +1,13 @@
 import type { ReadableAtom } from 'nanostores'
+import type { BookDocument } from '../model/documents'
 import type { ItemDetail, Playable } from '../model/item'
 import type { ItemRef, PlayableRef } from '../model/refs'
 import type { Unsubscribe } from '../async/emitter'
 import type { MediaSource } from '../ports'
 import type { Rows } from '../store/table'
+
+/** Left free, so that the listener's place can still be saved. */
+export const SPARE_BYTES = 50e6
 
 export const DOWNLOAD_STATES = ['queued', 'downloading', 'paused', 'complete', 'failed'] as const
 export type DownloadState = (typeof DOWNLOAD_STATES)[number]
@@ -69,6 +73,9 @@ export interface FoundFolder {
   owner: { username: string; address: string } | null
 }
 
+export type DocumentProblem =
+  'offline' | 'no-space' | 'not-allowed' | 'gone' | 'not-fetched' | 'not-a-document' | 'no-viewer'
+
 export interface Downloads {
   /** By `keyOf(ref)`, for all accounts. Rows change with the state, not with each byte. */
   rows: Rows<Download>
@@ -109,6 +116,8 @@ export interface Downloads {
   savedDetails(ref: ItemRef): ItemDetail | null
   /** The cover saved with an item's downloads. */
   cover(ref: ItemRef): MediaSource | null
+  /** Shows it in the system's viewer, after fetching it if need be. Never rejects. */
+  openDocument(ref: ItemRef, document: BookDocument): Promise<DocumentProblem | null>
   /** Brings the saved details and covers of an account up to date. Never rejects. */
   refresh(accountId: string): Promise<void>
 }

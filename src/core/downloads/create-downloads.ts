@@ -10,6 +10,7 @@ import type { Downloads, UnattendedDownloads } from './contract'
 import { catchUpUnfinished, releaseAccountless, verifySettled } from './disk/launch'
 import { reconcile } from './disk/reconcile'
 import { sizeOfAll } from './disk/folder-contents'
+import { createDocuments } from './documents/create-documents'
 import { createFound } from './found/create-found'
 import { createActivities } from './transfer/activities'
 import { createAttempt } from './queue/attempt'
@@ -38,6 +39,7 @@ export function createDownloads(
   const shared = { accounts, details: libraries.details, tables, activities, waitReasons }
   const context: DownloadContext = { ...base, ...shared, transfers: createTransfers(base, accounts) }
   const covers = createCovers(context)
+  const documents = createDocuments(context)
   const queue = createQueue(context, createAttempt(context, covers))
   const enqueue = createEnqueue(context, libraries)
   const removeDownloads = createRemoveDownloads(context, queue, covers)
@@ -52,6 +54,7 @@ export function createDownloads(
     await verifyAll()
     await releaseAccountless(context).catch(note)
     await found.scan()
+    documents.start()
   }
   void launch()
   ports.device.inForeground.listen((inForeground) => inForeground && void verifyAll())
@@ -59,9 +62,10 @@ export function createDownloads(
   accounts.beforeRemoving((accountId) =>
     removeDownloads(tables.rows.all().filter(({ ref }) => ref.accountId === accountId)).catch(note),
   )
+  accounts.beforeRemoving(documents.removeAll)
 
   const downloads: Downloads = {
-    ...createCommands(context, { queue, enqueue, removeDownloads, found }),
+    ...createCommands(context, { queue, enqueue, removeDownloads, found, documents }),
     ...createSavedDetails(context),
     rows: tables.rows,
     activity: activities.activity,
@@ -71,6 +75,7 @@ export function createDownloads(
     ),
     canAvoidCellular: ports.files.canAvoidCellular,
     cover: covers.source,
+    openDocument: documents.open,
     refresh: refreshDetails,
     handOver: createHandOver(context, { covers, enqueue, removeDownloads }),
     found: found.folders,

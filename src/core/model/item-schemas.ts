@@ -1,4 +1,5 @@
 import * as v from 'valibot'
+import { DOCUMENT_FORMATS } from './documents'
 import type { ItemDetail, Playable } from './item'
 import { refFields } from './refs'
 import { tidyAudio, tidyDetail } from './tidy-audio'
@@ -30,6 +31,13 @@ const episode = v.object({
   track: v.nullable(track),
 })
 
+const document = v.object({
+  fileId: v.string(),
+  title: v.string(),
+  format: v.picklist(DOCUMENT_FORMATS),
+  sizeBytes: v.number(),
+})
+
 const item = v.object({
   id: v.string(),
   libraryId: v.string(),
@@ -55,6 +63,7 @@ const item = v.object({
   chapters,
   tracks: v.array(track),
   excludedSec: v.optional(v.number()),
+  documents: v.optional(v.array(document)),
   episodes: v.array(episode),
   serverFetchesEpisodes: v.boolean(),
 })

@@ -1,3 +1,4 @@
+import type { BookDocument } from './documents'
 import type { PlayableRef } from './refs'
 
 export type MediaType = 'book' | 'podcast'
@@ -74,6 +75,7 @@ export interface ItemDetail extends ItemSummary {
   tracks: Track[]
   /** The length of the files that the server holds but was told to leave out. */
   excludedSec?: number
+  documents?: BookDocument[]
   episodes: Episode[]
   serverFetchesEpisodes: boolean
 }

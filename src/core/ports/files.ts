@@ -1,6 +1,8 @@
 import type { Unsubscribe } from '../async/emitter'
 import type { MediaSource } from './network'
 
+export { documentFormatOf } from '../model/documents'
+
 export interface Transfer {
   /** `<folder>/<name>.<extension>` in the downloads folder, made of our own ids. It also names the transfer. */
   path: string
@@ -58,5 +60,7 @@ export interface Files {
   folders(): Promise<string[]>
   freeBytes(): Promise<number>
   source(path: string): MediaSource
+  /** Hands a document to the system's viewer. Rejects when there is none. */
+  view(path: string, document: { title: string; mimeType: string }): Promise<void>
   listen(listener: (event: TransferEvent) => void): Unsubscribe
 }

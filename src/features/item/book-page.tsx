@@ -21,6 +21,7 @@ import {
   useLayout,
 } from '@/ui'
 import { BookActions } from './book-actions'
+import { BookDocuments, ReadButton } from './book-documents'
 import { BookHeading } from './book-heading'
 import { BookMenu } from './book-menu'
 import { refusalOf } from './refusal'
@@ -46,6 +47,7 @@ export function BookPage({
   const title = summary.title || tLibrary('untitled')
   const source = useCoverSource(bookRef, summary.coverVersion, 'small')
   const chapters = item?.chapters ?? []
+  const ebook = summary.unplayable === 'ebook-only' ? item?.documents?.[0] : undefined
   const refusal = refusalOf(failure)
   const heading = (
     <BookHeading
@@ -75,13 +77,17 @@ export function BookPage({
         />
         {!twoPane && <View style={isCoverBeside ? styles.words : styles.whole}>{heading}</View>}
       </View>
-      <BookActions
-        bookRef={bookRef}
-        book={summary}
-        title={title}
-        chapters={chapters}
-        refused={refusal !== null}
-      />
+      {ebook ? (
+        <ReadButton bookRef={bookRef} document={ebook} />
+      ) : (
+        <BookActions
+          bookRef={bookRef}
+          book={summary}
+          title={title}
+          chapters={chapters}
+          refused={refusal !== null}
+        />
+      )}
     </>
   )
   const about = (
@@ -94,6 +100,7 @@ export function BookPage({
           </Inset>
         </Section>
       ) : null}
+      <BookDocuments bookRef={bookRef} documents={item?.documents} />
       {!item && loading && <LoadingState />}
     </>
   )

@@ -17,6 +17,20 @@ export default {
   markUnfinished: 'Als nicht beendet markieren',
   bookmarks: 'Lesezeichen',
   history: 'Verlauf',
+  documents: {
+    title: 'Zum Lesen',
+    read: 'Lesen',
+    opening: 'Wird geöffnet …',
+    problem: {
+      offline: 'Diese Datei ist noch nicht auf dem Gerät. Verbinde dich mit deinem Server, um sie zu öffnen.',
+      'no-space': 'Für diese Datei reicht der Speicherplatz nicht.',
+      'not-allowed': 'Dein Konto darf keine Dateien herunterladen.',
+      gone: 'Diese Datei ist nicht mehr auf dem Server.',
+      'not-fetched': 'Die Datei ist nicht angekommen. Versuche es noch einmal.',
+      'not-a-document': 'Die Datei wurde nicht geöffnet, weil sie nicht wirklich {{format}} ist.',
+      'no-viewer': 'Keine App auf diesem Gerät öffnet {{format}}-Dateien.',
+    },
+  },
   notLoaded: 'Dieses Buch ließ sich nicht laden',
   unplayable: {
     'ebook-only':

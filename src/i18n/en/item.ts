@@ -13,6 +13,20 @@ export default {
   markUnfinished: 'Mark unfinished',
   bookmarks: 'Bookmarks',
   history: 'History',
+  documents: {
+    title: 'To read',
+    read: 'Read',
+    opening: 'Opening…',
+    problem: {
+      offline: 'This file is not on this device yet. Connect to your server to open it.',
+      'no-space': 'There is not enough space for this file.',
+      'not-allowed': 'Your account can’t download files.',
+      gone: 'This file is no longer on the server.',
+      'not-fetched': 'The file did not arrive. Try again.',
+      'not-a-document': 'This file was not opened, because it is not really {{format}}.',
+      'no-viewer': 'No app on this device opens {{format}} files.',
+    },
+  },
   notLoaded: 'This book could not be loaded',
   unplayable: {
     'ebook-only': 'This item has no audio, so it cannot play. It may be an ebook.',

@@ -25,6 +25,7 @@ export function createFiles(link: HostLink): Files {
     source: (path) => ({
       uri: `${location.origin}${link.root}/file/downloads/${path.split('/').map(encodeURIComponent).join('/')}`,
     }),
+    view: (path) => link.call('viewDocument', { path }),
     listen: (listener) => link.listen((message) => message.type === 'transfer' && listener(message.event)),
   }
 }

@@ -59,6 +59,7 @@ export async function startDesktopApp(page: Page, hasKeychain = true) {
   const dataDir = await mkdtemp(join(tmpdir(), 'audiobook-client-'))
   const secrets = new Map<string, string>()
   const signInPages: string[] = []
+  const openedDocuments: string[] = []
   const start = (port: number) =>
     startHost({
       dataDir,
@@ -66,6 +67,7 @@ export async function startDesktopApp(page: Page, hasKeychain = true) {
       pages: exportedPages(join(distDir, 'web')),
       demoAssetsDir: join(distDir, 'demo'),
       openKeychain: async () => (hasKeychain ? keychainOver(secrets) : null),
+      openDocument: async (file) => void openedDocuments.push(file),
       openSignIn: async (url) => void signInPages.push(url),
     })
   let host = await start(0)
@@ -86,6 +88,7 @@ export async function startDesktopApp(page: Page, hasKeychain = true) {
     secrets,
     /** The sign-in pages that the app asked the system browser to show. */
     signInPages,
+    openedDocuments,
     host: () => host,
     open,
     async restart(path = '/') {

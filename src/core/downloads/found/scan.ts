@@ -1,3 +1,4 @@
+import { documentFormatOf } from '../../model/documents'
 import { playableOf } from '../../model/playable'
 import type { StoredFile } from '../../ports'
 import type { DownloadContext } from '../context'
@@ -13,7 +14,9 @@ export interface ScannedFolder extends FoundFolder {
 
 async function readFolder({ ports: { files } }: DownloadContext, folder: string): Promise<ScannedFolder> {
   const stored = await files.list(folder)
-  const audioFiles = stored.filter(({ name }) => name !== DESCRIPTION_FILE && name !== COVER_FILE)
+  const audioFiles = stored.filter(
+    ({ name }) => name !== DESCRIPTION_FILE && name !== COVER_FILE && !documentFormatOf(name),
+  )
   const description = await readDescription(files, folder)
   return {
     folder,
@@ -31,7 +34,8 @@ export async function scanForRowless(context: DownloadContext, covers: Covers): 
   const { ports, tables, log } = context
   const present = new Set(await ports.files.folders())
   covers.prune((folder) => present.has(folder))
-  const named = new Set([...tables.rows.all().map(({ folder }) => folder), ...covers.folders()])
+  const rows = [...tables.rows.all(), ...tables.documents.all()]
+  const named = new Set([...rows.map(({ folder }) => folder), ...covers.folders()])
   const found: ScannedFolder[] = []
   for (const folder of present) {
     if (named.has(folder)) continue

@@ -1,8 +1,5 @@
 import type { DownloadContext } from '../context'
-import type { Download } from '../contract'
-
-/** Left free, so that the listener's place can still be saved. */
-const SPARE_BYTES = 50e6
+import { SPARE_BYTES, type Download } from '../contract'
 
 /** Shares out the free space, so that two downloads that each would fit do not both fail half-way. */
 export function createSpace({ ports, tables, activities }: DownloadContext) {

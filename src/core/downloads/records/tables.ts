@@ -39,6 +39,16 @@ const coverSchema = v.object({
 export const hasBeenComplete = ({ state, failure, isRepair }: Download) =>
   state === 'complete' || failure === 'files-lost' || isRepair
 
+const documentSchema = v.object({
+  key: v.string(),
+  folder: ownName,
+  fileName: ownName,
+  sizeBytes: v.number(),
+  openedAtMs: v.nullable(v.number()),
+})
+
+export type DocumentRow = v.InferOutput<typeof documentSchema>
+
 export type Tables = ReturnType<typeof openTables>
 
 export function openTables(store: UserStore) {
@@ -60,6 +70,8 @@ export function openTables(store: UserStore) {
     manifests,
     /** By `itemKeyOf(ref)`: the episodes of a show share one. */
     covers: store.table('downloadCovers', coverSchema),
+    /** By their own `key`. A row comes before its file. */
+    documents: store.table('documents', documentSchema),
     declined: store.table('declinedDownloads', v.object({ atMs: v.number() })),
     transaction: store.transaction,
     label,

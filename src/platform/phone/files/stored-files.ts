@@ -2,6 +2,7 @@ import { Directory, File, FileMode } from 'expo-file-system'
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy'
 import type { Files, StoredFile } from '@/core/ports'
 import { discard, fileAt, folderAt } from './locations'
+import { viewDocument } from './view-document'
 
 const HEAD_BYTES = 64
 
@@ -50,4 +51,5 @@ export const storedFiles = {
   // Only the older call counts what iOS would clear out to make room.
   freeBytes: getFreeDiskStorageAsync,
   source: (path) => ({ uri: fileAt(path).uri }),
+  view: viewDocument,
 } satisfies Partial<Files>

@@ -94,6 +94,13 @@ export class File extends Entry {
     this.delete()
     this.path = target.path
   }
+  /** As Quick Look does, and as an Android phone without an ebook reader. */
+  async canPreview() {
+    return this.exists && this.path.endsWith('.pdf')
+  }
+  async preview() {
+    if (!(await this.canPreview())) throw new Error(`No preview for ${this.path}`)
+  }
   open() {
     const { path } = this
     const bytes = this.bytesSync()

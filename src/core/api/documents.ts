@@ -1,0 +1,25 @@
+import * as v from 'valibot'
+import { documentFormatOf, type BookDocument } from '../model/documents'
+import { amount, flag, optionalListOf } from './fields'
+
+const ebookFile = v.object({
+  ino: v.string(),
+  fileType: v.literal('ebook'),
+  isSupplementary: flag,
+  metadata: v.object({ filename: v.string(), size: amount }),
+})
+
+/** The documents among an item's `libraryFiles`, with the one that the server calls its ebook first. */
+export const documentsSchema = v.pipe(
+  optionalListOf(ebookFile),
+  v.transform((files) =>
+    files
+      .sort((a, b) => Number(a.isSupplementary) - Number(b.isSupplementary))
+      .flatMap(({ ino, metadata: { filename, size } }): BookDocument | [] => {
+        const format = documentFormatOf(filename)
+        return format
+          ? { fileId: ino, title: filename.slice(0, -format.length - 1), format, sizeBytes: size }
+          : []
+      }),
+  ),
+)
