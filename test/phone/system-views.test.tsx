@@ -66,9 +66,11 @@ describe('Behind a proxy that wants a header', () => {
   })
 })
 
-test('without custom headers, a cover is a plain address', async () => {
+test('a cover's request names the app, and carries no token', async () => {
   const phone = await launchPhone({ library, url: null })
-  expect(phone.core.libraries.cover(phone.ref('tide'), 1, 'small').headers).toBeUndefined()
+  expect(phone.core.libraries.cover(phone.ref('tide'), 1, 'small').headers).toEqual({
+    'User-Agent': expect.stringMatching(/^AudiobookClient\//),
+  })
 })
 
 test('on iOS a second sheet waits until the first has left, while one inside it does not', async () => {
