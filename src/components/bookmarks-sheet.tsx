@@ -7,6 +7,7 @@ import { Banner, Button, EmptyState, IconButton, Inset, makeStyles, Row, Sheet, 
 import { useCore } from '@/hooks/core-context'
 import type { PlaceSheetProps } from './place-sheet-props'
 import { usePlaceText } from '@/hooks/use-place-text'
+import { useSharing } from '@/hooks/use-sharing'
 import { useRow } from '@/hooks/use-value'
 
 const useStyles = makeStyles(() => ({
@@ -50,7 +51,7 @@ function Marks({ playableRef, chapters, onClose, onJump }: PlaceSheetProps) {
           action={{ title: t('undo', { ns: 'common' }), onPress: () => restore(deleted) }}
         />
       )}
-      {playableRef.episodeId !== null && <Banner message={t('bookmarks.onDeviceOnly')} />}
+      {playableRef.episodeId !== null && <OnDeviceOnly accountId={playableRef.accountId} />}
       {marks.length === 0 && (
         <EmptyState icon="bookmark" title={t('bookmarks.empty')} message={t('bookmarks.emptyHint')} />
       )}
@@ -117,4 +118,9 @@ function RenameForm({ title, onDone }: { title: string; onDone: (title: string |
       </View>
     </Inset>
   )
+}
+
+function OnDeviceOnly({ accountId }: { accountId: string }) {
+  const { t } = useTranslation('sync')
+  return useSharing(accountId).choice === 'on' ? null : <Banner message={t('bookmarks.onDeviceOnly')} />
 }

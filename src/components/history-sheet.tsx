@@ -1,5 +1,5 @@
 import { keyOf } from '@/core/model/refs'
-import type { HistoryKind } from '@/core/progress/contract'
+import type { HistoryEntry, HistoryKind } from '@/core/progress/contract'
 import { useFormat, useTranslation } from '@/i18n'
 import { EmptyState, Row, Sheet } from '@/ui'
 import { useCore } from '@/hooks/core-context'
@@ -32,6 +32,13 @@ function Entries({ playableRef, chapters, onClose, onJump }: PlaceSheetProps) {
   const format = useFormat()
   const placeText = usePlaceText(playableRef.accountId, chapters)
   const entries = useRow(useCore().progress.history, keyOf(playableRef))?.entries
+
+  function whatHappened({ kind, toSec, deviceName: name }: HistoryEntry) {
+    const time = format.clock(toSec ?? 0)
+    const isNamed = name !== undefined && (kind === 'elsewhere' || kind === 'replaced')
+    return isNamed ? t(`history.named.${kind}`, { time, name }) : t(`history.${kind}`, { time })
+  }
+
   if (!entries)
     return <EmptyState icon="history" title={t('history.empty')} message={t('history.emptyHint')} />
   return entries.map((entry, index) => (
@@ -39,7 +46,7 @@ function Entries({ playableRef, chapters, onClose, onJump }: PlaceSheetProps) {
       key={index}
       icon={ICONS[entry.kind]}
       title={format.clock(entry.positionSec)}
-      subtitle={placeText(t(`history.${entry.kind}`, { time: format.clock(entry.toSec ?? 0) }), entry)}
+      subtitle={placeText(whatHappened(entry), entry)}
       onPress={() => {
         onClose()
         onJump(entry.positionSec)

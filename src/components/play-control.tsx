@@ -13,12 +13,12 @@ interface Props {
   title: string
   /** An icon with a ring, for a row of a list. */
   compact?: boolean
-  /** Stands under a `ResumeOffer`, which is the main action while it shows. */
-  underOffer?: boolean
+  /** Beside a choice of places, which starts the sound itself, only Pause is shown. */
+  onlyPauses?: boolean
 }
 
 /** Play, Resume or Pause for one item. It selects coarse values, so a position tick rarely renders it. */
-export function PlayControl({ playableRef, durationSec, title, compact, underOffer }: Props) {
+export function PlayControl({ playableRef, durationSec, title, compact, onlyPauses }: Props) {
   const { player, progress } = useCore()
   const { t } = useTranslation('player')
   const common = useTranslation().t
@@ -38,7 +38,6 @@ export function PlayControl({ playableRef, durationSec, title, compact, underOff
   const timeLeft = useRowPart(progress.rows, compact ? null : key, (row) =>
     resumePositionSec(row) > 0 ? format.duration(timeLeftSec(row, durationSec) / speed) : null,
   )
-  const offered = useRowPart(progress.rows, underOffer ? key : null, (row) => Boolean(row?.conflict))
 
   const active = sounding || opening
   const disabled = !active && !canPlay
@@ -46,6 +45,7 @@ export function PlayControl({ playableRef, durationSec, title, compact, underOff
   const icon = disabled ? 'offline' : active ? 'pause' : 'play'
   const onPress = () => (active ? player.pause() : void player.play(playableRef))
 
+  if (onlyPauses && !active) return null
   if (compact) {
     return (
       <IconButton
@@ -60,7 +60,6 @@ export function PlayControl({ playableRef, durationSec, title, compact, underOff
   }
   return (
     <Button
-      variant={offered ? 'secondary' : 'primary'}
       icon={icon}
       title={action}
       label={action}

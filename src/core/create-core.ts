@@ -11,6 +11,7 @@ import { createPodcasts } from './podcasts/create-podcasts'
 import { createEpisodeIndex } from './podcasts/episodes/episode-index'
 import type { Ports } from './ports'
 import { createRestore } from './restore/create-restore'
+import { createSharedState } from './shared-state/create-shared-state'
 import { createStats } from './stats/create-stats'
 
 export type Core = Awaited<ReturnType<typeof createCore>>
@@ -29,8 +30,9 @@ export async function createCore(ports: Ports) {
   const browsing = createBrowsing(base, { ...catalogue, ...offline, episodes, playlists })
   const items = createItems({ libraries, episodes, ...offline, ...browsing })
   const podcasts = createPodcasts(base, { ...catalogue, episodes })
-  const playback = createPlayback(base, { ...catalogue, ...offline, items, episodes })
+  const { itemChoices, ...playback } = createPlayback(base, { ...catalogue, ...offline, items, episodes })
   const automaticDownloads = createAutomaticDownloads(base, { ...catalogue, ...offline, ...playback })
+  const sharedState = createSharedState(base, { ...catalogue, ...playback, ...itemChoices, playlists })
   const restore = createRestore(
     base,
     { ...catalogue, ...offline, ...playback, playlists, episodes, items },
@@ -53,6 +55,7 @@ export async function createCore(ports: Ports) {
     playlists,
     stats,
     restore,
+    sharedState,
     ...browsing,
     ...playback,
     settings: base.settings,

@@ -49,7 +49,8 @@ test('Acceptance 6, Progress on another device: a prompt offers 1:00:00, also at
   server.control.listen('long', { toSec: 3600, listenedSec: 3600 })
   await app.open('/item/long')
   await expect(page.getByText('Resume at 1:00:00 from another device?')).toBeVisible()
-  await button(page, 'Resume at 1:00:00').click()
+  await expect(button(page, /^Resume/)).toHaveCount(1)
+  await button(page, 'Resume').click()
   await expectSound(page)
   expect((await soundOf(page)).offsetSec).toBeCloseTo(3610, -1.4)
 

@@ -10,7 +10,7 @@ test('closing the window while playing gives the server the last second heard', 
   server.control.setProgress('b1', { currentTime: 100 })
   await app.signIn()
   await app.open('/item/b1')
-  await page.getByRole('button', { name: /^Resume at/ }).click()
+  await page.getByRole('button', { name: 'Resume', exact: true }).click()
   await expectSound(page)
   await expect.poll(async () => (await soundOf(page)).offsetSec).toBeGreaterThan(103)
   await page.close({ runBeforeUnload: true })

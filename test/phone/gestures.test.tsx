@@ -59,3 +59,17 @@ test("the system's dialog waits until a second tap has come and gone", async () 
   expect(blockedSpot.get()).toBeNull()
   expect(alert).toHaveBeenCalledTimes(1)
 })
+
+test('a row of Up Next is dragged by its handle, unless the system takes the touch away', async () => {
+  const ids = ['tide', 'weir', 'coda']
+  const phone = await launchPhone({ library: { books: ids.map((id) => ({ id, title: id, files: [600] })) } })
+  await phone.run((core) => core.upNext.add(ids.map((id) => phone.ref(id))))
+  await phone.open('/up-next')
+  const order = () => phone.core.upNext.entries.get().map(({ ref }) => ref.itemId)
+  await phone.until(() => screen.queryByText('3 items · 30 min at your speeds'))
+  // The last row's handle answers to the id.
+  await drag(phone, 'drag-handle', { translationY: -500 }, State.CANCELLED)
+  expect(order()).toEqual(ids)
+  await drag(phone, 'drag-handle', { translationY: -500 })
+  expect(order()).toEqual(['coda', 'tide', 'weir'])
+})

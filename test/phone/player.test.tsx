@@ -33,7 +33,7 @@ test('Acceptance 6, Progress on another device: a resume prompt offers 1:00:00',
   phone.server.control.listen('long', { toSec: 3600, listenedSec: 3600 })
   await phone.open('/item/long')
   await phone.until(() => screen.queryByText('Resume at 1:00:00 from another device?'))
-  await press(phone, /1:00:00/)
+  await press(phone, /^Resume/)
   await phone.until(() => phone.sound().playing)
   expect(phone.sound().offsetSec).toBeCloseTo(3600, -0.5)
 })

@@ -3,6 +3,7 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
 import { realBackend } from './backends'
+import { simulateBetweenDevices } from './between-devices/simulate'
 import { simulate } from './simulate'
 
 interface Failure {
@@ -12,6 +13,7 @@ interface Failure {
 
 /** A fresh process for each batch keeps a long run's memory flat. */
 const SEEDS_PER_PROCESS = 2000
+const BETWEEN_DEVICES_EVERY = 10
 
 const [from = 1, to = process.argv[2] ? from : 1000, workers = 1] = process.argv.slice(2).map(Number)
 const { ABS_URL, ABS_ADMIN_USERNAME = 'admin', ABS_ADMIN_PASSWORD = 'admin' } = process.env
@@ -24,9 +26,10 @@ const optionsNow = () =>
 async function runSeeds(report: (failure: Failure) => void) {
   const trace = from === to && !process.send ? console.log : undefined
   for (let seed = from; seed <= to; seed++) {
-    await simulate(seed, { ...optionsNow(), trace }).catch((error) =>
-      report({ seed, message: error.rule ? error.message : `error: ${error.stack}` }),
-    )
+    const goesOn = seed % BETWEEN_DEVICES_EVERY === 0 && !ABS_URL
+    await simulate(seed, { ...optionsNow(), trace })
+      .then(() => goesOn && simulateBetweenDevices(seed))
+      .catch((error) => report({ seed, message: error.rule ? error.message : `error: ${error.stack}` }))
   }
 }
 

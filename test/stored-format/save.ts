@@ -5,6 +5,7 @@ import { openRowLog } from '../../desktop/storage/row-log'
 import { createWorld } from '../fakes/world'
 import { liveThroughLosses } from './losses-scene'
 import { addOtherListening, SERVER } from './scene'
+import { startSharing } from './sharing-scene'
 import { listenWithEffects } from './sound-scene'
 
 const folder = join(__dirname, '../fixtures', process.argv[2] ?? `store-${FORMAT_VERSION}`)
@@ -69,6 +70,7 @@ async function save() {
   device.disk.beforeWrite = (changes) => batches.push(changes)
   await liveThroughLosses(world, device)
   await listenWithEffects(world, device)
+  await startSharing(world, device)
   await world.signIn(device)
   await liveOnline(world, device)
   device.setConnection('none')

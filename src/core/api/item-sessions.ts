@@ -12,6 +12,7 @@ export interface ItemSession {
   deviceName: string | undefined
   clientName: string
   positionSec: number
+  listenedSec: number
   startedAtMs: number
   updatedAtMs: number
 }
@@ -33,6 +34,7 @@ const sessionSchema = v.pipe(
     id: v.string(),
     deviceInfo: deviceSchema,
     currentTime: amount,
+    timeListening: amount,
     startedAt: v.number(),
     updatedAt: v.number(),
   }),
@@ -44,6 +46,7 @@ const sessionSchema = v.pipe(
       deviceName: device.model || browser || device.browserName || undefined,
       clientName: device.clientName,
       positionSec: session.currentTime,
+      listenedSec: session.timeListening,
       startedAtMs: session.startedAt,
       updatedAtMs: session.updatedAt,
     }

@@ -1,9 +1,10 @@
 import * as v from 'valibot'
 import type { PlaylistEntry, ServerPlaylist } from '../model/playlist'
 import type { Connection } from './connection'
-import { listOf } from './fields'
+import { listOf, readAs } from './fields'
 import { readEpisode, readListRow } from './library-items'
 import { pathUnder } from './paths'
+import { readStatePlaylist } from './state-playlists'
 
 const entrySchema = v.pipe(
   v.object({
@@ -36,6 +37,15 @@ const schema = v.pipe(
   })),
 )
 
+/** Those that carry the shared state are no playlists to the listener. */
+const listSchema = v.pipe(
+  v.object({ playlists: v.array(v.unknown()) }),
+  v.transform(({ playlists }) => ({
+    playlists: playlists.flatMap((input) => (readStatePlaylist(input) ? [] : (readAs(schema, input) ?? []))),
+    statePlaylists: playlists.flatMap((input) => readStatePlaylist(input) ?? []),
+  })),
+)
+
 const PATH = '/api/playlists'
 const wireEntry = ({ itemId, episodeId }: PlaylistEntry) => ({
   libraryItemId: itemId,
@@ -55,8 +65,7 @@ export function playlistApi(connection: Connection) {
     connection.request({ method: 'PATCH', path: pathUnder(PATH, serverId), body: { name }, schema })
 
   return {
-    list: (etag: string | null) =>
-      connection.requestIfChanged({ path: PATH, schema: v.object({ playlists: listOf(schema) }) }, etag),
+    list: (etag: string | null) => connection.requestIfChanged({ path: PATH, schema: listSchema }, etag),
     /** Empty, since one deleted book among the entries would have the whole playlist refused. Not safe to repeat. */
     create: (libraryId: string, name: string) =>
       connection.request({

@@ -6,7 +6,7 @@ import { applyEdits, openBookmarkTable } from './bookmark-row'
 import { createBookmarkSync } from './bookmark-sync'
 import { MAX_BOOKMARK_TITLE_LENGTH, type Bookmarks } from './contract'
 
-/** The server's bookmarks name no episode, so those of episodes stay on this device. */
+/** The server's bookmarks name no episode, so those of episodes travel only in the shared state. */
 export function createBookmarks({ store }: Foundation, { sync }: { sync: Sync }): Bookmarks {
   const table = openBookmarkTable(store)
   sync.add(createBookmarkSync(store, table, sync.losses))

@@ -98,7 +98,8 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
   accounts.beforeRemoving(leave)
   accounts.activeId.subscribe(restoreLastItem)
 
+  const itemChoices = { speeds: saved, soundChoices: parts.soundChoices }
   const after = (ended: PlayableRef) => nextAfter(services, queue.entries.get(), ended)
 
-  return { player, upNext: { ...queue, passedOver, after }, sleep, drift, sound, carryOver }
+  return { player, upNext: { ...queue, passedOver, after }, sleep, drift, sound, carryOver, itemChoices }
 }

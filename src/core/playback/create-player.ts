@@ -29,11 +29,13 @@ export function createPlayer(base: Foundation, parts: PlaybackParts, controller:
   }
 
   function applySpeed() {
-    const ref = loadedItem()?.stated.ref
-    if (ref) dispatch({ type: 'speed-changed', speed: saved.speedOf(ref) })
+    const item = loadedItem()
+    const speed = item && saved.speedOf(item.stated.ref)
+    if (speed && speed !== item.speed) dispatch({ type: 'speed-changed', speed })
   }
 
   base.settings.values.listen((now, before) => now.defaultSpeed !== before?.defaultSpeed && applySpeed())
+  saved.speeds.watchAll(applySpeed)
 
   return {
     state: computed(
@@ -73,7 +75,6 @@ export function createPlayer(base: Foundation, parts: PlaybackParts, controller:
     setSpeed(speed) {
       const ref = loadedItem()?.stated.ref
       if (ref) saved.saveSpeed(ref, speed)
-      applySpeed()
     },
     speedOf: saved.speedOf,
     undoJump: () => dispatch({ type: 'undo-requested' }),

@@ -8,7 +8,7 @@ import { fileMemorySchema, NO_MEMORY, type FileMemory } from './file-memory'
 
 export type SavedPlayback = ReturnType<typeof openSavedPlayback>
 
-/** What the player keeps for itself, on this device only. */
+/** What the player keeps for itself. */
 export function openSavedPlayback({ store, settings }: Foundation) {
   const lastItems = store.table('player', playableSchema)
   const speeds = store.table('speeds', v.object({ speed: speedSchema }))
@@ -20,6 +20,7 @@ export function openSavedPlayback({ store, settings }: Foundation) {
     lastItemOf: (accountId: string) => lastItems.get(lastIdOf(accountId)),
     saveLastItem: (playable: Playable) => lastItems.set(lastIdOf(playable.ref.accountId), playable),
     forgetLastItem: (accountId: string) => lastItems.remove(lastIdOf(accountId)),
+    speeds,
     /** One speed per book or show, over the default. */
     speedOf: (ref: ItemRef) => speeds.get(itemKeyOf(ref))?.speed ?? settings.values.get().defaultSpeed,
     saveSpeed(ref: ItemRef, speed: number) {

@@ -1,5 +1,7 @@
 import type { ReadableAtom } from 'nanostores'
 import type { ServerFailure } from '../api/errors'
+import type { StatePlaylist } from '../api/state-playlists'
+import type { Unsubscribe } from '../async/emitter'
 import type { Playlist, PlaylistEntry } from '../model/playlist'
 import type { Rows } from '../store/table'
 
@@ -11,6 +13,8 @@ export interface Playlists {
   isKnown(accountId: string): boolean
   /** How each account's last reading went: null when it worked. */
   failures: ReadableAtom<Readonly<Record<string, ServerFailure | null>>>
+  /** Reports those that carry the shared state, which are not among the rows, whenever the list has changed. */
+  onStatePlaylists(listener: (found: { accountId: string; listed: StatePlaylist[] }) => void): Unsubscribe
   /** Gives the new playlist's id. */
   create(accountId: string, libraryId: string, name: string, entries?: PlaylistEntry[]): string
   /** For one that another device may be making anew as well: the two become one. */

@@ -24,7 +24,7 @@ export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Pla
   const rows = base.store.table('playlists', playlistRowSchema)
   const watchForTwin = mergeTwins(base, rows, () => playlists)
   const followServer = trackLostPlaylists(rows, sync.losses, watchForTwin)
-  const { part, failures, isKnown } = createPlaylistSync(base, rows, followServer)
+  const { part, failures, isKnown, onStatePlaylists } = createPlaylistSync(base, rows, followServer)
   sync.add(part)
 
   function save(row: PlaylistRow, unsent: PlaylistEdits) {
@@ -47,6 +47,7 @@ export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Pla
     rows,
     failures,
     isKnown,
+    onStatePlaylists,
     create(accountId, libraryId, name, entries = []) {
       const row = blankRow(accountId, libraryId, base.ports.device.newId())
       save(row, { ...NO_EDITS, name: checkedName(name), added: entries })

@@ -2,6 +2,8 @@ import { map } from 'nanostores'
 import type { Connection } from '../api/connection'
 import { failureOf, type ServerFailure } from '../api/errors'
 import { isSentAs, playlistApi, type PlaylistApi } from '../api/playlists'
+import { readStatePlaylist, type StatePlaylist } from '../api/state-playlists'
+import { createEmitter } from '../async/emitter'
 import type { Foundation } from '../foundation'
 import type { ServerPlaylist } from '../model/playlist'
 import type { Table } from '../store/table'
@@ -19,6 +21,7 @@ export function createPlaylistSync(
 ) {
   const etags = openEtags(store, 'playlists')
   const failures = map<Record<string, ServerFailure | null>>({})
+  const statePlaylists = createEmitter<{ accountId: string; listed: StatePlaylist[] }>()
   const rowsOf = (accountId: string) => rows.all().filter((row) => row.accountId === accountId)
 
   const replace = (row: PlaylistRow, next: PlaylistRow | null) =>
@@ -58,6 +61,7 @@ export function createPlaylistSync(
           absorb(accountId, changed.reply.playlists)
           etags.set(accountId, changed.etag, connection.serverNowMs())
         })
+        statePlaylists.emit({ accountId, listed: changed.reply.statePlaylists })
       }
       failures.setKey(accountId, null)
       return changed?.reply.playlists ?? []
@@ -117,8 +121,9 @@ export function createPlaylistSync(
     pull: async (connection) => void (await read(connection, etags.get(connection.accountId))),
     unsent: (accountId) => rowsOf(accountId).flatMap((row) => (row.unsent ? changeOf(row) : [])),
     changedElsewhere: ['playlist_added', 'playlist_updated', 'playlist_removed'],
+    concerns: (event, payload) => event !== 'playlist_updated' || !readStatePlaylist(payload),
   }
 
   const isKnown = (accountId: string) => etags.get(accountId) !== null || failures.get()[accountId] === null
-  return { part, failures, isKnown }
+  return { part, failures, isKnown, onStatePlaylists: statePlaylists.listen }
 }

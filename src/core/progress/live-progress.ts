@@ -38,6 +38,8 @@ export function watchLiveProgress(
     onChanged(namesWriter ? [ref] : changedAmong(newestByKey(accountId, [record])))
   })
 
+  connection.onLive('user_session_closed', others.noteClosed)
+
   connection.onLive('user_updated', (payload) => {
     const all = progressInUserEvent(payload)
     if (!all) return

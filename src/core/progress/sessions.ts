@@ -77,7 +77,8 @@ export function openSessions({ store, ports, settings }: Foundation, accounts: A
 
     /** The server measures a session against the length that the item had when it began. */
     closeIfResized(statedSec: number) {
-      if (statedSec !== lastStatedSec) openId = null
+      const isOnlyAnnounced = table.get(openId ?? '')?.listenedSec === 0
+      if (statedSec !== lastStatedSec && !isOnlyAnnounced) openId = null
       lastStatedSec = statedSec
     },
 

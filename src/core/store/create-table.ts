@@ -58,6 +58,7 @@ export function createTable<Row extends object>(parts: TableParts<Row>) {
   const table: Table<Row> = {
     get: (id) => rows.get(id),
     all: () => (list ??= [...rows.values()].filter((row) => row !== undefined)),
+    ids: () => [...rows.keys()].filter((id) => rows.get(id) !== undefined),
     set(id, row) {
       if (accepts(id)) put(id, v.parse(schema, row))
     },

@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../async/emitter'
 export interface Rows<Row> {
   get(id: string): Row | undefined
   all(): readonly Row[]
+  ids(): string[]
   watch(id: string, listener: () => void): Unsubscribe
   watchAll(listener: () => void): Unsubscribe
 }

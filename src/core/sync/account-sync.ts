@@ -108,7 +108,8 @@ export function createAccountSync({ log, ports }: Foundation, scope: AccountScop
   }
 
   for (const part of parts) {
-    for (const event of part.changedElsewhere ?? []) connection.onLive(event, () => void pull([part]))
+    for (const event of part.changedElsewhere ?? [])
+      connection.onLive(event, (payload) => (part.concerns?.(event, payload) ?? true) && void pull([part]))
   }
   recount()
 

@@ -23,6 +23,7 @@ export type ChangeSubject =
   | { kind: 'progress'; ref: PlayableRef; edit: ProgressEdit }
   | { kind: 'bookmark'; ref: PlayableRef; edit: 'added' | 'renamed' | 'deleted'; title: string }
   | { kind: 'playlist'; name: string; edit: 'created' | 'edited' | 'deleted' }
+  | { kind: 'shared-state'; edit: 'changed' | 'stopped' }
 
 /** Something done on this device that the server does not have yet. */
 export interface UnsentChange {
@@ -51,6 +52,8 @@ export interface SyncPart {
   pull?(connection: Connection): Promise<void>
   /** Live events after which `pull` runs. */
   changedElsewhere?: string[]
+  /** Narrows those down by what they carry. */
+  concerns?(event: string, payload: unknown): boolean
   /** Ends every run that reached the server. */
   afterSending?(connection: Connection): Promise<void>
 }

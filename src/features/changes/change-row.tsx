@@ -5,7 +5,12 @@ import { Button, Row, Text, useConfirm } from '@/ui'
 import { useChangeWords } from './use-change-words'
 import { useWaitReason } from './use-wait-reason'
 
-const ICONS = { progress: 'headphones', bookmark: 'bookmark', playlist: 'playlist' } as const
+const ICONS = {
+  progress: 'headphones',
+  bookmark: 'bookmark',
+  playlist: 'playlist',
+  'shared-state': 'device',
+} as const
 
 export function ChangeRow({ accountId, change }: { accountId: string; change: ListedChange }) {
   const { sync } = useCore()

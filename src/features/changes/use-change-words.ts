@@ -14,6 +14,10 @@ export function useChangeWords(subject: ChangeSubject): { title: string; what: s
   const progressId = subject.kind === 'progress' ? keyOf(subject.ref) : null
   const time = useRowPart(progress.rows, progressId, (row) => format.clock(row?.positionSec ?? 0))
 
+  if (subject.kind === 'shared-state') {
+    const what = t(`changes.sharedState.${subject.edit}`)
+    return { title: t('changes.sharedState.title'), what, loss: t('changes.loss.sharedState') }
+  }
   if (subject.kind === 'playlist') {
     const loss = subject.edit === 'created' ? t('changes.loss.newPlaylist') : t('changes.loss.playlist')
     return { title: subject.name, what: t(`changes.playlist.${subject.edit}`), loss }

@@ -13,6 +13,8 @@ import { EmptyState, Screen } from '@/ui'
 import { ShelfChoices } from './shelf-choices'
 import { Shelves } from './shelves'
 import { LibraryChips } from './library-chips'
+import { OtherDevices } from './other-devices'
+import { PersonSwitcher } from './person-switcher'
 import { RestoreQuestion } from './restore-question'
 
 interface Props {
@@ -37,12 +39,14 @@ export function HomeScreen({ episodeShelves }: Props) {
           <View style={{ maxWidth: 180 }}>
             <SyncStatusLink accountId={accountId} />
           </View>
+          <PersonSwitcher accountId={accountId} />
           <SearchButton />
         </>
       }
     >
       <LibraryChips />
       {catalogue ? <LibraryBanner catalogue={catalogue} /> : <NoLibrary />}
+      <OtherDevices accountId={accountId} />
       <RestoreQuestion />
       {catalogue && !shelves && <AwaitingCopy catalogue={catalogue} />}
       {library?.mediaType === 'podcast' && shelves && episodeShelves(library.id)}

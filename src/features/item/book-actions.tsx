@@ -1,9 +1,7 @@
 import { View } from 'react-native'
-import { useCore } from '@/hooks/core-context'
 import { ListeningDates } from '@/components/listening-dates'
 import { NextOffer } from '@/components/next-offer'
-import { PlayControl } from '@/components/play-control'
-import { ResumeOffer } from '@/components/resume-offer'
+import { ResumeControl } from '@/components/resume-control'
 import { useIsDownloaded, useIsFinished } from '@/hooks/use-item-status'
 import { useLengthSec } from '@/hooks/use-length'
 import { useNextAfter } from '@/hooks/use-next-after'
@@ -23,7 +21,6 @@ interface Props {
 }
 
 export function BookActions({ bookRef, book, title, chapters, refused }: Props) {
-  const { player } = useCore()
   const { t } = useTranslation('item')
   const finished = useIsFinished(bookRef)
   const downloaded = useIsDownloaded(bookRef)
@@ -35,12 +32,7 @@ export function BookActions({ bookRef, book, title, chapters, refused }: Props) 
   return (
     <View style={{ gap: space.sm }}>
       <ListeningDates playableRef={bookRef} />
-      <ResumeOffer
-        playableRef={bookRef}
-        chapters={chapters}
-        onChosen={(fromSec) => void player.play(bookRef, { fromSec })}
-      />
-      <PlayControl underOffer playableRef={bookRef} durationSec={lengthSec} title={title} />
+      <ResumeControl playableRef={bookRef} durationSec={lengthSec} title={title} chapters={chapters} />
       <BookTools bookRef={bookRef} book={book} title={title} />
       {finished && <Sequel bookRef={bookRef} />}
     </View>

@@ -4,7 +4,7 @@ import type { Playable } from '@/core/model/item'
 import { keyOf } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
 import { GutterContext, Section, space, useLayout } from '@/ui'
-import { ConflictOffer, useHasTwoPlaces } from './conflict-offer'
+import { ConflictOffer } from './conflict-offer'
 import { Ending } from './ending'
 import { Titles } from './now-playing'
 import { PlayerChapters } from './player-chapters'
@@ -31,7 +31,6 @@ export function PlayerControls({ playable, shape, onOpen }: Props) {
   const format = useFormat()
   const { short, height } = useLayout()
   const { top, right, bottom, left } = useSafeAreaInsets()
-  const hasTwoPlaces = useHasTwoPlaces(playable)
   const hasEnded = useHasEnded(playable)
   const hasChapters = playable.chapters.length > 0
   const listsChapters = hasChapters && shape === 'spread'
@@ -50,7 +49,7 @@ export function PlayerControls({ playable, shape, onOpen }: Props) {
         contentContainerStyle={[styles.column, styles.controls, short ? styles.tight : styles.roomy]}
       >
         <GutterContext value={0}>
-          {hasTwoPlaces && <ConflictOffer playable={playable} />}
+          <ConflictOffer playable={playable} />
           <WayBackOffer />
           <View>
             {shape !== 'compact' && <Titles playable={playable} />}

@@ -45,6 +45,7 @@ function Question() {
     <Sheet open title={playable.title} onClose={player.dismissQuestion}>
       <Inset>
         <ResumeOffer
+          isInSheet
           playableRef={playable.ref}
           chapters={playable.chapters}
           onChosen={(fromSec) => void player.play(playable.ref, { fromSec })}

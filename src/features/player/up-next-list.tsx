@@ -2,29 +2,36 @@ import { ScrollView } from 'react-native'
 import { useCore } from '@/hooks/core-context'
 import { useSelected, useValue } from '@/hooks/use-value'
 import { keyOf } from '@/core/model/refs'
-import { useTranslation } from '@/i18n'
-import { EmptyState, List, LONGEST_PLAIN_LIST, rowHeight, SwitchRow, useLayout } from '@/ui'
+import type { QueueEntry } from '@/core/playback/up-next/queue'
+import { useFormat, useTranslation } from '@/i18n'
+import {
+  EmptyState,
+  Inset,
+  List,
+  LONGEST_PLAIN_LIST,
+  rowHeight,
+  space,
+  SwitchRow,
+  Text,
+  useLayout,
+  useRowDrag,
+} from '@/ui'
 import { COVER_SIZE, UpNextRow } from './up-next-row'
+import { useQueueLengthSec } from './use-queue-length'
 
 export function UpNextList({ onPlay }: { onPlay?: () => void }) {
   const { settings, upNext } = useCore()
   const { t } = useTranslation('player')
-  const { fontScale } = useLayout()
   const entries = useValue(upNext.entries)
   const autoplayNext = useSelected(settings.values, (values) => values.autoplayNext)
+  const itemHeight = rowHeight(useLayout().fontScale, { leading: COVER_SIZE })
+  const drag = useRowDrag(entries.length, itemHeight)
 
-  const isLong = entries.length > LONGEST_PLAIN_LIST
-
-  const row = ({ ref }: (typeof entries)[number], index: number) => (
-    <UpNextRow
-      key={keyOf(ref)}
-      playableRef={ref}
-      index={index}
-      count={entries.length}
-      lines={isLong ? 1 : 2}
-      onPlay={onPlay}
-    />
+  const keyOfEntry = ({ ref }: QueueEntry) => keyOf(ref)
+  const row = (entry: QueueEntry, index: number) => (
+    <UpNextRow key={keyOfEntry(entry)} entry={entry} index={index} drag={drag} onPlay={onPlay} />
   )
+  const total = entries.length > 0 ? <Total entries={entries} /> : null
   const autoplay = (
     <SwitchRow
       title={t('queue.autoplay')}
@@ -33,25 +40,37 @@ export function UpNextList({ onPlay }: { onPlay?: () => void }) {
     />
   )
 
-  if (isLong) {
-    const itemHeight = rowHeight(fontScale, { leading: COVER_SIZE })
+  if (entries.length > LONGEST_PLAIN_LIST)
     return (
       <List
         data={entries}
-        keyOf={({ ref }) => keyOf(ref)}
+        keyOf={keyOfEntry}
         renderItem={row}
         itemHeight={itemHeight}
+        header={total}
         footer={autoplay}
       />
     )
-  }
   return (
     <ScrollView>
+      {total}
       {entries.map(row)}
       {entries.length === 0 && (
         <EmptyState icon="queue" title={t('queue.empty')} message={t('queue.emptyHint')} />
       )}
       {autoplay}
     </ScrollView>
+  )
+}
+
+function Total({ entries }: { entries: readonly QueueEntry[] }) {
+  const { t } = useTranslation('player')
+  const time = useFormat().duration(useQueueLengthSec(entries))
+  return (
+    <Inset style={{ paddingBottom: space.sm }}>
+      <Text variant="small" tone="soft" tabular>
+        {t('queue.total', { count: entries.length, time })}
+      </Text>
+    </Inset>
   )
 }

@@ -1,6 +1,7 @@
 import { useCore } from '@/hooks/core-context'
 import { useCanPlay } from '@/hooks/use-can-play'
 import { useIsMarkedFinished } from '@/hooks/use-item-status'
+import { usePlayingElsewhere } from '@/hooks/use-playing-elsewhere'
 import { useSelected } from '@/hooks/use-value'
 import { chapterIndexAt } from '@/core/model/chapters'
 import type { Playable } from '@/core/model/item'
@@ -35,7 +36,9 @@ export function useStatusLine(playable: Playable): string | undefined {
   const chapter = playable.chapters[useChapterIndex(playable)]
   const phase = useSelected(useCore().player.state, (state) => state.phase)
   const canPlay = useCanPlay(playable.ref)
+  const elsewhere = usePlayingElsewhere(playable.ref)
   if (useHasEnded(playable)) return t('ending.title')
+  if (elsewhere) return elsewhere
   if (canPlay || phase === 'playing') return chapter?.title
   return t(phase === 'waiting' ? 'waiting' : 'notDownloaded')
 }

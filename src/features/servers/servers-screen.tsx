@@ -3,7 +3,7 @@ import { Fragment, useState } from 'react'
 import { ActivityIndicator } from 'react-native'
 import { useCore } from '@/hooks/core-context'
 import { SyncStatus, UnsentChangesRow } from '@/components/sync-status'
-import { useConnectionStatus } from '@/hooks/use-account'
+import { useActiveAccount, useConnectionStatus } from '@/hooks/use-account'
 import { useRows, useValue } from '@/hooks/use-value'
 import type { Account } from '@/core/accounts/contract'
 import { useTranslation } from '@/i18n'
@@ -15,6 +15,10 @@ import { useRemoveServer } from './use-remove-server'
 export function ServersScreen() {
   const { t } = useTranslation('servers')
   const saved = useRows(useCore().accounts.rows)
+  const active = useActiveAccount()
+  // The list of changes names books, so it waits until that person is the one listening.
+  const isAnotherPerson = ({ baseUrl, username }: Account) =>
+    baseUrl === active?.baseUrl && username !== active.username
   const add = (
     <Button
       variant="quiet"
@@ -29,7 +33,7 @@ export function ServersScreen() {
       {saved.map((account) => (
         <Fragment key={account.id}>
           <ServerRow account={account} />
-          <UnsentChangesRow accountId={account.id} />
+          {!isAnotherPerson(account) && <UnsentChangesRow accountId={account.id} />}
         </Fragment>
       ))}
       <KeychainNotice />

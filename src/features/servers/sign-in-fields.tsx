@@ -14,6 +14,8 @@ export function SignInFields({ form }: { form: SignIn }) {
   const identity = useRef<FieldHandle>(null)
   const password = useRef<FieldHandle>(null)
   const isOpenIdOnly = !values.usesApiKey && !form.offersPassword && form.offersOpenId
+  // A given address comes into view when it turns out not to work, and then stays while it is edited.
+  const showsServer = !form.isServerGiven || form.isAddressEdited || errorAt(words, 'address') !== null
   const last = {
     enterKeyHint: 'go',
     onSubmitEditing: () => form.submit(isOpenIdOnly ? 'openid' : 'form'),
@@ -21,17 +23,19 @@ export function SignInFields({ form }: { form: SignIn }) {
 
   return (
     <>
-      <TextField
-        kind="url"
-        label={t('field.address')}
-        placeholder={t('field.addressExample')}
-        value={values.address}
-        onChangeText={(address) => change({ address })}
-        onBlur={form.lookAhead}
-        error={errorAt(words, 'address')}
-        {...(isOpenIdOnly ? last : NEXT)}
-        onSubmitEditing={isOpenIdOnly ? last.onSubmitEditing : () => identity.current?.focus()}
-      />
+      {showsServer && (
+        <TextField
+          kind="url"
+          label={t('field.address')}
+          placeholder={t('field.addressExample')}
+          value={values.address}
+          onChangeText={(address) => change({ address })}
+          onBlur={form.lookAhead}
+          error={errorAt(words, 'address')}
+          {...(isOpenIdOnly ? last : NEXT)}
+          onSubmitEditing={isOpenIdOnly ? last.onSubmitEditing : () => identity.current?.focus()}
+        />
+      )}
       {values.usesApiKey ? (
         <TextField
           ref={identity}
@@ -70,14 +74,16 @@ export function SignInFields({ form }: { form: SignIn }) {
           />
         </>
       )}
-      <TextField
-        label={t('field.label')}
-        placeholder={t('field.optional')}
-        maxLength={MAX_LABEL_LENGTH}
-        value={values.label}
-        onChangeText={(label) => change({ label })}
-        {...last}
-      />
+      {!form.isServerGiven && (
+        <TextField
+          label={t('field.label')}
+          placeholder={t('field.optional')}
+          maxLength={MAX_LABEL_LENGTH}
+          value={values.label}
+          onChangeText={(label) => change({ label })}
+          {...last}
+        />
+      )}
     </>
   )
 }

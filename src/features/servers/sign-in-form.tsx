@@ -14,10 +14,16 @@ import { useDiscardGuard } from './use-discard-guard'
 import { errorAt, isHttpWarning, useProblemWords } from './use-problem-words'
 import { useSignIn, type SignIn } from './use-sign-in'
 
-export function SignInForm({ account, headers }: { account: Account | undefined; headers: CustomHeader[] }) {
+interface Props {
+  account: Account | undefined
+  headers: CustomHeader[]
+  beside?: Account
+}
+
+export function SignInForm({ account, headers, beside }: Props) {
   const { t } = useTranslation('servers')
   const { accounts } = useCore()
-  const form = useSignIn(account, headers)
+  const form = useSignIn(account, headers, beside)
   const { values, change, isSignedIn } = form
   const headerError = errorAt(useProblemWords(form.problem), 'headers')
   const [wantsMore, setWantsMore] = useState(values.usesApiKey || account?.hasHeaders === true)
@@ -54,7 +60,7 @@ export function SignInForm({ account, headers }: { account: Account | undefined;
           aria-expanded={showsMore}
           onPress={() => setWantsMore(!showsMore)}
         />
-        {accounts.tryDemo && !account && (
+        {accounts.tryDemo && !account && !beside && (
           <Button
             variant="quiet"
             icon="headphones"

@@ -12,12 +12,14 @@ type Way = 'form' | 'openid' | 'demo'
 
 export type SignIn = ReturnType<typeof useSignIn>
 
-/** The state of the Add Server form. `account` is the one that is signing in again. */
-export function useSignIn(account: Account | undefined, savedHeaders: CustomHeader[]) {
+/** The state of the Add Server form. `account` is signing in again; `beside` lends its server to another person. */
+export function useSignIn(account: Account | undefined, savedHeaders: CustomHeader[], beside?: Account) {
   const { accounts } = useCore()
+  // An address in use has shown that it is the server, so it needs no second warning about http.
+  const [provenAddress] = useState(() => (beside ? accounts.addressInUse(beside.id).get() : null))
   const form = useChanges({
-    address: account?.baseUrl ?? '',
-    label: account?.label ?? '',
+    address: provenAddress ?? (account ?? beside)?.baseUrl ?? '',
+    label: (account ?? beside)?.label ?? '',
     username: account?.username ?? '',
     password: '',
     apiKey: '',
@@ -29,7 +31,7 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
   const isSignedOut = useRowPart(accounts.rows, account?.id ?? null, (row) => row?.signedOut)
   const hasRecovered = account?.signedOut === true && isSignedOut === false
   // These two hold for one address only.
-  const [httpAllowedFor, setHttpAllowedFor] = useState<string | null>(null)
+  const [httpAllowedFor, setHttpAllowedFor] = useState(provenAddress)
   const [found, setFound] = useState<{ address: string; server: ServerInfo } | null>(null)
   const [problem, setProblem] = useState<Problem | null>(null)
   const [alreadySaved, setAlreadySaved] = useState<AlreadySaved | null>(null)
@@ -39,7 +41,8 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
   const attempt = useRef<AbortController>(null)
 
   const { address } = values
-  const target = { address, headers: changes.headers, accountId: account?.id }
+  const given = beside ? values : changes
+  const target = { address, headers: given.headers, accountId: account?.id }
   const server = found?.address === address ? found.server : null
   // Until the server answers, someone who used single sign-on is not shown a password field.
   const presumesOpenId = !server && account?.method === 'openid' && changes.address === undefined
@@ -54,7 +57,7 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
 
   async function run(next: Way, allowHttp: boolean, signal: AbortSignal): Promise<SignInResult | null> {
     const signIn = (method: SignInMethod) =>
-      accounts.signIn({ ...target, ...method, label: changes.label, allowHttp, signal })
+      accounts.signIn({ ...target, ...method, label: given.label, allowHttp, signal })
     if (next === 'demo') return accounts.tryDemo?.() ?? null
     if (next === 'openid') return signIn({ method: 'openid' })
     if (values.usesApiKey) return signIn({ method: 'api-key', apiKey: values.apiKey })
@@ -89,7 +92,7 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
     else if (allowHttp && !server) void inspect(true)
   }
 
-  const inspectSaved = useEffectEvent(() => account && void inspect())
+  const inspectSaved = useEffectEvent(() => (account ?? beside) && void inspect())
   useEffect(() => {
     inspectSaved()
     return () => attempt.current?.abort()
@@ -100,6 +103,8 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
     problem,
     alreadySaved,
     lacksUsername,
+    isAddressEdited: changes.address !== undefined,
+    isServerGiven: beside !== undefined,
     offersOpenId,
     offersPassword,
     openIdText: server?.openId?.buttonText ?? null,

@@ -5,6 +5,7 @@ import { useActiveAccount } from '@/hooks/use-account'
 import { SKIP_CHOICES_SEC, SPEED_CHOICES, THEME_CHOICES } from '@/core/settings/settings'
 import { useFormat, useTranslation } from '@/i18n'
 import { ChoiceRow, dotted, host, Row, Screen, Section, SwitchRow, useToast } from '@/ui'
+import { DeviceSettings } from './device-settings'
 import { useClearDownloads } from './use-clear-downloads'
 import { useSettings } from './use-settings'
 
@@ -65,6 +66,7 @@ export function SettingsScreen() {
           onPress={clearing.clear}
         />
       </Section>
+      {account && <DeviceSettings accountId={account.id} />}
       <Section title={t('about')}>
         <Row
           divider

@@ -1,4 +1,5 @@
 import common from './common'
+import devices from './devices'
 import downloads from './downloads'
 import item from './item'
 import library from './library'
@@ -15,6 +16,7 @@ import sync from './sync'
 // The German text is model-made.
 export const de = {
   common,
+  devices,
   downloads,
   item,
   library,

@@ -28,6 +28,11 @@ export default {
       deleted: 'Lesezeichen „{{title}}“ gelöscht',
     },
     playlist: { created: 'Neue Playlist', edited: 'Playlist geändert', deleted: 'Playlist gelöscht' },
+    sharedState: {
+      title: 'Zwischen Geräten geteilt',
+      changed: 'Warteschlange, Tempo oder andere Einstellungen',
+      stopped: 'Teilen ausgeschaltet',
+    },
     reason: {
       sending: 'Wird gleich gesendet.',
       offline: 'Wartet auf eine Netzwerkverbindung.',
@@ -47,6 +52,8 @@ export default {
       other: 'Der Server erfährt nichts davon. Deine Stelle bleibt, wie sie ist.',
       bookmark: 'Das Lesezeichen geht auf den Stand des Servers zurück.',
       playlist: 'Die Playlist geht auf den Stand des Servers zurück.',
+      sharedState:
+        'Dieses Gerät teilt nichts mehr und behält, was es hat. Die Playlist auf dem Server bleibt, wie sie ist.',
       newPlaylist: 'Die Playlist gibt es nur auf diesem Gerät. Sie wird gelöscht.',
     },
   },
@@ -54,6 +61,7 @@ export default {
     question: 'Bei {{time}} von einem anderen Gerät fortsetzen?',
     there: 'Bei {{time}} fortsetzen',
     here: 'Bei {{time}} bleiben',
+    close: 'Die neuere Stelle behalten',
     otherDevice: 'Anderes Gerät',
     thisDevice: 'Dieses Gerät',
   },
@@ -64,6 +72,7 @@ export default {
     paused: 'Pausiert',
     jumped: 'Zu {{time}} gesprungen',
     replaced: 'Vor dem Wechsel zu {{time}}',
+    named: { elsewhere: 'Auf {{name}}', replaced: 'Vor dem Wechsel zu {{time}} von {{name}}' },
     elsewhere: 'Auf einem anderen Gerät',
     finished: 'Als beendet markiert',
     ended: 'Zu Ende gehört',
@@ -74,7 +83,8 @@ export default {
     title: 'Lesezeichen',
     empty: 'Noch keine Lesezeichen',
     emptyHint: 'Wähle im Player „Lesezeichen setzen“, um eine Stelle zu behalten.',
-    onDeviceOnly: 'Lesezeichen in Folgen bleiben auf diesem Gerät.',
+    onDeviceOnly:
+      'Lesezeichen in Folgen bleiben auf diesem Gerät, außer du teilst in den Einstellungen zwischen Geräten.',
     name: 'Name',
     nameMissing: 'Gib einen Namen ein.',
     rename: '{{title}} umbenennen',

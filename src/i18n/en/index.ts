@@ -1,4 +1,5 @@
 import common from './common'
+import devices from './devices'
 import downloads from './downloads'
 import item from './item'
 import library from './library'
@@ -14,6 +15,7 @@ import sync from './sync'
 
 export const en = {
   common,
+  devices,
   downloads,
   item,
   library,

@@ -8,6 +8,8 @@ import Bookmark from 'lucide-react-native/icons/bookmark'
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus'
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
 import CaseUpper from 'lucide-react-native/icons/case-upper'
+import CircleUser from 'lucide-react-native/icons/circle-user'
+import GripHorizontal from 'lucide-react-native/icons/grip-horizontal'
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
@@ -150,6 +152,8 @@ export const glyphs = {
   storage: HardDrive,
   headphones: Headphones,
   device: Smartphone,
+  person: CircleUser,
+  grip: GripHorizontal,
 }
 
 export type IconName = keyof typeof glyphs

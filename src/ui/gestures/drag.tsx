@@ -11,8 +11,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets'
 import { useReducedMotion } from '../theme/motion'
 import { MOTION_MS } from '../theme/tokens'
-import { SLOP_DP, dismisses, isFarEnough } from './rules'
-import type { DragToDismissProps, MovingViewProps, SwipeLeftProps } from './rules'
+import { HANDLE_SLOP_DP, SLOP_DP, dismisses, isFarEnough } from './rules'
+import type { DragHandleProps, DragToDismissProps, MovingViewProps, SwipeLeftProps } from './rules'
 
 /** Needed once around the app, and again inside each modal, which on Android is a window of its own. */
 export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler'
@@ -80,6 +80,26 @@ export function SwipeLeft({ offset, onRelease, ...view }: SwipeLeftProps<Offset>
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false} {...view} />
+    </GestureDetector>
+  )
+}
+
+export function DragHandle({ offset, onDrag, onRelease, children }: DragHandleProps<Offset>) {
+  const pan = usePanGesture({
+    testID: 'drag-handle',
+    activeOffsetY: [-HANDLE_SLOP_DP, HANDLE_SLOP_DP],
+    onUpdate: ({ translationY }) => {
+      offset.set(translationY)
+      scheduleOnRN(onDrag, translationY)
+    },
+    onDeactivate: ({ translationY, canceled }) => {
+      offset.set(0)
+      scheduleOnRN(onRelease, canceled ? null : translationY)
+    },
+  })
+  return (
+    <GestureDetector gesture={pan}>
+      <View collapsable={false}>{children}</View>
     </GestureDetector>
   )
 }

@@ -2,8 +2,8 @@
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react'
 import { Animated, PanResponder, View, type PanResponderGestureState } from 'react-native'
 import { glide, useReducedMotion } from '../theme/motion'
-import { SLOP_DP, dismisses, isFarEnough } from './rules'
-import type { DragToDismissProps, MovingViewProps, SwipeLeftProps } from './rules'
+import { HANDLE_SLOP_DP, SLOP_DP, dismisses, isFarEnough } from './rules'
+import type { DragHandleProps, DragToDismissProps, MovingViewProps, SwipeLeftProps } from './rules'
 
 export { useEntrance as useDragOffset } from '../theme/motion'
 
@@ -19,6 +19,7 @@ interface Drag {
   claims: 'start' | ((gesture: PanResponderGestureState) => boolean)
   follow(gesture: PanResponderGestureState): number
   onRelease(gesture: PanResponderGestureState): void
+  onCancel?(): void
 }
 
 /** Props for a view whose `offset` follows a finger and returns to zero afterwards. */
@@ -38,7 +39,10 @@ function usePan(offset: Animated.Value, drag: Drag) {
         latest.current.claims !== 'start' && latest.current.claims(gesture),
       onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_, gesture) => offset.setValue(latest.current.follow(gesture)),
-      onPanResponderTerminate: settle,
+      onPanResponderTerminate() {
+        settle()
+        latest.current.onCancel?.()
+      },
       onPanResponderRelease(_, gesture) {
         settle()
         latest.current.onRelease(gesture)
@@ -67,4 +71,27 @@ export function SwipeLeft({ offset, onRelease, ...view }: SwipeLeftProps<Animate
     onRelease: ({ dx }) => onRelease(isFarEnough(-dx)),
   })
   return <View {...view} {...handlers} />
+}
+
+/** Without this, a finger on the handle would scroll the list. */
+const NO_SCROLLING: object = { touchAction: 'none' }
+
+export function DragHandle({ offset, onDrag, onRelease, children }: DragHandleProps<Animated.Value>) {
+  const handlers = usePan(offset, {
+    claims: ({ dy }) => Math.abs(dy) > HANDLE_SLOP_DP,
+    follow({ dy }) {
+      onDrag(dy)
+      return dy
+    },
+    onRelease({ dy }) {
+      offset.setValue(0)
+      onRelease(dy)
+    },
+    onCancel: () => onRelease(null),
+  })
+  return (
+    <View style={NO_SCROLLING} {...handlers}>
+      {children}
+    </View>
+  )
 }

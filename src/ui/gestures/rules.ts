@@ -3,6 +3,8 @@ import type { StyleProp, ViewInstance, ViewProps, ViewStyle } from 'react-native
 
 /** How far a finger moves before it is dragging. */
 export const SLOP_DP = 12
+/** Less than a list waits for before it scrolls, so that a handle has the touch first. */
+export const HANDLE_SLOP_DP = 4
 const FAR_DP = 92
 const FAST_DP_PER_SEC = 800
 
@@ -29,6 +31,14 @@ export interface SwipeLeftProps<Offset> {
   offset: Offset
   onRelease: (isFarEnough: boolean) => void
   style?: StyleProp<ViewStyle>
+  children: ReactNode
+}
+
+export interface DragHandleProps<Offset> {
+  offset: Offset
+  onDrag: (distanceDp: number) => void
+  /** Null when the system took the touch away. */
+  onRelease: (distanceDp: number | null) => void
   children: ReactNode
 }
 

@@ -16,6 +16,7 @@ export function openSoundChoices(store: UserStore) {
   const rows = store.table('sound', effectsSchema)
   const of = (ref: ItemRef): SoundEffects => rows.get(itemKeyOf(ref)) ?? NO_EFFECTS
   return {
+    rows,
     of,
     watch: rows.watchAll,
     change: (ref: ItemRef, change: Partial<SoundEffects>) =>

@@ -1,5 +1,6 @@
 import { atom, type ReadableAtom } from 'nanostores'
 import * as v from 'valibot'
+import type { Unsubscribe } from '../../async/emitter'
 import { showsAsFinished } from '../../model/progress'
 import { keyOf, refFields, refOf, type PlayableRef } from '../../model/refs'
 import type { UserStore } from '../../store/user-store'
@@ -20,6 +21,9 @@ export interface UpNext {
   /** The active account's queue. */
   entries: ReadableAtom<Readonly<Entries>>
   entriesOf(accountId: string): Readonly<Entries>
+  setEntriesOf(accountId: string, entries: Entries): void
+  /** Of every account. */
+  watchAll(listener: () => void): Unsubscribe
   playNext(refs: PlayableRef[]): void
   add(refs: PlayableRef[]): void
   move(ref: PlayableRef, toIndex: number): void
@@ -49,15 +53,18 @@ export function createQueue(
     title: items.label(ref)?.title,
   })
 
+  function setEntriesOf(accountId: string, arranged: Entries) {
+    if (arranged.length === 0) queues.remove(idOf(accountId))
+    else queues.set(idOf(accountId), { entries: arranged })
+  }
+
   /** Takes the items out of their account's queue, and lets `arrange` put them back. */
   function rearrange(refs: PlayableRef[], arrange: (others: Entries, these: Entries) => Entries) {
     for (const accountId of new Set(refs.map((ref) => ref.accountId))) {
       const own = refs.filter((ref) => ref.accountId === accountId)
       const these = new Map(own.map((ref) => [keyOf(ref), entryOf(ref)]))
       const others = queueOf(accountId).filter(({ ref }) => !these.has(keyOf(ref)))
-      const arranged = arrange(others, [...these.values()])
-      if (arranged.length === 0) queues.remove(idOf(accountId))
-      else queues.set(idOf(accountId), { entries: arranged })
+      setEntriesOf(accountId, arrange(others, [...these.values()]))
     }
   }
 
@@ -73,6 +80,8 @@ export function createQueue(
   return {
     entries,
     entriesOf: queueOf,
+    setEntriesOf,
+    watchAll: queues.watchAll,
     playNext: (refs) => insert(refs, 0),
     add: (refs) => insert(refs, Infinity),
     move(ref, toIndex) {

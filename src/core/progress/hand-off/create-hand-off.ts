@@ -1,43 +1,25 @@
 import { atom, computed } from 'nanostores'
-import type { Accounts } from '../../accounts/contract'
-import { WEB_CLIENT_NAME } from '../../api/item-sessions'
-import { closeStream } from '../../api/streams'
 import { createEmitter } from '../../async/emitter'
 import type { Foundation } from '../../foundation'
 import { keyOf, type PlayableRef } from '../../model/refs'
 import { waitAtMost } from '../../time/wait-at-most'
 import { choosePlace } from '../choose-place'
 import type { Merged } from '../merge'
-import { changedHere } from '../progress-row'
-import type { ProgressTables } from '../progress-tables'
 import type { HandOff } from './contract'
 import type { OtherDevice } from './other-device'
-import type { OtherDevices } from './other-devices'
+import { createStopRequests, SILENT_AT_MOST_MS, type HandOffParts, type Play } from './stop-requests'
 import { saveTurn, standingSide } from './take-turn'
-import { ANSWER_WITHIN_MS, turnAfter } from './turn'
+import { turnAfter } from './turn'
 
-const SILENT_AT_MOST_MS = 2_000
 /** A player that has had no sound for this long is not being listened to. */
 const SOUNDED_WITHIN_MS = 45_000
 
-interface Play {
-  sinceMs: number
-  isInformed: boolean
-  awaited: { deviceId: string; untilMs: number; onAnswer(): void } | null
-}
-
-interface Parts {
-  accounts: Accounts
-  tables: ProgressTables
-  others: OtherDevices
-  /** Reads the item's record, and then sends what is unsent. */
-  check(ref: PlayableRef): void
-}
-
 export type HandOffService = ReturnType<typeof createHandOff>
 
-export function createHandOff({ ports, scheduler, log }: Foundation, parts: Parts) {
-  const { accounts, tables, others, check } = parts
+export function createHandOff(base: Foundation, parts: HandOffParts) {
+  const { ports, scheduler } = base
+  const { accounts, tables, others } = parts
+  const { askToStop, awaitAnswer } = createStopRequests(base, parts)
   const overtakings = createEmitter<OtherDevice>()
   const playingKey = atom<string | null>(null)
   /** What is playing, and what is being taken over. */
@@ -50,31 +32,6 @@ export function createHandOff({ ports, scheduler, log }: Foundation, parts: Part
     plays.set(keyOf(ref), play)
     lastPlayMs.set(keyOf(ref), play.sinceMs)
     return play
-  }
-
-  /** Another client plays on, except for the server's web player, which stops when its session is closed. */
-  function askToStop(other: OtherDevice, play: Play) {
-    const { ref, session } = other
-    if (!other.runsThisApp && session.clientName !== WEB_CLIENT_NAME) return
-    others.stopped(other)
-    if (!other.runsThisApp)
-      return void closeStream(accounts.connection(ref.accountId), session).catch((error: unknown) =>
-        log.note('sync', 'could not stop the web player', error),
-      )
-    tables.change(() => {
-      const row = changedHere(tables.rowOf(ref), tables.stamp(ref.accountId, true), { conflict: null })
-      tables.sessions.announce(ref, play.sinceMs, { positionSec: row.positionSec, atMs: row.updatedAtMs })
-      tables.put(row)
-    })
-    check(ref)
-  }
-
-  function awaitAnswer({ ref, session }: OtherDevice, play: Play): Promise<void> {
-    // Without a socket, the answer has to be fetched.
-    for (const delayMs of [SILENT_AT_MOST_MS / 2, ANSWER_WITHIN_MS])
-      scheduler.after(delayMs, () => play.awaited && check(ref))
-    const untilMs = nowMsOf(ref) + 2 * ANSWER_WITHIN_MS
-    return new Promise((onAnswer) => (play.awaited = { deviceId: session.deviceId, untilMs, onAnswer }))
   }
 
   function turnOf(other: OtherDevice, play: Play, isUnanswered: boolean) {

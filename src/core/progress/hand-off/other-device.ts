@@ -1,4 +1,4 @@
-import type { ItemSession } from '../../api/item-sessions'
+import { WEB_CLIENT_NAME, type ItemSession } from '../../api/item-sessions'
 import type { Place } from '../../model/progress'
 import type { PlayableRef } from '../../model/refs'
 import { SPEED } from '../../settings/settings'
@@ -40,7 +40,10 @@ function estimatedSinceMs({ session, atMs }: Report): number {
   return isNew ? Math.min(session.startedAtMs, atMs) : atMs - RESUMED_BEFORE_REPORT_MS
 }
 
-/** Another client does not say whether it is playing, so only two reports with sound between them show it. */
+/**
+ * Another client does not say whether it is playing. The web client reports only while it does, and as it closes.
+ * For any other, it takes two reports with sound between them.
+ */
 export function afterReport(earlier: OtherDevice | undefined, report: Report): OtherDevice {
   const { session, runsThisApp, atMs } = report
   const before = earlier && atMs - earlier.atMs <= LONGEST_REPORT_GAP_MS ? earlier : undefined
@@ -50,7 +53,7 @@ export function afterReport(earlier: OtherDevice | undefined, report: Report): O
     ...report,
     deviceName: session.deviceName,
     sinceMs: runsThisApp ? session.startedAtMs : (before?.sinceMs ?? estimatedSinceMs(report)),
-    isPlaying: runsThisApp ? saysPlaying(atMs) : measured !== null,
+    isPlaying: runsThisApp ? saysPlaying(atMs) : measured !== null || session.clientName === WEB_CLIENT_NAME,
     speed: (before?.isPlaying === false && runsThisApp ? null : measured) ?? before?.speed ?? null,
     nextReportDueMs: atMs + Math.max(gapMs, USUAL_REPORT_GAP_MS),
   }

@@ -58,6 +58,13 @@ export function watchOtherDevices(base: Foundation, accounts: Accounts, check: (
         .filter((other) => playsUntilMs(other) > nowMsOf(ref))
         .sort((a, b) => b.sinceMs - a.sinceMs)[0],
 
+    noteClosed(sessionId: unknown) {
+      recent
+        .get()
+        .filter(({ session }) => session.id === sessionId)
+        .forEach(stopped)
+    },
+
     /** A live event names its session, which spares a request for one that is known. */
     noteEvent(sessionId: string | undefined, record: ServerProgress) {
       lastEvent = { sessionId, atMs: record.updatedAtMs }

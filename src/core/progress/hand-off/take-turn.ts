@@ -14,7 +14,8 @@ export function saveTurn(tables: ProgressTables, turn: Turn, other: OtherDevice,
   switch (turn) {
     case 'answer': {
       const stoppedAtMs = tables.stamp(ref.accountId, false)
-      tables.sessions.end(ref, stoppedAtMs, sharedSec)
+      // A device that waits for the answer has made no sound yet.
+      tables.sessions.end(ref, stoppedAtMs, Math.min(sharedSec, other.session.listenedSec))
       return tables.put(changedHere(row, stoppedAtMs, { conflict: null, isHandedOver: true }))
     }
     case 'hand-over':

@@ -31,7 +31,7 @@ const NOTICED_WITHIN_MS = 45_000
 const GOES_ON_WITHIN_SEC = 135
 
 /** Both devices work it out alike, so exactly one of them is the later. */
-export function isLaterPlay(other: OtherDevice, own: Pick<OwnPlay, 'sinceMs' | 'deviceId'>): boolean {
+function isLaterPlay(other: OtherDevice, own: Pick<OwnPlay, 'sinceMs' | 'deviceId'>): boolean {
   return other.sinceMs === own.sinceMs ? other.session.deviceId > own.deviceId : other.sinceMs > own.sinceMs
 }
 

@@ -6,9 +6,8 @@ import { useCore } from '@/hooks/core-context'
 import { DownloadControl } from '@/components/download-control'
 import { useFailureText } from '@/hooks/use-failure-text'
 import { useCoverSource } from '@/components/item-cover'
-import { PlayControl } from '@/components/play-control'
 import { ProgressLine } from '@/components/progress-line'
-import { ResumeOffer } from '@/components/resume-offer'
+import { ResumeControl } from '@/components/resume-control'
 import { useEpisode } from '@/hooks/use-episode'
 import { useRouteParams } from '@/hooks/use-route-params'
 import { useValue } from '@/hooks/use-value'
@@ -92,8 +91,7 @@ function KnownEpisode({ entry }: { entry: ShowEpisode }) {
       <CoverWithHeading showRef={ref} show={show} heading={heading} />
       <View style={{ gap: space.sm }}>
         <ProgressLine playableRef={ref} />
-        <ResumeOffer playableRef={ref} chapters={chapters} onChosen={playFrom} />
-        <PlayControl underOffer playableRef={ref} durationSec={durationSec} title={title} />
+        <ResumeControl playableRef={ref} durationSec={durationSec} title={title} chapters={chapters} />
         <DownloadControl playableRef={ref} title={title} />
         {useMarkActions(entry).all.map((action) => (
           <Button key={action.icon} variant="quiet" {...action} />
