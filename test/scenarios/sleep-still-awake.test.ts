@@ -61,7 +61,7 @@ test.each([
 
 test('headphones that come out in the fade, a call and Pause on the screen all leave it silent', async () => {
   const stops = [
-    ({ device }) => device.audio.press({ name: 'disconnect' }),
+    ({ device }) => device.audio.press({ name: 'interrupt' }),
     ({ device }) => device.audio.interrupt(),
     ({ player }) => player.pause(),
   ]

@@ -33,7 +33,7 @@ export function obey(command: RemoteCommand, player: Player, controller: Control
     case 'play':
       return ref && void controller.play({ ref, by: 'remote' })
     case 'pause':
-    case 'disconnect':
+    case 'interrupt':
       return player.pause()
     case 'skip-back':
       return player.skipBack()

@@ -43,8 +43,8 @@ export type AudioPhase = 'waiting' | 'playing' | 'paused' | 'ended'
 
 export type RemoteCommand =
   | { name: 'play' | 'pause' | 'skip-back' | 'skip-forward' | 'previous' | 'next' }
-  /** The headphones have gone, which unlike `pause` is no press of a button. */
-  | { name: 'disconnect' }
+  /** A call has come or the headphones have gone: unlike `pause`, it is no press of a button. */
+  | { name: 'interrupt' }
   | { name: 'seek'; to: AudioPlace }
   | { name: 'seek-in-span'; offsetSec: number }
 

@@ -16,7 +16,7 @@ import {
 import { CoverAndTitles, FittedCover } from './now-playing'
 import { isSideBySide, type PlayerShape } from './player-shape'
 import type { PlayerSheet } from './player-sheets'
-import { ExtendSleep } from './sleep-controls'
+import { ExtendSleep } from './sleep/sleep-controls'
 import { Volume } from './volume'
 
 const BAR_HEIGHT = TARGET + 2 * space.xs

@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n'
 import { ProgressBar, Tap, makeStyles, space, useLayout } from '@/ui'
 import { BarControls, BarEnding } from './bar-controls'
 import { CoverAndTitles } from './now-playing'
-import { WayBackOffer } from './sleep-controls'
+import { WayBackOffer } from './sleep/way-back-offer'
 import { useHasEnded, useLoadedItem } from './use-playback'
 
 const BAR_STEPS = 500
@@ -28,7 +28,8 @@ const useStyles = makeStyles(({ colors }) => ({
 
 export function MiniPlayer() {
   const playable = useLoadedItem()
-  return playable && <Bar playable={playable} />
+  // A book that was slept through to its end is not loaded again next morning.
+  return playable ? <Bar playable={playable} /> : <WayBackOffer />
 }
 
 function Bar({ playable }: { playable: Playable }) {

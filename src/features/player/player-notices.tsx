@@ -5,6 +5,7 @@ import { useRowPart, useValue } from '@/hooks/use-value'
 import { keyOf } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
 import { Inset, Sheet, useHeldToast } from '@/ui'
+import { DriftSheet } from './sleep/drift-sheet'
 import { useFailureToast, usePassedOverToast } from './use-failure-toasts'
 
 /** What playback has to say, on whichever screen is open. */
@@ -12,7 +13,12 @@ export function PlayerNotices() {
   useUndoToast()
   useFailureToast()
   usePassedOverToast()
-  return <Question />
+  return (
+    <>
+      <Question />
+      <DriftSheet />
+    </>
+  )
 }
 
 function useUndoToast() {

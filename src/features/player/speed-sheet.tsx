@@ -4,6 +4,7 @@ import { useValue } from '@/hooks/use-value'
 import { SPEED } from '@/core/settings/settings'
 import { useFormat, useTranslation } from '@/i18n'
 import { Chip, IconButton, Inset, Sheet, Slider, Text, space } from '@/ui'
+import { SoundSwitches } from './sound-switches'
 
 const USUAL_SPEEDS = [1, 1.2, 1.5, 2, 3]
 
@@ -56,6 +57,9 @@ export function SpeedSheet({ isEpisode, ...sheet }: Props) {
             />
           ))}
         </View>
+      </Inset>
+      <SoundSwitches />
+      <Inset style={styles.note}>
         <Text variant="small" tone="soft" center>
           {t(isEpisode ? 'speed.keptForShow' : 'speed.keptForBook')}
         </Text>
@@ -66,6 +70,7 @@ export function SpeedSheet({ isEpisode, ...sheet }: Props) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  note: { paddingTop: space.sm },
   slider: { flex: 1 },
   choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
 })

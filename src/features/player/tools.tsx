@@ -6,7 +6,8 @@ import { useValue } from '@/hooks/use-value'
 import type { Playable } from '@/core/model/item'
 import { useFormat, useTranslation } from '@/i18n'
 import { Anchor, Button, IconButton } from '@/ui'
-import { SleepButton, SleepSheet } from './sleep-controls'
+import { SleepSheet } from './sleep/sleep-sheet'
+import { SleepButton } from './sleep/sleep-controls'
 import { SpeedSheet } from './speed-sheet'
 
 interface Props {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useCallback, useEffect } from 'react'
 import { useCore } from '@/hooks/core-context'
 import { useFailureText } from '@/hooks/use-failure-text'
 import type { PlayableRef } from '@/core/model/refs'
@@ -6,19 +6,27 @@ import type { PlaybackFailure } from '@/core/playback/contract'
 import { useTranslation } from '@/i18n'
 import { useToast } from '@/ui'
 
-/** Says why there is no sound, and offers the step that can help. */
-export function useFailureToast() {
-  const { player, progress } = useCore()
+export function usePlaybackFailureText() {
   const { t } = useTranslation('player')
   const failureText = useFailureText()
-  const toast = useToast()
-  useEffect(() => {
-    function messageOf(cause: PlaybackFailure): string {
+  return useCallback(
+    (cause: PlaybackFailure): string => {
       if (cause.kind === 'server') return failureText(cause.failure)
       return cause.kind === 'format'
         ? t('failure.format', { number: cause.fileNumber })
         : t(`failure.${cause.kind}`)
-    }
+    },
+    [t, failureText],
+  )
+}
+
+/** Says why there is no sound, and offers the step that can help. */
+export function useFailureToast() {
+  const { player, progress } = useCore()
+  const { t } = useTranslation('player')
+  const messageOf = usePlaybackFailureText()
+  const toast = useToast()
+  useEffect(() => {
     function actionFor(ref: PlayableRef, cause: PlaybackFailure) {
       if (cause.kind !== 'format')
         return { title: t('retry', { ns: 'common' }), onPress: () => void player.play(ref) }
@@ -33,7 +41,7 @@ export function useFailureToast() {
       shownMessage = messageOf(failure.cause)
       toast({ message: shownMessage, action: actionFor(failure.ref, failure.cause) })
     })
-  }, [player, progress, t, failureText, toast])
+  }, [player, progress, t, messageOf, toast])
 }
 
 export function usePassedOverToast() {

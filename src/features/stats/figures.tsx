@@ -17,9 +17,11 @@ interface Props {
   snapshot: StatsSnapshot
   finishedCount: number
   outdated: boolean
+  /** By shorter silences. */
+  savedSec: number
 }
 
-export function Figures({ snapshot, finishedCount, outdated }: Props) {
+export function Figures({ snapshot, finishedCount, outdated, savedSec }: Props) {
   const { t } = useTranslation('stats')
   const format = useFormat()
   const styles = useStyles()
@@ -36,7 +38,7 @@ export function Figures({ snapshot, finishedCount, outdated }: Props) {
     [t('finished'), format.number(finishedCount)],
   ]
 
-  const note = (icon: 'clock' | 'synced' | 'streak', words: string) => (
+  const note = (icon: 'clock' | 'synced' | 'streak' | 'trim', words: string) => (
     <View style={styles.note}>
       <Icon name={icon} size={16} tone="accent" />
       <Text variant="small" tone="soft" style={styles.shrinking}>
@@ -79,6 +81,7 @@ export function Figures({ snapshot, finishedCount, outdated }: Props) {
           </View>
         ))}
       </View>
+      {savedSec > 0 && note('trim', t('timeSaved', { ns: 'sound', time: format.duration(savedSec) }))}
       {!outdated && streak > 0 && !secByDay[today] && note('streak', t('keepStreak'))}
     </Inset>
   )

@@ -5,6 +5,7 @@ import { ConnectionBanner } from '@/components/connection-banner'
 import { useCore } from '@/hooks/core-context'
 import { useConnectionStatus } from '@/hooks/use-account'
 import { useRow, useValue } from '@/hooks/use-value'
+import { timeSavedId } from '@/core/playback/sound/create-sound'
 import { snapshotId, type StatsSnapshot } from '@/core/stats/create-stats'
 import { useTranslation } from '@/i18n'
 import { Button, EmptyState, LoadingState, Screen, useLayout } from '@/ui'
@@ -70,11 +71,12 @@ function Report({
   snapshot: StatsSnapshot
   outdated: boolean
 }) {
-  const { progress, stats } = useCore()
+  const { progress, stats, sound } = useCore()
   const { t } = useTranslation('stats')
   const { contentWidth, gutter, fontScale } = useLayout()
   useValue(progress.listVersion)
   const finished = stats.finishedBooks(accountId)
+  const savedSec = useRow(sound.timeSaved, timeSavedId(accountId))?.sec ?? 0
   const width = Math.min(contentWidth, WIDEST)
   const twoColumns = width >= TWO_COLUMNS_FROM * fontScale
   const mainWidth = twoColumns ? Math.round(width * MAIN_SHARE) : width
@@ -87,7 +89,7 @@ function Report({
 
   return (
     <View style={styles.report}>
-      <Figures snapshot={snapshot} finishedCount={finished.length} outdated={outdated} />
+      <Figures snapshot={snapshot} finishedCount={finished.length} outdated={outdated} savedSec={savedSec} />
       {snapshot.totalSec === 0 ? (
         <>
           <EmptyState icon="headphones" title={t('empty')} message={t('emptyHint')} action={browse} />

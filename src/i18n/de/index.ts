@@ -1,3 +1,4 @@
+import bedtime from './bedtime'
 import common from './common'
 import devices from './devices'
 import downloads from './downloads'
@@ -10,11 +11,13 @@ import restore from './restore'
 import servers from './servers'
 import settings from './settings'
 import shell from './shell'
+import sound from './sound'
 import stats from './stats'
 import sync from './sync'
 
 // The German text is model-made.
 export const de = {
+  bedtime,
   common,
   devices,
   downloads,
@@ -27,6 +30,7 @@ export const de = {
   servers,
   settings,
   shell,
+  sound,
   stats,
   sync,
 }

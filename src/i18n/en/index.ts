@@ -1,3 +1,4 @@
+import bedtime from './bedtime'
 import common from './common'
 import devices from './devices'
 import downloads from './downloads'
@@ -10,10 +11,12 @@ import restore from './restore'
 import servers from './servers'
 import settings from './settings'
 import shell from './shell'
+import sound from './sound'
 import stats from './stats'
 import sync from './sync'
 
 export const en = {
+  bedtime,
   common,
   devices,
   downloads,
@@ -26,6 +29,7 @@ export const en = {
   servers,
   settings,
   shell,
+  sound,
   stats,
   sync,
 }

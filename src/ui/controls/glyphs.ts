@@ -61,6 +61,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Rss from 'lucide-react-native/icons/rss'
+import Scissors from 'lucide-react-native/icons/scissors'
 import Search from 'lucide-react-native/icons/search'
 import Server from 'lucide-react-native/icons/server'
 import Settings2 from 'lucide-react-native/icons/settings-2'
@@ -141,6 +142,7 @@ export const glyphs = {
   author: User,
   series: Layers,
   speed: Gauge,
+  trim: Scissors,
   volume: Volume2,
   mute: VolumeX,
   history: History,

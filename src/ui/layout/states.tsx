@@ -39,6 +39,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.sunken,
   },
   alarming: { backgroundColor: colors.accentWash },
+  bannerButtons: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   bannerWords: { flexGrow: 1, flexShrink: 1, flexBasis: 150, padding: space.md },
   // They wrap as one, or Dismiss would take a line by itself.
   bannerActions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
@@ -104,6 +105,8 @@ interface BannerProps {
   action?: Action
   onRetry?: () => void
   onDismiss?: () => void
+  /** Buttons for a line of their own, where there is more than one. */
+  children?: ReactNode
   style?: StyleProp<ViewStyle>
 }
 
@@ -115,6 +118,7 @@ export function Banner({
   action,
   onRetry,
   onDismiss,
+  children,
   style,
 }: BannerProps) {
   const { t } = useTranslation()
@@ -147,6 +151,7 @@ export function Banner({
           <IconButton icon="close" size={18} tone="soft" label={t('dismiss')} onPress={onDismiss} />
         )}
       </View>
+      {children ? <View style={styles.bannerButtons}>{children}</View> : null}
     </View>
   )
 }

@@ -35,7 +35,7 @@ export function createSampler(base: Foundation, parts: PlaybackParts) {
   base.ports.audio.listen((event) => {
     if (!state.get().item) return
     if (event.type !== 'command') dispatch({ type: 'engine-reported', report: event })
-    else if (event.command.name === 'pause' || event.command.name === 'disconnect') stop()
+    else if (event.command.name === 'pause' || event.command.name === 'interrupt') stop()
   })
   notices.listen((notice) => {
     if (notice.type === 'heard' && (heardSec += notice.listenedSec) >= SAMPLE_SEC) stop()

@@ -39,7 +39,7 @@ export function watchForWakefulness({ clock, device }: Ports, controller: Contro
   /** What a remote command means now. A headset's one button says "pause", which in the fade means "go on". */
   return function interpret(command: RemoteCommand): RemoteCommand {
     const isAudible = clock.nowMs() - heardAtMs < PRESS_REPORTED_WITHIN_MS
-    if (!timer.isFading.get() || !isAudible || command.name === 'disconnect') return command
+    if (!timer.isFading.get() || !isAudible || command.name === 'interrupt') return command
     timer.runAgain()
     return command.name === 'pause' ? { name: 'play' } : command
   }

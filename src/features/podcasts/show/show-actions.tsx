@@ -6,6 +6,7 @@ import { keyOf, type ItemRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
 import { Chip, ChoiceSheet, IconButton } from '@/ui'
 import { fetchHref } from '../links'
+import { SkipsButton } from './skips-button'
 
 const AUTO_DOWNLOAD_COUNTS = [0, 1, 2, 3, 5, 10]
 
@@ -26,6 +27,7 @@ export function ShowActions({ showRef, canFetch }: { showRef: ItemRef; canFetch:
           onPress={() => router.push(fetchHref(showRef.itemId))}
         />
       )}
+      <SkipsButton showRef={showRef} />
       <IconButton
         icon="settings"
         tone={kept > 0 ? 'accent' : undefined}
