@@ -47,6 +47,7 @@ export async function createAudio(clock: Clock): Promise<Audio> {
     setVolume(volume) {
       playlist.volume = volume
     },
+    setEffects: player.onIos ? undefined : (effects) => player.setEffects(effects),
     setNowPlaying: lockScreen.show,
     unload() {
       driver.unload()

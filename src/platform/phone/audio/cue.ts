@@ -1,4 +1,5 @@
 import type { AudioEvent, AudioFailureReason, AudioPhase, AudioPlace, AudioSource } from '@/core/ports'
+import { LONGEST_SKIPPED_SILENCE_SEC } from '@/core/ports/audio'
 import type { NativePlayer } from './native-player'
 import type { NativeStatus } from './native-status'
 import { explainLeaving, isBeyondEstimate, type Sighting, SLACK_SEC } from './source-end'
@@ -58,8 +59,10 @@ export class Cue {
     return this.context.player.clock.monotonicMs()
   }
 
+  /** The most that the player can have advanced since the last sighting. */
   private elapsedSec() {
-    return ((this.nowMs() - this.seen.atMs) / 1000) * this.context.player.rate
+    const { rate, skipsSilence } = this.context.player
+    return ((this.nowMs() - this.seen.atMs) / 1000) * rate + (skipsSilence ? LONGEST_SKIPPED_SILENCE_SEC : 0)
   }
 
   private noteLength({ currentIndex, duration }: NativeStatus) {

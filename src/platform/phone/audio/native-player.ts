@@ -1,11 +1,18 @@
 import type { AudioPlaylist } from 'expo-audio'
 import { Platform } from 'react-native'
-import type { AudioPhase, Clock } from '@/core/ports'
+import type { AudioPhase, Clock, SoundEffects } from '@/core/ports'
 import { type NativeStatus, phaseOf } from './native-status'
 import { SourceWindow } from './source-window'
 
 /** iOS may take a moment to show that it has started or stopped. */
 const OBEY_MS = 500
+/** Android's enhancer adds a fixed gain, and compresses what would then clip. */
+const BOOST_MILLIBELS = 1200
+
+/** Our patch adds this on Android. */
+interface WithEffects {
+  setEffects(gainMillibels: number, skipsSilence: boolean): void
+}
 
 /** Starts and stops the playlist, and notices when the system does. */
 export class NativePlayer {
@@ -13,6 +20,7 @@ export class NativePlayer {
   /** The last word from the core or the system. */
   intent: 'play' | 'pause' = 'pause'
   rate = 1
+  skipsSilence = false
   readonly window: SourceWindow
   private toldAtMs = -Infinity
 
@@ -40,6 +48,12 @@ export class NativePlayer {
 
   setRate(rate: number): void {
     this.playlist.playbackRate = this.rate = rate
+  }
+
+  setEffects({ voiceBoost, shortSilences }: SoundEffects): void {
+    const playlist = this.playlist as AudioPlaylist & WithEffects
+    this.skipsSilence = shortSilences
+    playlist.setEffects(voiceBoost ? BOOST_MILLIBELS : 0, shortSilences)
   }
 
   /** Pausing would stop Android's statuses, and with them the core on a locked phone. An empty list does not. */

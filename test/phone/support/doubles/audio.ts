@@ -10,6 +10,7 @@ class PlaylistDouble {
   listeners = new Set<(status) => void>()
   engine = new PlayerEngine((extra) => this.emit(extra))
   volume = 1
+  gainMillibels = 0
   currentRate = 1
   sinceTickMs = 0
   interrupted = false
@@ -91,6 +92,11 @@ class PlaylistDouble {
     Object.assign(this.engine, { sources: [], index: 0, timeSec: 0, durationSec: 0 })
     this.engine.stop(state, { didJustFinish: finishes })
   }
+  setEffects(gainMillibels: number, skipsSilence: boolean) {
+    if (onIos() || !isPatched('Function("setEffects")')) throw new TypeError('setEffects is not a function')
+    this.gainMillibels = gainMillibels
+    this.engine.skipsSilence = skipsSilence
+  }
   add(source) {
     this.addedCount++
     if (this.engine.sources.push(source) === 1) this.engine.open(0)
@@ -129,7 +135,8 @@ class PlaylistDouble {
     if (button === 'play' && this.engine.state === 'ended') this.engine.moveTo(0)
     const isPlayOrPause = button === 'play' || button === 'pause'
     if (isPlayOrPause) this.setPlaying(button === 'play')
-    if (onIos() || !isPlayOrPause) this.emit({ remoteCommand: button, remoteSeconds: seconds })
+    const isTold = onIos() || !isPlayOrPause || isPatched(`sendRemoteCommand("${button}"`)
+    if (isTold) this.emit({ remoteCommand: button, remoteSeconds: seconds })
   }
   pressStop() {
     if (onIos()) return
@@ -151,7 +158,7 @@ class PlaylistDouble {
     const knowsIntent = isPatched(onIos() ? '?.wantsToPlay' : 'if (playable.player.playWhenReady)')
     this.interrupted = knowsIntent ? this.engine.playWhenReady : !onIos() && this.engine.sounding
     if (onIos() || this.interrupted) this.setPlaying(false)
-    if (onIos() && this.interrupted) this.emit({ remoteCommand: 'pause' })
+    if (onIos() && this.interrupted) this.emit({ remoteCommand: 'interrupt' })
   }
   endCall() {
     if (this.interrupted) this.setPlaying(true)
@@ -161,7 +168,7 @@ class PlaylistDouble {
   unplug() {
     if (isPatched(onIos() ? 'interruptedPlayers.removeAll()' : 'BECOMING_NOISY')) this.interrupted = false
     this.setPlaying(false)
-    if (onIos()) this.emit({ remoteCommand: 'pause' })
+    if (onIos()) this.emit({ remoteCommand: 'interrupt' })
   }
   /** What the system's scrubber shows. */
   scrubber() {
@@ -179,6 +186,7 @@ class PlaylistDouble {
       offsetSec: timeSec,
       rate,
       volume: this.volume,
+      gainMillibels: this.gainMillibels,
       soundedSec,
       ...sources[index],
     }

@@ -19,6 +19,9 @@ export class PlayerEngine {
   reading = null
   /** False as for a file without an index, or a server without ranges. */
   canSeek = true
+  skipsSilence = false
+  /** In every file, each from and to a second. */
+  silences: [number, number][] = []
 
   constructor(public changed: (extra?: object) => void) {}
 
@@ -86,6 +89,8 @@ export class PlayerEngine {
     if (!this.sounding) return
     this.soundedSec += elapsedMs / 1000
     this.timeSec = Math.min(this.timeSec + (elapsedMs / 1000) * this.rate, this.bufferedToSec)
+    const silence = this.silences.find(([from, to]) => from <= this.timeSec && this.timeSec < to)
+    if (silence && this.skipsSilence) this.timeSec = Math.min(silence[1], this.bufferedToSec)
     if (this.timeSec >= this.durationSec) {
       const overSec = this.timeSec - this.durationSec
       this.timeSec = this.durationSec
