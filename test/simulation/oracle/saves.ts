@@ -1,14 +1,9 @@
-import { type Book, describe, isNear, names, spotsAt } from '../books'
+import type { Book } from '../books'
+import { checkAdopted, checkOwn, follow, isFinished } from './origins'
 import { watchSound } from './sound'
-import { shownVersion } from './steps'
-import { checkEnd } from './true-end'
 
-/** How long a Play or seek waits for the server before it counts as the newest place. */
-const UNINFORMED_MS = 47_000
 const LARGE_JUMP_SEC = 62
 const BLANK = { positionSec: 0, finishedAtMs: null, updatedAtMs: 0, revision: 0 }
-
-const isFinished = (row) => row.finishedAtMs !== null
 
 /** Judges each row as it reaches one device's disk. A place counts once it is saved: a kill before that takes it. */
 export function watchSaves(run, device) {
@@ -31,77 +26,6 @@ export function watchSaves(run, device) {
     leftIds: new Set<string>(),
     savedRowOf: (book: Book) => latest.get(book),
     saved,
-  }
-
-  function checkOwn(book: Book, before, row) {
-    const where = sound.whereIn(book)
-    const isNamed = (spot) => names(row.positionSec, spot)
-    const granted = sound.startsIn(book).filter(isNamed)
-    if (row.positionSec !== before.positionSec && !where.spots.some(isNamed) && !where.left.some(isNamed)) {
-      if (granted.length > 0) where.spots = granted
-      else
-        run.fail(
-          'rule 1',
-          `${device.name} saved ${row.positionSec} s of ${book.title} at ${where.spots.map(describe)}`,
-        )
-    }
-    if (isFinished(row) && !isFinished(before) && !watch.mayMark) checkEnd(run, device, book)
-    const saves = run.savesIn(book)
-    const { positionSec, updatedAtMs: datedMs } = row
-    const isOutdated = shownVersion(run, device) !== book.versions.at(-1)
-    const save = {
-      by: device,
-      positionSec,
-      isFinished: isFinished(row),
-      isOutdated,
-      atMs: run.time.nowMs(),
-      datedMs,
-    }
-    // There is nothing to carry over from a book that stands at its start.
-    save.mayBeLost = run.serverChanges.moveFolder && positionSec === 0 && !isFinished(row)
-    if (datedMs > before.updatedAtMs || !watch.mayMark) return saves.push(save)
-    // Undo has put back the place with its date, as if the jump had never been.
-    for (const later of saves) if (later.by === device && later.datedMs > datedMs) later.isTakenBack = true
-    saves.splice(saves.findLastIndex((other) => other.datedMs <= datedMs) + 1, 0, save)
-  }
-
-  function checkAdopted(book: Book, row) {
-    const saves = run.savesIn(book)
-    // The server finishes what is reported at its own end. Only a writer that knows the present files can avoid that.
-    const mayLookFinished = (save) =>
-      save.isFinished || (isNear(save.positionSec, row.durationSec) && (!save.by || save.isOutdated))
-    const index = saves.findLastIndex(
-      (save) =>
-        (save.by !== device || device.mayTakeRestoreAsReset) &&
-        save.positionSec === row.positionSec &&
-        (!isFinished(row) || mayLookFinished(save)),
-    )
-    if (index === -1) {
-      const isPlaceKnown = saves.some(
-        ({ by, positionSec }) => by !== device && positionSec === row.positionSec,
-      )
-      return run.fail(
-        isPlaceKnown ? 'rule 3' : 'rule 1',
-        `${device.name} took ${row.positionSec} s of ${book.title} from nobody`,
-      )
-    }
-    // The app takes back what was done in ignorance of another device, and offers it instead.
-    for (const save of saves
-      .slice(index + 1)
-      .filter(({ by, isTakenBack }) => by === device && !isTakenBack)) {
-      save.isTakenBack = true
-      if (run.time.nowMs() - save.atMs > UNINFORMED_MS && !saves.at(-1).mayBeLost)
-        run.fail('merge', `${device.name} gave up ${save.positionSec} s of ${book.title} for an older place`)
-    }
-    if (isFinished(row)) watch.acceptAsItIs(book)
-    follow(book, row)
-  }
-
-  function follow(book: Book, { positionSec }) {
-    device.beforeJump?.overtaken.add(book)
-    const where = sound.whereIn(book)
-    const asked = [...where.asked, ...where.spots]
-    Object.assign(where, { asked, spots: spotsAt(book, positionSec), takenSec: positionSec })
   }
 
   function savedProgress(row) {
@@ -132,15 +56,15 @@ export function watchSaves(run, device) {
     const wasOwn =
       run.savesIn(book).findLast(({ positionSec }) => positionSec === before.positionSec)?.by === device
     const isTakenAsReset = device.mayTakeRestoreAsReset && row.updatedAtMs === 0
-    if (isTakenAsReset) follow(book, row)
+    if (isTakenAsReset) follow(device, book, row)
     if (!isCarriedOver && !isTakenAsReset) {
       // Taking over from a device that seems to play takes its place and claims it, in one write.
       const isTakenOver =
         hasChanged &&
         row.seen?.positionSec === row.positionSec &&
         before.seen?.positionSec !== row.positionSec
-      if (!isOwn || isTakenOver) checkAdopted(book, row)
-      if (isOwn) checkOwn(book, before, row)
+      if (!isOwn || isTakenOver) checkAdopted(run, device, book, row)
+      if (isOwn) checkOwn(run, device, book, before, row)
     }
     latest.set(book, row)
     const movedSec = Math.abs(row.positionSec - before.positionSec)
