@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react'
+import { useCallback, type ReactElement, type ReactNode } from 'react'
 import { useCore } from '@/hooks/core-context'
 import { useCanPlay } from '@/hooks/use-can-play'
 import { useRowPart } from '@/hooks/use-value'
@@ -15,9 +15,10 @@ interface Props {
   playable: boolean
   /** Scrolls above the chapters. */
   children: ReactNode
+  footer?: ReactElement
 }
 
-export function ChapterList({ playableRef, chapters, playable, children }: Props) {
+export function ChapterList({ playableRef, chapters, playable, children, footer }: Props) {
   const { progress, player } = useCore()
   const { t } = useTranslation('item')
   const format = useFormat()
@@ -43,6 +44,7 @@ export function ChapterList({ playableRef, chapters, playable, children }: Props
       keyOf={(_, index) => String(index)}
       renderItem={renderChapter}
       itemHeight={rowHeight(fontScale, { lines: 1 })}
+      footer={footer}
       header={
         <>
           {children}

@@ -14,6 +14,7 @@ import { useItemWords } from '@/hooks/use-item-words'
 
 export const ROW_COVER = 56
 export const DENSE_ROW_COVER = 44
+const BADGE_SIZE = 18
 
 interface PlayableRowProps extends Pick<PlayableLabel, 'title' | 'byline' | 'coverVersion' | 'durationSec'> {
   playableRef: PlayableRef
@@ -50,7 +51,11 @@ export function PlayableRow(props: PlayableRowProps) {
           />
         </RowCover>
       }
-      accessory={badge && <Icon name={badge} size={18} tone="accent" />}
+      accessory={
+        (badge || value) && (
+          <View style={styles.badge}>{badge && <Icon name={badge} size={BADGE_SIZE} tone="accent" />}</View>
+        )
+      }
       onPress={() => router.push(props.href)}
       {...useCoverMenu(isShow ? null : playableRef)}
     />
@@ -86,4 +91,7 @@ export const ItemRow = memo(function ItemRow({ accountId, item, ...row }: ItemRo
   )
 })
 
-const styles = StyleSheet.create({ progress: { position: 'absolute', left: 0, right: 0 } })
+const styles = StyleSheet.create({
+  badge: { width: BADGE_SIZE },
+  progress: { position: 'absolute', left: 0, right: 0 },
+})

@@ -1,10 +1,10 @@
 import { percentHeard, resumePositionSec, timeLeftSec } from '@/core/model/progress'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
-import { wantsSound } from '@/core/playback/contract'
 import { useFormat, useTranslation } from '@/i18n'
 import { Button, IconButton } from '@/ui'
 import { useCore } from '@/hooks/core-context'
 import { useCanPlay } from '@/hooks/use-can-play'
+import { useIsSounding } from '@/hooks/use-item-status'
 import { useRowPart, useSelected } from '@/hooks/use-value'
 
 interface Props {
@@ -25,10 +25,7 @@ export function PlayControl({ playableRef, durationSec, title, compact, onlyPaus
   const format = useFormat()
   const key = keyOf(playableRef)
 
-  const sounding = useSelected(
-    player.state,
-    (state) => wantsSound(state) && state.playable !== null && keyOf(state.playable.ref) === key,
-  )
+  const sounding = useIsSounding(playableRef)
   const opening = useSelected(player.opening, (ref) => ref !== null && keyOf(ref) === key)
   const speed = useSelected(player.speed, () => player.speedOf(playableRef))
   const canPlay = useCanPlay(playableRef)

@@ -100,4 +100,11 @@ test('Search leads to an author, a series and its next book, and to tags and epi
   await expectAccessible(page, 'Series')
   await button(page, 'Continue with book 2').click()
   await expect(cover(page, 'A Key for Every Door')).toHaveAccessibleName(/heard/)
+
+  await cover(page, 'The Midnight Timetable').click()
+  await button(page, 'Want to listen').click()
+  await expect(button(page, 'On your list')).toBeVisible()
+  await expect(shelfNames(page)).toContainText(['More in Inspector Quill', 'More read by Benedict Vane'])
+  await cover(page, 'Rooms Facing West').click()
+  await expect(heading(page, 'More by Samir Delacourt')).toBeAttached()
 })

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useCoverMenu } from '@/hooks/use-cover-menu'
 import { playableHref } from '@/hooks/links'
 import { PlayControl } from '@/components/play-control'
 import { PlayableCover } from '@/components/playable-cover'
@@ -18,6 +19,7 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
   const actions = useDownloadActions()
   const { ref, state, totalBytes, onServer, automatic } = download
   const { step, problem, words, share, receivedBytes, bytesPerSec } = useDownloadStatus(ref, download)
+  const menu = useCoverMenu(ref)
   const title = download.title || t('untitled')
   const isComplete = state === 'complete'
   const total = format.bytes(totalBytes)
@@ -67,6 +69,7 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
       title={title}
       subtitle={download.byline}
       onPress={() => router.push(playableHref(ref))}
+      {...menu}
       leading={<PlayableCover playable={{ ...download, title }} size={COVER_SIZE} />}
       trailing={
         <>

@@ -3,7 +3,8 @@ import { View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
 import { PlayableTile } from '@/components/item-tile'
 import { playableHref, playlistHref } from '@/hooks/links'
-import { WHOLE_SHELF, type ShelfName, type ShownShelf } from '@/core/browse/home/arrange-shelves'
+import { WHOLE_SHELF, type ShownShelf } from '@/core/browse/home/arrange-shelves'
+import { MAX_SUGGESTED } from '@/core/browse/home/suggestions'
 import type { Download } from '@/core/downloads/contract'
 import { keyOf } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
@@ -17,7 +18,7 @@ interface Props {
   width?: number
 }
 
-function useShelfAction(accountId: string, name: ShelfName) {
+function useShelfAction(accountId: string, { name, items }: ShownShelf) {
   const { home, libraries, wantToListen } = useCore()
   const { t } = useTranslation('library')
   const action = (title: string, onPress: () => void) => ({
@@ -32,7 +33,8 @@ function useShelfAction(accountId: string, name: ShelfName) {
     if (id) router.push(playlistHref({ id, accountId }))
   }
 
-  if (name === 'discover') return action(t('shuffle'), home.shuffle)
+  // A shelf that is not full already holds every book that it could.
+  if (name === 'discover' && items.length >= MAX_SUGGESTED) return action(t('shuffle'), home.shuffle)
   if (name === 'wantToListen') return action(seeAll, openWantList)
   return WHOLE_SHELF[name] && action(seeAll, () => router.push({ pathname: '/shelf', params: { name } }))
 }
@@ -56,7 +58,7 @@ export function HomeShelf({ accountId, shelf, width }: Props) {
   const { gutter } = useLayout()
   const room = width && width - gutter
   return (
-    <Section title={t(`shelf.${shelf.name}`)} action={useShelfAction(accountId, shelf.name)}>
+    <Section title={t(`shelf.${shelf.name}`)} action={useShelfAction(accountId, shelf)}>
       <View style={{ paddingLeft: width ? gutter : 0 }}>
         {shelf.name === 'downloaded' ? (
           <Shelf width={room} data={shelf.items} keyOf={({ ref }) => keyOf(ref)} renderItem={downloadTile} />

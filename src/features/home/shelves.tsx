@@ -36,7 +36,10 @@ export function Shelves({ accountId }: { accountId: string }) {
   const lineCount = useDeferredValue(shelves.length, FIRST_LINES)
   const widthOf = ({ items }: ShownShelf) =>
     gutter + wideShelfWidth(Math.max(items.length, NARROWEST_IN_COVERS))
-  const lines = linesOf(shelves, (shelf) => wide && fontScale <= 1 && widthOf(shelf) < contentWidth / 2)
+  const lines = linesOf(
+    shelves,
+    (shelf) => wide && fontScale <= 1 && contentWidth - widthOf(shelf) >= wideShelfWidth(NARROWEST_IN_COVERS),
+  )
 
   return lines.slice(0, Math.max(lineCount, FIRST_LINES)).map(([first, beside]) => {
     if (first.name === 'continueListening')

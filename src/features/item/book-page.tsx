@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { ChapterList } from '@/components/chapter-list'
 import { ConnectionBanner } from '@/components/connection-banner'
 import { ItemCover, useCoverSource } from '@/components/item-cover'
+import { RelatedBooks } from '@/components/related-books'
 import type { ItemSummary } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
 import { useCore } from '@/hooks/core-context'
@@ -125,7 +126,12 @@ export function BookPage({
       )}
       <DetailLayout aside={aside}>
         {(top) => (
-          <ChapterList playableRef={bookRef} chapters={chapters} playable={canPlay}>
+          <ChapterList
+            playableRef={bookRef}
+            chapters={chapters}
+            playable={canPlay}
+            footer={<RelatedBooks accountId={bookRef.accountId} book={summary} />}
+          >
             {top}
             {about}
           </ChapterList>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { DownloadControl } from '@/components/download-control'
+import { WantButton } from '@/components/want-button'
 import type { ItemSummary } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
 import { useIsFinished, useIsMarkedFinished } from '@/hooks/use-item-status'
@@ -21,6 +22,7 @@ export function BookTools({ bookRef, book, title }: Props) {
   const marked = useIsMarkedFinished(bookRef)
   return (
     <View style={styles.row}>
+      <WantButton bookRef={bookRef} libraryId={book.libraryId} />
       <DownloadControl asTool playableRef={bookRef} title={title} />
       {!marked && <ToolButton icon="check" title={t('markFinished')} onPress={markFinished} />}
       {finished && <ToolButton icon="undo" title={t('markUnfinished')} onPress={markUnfinished} />}

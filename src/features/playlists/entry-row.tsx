@@ -1,5 +1,6 @@
 import { useCore } from '@/hooks/core-context'
 import { useCanPlay } from '@/hooks/use-can-play'
+import { useCoverMenu } from '@/hooks/use-cover-menu'
 import { useItemMarks } from '@/hooks/use-item-marks'
 import { useIsLoaded } from '@/hooks/use-item-status'
 import { entryRef, type Playlist, type PlaylistEntry } from '@/core/model/playlist'
@@ -40,6 +41,7 @@ export function EntryRow({ playlist, entry, index, reordering, onMenu }: Props) 
       title={title}
       subtitle={subtitle}
       current={loaded}
+      {...useCoverMenu(reordering ? null : ref)}
       label={
         reordering ? title : [t('playEntry', { title }), ...(canPlay ? spoken : [notDownloaded])].join(', ')
       }

@@ -26,6 +26,7 @@ export default {
   chooseShelves: 'Regale wählen',
   shuffle: 'Mischen',
   want: {
+    listed: 'Vorgemerkt',
     remove: 'Aus „Möchte ich hören“ entfernen',
     added: 'Zu „Möchte ich hören“ hinzugefügt',
     removed: 'Aus „Möchte ich hören“ entfernt',

@@ -26,6 +26,7 @@ export default {
   chooseShelves: 'Choose shelves',
   shuffle: 'Shuffle',
   want: {
+    listed: 'On your list',
     remove: 'Remove from Want to listen',
     added: 'Added to Want to listen',
     removed: 'Removed from Want to listen',

@@ -10,8 +10,8 @@ const ROOMY = { smallest: 148, gap: 24, spaceAround: space.xl }
 
 /** How covers fill the screen's width. */
 export function useTileRows() {
-  const { contentWidth, gutter, wide, fontScale } = useLayout()
-  const { smallest, gap, spaceAround } = wide ? ROOMY : COMPACT
+  const { contentWidth, gutter, wide, short, fontScale } = useLayout()
+  const { smallest, gap, spaceAround } = wide && !short ? ROOMY : COMPACT
   const room = contentWidth - 2 * gutter
   const columns = Math.max(
     2,

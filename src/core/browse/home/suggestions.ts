@@ -8,7 +8,7 @@ import type { BookProgress } from '../book-progress'
 import { lengthOf } from '../titles/facets'
 import { sampleOf } from './sample'
 
-const MAX_SUGGESTED = 15
+export const MAX_SUGGESTED = 15
 const MAX_SERIES = 50
 /** In a smaller library, Recently added already shows all that there is. */
 const FEWEST_TO_SAMPLE = 10

@@ -21,12 +21,12 @@ interface Props {
 export function GroupHeader({ accountId, group }: Props) {
   const { t } = useTranslation('library')
   const format = useFormat()
-  const { wide, cramped } = useLayout()
+  const { wide, short, cramped } = useLayout()
   const { description, photo } = useProfile(accountId, group)
   const { next, face, authors, tally, finishedShare } = useGroupSummary(accountId, group)
   const { libraryId, kind, name, items } = group
   const isOrdered = hasOrder(kind)
-  const size = wide ? 200 : cramped ? 72 : 112
+  const size = wide && !short ? 200 : cramped ? 72 : 112
   const totalSec = items.reduce((sum, item) => sum + item.durationSec, 0)
   const refs = useMemo(
     () =>

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { orderBy, TITLE_SORTS, type TitleOrder, type TitleSort } from '@/core/browse/titles/view'
 import type { MediaType } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
-import { ChoiceSheet, IconButton, Segmented } from '@/ui'
+import { Anchor, ChoiceSheet, IconButton, Segmented } from '@/ui'
 
 const SHOW_SORTS: readonly TitleSort[] = ['title', 'author', 'added', 'random']
 
@@ -29,7 +29,7 @@ export function SortButton({ mediaType, order, onChange }: Props) {
   }
 
   return (
-    <>
+    <Anchor>
       <IconButton
         icon="sort"
         size={20}
@@ -59,6 +59,6 @@ export function SortButton({ mediaType, order, onChange }: Props) {
           )
         }
       />
-    </>
+    </Anchor>
   )
 }

@@ -9,7 +9,7 @@ import type { LibraryView } from '@/core/browse/library-views'
 import { NO_FILTER } from '@/core/browse/titles/view'
 import type { Catalogue } from '@/core/catalogue/contract'
 import { useTranslation } from '@/i18n'
-import { EmptyState, IconButton, LoadingState, type ListHandle } from '@/ui'
+import { EmptyState, IconButton, LoadingState, useLayout, type ListHandle } from '@/ui'
 import { FilterBar } from '../filter-bar'
 import { JumpButton, SHORTEST_JUMPED_LIST } from '../jump-button'
 import { SortButton } from './sort-button'
@@ -29,6 +29,7 @@ interface Props {
 
 export function Titles({ accountId, catalogue, preset }: Props) {
   const { t } = useTranslation('library')
+  const { short } = useLayout()
   const { libraryId } = catalogue
   const mediaType = useSelected(
     useCore().libraries.list,
@@ -97,14 +98,19 @@ export function Titles({ accountId, catalogue, preset }: Props) {
 
   return (
     <>
-      {bar}
+      {!short && bar}
       <TitleList
         ref={list}
         accountId={accountId}
         data={titles}
         sort={sort}
         layout={remembered.layout}
-        header={filters}
+        header={
+          <>
+            {short && bar}
+            {filters}
+          </>
+        }
         empty={titles.length === 0 ? empty() : null}
         resetKey={JSON.stringify(shown?.view ?? view)}
       />
