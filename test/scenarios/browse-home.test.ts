@@ -2,6 +2,7 @@ import { expect, test } from 'vitest'
 import { WANT_LIST_NAMES } from '@/core/browse/want-to-listen'
 import { de } from '@/i18n/de'
 import { en } from '@/i18n/en'
+import { createWorld } from '../fakes/world'
 import { browsing, HOUR_SEC, idsOf } from './browse-setup'
 
 const lamps = (sequence) => ({ authors: ['Ida Moss'], series: [{ name: 'Lamps', sequence }] })
@@ -44,6 +45,21 @@ test('a new listener is offered books to start with, and no shelf that is empty'
   expect(shelf('recentlyAdded').slice(0, 2)).toEqual(['other-49', 'other-48'])
   expect(shelf('shortListens')).toEqual(['brief'])
   expect(shelf('discover')).toHaveLength(15)
+})
+
+test('Discover fills from the first pages of a copy, and stays as the rest arrive', async () => {
+  const world = createWorld({ library: { books: 600 } })
+  let release
+  const released = new Promise((resolve) => (release = resolve))
+  const link = async (request, send) => (request.url.includes('page=2') && (await released), send(request))
+  const { core } = await world.device({ link })
+  await world.wait(2)
+  const early = idsOf(core.home.shelves.get().discover)
+  const { listing } = core.libraries.catalogue(world.control.libraryIds.book)
+  expect([early.length, listing.get().complete]).toEqual([15, false])
+  release()
+  await world.wait(2)
+  expect([idsOf(core.home.shelves.get().discover), listing.get().complete]).toEqual([early, true])
 })
 
 test('Discover stays through a restart and new books, and changes only where it must or when shuffled', async () => {

@@ -74,12 +74,17 @@ export function* shelvesOf({ catalogue, progress, wantedIds, saved, nowMs }: Fac
   const wantedAs = (status: ListeningStatus) => wanted.filter((item) => progress.statusOf(item) === status)
   const wantToListen = [...wantedAs('not-started'), ...wantedAs('finished')].slice(0, MAX_ON_SHELF)
   if (!listing?.complete) {
+    // A first copy can take a minute, and its first pages already have something to offer.
+    const isFirstHome = listing && saved.discover.length === 0
+    const early =
+      isFirstHome && (yield* suggestionsOf({ listing, itemOf, progress, finished: [], saved, seed: nowMs }))
     return {
       continueListening,
       wantToListen,
       recentlyAdded: firstItems?.newest ?? saved.recentlyAdded,
       listenAgain: saved.listenAgain.filter((item) => progress.statusOf(item) === 'finished'),
       ...stillUnstarted(saved, progress),
+      ...(early && { shortListens: early.shortListens, discover: early.discover }),
     }
   }
   const finished = yield* latestFirst('finished', (row) => row.finishedAtMs ?? row.updatedAtMs)
