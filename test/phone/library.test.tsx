@@ -75,3 +75,14 @@ test('a book that is longer than stated shows the length that its share is of', 
   await press('button', /^First Light/)
   expect(screen.getByText(/30 min.*50% heard/)).toBeTruthy()
 })
+
+test('holding a cover opens its menu, which puts the book on Want to listen', async () => {
+  const { phone, press } = await launch('/browse')
+  await fireEvent(screen.getByRole('button', { name: /^First Light,/ }), 'longPress')
+  await phone.wait(1)
+  await press('button', 'Want to listen')
+  await phone.wait(2)
+  expect(phone.server.control.playlists()).toMatchObject([
+    { name: 'Want to listen', items: [{ libraryItemId: 'one' }] },
+  ])
+})

@@ -22,8 +22,8 @@ export function BookTools({ bookRef, book, title }: Props) {
   const marked = useIsMarkedFinished(bookRef)
   return (
     <View style={styles.row}>
-      <WantButton bookRef={bookRef} libraryId={book.libraryId} />
       <DownloadControl asTool playableRef={bookRef} title={title} />
+      <WantButton bookRef={bookRef} libraryId={book.libraryId} />
       {!marked && <ToolButton icon="check" title={t('markFinished')} onPress={markFinished} />}
       {finished && <ToolButton icon="undo" title={t('markUnfinished')} onPress={markUnfinished} />}
     </View>
