@@ -111,3 +111,24 @@ test('a seek after a mark in mid-play does not tell other devices that this one 
   expect(control.progress('long').currentTime).toBe(1000)
   expect(saysPlaying(control.progress('long').lastUpdate)).toBe(false)
 })
+
+test("a newer mark that survives this device's first write is taken over", async () => {
+  const { device, control, delay, wait, row } = await createListener()
+  delay('/batch/update', 2000)
+  device.core.progress.record(device.ref('weir'), 480).moved(0)
+  await wait(1)
+  control.setProgress('weir', { isFinished: true })
+  await wait(30)
+  expect(control.progress('weir').isFinished).toBe(true)
+  expect(row('weir').finishedAtMs).toBe(control.progress('weir').finishedAt)
+})
+
+test('the true end is saved as the last session has it, since a session that moves the place unfinishes', async () => {
+  const { device, wait, row } = await createListener()
+  const recorder = device.core.progress.record(device.ref('weir'), 480.0004)
+  recorder.advanced(480.0004, 5)
+  const heardSec = row('weir').positionSec
+  recorder.ended()
+  await wait(2)
+  expect(row('weir').positionSec).toBe(heardSec)
+})

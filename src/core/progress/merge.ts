@@ -3,7 +3,14 @@ import type { ServerProgress } from '../api/progress'
 import { overtakingConflict, type Place } from '../model/progress'
 import type { HistoryEntry } from './contract'
 import type { ProgressRow } from './progress-row'
-import { cameLate, finishedTooSoon, isUnheard, movedElsewhere, ruleThresholdSec } from './record-origin'
+import {
+  cameLate,
+  finishedTooSoon,
+  isUnheard,
+  movedElsewhere,
+  newerMarkSurvived,
+  ruleThresholdSec,
+} from './record-origin'
 
 export interface Merged {
   row: ProgressRow
@@ -46,7 +53,8 @@ export function merge(local: ProgressRow, record: ServerProgress, moment: MergeM
   if (isNewFinish && finishedTooSoon(local, record, moment.finishRules)) {
     return { row: { ...toRepair, overwriteFromSec: thresholdSec }, history: null }
   }
-  if (!moment.stands && !movedElsewhere(local, record)) return { row, history: null }
+  const isMarkedElsewhere = thresholdSec === null && newerMarkSurvived(local, record)
+  if (!moment.stands && !isMarkedElsewhere && !movedElsewhere(local, record)) return { row, history: null }
 
   // No record can be newer than the moment at which it was read, whatever its writer's clock said.
   const there = { positionSec, atMs: Math.min(updatedAtMs, moment.nowMs), deviceName: moment.deviceName }

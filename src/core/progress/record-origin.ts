@@ -32,6 +32,12 @@ export function movedElsewhere(row: ProgressRow, record: ServerProgress): boolea
   return row.seen?.positionSec !== record.positionSec || row.seen.finishedAtMs !== record.finishedAtMs
 }
 
+/** A write that knew of no record does not clear a mark at the same place, and only gives it our date. */
+export function newerMarkSurvived(row: ProgressRow, record: ServerProgress): boolean {
+  const isNewer = row.finishedAtMs === null && (record.finishedAtMs ?? 0) > row.updatedAtMs
+  return isNewer && isOwnWrite(row, record)
+}
+
 /** Opening an ebook, or hiding an item, makes a record at zero although nobody listened. */
 export function isUnheard(row: ProgressRow, record: ServerProgress): boolean {
   if (record.positionSec > 0 || record.finishedAtMs !== null) return false

@@ -131,7 +131,7 @@ export function createRecorder(
 
     ended() {
       const atMs = nowMs()
-      const atEnd = { positionSec: durationSec, durationSec, finishedAtMs: atMs }
+      const atEnd = { positionSec: roundedSec(durationSec), durationSec, finishedAtMs: atMs }
       sync.insist()
       overwrite(atEnd, () => ({ kind: 'ended', positionSec: durationSec, toSec: null, atMs }), atMs)
     },
