@@ -63,7 +63,8 @@ function changeNetwork(run) {
     run.backend.restart()
     run.wasServerRestarted = true
   }
-  if (dice.chance(10)) run.control?.expireAccessTokens()
+  // A restore voids tokens that were renewed since the backup, and nobody here signs in again.
+  if (dice.chance(10) && run.serverChanges !== RESTORES) run.control?.expireAccessTokens()
   const offline = run.devices.filter(() => dice.chance(25))
   for (const device of run.devices) device.setConnection(offline.includes(device) ? 'none' : 'unmetered')
   run.note(
