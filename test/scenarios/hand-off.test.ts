@@ -137,6 +137,16 @@ describe('the latest Play wins', () => {
     expect(placeOf(phone) - placeOf(laptop)).toBeLessThan(4)
   })
 
+  test('sound that the system starts by itself takes over at the live place too', async () => {
+    const { phone, laptop, wait } = await twoDevices()
+    press(laptop)
+    await wait(27)
+    phone.audio.resumeBySystem()
+    await wait(3)
+    expect([phaseOf(laptop), phaseOf(phone)]).toEqual(['paused', 'playing'])
+    expect(placeOf(phone) - placeOf(laptop)).toBeCloseTo(2, -0.5)
+  })
+
   test('different items play side by side', async () => {
     const { phone, laptop, wait } = await twoDevices()
     press(laptop, 'weir')

@@ -25,8 +25,7 @@ export function playPlaylist(services: Services, playlist: Playlist, fromIndex?:
   if (!first) return Promise.resolve()
   if (canPlayNow(services, first)) {
     const following = refs.slice(refs.indexOf(first) + 1).filter((ref) => due.includes(ref))
-    const keys = new Set(refs.map(keyOf))
-    for (const { ref } of upNext.entries.get()) if (keys.has(keyOf(ref))) upNext.remove(ref)
+    upNext.remove(...refs)
     upNext.playNext(following)
   }
   return player.play(first)

@@ -29,7 +29,7 @@ export interface UpNext {
   move(ref: PlayableRef, toIndex: number): void
   /** Puts an item in the place of one that it has replaced on the server. */
   replace(from: PlayableRef, to: PlayableRef): void
-  remove(ref: PlayableRef): void
+  remove(...refs: PlayableRef[]): void
   clear(): void
 }
 
@@ -96,7 +96,7 @@ export function createQueue(
       if (from.accountId === to.accountId) remove([from])
       insert([to], index)
     },
-    remove: (ref) => remove([ref]),
+    remove: (...refs) => remove(refs),
     clear: () => remove(entries.get().map(({ ref }) => ref)),
   }
 }

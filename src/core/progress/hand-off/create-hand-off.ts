@@ -110,11 +110,15 @@ export function createHandOff(base: Foundation, parts: HandOffParts) {
       const key = playing && keyOf(playing.ref)
       if (key === playingKey.get()) return
       plays.delete(playingKey.get() ?? '')
-      if (playing) {
-        const play = plays.get(keyOf(playing.ref)) ?? begin(playing.ref, false)
-        if (playing.isPlaceChosen) Object.assign(play, { isInformed: true, awaited: null })
-      }
       playingKey.set(key)
+      if (!playing) return
+      const { ref, isPlaceChosen } = playing
+      // The system can start the sound by itself, as on a lock screen, and nothing has then been taken over.
+      const other = handOff.mustTakeOver(ref) ? others.playing(ref) : undefined
+      const play = plays.get(keyOf(ref)) ?? begin(ref, false)
+      if (other?.runsThisApp) void awaitAnswer(other, play)
+      if (other) askToStop(other, play)
+      if (isPlaceChosen) Object.assign(play, { isInformed: true, awaited: null })
     },
   }
 
