@@ -31,7 +31,7 @@ const CORE = [
   'api', 'connection', 'cache', 'accounts', 'sign-in',
   'sync', 'progress', 'bookmarks', 'playlists', 'stats',
   'catalogue', 'downloads', 'podcasts', 'browse', 'items',
-  'playback', 'automatic-downloads', 'shared-state', 'restore',
+  'playback', 'automatic-downloads', 'trips', 'shared-state', 'restore',
 ]
 
 // prettier-ignore

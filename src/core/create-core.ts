@@ -13,6 +13,7 @@ import type { Ports } from './ports'
 import { createRestore } from './restore/create-restore'
 import { createSharedState } from './shared-state/create-shared-state'
 import { createStats } from './stats/create-stats'
+import { createTrips } from './trips/create-trips'
 
 export type Core = Awaited<ReturnType<typeof createCore>>
 
@@ -33,6 +34,7 @@ export async function createCore(ports: Ports) {
   const { itemChoices, ...playback } = createPlayback(base, { ...catalogue, ...offline, items, episodes })
   const automaticDownloads = createAutomaticDownloads(base, { ...catalogue, ...offline, ...playback })
   const sharedState = createSharedState(base, { ...catalogue, ...playback, ...itemChoices, playlists })
+  const trips = createTrips(base, { ...catalogue, ...offline, ...playback, items, episodes, podcasts })
   const restore = createRestore(
     base,
     { ...catalogue, ...offline, ...playback, playlists, episodes, items },
@@ -49,6 +51,7 @@ export async function createCore(ports: Ports) {
     ...catalogue,
     downloads: offline.downloads,
     automaticDownloads,
+    trips,
     episodes,
     items,
     podcasts,

@@ -27,6 +27,7 @@ async function liveOnline(world, { core, ref }) {
   core.downloads.add([ref('weir'), ref('bells'), ref('notes', 'e1')])
   await world.wait(5)
   await world.until(core.downloads.remove(ref('bells')))
+  core.trips.pack(accountId, [ref('weir')])
   await world.until(core.stats.refresh(accountId))
   const { documents } = await world.until(core.libraries.details.refresh(ref('harbor')))
   await world.until(core.downloads.openDocument(ref('harbor'), documents[0]))

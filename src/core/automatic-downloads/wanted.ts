@@ -4,7 +4,7 @@ import type { Libraries } from '../catalogue/contract'
 import { inShowOrder, type ShowPreferences } from '../podcasts/show-preferences'
 import type { ItemDetail } from '../model/item'
 import { playableOf } from '../model/playable'
-import { statusOf, type Progress } from '../model/progress'
+import { lastHeardBook, statusOf } from '../model/progress'
 import { itemKeyOf, keyOf, refOf, type ItemRef, type PlayableRef } from '../model/refs'
 import type { ProgressService } from '../progress/contract'
 import type { Downloads } from '../downloads/contract'
@@ -63,20 +63,11 @@ export function createFindWanted(
     return newest.filter(({ ref }) => statusOf(progress.rows.get(keyOf(ref))) !== 'finished')
   }
 
-  function lastHeardBook(accountId: string) {
-    let last: Progress | null = null
-    for (const row of progress.rows.all()) {
-      const counts =
-        row.accountId === accountId && !row.episodeId && !row.hidden && statusOf(row) !== 'not-started'
-      if (counts && (!last || row.updatedAtMs > last.updatedAtMs)) last = row
-    }
-    return last
-  }
-
   /** `isComplete` is false when something could not be looked up, and so may be wanted after all. */
   return async function findWanted(accountId: string) {
     const { autoDownloadCurrent, autoDownloadNextInSeries } = settings.values.get()
-    const book = autoDownloadCurrent || autoDownloadNextInSeries ? lastHeardBook(accountId) : null
+    const book =
+      autoDownloadCurrent || autoDownloadNextInSeries ? lastHeardBook(progress.rows.all(), accountId) : null
     const lookUps: (() => Promise<Wanted[]>)[] = []
     if (book && autoDownloadCurrent && book.finishedAtMs === null) lookUps.push(() => ofBook(book))
     if (book && autoDownloadNextInSeries) lookUps.push(() => ofNextInSeries(book))

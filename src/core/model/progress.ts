@@ -82,6 +82,17 @@ export function knownLengthSec(progress: Extent | undefined, statedSec: number):
 export const timeLeftSec = (progress: Extent | undefined, statedSec: number) =>
   Math.max(knownLengthSec(progress, statedSec) - resumePositionSec(progress), 0)
 
+/** Finished or not, on any device, unless it is hidden. */
+export function lastHeardBook(rows: readonly Progress[], accountId: string): Progress | null {
+  let last: Progress | null = null
+  for (const row of rows) {
+    const counts =
+      row.accountId === accountId && !row.episodeId && !row.hidden && statusOf(row) !== 'not-started'
+    if (counts && (!last || row.updatedAtMs > last.updatedAtMs)) last = row
+  }
+  return last
+}
+
 /** The conflict, while another device's place is the newer one and the listener has yet to settle it. */
 export function overtakingConflict(progress: Pick<Progress, 'conflict'> | undefined): Conflict | null {
   return progress?.conflict?.newer === 'there' ? progress.conflict : null

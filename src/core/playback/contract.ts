@@ -63,6 +63,8 @@ export interface Player {
   /** Remembered for the loaded book or show. */
   setSpeed(speed: number): void
   speedOf(ref: ItemRef): number
+  /** How long the rest of it takes at that speed. */
+  listenSecOf(ref: PlayableRef, durationSec: number): number
   /** Restores the place, the mark, the queue and what was playing. */
   undoJump(): void
   dismissQuestion(): void

@@ -1,6 +1,7 @@
 import { computed, type ReadableAtom } from 'nanostores'
 import type { Foundation } from '../foundation'
-import { refOf } from '../model/refs'
+import { timeLeftSec } from '../model/progress'
+import { keyOf, refOf } from '../model/refs'
 import type { Player } from './contract'
 import type { Controller } from './controller'
 import type { PlaybackParts } from './effect-runner'
@@ -77,6 +78,8 @@ export function createPlayer(base: Foundation, parts: PlaybackParts, controller:
       if (ref) saved.saveSpeed(ref, speed)
     },
     speedOf: saved.speedOf,
+    listenSecOf: (ref, durationSec) =>
+      timeLeftSec(parts.progress.rows.get(keyOf(ref)), durationSec) / saved.speedOf(ref),
     undoJump: () => dispatch({ type: 'undo-requested' }),
     dismissQuestion: () => dispatch({ type: 'question-dismissed' }),
     close() {

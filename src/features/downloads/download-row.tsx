@@ -27,7 +27,7 @@ export const DownloadRow = memo(function DownloadRow({ download }: { download: D
   const details = isComplete ? (
     <>
       <Text variant="caption" tone="soft" tabular>
-        {dotted(words, total, automatic && t('automatic'))}
+        {dotted(words, format.duration(download.durationSec), total, automatic && t('automatic'))}
       </Text>
       {onServer !== 'same' && (
         <Text variant="caption" tone="soft">

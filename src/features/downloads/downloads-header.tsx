@@ -3,21 +3,25 @@ import { useCore } from '@/hooks/core-context'
 import { useSelected, useValue } from '@/hooks/use-value'
 import type { Download } from '@/core/downloads/contract'
 import { useFormat, useTranslation } from '@/i18n'
-import { Banner, Inset, Text } from '@/ui'
+import { Banner, dotted, Inset, Text } from '@/ui'
+import { TripStatus } from './trip/trip-status'
+import { useListeningSec } from './use-listening-sec'
 
 interface Props {
   firstQueued: Download | undefined
   otherAccountsBytes: number
+  complete: Download[]
 }
 
-export function DownloadsHeader({ firstQueued, otherAccountsBytes }: Props) {
+export function DownloadsHeader({ firstQueued, ...totals }: Props) {
   const { automaticDownloads } = useCore()
   const { t } = useTranslation('downloads')
   const overLimit = useValue(automaticDownloads.overLimit)
   const declinedCount = useValue(automaticDownloads.declined).length
   return (
     <>
-      <SpaceUsed otherAccountsBytes={otherAccountsBytes} />
+      <SpaceUsed {...totals} />
+      <TripStatus />
       {firstQueued && <WifiNotice download={firstQueued} />}
       {declinedCount > 0 && (
         <Banner
@@ -37,16 +41,20 @@ export function DownloadsHeader({ firstQueued, otherAccountsBytes }: Props) {
   )
 }
 
-function SpaceUsed({ otherAccountsBytes }: Pick<Props, 'otherAccountsBytes'>) {
+function SpaceUsed({ otherAccountsBytes, complete }: Omit<Props, 'firstQueued'>) {
   const { downloads } = useCore()
   const { t } = useTranslation('downloads')
   const format = useFormat()
   const size = useSelected(downloads.usedBytes, (bytes) => (bytes > 0 ? format.bytes(bytes) : null))
+  const listeningSec = useListeningSec(complete)
   if (size === null) return null
   return (
     <Inset gap={0}>
       <Text tone="soft" tabular>
-        {t('used', { size })}
+        {dotted(
+          t('used', { size }),
+          listeningSec > 0 && t('toHear', { time: format.duration(listeningSec) }),
+        )}
       </Text>
       {otherAccountsBytes > 0 && (
         <Text variant="small" tone="soft" tabular>

@@ -6,7 +6,7 @@ import { useRows, useValue } from '@/hooks/use-value'
 import type { Download, FoundFolder } from '@/core/downloads/contract'
 import { inQueueOrder } from '@/core/downloads/queue/concurrency'
 import { useFormat, useTranslation } from '@/i18n'
-import { EmptyState, List, Screen, Section } from '@/ui'
+import { Button, EmptyState, List, Screen, Section } from '@/ui'
 import { DownloadRow } from './download-row'
 import { DownloadsHeader } from './downloads-header'
 import { FoundRow } from './found-row'
@@ -41,6 +41,7 @@ function arrange(rows: readonly Download[], found: readonly FoundFolder[], accou
       ...headed('complete', complete),
       ...headed('found', found),
     ],
+    complete,
     firstQueued: unfinished.find(({ state }) => state === 'queued'),
     otherAccountsBytes: rows.reduce(
       (sum, row) => sum + (row.ref.accountId === accountId ? 0 : row.receivedBytes),
@@ -64,7 +65,19 @@ export function DownloadsScreen() {
   }
 
   return (
-    <Screen title={t('title')} scroll={false} narrow>
+    <Screen
+      title={t('title')}
+      scroll={false}
+      narrow
+      actions={
+        <Button
+          variant="quiet"
+          title={t('trip.title')}
+          shortIcon="download"
+          onPress={() => router.push('/trip')}
+        />
+      }
+    >
       <List
         data={entries}
         keyOf={idOf}

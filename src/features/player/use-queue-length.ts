@@ -1,6 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react'
 import { useCore } from '@/hooks/core-context'
-import { timeLeftSec } from '@/core/model/progress'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 
 /** How long it takes to hear what is left of these, each at its own speed. An unknown item counts nothing. */
@@ -18,6 +17,6 @@ export function useQueueLengthSec(entries: readonly { ref: PlayableRef }[]): num
     [entries, items, player, progress, sharedState],
   )
   const lengthSec = ({ ref }: { ref: PlayableRef }) =>
-    timeLeftSec(progress.rows.get(keyOf(ref)), items.label(ref)?.durationSec ?? 0) / player.speedOf(ref)
+    player.listenSecOf(ref, items.label(ref)?.durationSec ?? 0)
   return useSyncExternalStore(subscribe, () => entries.reduce((sum, entry) => sum + lengthSec(entry), 0))
 }
