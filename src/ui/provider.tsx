@@ -1,5 +1,4 @@
 import { useEffect, useLayoutEffect, type ReactNode } from 'react'
-import { useColorScheme } from 'react-native'
 import { useTranslation } from '@/i18n'
 import { GestureRoot } from './gestures/drag'
 import { host } from './host'
@@ -11,6 +10,7 @@ import { SheetQueue } from './overlays/sheet-queue'
 import { DoubleTapGuard } from './taps/double-tap-guard'
 import { ReducedMotionContext, useSystemReducedMotion } from './theme/motion'
 import { themes, type ThemeChoice } from './theme/palette'
+import { useSystemTheme } from './theme/system-theme'
 import { ThemeContext } from './theme/theme'
 
 interface Props {
@@ -28,7 +28,7 @@ export function UiProvider(props: Props) {
 }
 
 function Providers({ themeChoice, children }: Props) {
-  const ofSystem = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const ofSystem = useSystemTheme()
   const theme = themes[!themeChoice || themeChoice === 'system' ? ofSystem : themeChoice]
   const layout = useWindowLayout()
   const reducedMotion = useSystemReducedMotion()

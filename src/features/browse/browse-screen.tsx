@@ -50,6 +50,7 @@ export function BrowseScreen({ episodeList }: Props) {
   const tab = tabs.includes(chosenTab) ? chosenTab : 'titles'
   const key = `${library.id}/${tab}`
   const shared = { accountId, catalogue }
+  const areTabsInHeader = short && mode !== 'phone'
   const tabStrip = (
     <View>
       <Tabs
@@ -75,7 +76,7 @@ export function BrowseScreen({ episodeList }: Props) {
     <Screen
       title={title}
       scroll={false}
-      header={short ? <View style={{ marginLeft: -gutter }}>{tabStrip}</View> : undefined}
+      header={areTabsInHeader ? <View style={{ marginLeft: -gutter }}>{tabStrip}</View> : undefined}
       actions={
         <>
           <LibraryMenu />
@@ -90,7 +91,7 @@ export function BrowseScreen({ episodeList }: Props) {
         </>
       }
     >
-      {!short && tabStrip}
+      {!areTabsInHeader && tabStrip}
       <LibraryBanner catalogue={catalogue} />
       <CopyProgress catalogue={catalogue} />
       {tab === 'titles' ? (
