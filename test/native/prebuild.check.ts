@@ -41,9 +41,9 @@ describe('iOS', () => {
     expect(info().CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain('audiobookclient')
   })
 
-  test('asks for the local network and nothing else', () => {
+  test('asks only for the local network, and to add a picture', () => {
     const asked = Object.keys(info()).filter((key) => key.endsWith('UsageDescription'))
-    expect(asked).toEqual(['NSLocalNetworkUsageDescription'])
+    expect(asked).toEqual(['NSLocalNetworkUsageDescription', 'NSPhotoLibraryAddUsageDescription'])
     expect(info().NSLocalNetworkUsageDescription).toContain('audiobook server')
   })
 
