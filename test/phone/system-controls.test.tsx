@@ -94,6 +94,15 @@ describe("The lock screen's scrubber", () => {
     expect(phone.sound()).toMatchObject({ playing: true, index: 0, offsetSec: 121 })
   })
 
+  test('spans the book if the player is set to, and its far end does not finish it', async () => {
+    const phone = await playLocked(book, 180)
+    await phone.run((core) => core.settings.change({ scrubberSpan: 'book' }))
+    expect(playlist().scrubber()).toEqual({ atSec: 190, lengthSec: 600 })
+    await phone.pressLockScreen('pause')
+    await phone.pressLockScreen('seek', 600)
+    expect(phone.core.player.positionSec.get()).toBe(599)
+  })
+
   test('spans the chapter in a transcode', async () => {
     const phone = await playLocked({ ...book, codec: 'wma' }, 420)
     expect(phone.sound().uri).toContain('.m3u8')

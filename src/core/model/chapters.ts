@@ -7,6 +7,7 @@ export interface Span {
 }
 
 const RESTART_AFTER_SEC = 3
+const END_MARGIN_SEC = 1
 // A decoder may land a few frames before the place that was asked for.
 const LANDING_SEC = 0.1
 
@@ -30,6 +31,11 @@ export function chapterSpan(chapters: readonly Chapter[], index: number, duratio
 
 export function chapterSpanAt(chapters: readonly Chapter[], positionSec: number, durationSec: number): Span {
   return chapterSpan(chapters, chapterIndexAt(chapters, positionSec), durationSec)
+}
+
+/** Dragging to the far end stays inside the span, instead of leaving the chapter or finishing the book. */
+export function scrubbedToSec({ startSec, endSec }: Span, offsetSec: number): number {
+  return Math.max(Math.min(startSec + offsetSec, endSec - END_MARGIN_SEC), startSec)
 }
 
 export function previousChapterSec(chapters: readonly Chapter[], positionSec: number): number {

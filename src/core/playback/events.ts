@@ -18,6 +18,7 @@ export interface FoundItem {
 
 export type JumpTarget =
   | { kind: 'position'; positionSec: number }
+  | { kind: 'in-span'; offsetSec: number }
   | { kind: 'engine-place'; place: AudioPlace }
   | { kind: 'skip-back' | 'skip-forward' | 'previous-chapter' | 'next-chapter' }
 

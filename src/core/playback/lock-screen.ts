@@ -1,19 +1,18 @@
 import { computed } from 'nanostores'
 import type { Foundation } from '../foundation'
-import { chapterAt, chapterSpanAt } from '../model/chapters'
+import { chapterAt } from '../model/chapters'
 import { placeAt } from '../model/timeline'
 import type { NowPlaying, RemoteCommand } from '../ports'
+import type { SettingValues } from '../settings/settings'
 import { wantsSound, type Player } from './contract'
 import type { Controller } from './controller'
 import { toSavedSec } from './engine/timeline'
+import { scrubberSpanOf } from './scrubber-span'
 import type { PlaybackServices } from './services'
 import type { LoadedItem } from './state'
 
-const chapterSpanOf = ({ real, positionSec }: LoadedItem) =>
-  chapterSpanAt(real.chapters, positionSec, real.durationSec)
-
-function chapterOf(item: LoadedItem): Pick<NowPlaying, 'chapterTitle' | 'span'> {
-  const { startSec, endSec } = chapterSpanOf(item)
+function chapterOf(item: LoadedItem, settings: SettingValues): Pick<NowPlaying, 'chapterTitle' | 'span'> {
+  const { startSec, endSec } = scrubberSpanOf(item, settings)
   const { tracks, chapters } = item.real
   const fileStartSec = tracks[placeAt(tracks, item.positionSec).index]?.startSec ?? 0
   const isTranscode = item.loaded?.delivery === 'transcode'
@@ -48,10 +47,11 @@ export function obey(command: RemoteCommand, player: Player, controller: Control
         type: 'jump-requested',
         target: { kind: 'engine-place', place: command.to },
       })
-    case 'seek-in-span': {
-      const { item } = controller.state.get()
-      return item && player.seek(chapterSpanOf(item).startSec + command.offsetSec)
-    }
+    case 'seek-in-span':
+      return controller.dispatch({
+        type: 'jump-requested',
+        target: { kind: 'in-span', offsetSec: command.offsetSec },
+      })
   }
 }
 
@@ -63,7 +63,10 @@ export function describeToLockScreen(
   controller: Controller,
 ) {
   let described = ''
-  const chapter = computed(controller.state, ({ item }) => item && chapterOf(item))
+  const chapter = computed(
+    [controller.state, base.settings.values],
+    ({ item }, settings) => item && chapterOf(item, settings),
+  )
 
   function describe() {
     const state = player.state.get()

@@ -24,7 +24,7 @@ export interface NowPlaying {
   artwork: MediaSource | null
   skipBackSec: number
   skipForwardSec: number
-  /** The chapter, or an item without chapters. The open source starts at `sourceStartSec` of it, often before it. */
+  /** What the scrubber spans. The open source starts at `sourceStartSec` of it, often before it. */
   span: { lengthSec: number; sourceStartSec: number }
 }
 

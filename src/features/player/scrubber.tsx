@@ -2,15 +2,13 @@ import { useState, type ComponentProps } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
 import { useSelected, useValue } from '@/hooks/use-value'
-import { chapterSpan, type Span } from '@/core/model/chapters'
+import { chapterSpan, scrubbedToSec, type Span } from '@/core/model/chapters'
 import type { Playable } from '@/core/model/item'
 import { useFormat, useTranslation } from '@/i18n'
 import { Slider, Text, space, useLayout } from '@/ui'
 import { useChapterIndex } from './use-playback'
 
 const KEY_STEP_SEC = 10
-// Dragging to the far end stays inside the span, instead of leaving the chapter or finishing the book.
-const END_MARGIN_SEC = 1
 const DIGIT_WIDTH = 8
 
 /** `inline` puts the times at the ends of the track, to fit a bar. */
@@ -41,7 +39,7 @@ export function Scrubber({ playable, inline }: { playable: Playable; inline?: bo
       step={KEY_STEP_SEC}
       valueText={(sec) => t('positionOf', { elapsed: format.spoken(sec), total: format.spoken(lengthSec) })}
       onPreview={(sec) => setDrag(sec === null ? null : { span, elapsedSec: sec })}
-      onChange={(sec) => player.seek(span.startSec + Math.max(Math.min(sec, lengthSec - END_MARGIN_SEC), 0))}
+      onChange={(sec) => player.seek(scrubbedToSec(span, sec))}
       style={inline && styles.fill}
     />
   )

@@ -1,8 +1,9 @@
-import { nextChapterSec, previousChapterSec } from '../../model/chapters'
+import { nextChapterSec, previousChapterSec, scrubbedToSec } from '../../model/chapters'
 import { isMarkedFinished } from '../../model/progress'
 import { clampPosition, isLargeJump } from '../../model/timeline'
 import type { JumpTarget } from '../events'
 import { isPastEnd, restingSec } from '../resume-policy'
+import { scrubberSpanOf } from '../scrubber-span'
 import { snapshotOf, type Snapshot } from '../snapshot'
 import { fromEnginePlace } from '../sources/delivery'
 import { isPlayIntended, type LoadedItem, type UndoOffer } from '../state'
@@ -65,6 +66,8 @@ function targetSec({ item, facts }: ItemDraft, target: JumpTarget): number | nul
       return Number.isNaN(target.positionSec) ? null : target.positionSec
     case 'engine-place':
       return item.loaded && fromEnginePlace(item, item.loaded, target.place)
+    case 'in-span':
+      return scrubbedToSec(scrubberSpanOf(item, facts.settings), target.offsetSec)
     case 'skip-back':
       return item.positionSec - facts.settings.skipBackSec
     case 'skip-forward':
