@@ -36,14 +36,14 @@ const CORE = [
 
 // prettier-ignore
 const DOWNLOADS = [
-  'contract', 'records', 'transfer', 'context', 'server-file',
-  'disk', 'saved', 'documents', 'queue', 'removal', 'found', 'hand-over', 'commands',
+  'contract', 'rows', 'transfer', 'context', 'server-file',
+  'disk', 'metadata', 'documents', 'queue', 'removal', 'found', 'carry-over', 'commands',
 ]
 
 // prettier-ignore
 const HOST = [
   'product', 'errors', 'protocol', 'serial-queue', 'demo', 'storage', 'secrets', 'system',
-  'http', 'relay', 'downloads', 'session', 'sites', 'start-host', 'command',
+  'http', 'relay', 'downloads', 'window-link', 'endpoints', 'start-host', 'command',
 ]
 
 // prettier-ignore

@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url'
 import { type Arguments, help, readArguments, UsageError } from './command/arguments'
 import { runApp } from './command/run-app'
-import { describeError, Refusal } from './errors'
-import { exportedPages } from './http/pages'
+import { describeError, ExplainedError } from './errors'
+import { exportedPages } from './http/exported-pages'
 import { COMMAND, VERSION } from './product'
-import { callRunningHost } from './storage/instance'
+import { callRunningHost } from './storage/data-folder-lock'
 import { addToMenu, removeFromMenu } from './system/menu-entry'
 import type { Command } from './system/programs'
 
@@ -27,7 +27,7 @@ async function carryOut(args: Arguments) {
   }
   if (args.signInReply) {
     if (await callRunningHost(args.dataDir, args.signInReply)) return
-    throw new Refusal('The app is not running. Start it and sign in again.')
+    throw new ExplainedError('The app is not running. Start it and sign in again.')
   }
   await runApp(args, { command, demoAssetsDir, pages: exportedPages(webDir) })
 }

@@ -1,5 +1,5 @@
 /** Something that the host will not do. Its message is fit to show. */
-export class Refusal extends Error {}
+export class ExplainedError extends Error {}
 
 export function codeOf(error: unknown): string | null {
   return error instanceof Error && 'code' in error && typeof error.code === 'string' ? error.code : null

@@ -3,18 +3,18 @@ import { createDemo } from './demo'
 import { openDownloadFolder } from './downloads/folder'
 import { createTransfers } from './downloads/transfers'
 import { listen, type Listener } from './http/listener'
-import type { Pages } from './http/pages'
-import { createSites } from './sites'
+import type { Pages } from './http/exported-pages'
+import { createEndpoints } from './endpoints'
 import { SCHEME, VERSION } from './product'
 import { createMediaFailures } from './relay/media-failures'
 import { createUpstream } from './relay/upstream'
 import type { Keychain } from './secrets/keychain'
 import { createSecrets } from './secrets/secrets'
-import { createCalls } from './session/calls'
-import { createIdleExit } from './session/idle-exit'
-import { createLaunchRoutes } from './session/launch-routes'
-import { readPreloadedCache } from './session/preloaded-cache'
-import { createWindows } from './session/windows'
+import { createCalls } from './window-link/calls'
+import { createIdleExit } from './window-link/idle-exit'
+import { createLaunchRoutes } from './window-link/launch-routes'
+import { readPreloadedCache } from './window-link/preloaded-cache'
+import { createWindows } from './window-link/windows'
 import { newToken } from './storage/data-folder'
 import { openDataFolder } from './storage/open-data-folder'
 import { readNetworkId } from './system/network-id'
@@ -111,7 +111,7 @@ async function serve(main: Listener, options: HostOptions, onClose: OnClose) {
     launchToken,
     onLaunch: (signInReply) => (signInReply ? finishSignIn(signInReply) : idleExit.windowExpected()),
   })
-  const sites = createSites({
+  const sites = createEndpoints({
     ...services,
     ...{ origin, lanes, key, caches, windows },
     launchRoutes: launchRoutes.app,

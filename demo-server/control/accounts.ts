@@ -5,7 +5,7 @@ import { nextId, type State } from '../state/state'
 import { issueAccessToken, issueApiKey } from '../state/tokens'
 import { sessionsJson, statsJson } from '../wire/session'
 import { announceUser } from '../wire/user'
-import { mediaNamed, userNamed, type Which, type Whose } from './names'
+import { mediaNamed, userNamed, type Which, type Whose } from './find-by-name'
 
 const OTHER_DEVICE = {
   deviceId: 'other-device',

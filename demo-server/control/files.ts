@@ -5,7 +5,7 @@ import type { AudioFile } from '../media/audio-file'
 import type { Book, Item } from '../state/model'
 import type { State } from '../state/state'
 import { announceItems } from './announce'
-import { bookNamed } from './names'
+import { bookNamed } from './find-by-name'
 
 function fileAt(item: Item, index: number): AudioFile {
   const file = filesOf(item)[index]

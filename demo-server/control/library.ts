@@ -4,7 +4,7 @@ import type { Item } from '../state/model'
 import type { State } from '../state/state'
 import { expandedJson } from '../wire/item'
 import { announceItems, announceRemoval } from './announce'
-import { bookNamed, episodeNamed, showNamed } from './names'
+import { bookNamed, episodeNamed, showNamed } from './find-by-name'
 
 /** The catalogue, read directly or changed as an admin or a scan would. Items are named by id or title. */
 export function libraryControl(state: State) {

@@ -4,7 +4,7 @@ import { type Feed, FEEDS } from '../library/directory'
 import type { BookSpec, Clip, LibrarySpec } from '../library/specs'
 import { BOOKS, COLLECTIONS, type DemoBook, type Voice } from './books'
 import { CLIP_KBPS, clipName, coverName } from './clips'
-import { AUTHORS, SERIES } from './profiles'
+import { AUTHORS, SERIES } from './authors-and-series'
 import { type DemoShow, SHOWS } from './shows'
 
 export const DAY_MS = 86_400_000

@@ -1,6 +1,6 @@
 import { join } from 'node:path'
 import { accountControl } from '../control/accounts'
-import { mediaNamed, userNamed } from '../control/names'
+import { mediaNamed, userNamed } from '../control/find-by-name'
 import { durationOf, loadLibrary } from '../state/catalogue'
 import { nextId, type State } from '../state/state'
 import { DAY_MS, demoLibrary } from './library'

@@ -1,14 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { PortUnavailable } from '../http/listener'
-import type { Pages } from '../http/pages'
+import type { Pages } from '../http/exported-pages'
 import { TITLE } from '../product'
 import { openSystemKeychain } from '../secrets/keychain'
 import { type Host, startHost } from '../start-host'
-import { type Addresses, AlreadyRunning, callRunningHost } from '../storage/instance'
+import { type Addresses, AlreadyRunning, callRunningHost } from '../storage/data-folder-lock'
 import type { Command } from '../system/programs'
 import { openSignInPage } from '../system/sign-in'
-import { openInViewer } from '../system/viewer'
-import { openWindow } from '../system/window'
+import { openInViewer } from '../system/document-viewer'
+import { openWindow } from '../system/browser-window'
 import type { Arguments } from './arguments'
 
 /** Where this copy of the app is. */

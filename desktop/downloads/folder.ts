@@ -3,7 +3,7 @@ import { mkdir, readdir, readFile, rm, stat, statfs, writeFile } from 'node:fs/p
 import { dirname, extname, join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import type { StoredFile } from '../../src/core/ports'
-import { nullIfMissing, Refusal } from '../errors'
+import { nullIfMissing, ExplainedError } from '../errors'
 import { parseRange, rangeHeaders } from '../http/byte-range'
 import { type HostContext, stream } from '../http/context'
 import { writeWhole } from '../storage/write-whole'
@@ -38,7 +38,7 @@ export async function openDownloadFolder(root: string) {
   function locate(path: string): string {
     const names = path.replace(/\/$/, '').split('/')
     if (!names.every((name) => NAME.test(name)))
-      throw new Refusal('That path is outside the downloads folder.')
+      throw new ExplainedError('That path is outside the downloads folder.')
     return join(root, ...names)
   }
 

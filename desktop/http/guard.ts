@@ -1,7 +1,7 @@
 import { createHash, timingSafeEqual } from 'node:crypto'
 import type { IncomingMessage } from 'node:http'
 import type { MiddlewareHandler } from 'hono'
-import { describeError, Refusal } from '../errors'
+import { describeError, ExplainedError } from '../errors'
 import type { HostContext, HostEnv } from './context'
 
 const digest = (text: string) => createHash('sha256').update(text).digest()
@@ -23,12 +23,13 @@ export function requireKey(key: string, appOrigin: string): MiddlewareHandler<Ho
     'access-control-expose-headers': 'x-reply, content-length, content-range',
   })
   return async (c, next) => {
-    if (!isSameSecret(c.req.param('key'), key)) throw new Refusal('This needs the key of the app’s window.')
-    if (c.req.header('sec-fetch-mode') === 'navigate') throw new Refusal('This is not a page.')
+    if (!isSameSecret(c.req.param('key'), key))
+      throw new ExplainedError('This needs the key of the app’s window.')
+    if (c.req.header('sec-fetch-mode') === 'navigate') throw new ExplainedError('This is not a page.')
     for (const [name, value] of headers) c.env.outgoing.setHeader(name, value)
     await next()
   }
 }
 
 export const answerFailure = (error: Error, c: HostContext) =>
-  c.text(describeError(error), error instanceof Refusal ? 403 : 502, { 'cache-control': 'no-store' })
+  c.text(describeError(error), error instanceof ExplainedError ? 403 : 502, { 'cache-control': 'no-store' })

@@ -4,7 +4,7 @@ import type { Socket } from 'node:net'
 import type { Duplex } from 'node:stream'
 import { getRequestListener } from '@hono/node-server'
 import type { Hono } from 'hono'
-import { codeOf, Refusal } from '../errors'
+import { codeOf, ExplainedError } from '../errors'
 import type { HostEnv } from './context'
 import { isFromApp } from './guard'
 
@@ -17,7 +17,7 @@ export interface Site {
 
 export type Listener = Awaited<ReturnType<typeof listen>>
 
-export class PortUnavailable extends Refusal {}
+export class PortUnavailable extends ExplainedError {}
 
 export function refuseUpgrade(socket: Duplex, status = '403 Forbidden'): void {
   socket.end(`HTTP/1.1 ${status}\r\nConnection: close\r\nContent-Length: 0\r\n\r\n`)

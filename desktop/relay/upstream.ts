@@ -1,8 +1,8 @@
 import http, { type ClientRequest, type IncomingMessage } from 'node:http'
 import https from 'node:https'
 import type { Route } from '../../src/core/ports'
-import { codeOf, Refusal } from '../errors'
-import { loadTrust } from './authorities'
+import { codeOf, ExplainedError } from '../errors'
+import { loadTrust } from './certificate-authorities'
 
 export interface UpstreamRequest {
   routeId: string
@@ -25,7 +25,7 @@ function addressOf(baseUrl: string, path: string): URL {
   const base = new URL(baseUrl)
   const root = `${base.origin}${base.pathname.replace(/\/$/, '')}`
   const url = path.startsWith('/') ? new URL(root + path) : null
-  if (!url?.href.startsWith(`${root}/`)) throw new Refusal('That path is outside the server.')
+  if (!url?.href.startsWith(`${root}/`)) throw new ExplainedError('That path is outside the server.')
   return url
 }
 
@@ -37,7 +37,7 @@ export function createUpstream(locate: (baseUrl: string) => Promise<string>) {
 
   async function open({ routeId, path, method = 'GET', headers, signal }: UpstreamRequest) {
     const route = routes.get(routeId)
-    if (!route) throw new Refusal('That server is not saved.')
+    if (!route) throw new ExplainedError('That server is not saved.')
     const url = addressOf(await locate(route.baseUrl), path)
     const isSecure = url.protocol === 'https:'
     const agent = isSecure
@@ -82,7 +82,7 @@ export function createUpstream(locate: (baseUrl: string) => Promise<string>) {
     setRoute(routeId: string, route: Route | null) {
       if (route === null) return void routes.delete(routeId)
       if (!/^https?:\/\//i.test(route.baseUrl))
-        throw new Refusal('A server address starts with http or https.')
+        throw new ExplainedError('A server address starts with http or https.')
       routes.set(routeId, route)
     },
     keepOnlyRoutes(routeIds: string[]) {

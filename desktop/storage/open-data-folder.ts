@@ -5,7 +5,7 @@ import { createSerialQueue } from '../serial-queue'
 import { newToken } from './data-folder'
 import { createDiskCache } from './disk-cache'
 import { createEssentialWrites } from './essential-writes'
-import { claimDataDir } from './instance'
+import { claimDataDir } from './data-folder-lock'
 import { openRowLog, type RowLog } from './row-log'
 import { writeWhole } from './write-whole'
 

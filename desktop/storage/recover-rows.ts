@@ -1,5 +1,5 @@
 import type { StoreDamage } from '../../src/core/ports'
-import { checksum, type ParsedLog } from './log-format'
+import { checksum, type ParsedLog } from './row-log-format'
 
 const isReadable = ({ state }: ParsedLog) => state === 'whole' || state === 'torn'
 

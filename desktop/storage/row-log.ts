@@ -2,8 +2,8 @@ import { readFile, rename } from 'node:fs/promises'
 import type { Storage } from '../../src/core/ports'
 import { codeOf, nullIfMissing } from '../errors'
 import { createSerialQueue } from '../serial-queue'
-import { createLogFile } from './log-file'
-import { type Change, formatLog, formatSave, parseLog } from './log-format'
+import { createLogFile } from './row-log-file'
+import { type Change, formatLog, formatSave, parseLog } from './row-log-format'
 import { recoverRows } from './recover-rows'
 
 const SLACK_BYTES = 256 * 1024

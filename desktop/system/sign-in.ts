@@ -1,7 +1,7 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises'
 import { homedir } from 'node:os'
 import { join } from 'node:path'
-import { describeError, Refusal } from '../errors'
+import { describeError, ExplainedError } from '../errors'
 import { COMMAND, SCHEME, TITLE } from '../product'
 import { userDataHome } from '../storage/data-folder'
 import { linuxSignInEntry, macSignInScript, windowsLine } from './launchers'
@@ -47,7 +47,8 @@ export async function openSignInPage(url: string, command: Command, dataDir: str
   const claim =
     process.platform === 'win32' ? claimOnWindows : process.platform === 'darwin' ? claimOnMac : claimOnLinux
   await claim(command, dataDir).catch((error) => {
-    throw new Refusal(`Could not register ${SCHEME}:// links with the system: ${describeError(error)}`)
+    throw new ExplainedError(`Could not register ${SCHEME}:// links with the system: ${describeError(error)}`)
   })
-  if (!(await launch(browserCommand(url)))) throw new Refusal('Could not open a browser for signing in.')
+  if (!(await launch(browserCommand(url))))
+    throw new ExplainedError('Could not open a browser for signing in.')
 }

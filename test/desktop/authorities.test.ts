@@ -6,7 +6,7 @@ import { createServer } from 'node:https'
 import { join } from 'node:path'
 import { rootCertificates } from 'node:tls'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { macAuthorities, windowsAuthorities } from '../../desktop/relay/authorities'
+import { macAuthorities, windowsAuthorities } from '../../desktop/relay/certificate-authorities'
 import { openWindow, tempDir, testHost } from './support'
 
 const canMakeCertificates = process.platform === 'linux' && !spawnSync('openssl', ['version']).error

@@ -5,7 +5,7 @@ import { readArguments } from '../../desktop/command/arguments'
 import { userDataHome } from '../../desktop/storage/data-folder'
 import { linuxMenuEntry, macSignInScript, windowsLine } from '../../desktop/system/launchers'
 import { browserCommand } from '../../desktop/system/programs'
-import { browserCandidates } from '../../desktop/system/window'
+import { browserCandidates } from '../../desktop/system/browser-window'
 
 test('data goes where each system keeps it', () => {
   expect(userDataHome('win32', { LOCALAPPDATA: 'D:\\Local' }, 'C:\\Users\\a')).toBe('D:\\Local')

@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { createIdleExit } from '../../desktop/session/idle-exit'
-import { callRunningHost } from '../../desktop/storage/instance'
+import { createIdleExit } from '../../desktop/window-link/idle-exit'
+import { callRunningHost } from '../../desktop/storage/data-folder-lock'
 import { openWindow, testHost } from './support'
 
 const save = (window, json: string) => window.call('saveRows', { changes: [['place', json]] })

@@ -139,7 +139,7 @@ test('a download handed to a book’s new id keeps its files, and its folder nam
   const { world, control, device, loseRows, row, audio, audioBefore } = await setUp()
   control.addBook({ ...library.books[0], id: 'moved' })
   const item = await world.until(device.core.libraries.details.refresh(device.ref('moved')))
-  device.core.downloads.handOver(device.ref('tide'), device.ref('moved'), item)
+  device.core.downloads.carryOver(device.ref('tide'), device.ref('moved'), item)
   await world.wait(2)
   await loseRows((key) => key.startsWith('download'))
   expect([row('tide'), audio()]).toEqual([undefined, audioBefore])

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { named } from '@/core/browse/named'
+import { filterByName } from '@/core/browse/filter-by-name'
 import { MAX_ITEMS } from '@/core/catalogue/copy/copy-policy'
 import { createWorld } from '../fakes/world'
 
@@ -59,9 +59,9 @@ test('a big library starts on its saved Home, finds its last title, and asks for
   expect(catalogueOf(device).listing.get()).toBeNull()
 
   await world.wait(1)
-  expect(named(catalogueOf(device).listing.get().titles, last.title).map(({ item }) => item)).toContainEqual(
-    last,
-  )
+  expect(
+    filterByName(catalogueOf(device).listing.get().titles, last.title).map(({ item }) => item),
+  ).toContainEqual(last)
 
   world.control.clearFaults()
   await world.until(device.core.libraries.refresh())

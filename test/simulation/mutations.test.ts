@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest'
-import * as timeline from '@/core/playback/engine/timeline'
+import * as timeline from '@/core/playback/timelines'
 import * as reducer from '@/core/playback/reduce'
 import * as merging from '@/core/progress/merge'
 import { simulate } from './simulate'

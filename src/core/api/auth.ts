@@ -97,9 +97,9 @@ export async function authorize(send: Send, token: string): Promise<Grant> {
 }
 
 /** `uncertain` is also what the server answers when it could not read or write its database. */
-export type Refusal = 'expired' | 'certain' | 'uncertain'
+export type RefreshRefusal = 'expired' | 'certain' | 'uncertain'
 
-const REFUSALS = new Map<string, Refusal>([
+const REFUSALS = new Map<string, RefreshRefusal>([
   ['Refresh token expired', 'expired'],
   ['User not found or inactive', 'certain'],
 ])
@@ -109,7 +109,7 @@ export async function refresh(
   send: Send,
   refreshToken: string,
   timeoutMs?: number,
-): Promise<Grant | Refusal> {
+): Promise<Grant | RefreshRefusal> {
   const headers = { 'x-refresh-token': refreshToken }
   const reply = await send({ method: 'POST', path: '/auth/refresh', headers, timeoutMs })
   if (reply.status !== 401 || asksForBasic(reply)) return readGrant(reply)

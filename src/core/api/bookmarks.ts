@@ -2,7 +2,7 @@ import * as v from 'valibot'
 import type { Connection } from './connection'
 import { hasStatus } from './errors'
 import { listOf, readAs } from './fields'
-import { fetchOwnList } from './own-lists'
+import { fetchOwnList } from './user-lists'
 import { pathUnder } from './paths'
 
 const bookmarksSchema = v.pipe(

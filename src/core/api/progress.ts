@@ -3,7 +3,7 @@ import type { PlayableRef } from '../model/refs'
 import type { Connection } from './connection'
 import { hasStatus } from './errors'
 import { amount, flag, listOf, optionalNumber, readAs } from './fields'
-import { fetchOwnList } from './own-lists'
+import { fetchOwnList } from './user-lists'
 import { itemPath, pathUnder, podcastPath } from './paths'
 
 /** The server's record for one book or episode. */

@@ -3,7 +3,7 @@ import type { Libraries } from '../catalogue/contract'
 import { oneAtATime } from '../async/one-at-a-time'
 import type { AutomaticDownloads } from './contract'
 import { createEviction, type EvictionSources } from './eviction'
-import { createFill } from './fill'
+import { createDownloadWanted } from './download-wanted'
 import { createFindWanted, type WantedSources } from './wanted'
 
 const SETTLE_MS = 3000
@@ -17,7 +17,7 @@ export function createAutomaticDownloads(base: Foundation, services: Services): 
   const { accounts, libraries, progress, shows, downloads, unattendedDownloads } = services
   const eviction = createEviction(base, services)
   const findWanted = createFindWanted(base, services, reviewSoon)
-  const { fill, overLimit, declined } = createFill(base, services, { eviction, findWanted })
+  const { fill, overLimit, declined } = createDownloadWanted(base, services, { eviction, findWanted })
   let isReviewDue = false
   let cancelNextReview = () => {}
 

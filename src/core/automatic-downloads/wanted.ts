@@ -8,7 +8,7 @@ import { lastHeardBook, statusOf } from '../model/progress'
 import { itemKeyOf, keyOf, refOf, type ItemRef, type PlayableRef } from '../model/refs'
 import type { ProgressService } from '../progress/contract'
 import type { Downloads } from '../downloads/contract'
-import { totalBytesOf } from '../downloads/records/manifest'
+import { totalBytesOf } from '../downloads/rows/manifest'
 import type { Wanted } from './plan'
 
 const SHOW_CHECK_EVERY_MS = 55 * 60_000

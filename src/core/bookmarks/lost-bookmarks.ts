@@ -1,4 +1,4 @@
-import { bookmarkLossId, type LossOf, type Outcome } from '../model/loss'
+import { bookmarkLossId, type LossOf, type LossDecision } from '../model/loss'
 import { refOf } from '../model/refs'
 import type { Losses } from '../sync/losses'
 import { applyEdits, type BookmarkRow, type BookmarkTable } from './bookmark-row'
@@ -9,7 +9,7 @@ const hasEdit = (row: BookmarkRow, timeSec: number) => row.unsent.some((edit) =>
 
 /** Bookmarks that the server no longer has, or has under another title. */
 export function trackLostBookmarks({ rowOf, save }: BookmarkTable, losses: Losses) {
-  function settle({ ref, timeSec, title, isRemoved }: LossOf<'bookmark'>, outcome: Outcome) {
+  function settle({ ref, timeSec, title, isRemoved }: LossOf<'bookmark'>, outcome: LossDecision) {
     const row = rowOf(ref)
     if (outcome === 'put-back') {
       const edit = { timeSec, title, titleBefore: isRemoved ? null : (titleIn(row.marks, timeSec) ?? null) }

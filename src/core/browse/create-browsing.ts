@@ -1,7 +1,7 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
 import type { Playlists } from '../playlists/contract'
-import { createProfiles } from './create-profiles'
+import { createGroupProfiles } from './group-profiles'
 import { createHome, type HomeServices } from './home/create-home'
 import { createLibraryViews } from './library-views'
 import { createSearch, type SearchServices } from './search/create-search'
@@ -20,7 +20,7 @@ export function createBrowsing(base: Foundation, services: Services) {
     ...own,
     home: createHome(base, { ...services, ...own }),
     titles: createTitles(base, services),
-    profiles: createProfiles(base, services.accounts),
+    profiles: createGroupProfiles(base, services.accounts),
     search: createSearch(base, services),
   }
 }

@@ -5,7 +5,9 @@ import type { Cover, Libraries } from './contract'
 // 400 is the server's default, so it has usually resized that one already.
 const WIDTH_PX = { small: 400, large: 800 }
 
-export function createCovers(accounts: Pick<Accounts, 'scope'>): Pick<Libraries, 'cover' | 'authorPhoto'> {
+export function createCoverSources(
+  accounts: Pick<Accounts, 'scope'>,
+): Pick<Libraries, 'cover' | 'authorPhoto'> {
   function picture(accountId: string, path: string, name: string): Cover | null {
     const connection = accounts.scope(accountId)?.connection
     if (!connection) return null

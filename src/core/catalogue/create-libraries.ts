@@ -11,7 +11,7 @@ import { createSlicer } from '../time/slicer'
 import { openAccountCache } from '../cache/account-cache'
 import { openAccountLibraries, type AccountLibraries } from './account-libraries'
 import type { Libraries, ListStatus } from './contract'
-import { createCovers } from './cover-sources'
+import { createCoverSources } from './cover-sources'
 import { createDetails } from './details/create-details'
 import { refreshLibrariesWhenDue, refreshLibrary } from './refresh-libraries'
 import { bookAfter, seriesOf } from './listing/series-order'
@@ -91,7 +91,7 @@ export async function createLibraries(
     catalogues,
     details,
     summary,
-    ...createCovers(accounts),
+    ...createCoverSources(accounts),
     catalogue,
     items: (libraryId) => catalogue(libraryId)?.items ?? noItems,
     select(libraryId) {

@@ -1,4 +1,4 @@
-import type { Grant, Refusal, Tokens } from '../api/auth'
+import type { Grant, RefreshRefusal, Tokens } from '../api/auth'
 import { failureOf, ServerError } from '../api/errors'
 import type { Foundation } from '../foundation'
 import { SIGNED_IN, type AccountRecord } from '../model/account'
@@ -34,7 +34,7 @@ export function createRefreshAttempts(
     throw error
   }
 
-  async function onRefused(tokens: Tokens, refusal: Refusal, refusalsBefore: number) {
+  async function onRefused(tokens: Tokens, refusal: RefreshRefusal, refusalsBefore: number) {
     if (await credentials.takeUpOthersThan(tokens)) return
     const waitMs = DOUBT_WAITS_MS[refusalsBefore]
     if (refusal === 'uncertain' && waitMs && !account.get().signedOut)

@@ -4,7 +4,7 @@ import {
   refresh,
   STATUS_PATH,
   type Grant,
-  type Refusal,
+  type RefreshRefusal,
   type Tokens,
 } from '../api/auth'
 import { failureOf, hasStatus, ServerError } from '../api/errors'
@@ -21,10 +21,10 @@ export async function requestTokens(
   route: AccountRoute,
   { accessToken, refreshToken }: Tokens,
   serverVersion: string,
-): Promise<Grant | Refusal> {
+): Promise<Grant | RefreshRefusal> {
   const timeoutMs = isOlder(serverVersion, GRACE_SINCE) ? SLOW_REFRESH_MS : undefined
 
-  function ask(send: Send): Promise<Grant | Refusal> {
+  function ask(send: Send): Promise<Grant | RefreshRefusal> {
     if (refreshToken === null)
       return authorize(send, accessToken).catch((error) =>
         hasStatus(error, 401) ? 'certain' : Promise.reject(error),

@@ -4,7 +4,7 @@ import type { Download, Downloads } from './contract'
 import type { createFound } from './found/create-found'
 import type { Enqueue } from './queue/enqueue'
 import type { Queue } from './queue/queue'
-import { hasBeenComplete } from './records/tables'
+import { hasBeenComplete } from './rows/tables'
 import { findOnlyCopies } from './removal/only-copy'
 import type { RemoveDownloads } from './removal/remove-downloads'
 

@@ -4,7 +4,7 @@ import type { Details } from '../catalogue/contract'
 import type { Activities } from './transfer/activities'
 import type { Transfers } from './transfer/transfers'
 import type { WaitReasons } from './transfer/wait-reasons'
-import type { Tables } from './records/tables'
+import type { Tables } from './rows/tables'
 
 /** What the pieces of the download service share. */
 export interface DownloadContext extends Foundation {

@@ -105,7 +105,7 @@ export interface Downloads {
    * Gives a download to the book or episode that has taken its place; `item` is the server's detail of `to`.
    * An unfinished one starts over. Does nothing when `to` has a download of its own.
    */
-  handOver(from: PlayableRef, to: PlayableRef, item: ItemDetail): void
+  carryOver(from: PlayableRef, to: PlayableRef, item: ItemDetail): void
   /** A complete download, with one source per track. */
   local(ref: PlayableRef): { playable: Playable; sources: MediaSource[] } | null
   /** Looks at a complete download's files, and marks it failed when one is lost. Never rejects. */

@@ -7,7 +7,7 @@ import { singleFlight } from '../async/one-at-a-time'
 import { createCommands } from './commands'
 import type { DownloadContext } from './context'
 import type { Downloads, UnattendedDownloads } from './contract'
-import { catchUpUnfinished, releaseAccountless, verifySettled } from './disk/launch'
+import { catchUpUnfinished, releaseAccountless, verifySettled } from './disk/reconcile-all'
 import { reconcile } from './disk/reconcile'
 import { sizeOfAll } from './disk/folder-contents'
 import { createDocuments } from './documents/create-documents'
@@ -20,11 +20,11 @@ import { createTransfers } from './transfer/transfers'
 import { createWaitReasons } from './transfer/wait-reasons'
 import { findOnlyCopies } from './removal/only-copy'
 import { createRemoveDownloads } from './removal/remove-downloads'
-import { createCovers } from './saved/covers'
-import { followServer } from './saved/follow-server'
-import { createHandOver } from './hand-over'
-import { createSavedDetails } from './saved/saved-details'
-import { openTables } from './records/tables'
+import { createCovers } from './metadata/covers'
+import { followServer } from './metadata/follow-server'
+import { createCarryOver } from './carry-over'
+import { createOfflineDetails } from './metadata/offline-details'
+import { openTables } from './rows/tables'
 
 const UNATTENDED_TIMEOUT_MS = 60_000
 
@@ -66,7 +66,7 @@ export function createDownloads(
 
   const downloads: Downloads = {
     ...createCommands(context, { queue, enqueue, removeDownloads, found, documents }),
-    ...createSavedDetails(context),
+    ...createOfflineDetails(context),
     rows: tables.rows,
     activity: activities.activity,
     usedBytes: computed(
@@ -77,7 +77,7 @@ export function createDownloads(
     cover: covers.source,
     openDocument: documents.open,
     refresh: refreshDetails,
-    handOver: createHandOver(context, { covers, enqueue, removeDownloads }),
+    carryOver: createCarryOver(context, { covers, enqueue, removeDownloads }),
     found: found.folders,
     removeFound: found.remove,
     recoveredCount: found.recoveredCount,

@@ -46,7 +46,7 @@ export interface AccountRecord {
 }
 
 /** For trying a change out before it is saved. */
-export function draftOf(account: Account): AccountRecord {
+export function unsavedCopyOf(account: Account): AccountRecord {
   let draft = account
   return { get: () => draft, update: (change) => void (draft = { ...draft, ...change }) }
 }

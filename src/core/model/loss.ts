@@ -40,7 +40,7 @@ export type Loss = v.InferOutput<typeof lossSchema>
 export type LossOf<Kind extends Loss['kind']> = Extract<Loss, { kind: Kind }>
 
 /** What becomes of a loss: the device's version goes back to the server, or the server's stands. */
-export type Outcome = 'put-back' | 'accept'
+export type LossDecision = 'put-back' | 'accept'
 
 export const placeLossId = (ref: ItemRef) => `${keyOf(ref)}#place`
 export const bookmarkLossId = (ref: ItemRef, timeSec: number) => `${keyOf(ref)}#bookmark-${timeSec}`

@@ -16,7 +16,7 @@ import { createSound } from './sound/create-sound'
 import { openSoundChoices } from './sound/sound-choices'
 import { holds, isPlayIntended } from './state'
 import { createMoveOn } from './up-next/move-on'
-import { createQueue } from './up-next/queue'
+import { createUpNext } from './up-next/queue'
 import { nextAfter } from './up-next/what-follows'
 
 /** Wires the controller to the sleep timer, Up Next, the audio port and the accounts. */
@@ -24,7 +24,7 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
   const { accounts, progress } = services
   const { audio } = base.ports
   const saved = openSavedPlayback(base)
-  const queue = createQueue(base.store, services)
+  const queue = createUpNext(base.store, services)
   const parts = { ...services, saved, upNext: queue, soundChoices: openSoundChoices(base.store) }
   const controller = createController(base, parts)
   const { state, dispatch } = controller

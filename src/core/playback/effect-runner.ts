@@ -1,10 +1,10 @@
 import type { Foundation } from '../foundation'
 import type { Playable } from '../model/item'
 import type { Effect, FoundItem, Notice, PlaybackEvent } from './events'
-import { createItemRunner, type ItemRunner } from './item-runner'
+import { createItemEffectRunner, type ItemEffectRunner } from './item-effect-runner'
 import type { SavedPlayback } from './saved-playback'
 import type { PlaybackServices } from './services'
-import type { Snapshot } from './snapshot'
+import type { Snapshot } from './undo-snapshot'
 import type { SoundChoices } from './sound/sound-choices'
 import { playbackFailureOf } from './sources/failures'
 import { findPlayable } from './sources/find-playable'
@@ -41,7 +41,7 @@ export function createEffectRunner(
 ) {
   const { audio } = base.ports
   const timers = new Map<string, () => void>()
-  let item: ItemRunner | null = null
+  let item: ItemEffectRunner | null = null
 
   async function find(request: PlayRequest) {
     try {
@@ -88,7 +88,7 @@ export function createEffectRunner(
           }),
         )
       case 'attach-item':
-        return void (item = createItemRunner(base, parts, effect.found, dispatch))
+        return void (item = createItemEffectRunner(base, parts, effect.found, dispatch))
       case 'detach-item':
         item?.close()
         return void (item = null)

@@ -6,7 +6,7 @@ import type { SettingValues } from '../settings/settings'
 import type { PlaybackFailure } from './contract'
 import type { Skips } from './episode-skips'
 import type { FileMemory } from './file-memory'
-import type { Snapshot } from './snapshot'
+import type { Snapshot } from './undo-snapshot'
 import type { Delivery, PlayRequest, SourcePlan, Versions } from './state'
 
 export interface FoundItem {

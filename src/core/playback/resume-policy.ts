@@ -1,14 +1,7 @@
 import { chapterAt } from '../model/chapters'
 import { isMarkedFinished, overtakingConflict, showsAsFinished } from '../model/progress'
 import type { PlaybackFailure } from './contract'
-import {
-  fileIndexOf,
-  filePlaceAt,
-  positionOfPlace,
-  toRealSec,
-  toSavedSec,
-  type Timelines,
-} from './engine/timeline'
+import { fileIndexOf, filePlaceAt, positionOfPlace, toRealSec, toSavedSec, type Timelines } from './timelines'
 import { contentStartSec } from './episode-skips'
 import type { Facts } from './events'
 import { hasLostAudio, placeFor, type FileMemory, type FilePlace } from './file-memory'

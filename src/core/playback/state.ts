@@ -2,10 +2,10 @@ import type { Playable } from '../model/item'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { AudioFailureReason } from '../ports/audio'
 import type { PlaybackFailure, PlayerState } from './contract'
-import type { Meter } from './engine/listening-meter'
-import type { Timelines } from './engine/timeline'
+import type { Meter } from './listening-meter'
+import type { Timelines } from './timelines'
 import type { FileMemory } from './file-memory'
-import type { Snapshot } from './snapshot'
+import type { Snapshot } from './undo-snapshot'
 
 export interface PlayRequest {
   ref: PlayableRef

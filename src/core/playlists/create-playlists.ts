@@ -6,7 +6,7 @@ import type { Playlists } from './contract'
 import { trackLostPlaylists } from './lost-playlists'
 import { blankRow, playlistRowSchema, type PlaylistRow } from './playlist-row'
 import { createPlaylistSync } from './playlist-sync'
-import { mergeTwins } from './twins'
+import { mergeDuplicates } from './duplicates'
 
 function checkedName(typed: string): string {
   const problem = nameProblem(typed)
@@ -22,8 +22,8 @@ function keysWith(entries: PlaylistEntry[], entry: PlaylistEntry, index: number)
 
 export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Playlists {
   const rows = base.store.table('playlists', playlistRowSchema)
-  const watchForTwin = mergeTwins(base, rows, () => playlists)
-  const followServer = trackLostPlaylists(rows, sync.losses, watchForTwin)
+  const watchForDuplicate = mergeDuplicates(base, rows, () => playlists)
+  const followServer = trackLostPlaylists(rows, sync.losses, watchForDuplicate)
   const { part, failures, isKnown, onStatePlaylists } = createPlaylistSync(base, rows, followServer)
   sync.add(part)
 
@@ -55,7 +55,7 @@ export function createPlaylists(base: Foundation, { sync }: { sync: Sync }): Pla
     },
     recreate(accountId, libraryId, name, entries) {
       const row = { ...blankRow(accountId, libraryId, base.ports.device.newId()), offeredName: name }
-      watchForTwin(row.id)
+      watchForDuplicate(row.id)
       save(row, { ...NO_EDITS, name, added: entries })
     },
     rename: (id, name) => edit(id, () => ({ name: checkedName(name) })),

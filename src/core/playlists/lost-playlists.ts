@@ -1,10 +1,10 @@
-import { playlistLossId, type LossOf, type Outcome } from '../model/loss'
+import { playlistLossId, type LossOf, type LossDecision } from '../model/loss'
 import { entryKey, type PlaylistEntry, type ServerPlaylist } from '../model/playlist'
 import type { Table } from '../store/table'
 import type { Losses } from '../sync/losses'
 import { applyEdits, holds, inOrder, NO_EDITS } from './edits'
 import { orphaned, rebased, type PlaylistRow } from './playlist-row'
-import { isNamesake } from './twins'
+import { isNamesake } from './duplicates'
 
 type PlaylistLoss = LossOf<'playlist'>
 export type FollowServer = ReturnType<typeof trackLostPlaylists>
@@ -55,7 +55,7 @@ export function trackLostPlaylists(
   losses: Losses,
   onRecreated: (id: string) => void,
 ) {
-  function settle(loss: PlaylistLoss, outcome: Outcome) {
+  function settle(loss: PlaylistLoss, outcome: LossDecision) {
     const row = rows.get(loss.playlistId)
     if (!row || row.gone) return
     const hasLostEveryItem = loss.isDeleted && !loss.isRemoved

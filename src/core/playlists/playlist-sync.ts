@@ -12,7 +12,7 @@ import { openEtags } from '../sync/etags'
 import type { FollowServer } from './lost-playlists'
 import { blankRow, orphaned, rebased, type PlaylistRow } from './playlist-row'
 import { sendEdits } from './send-edits'
-import { isNamesake } from './twins'
+import { isNamesake } from './duplicates'
 
 export function createPlaylistSync(
   { store }: Foundation,

@@ -1,5 +1,5 @@
 import type { ServerProgress } from '../api/progress'
-import { placeLossId, type LossOf, type Outcome } from '../model/loss'
+import { placeLossId, type LossOf, type LossDecision } from '../model/loss'
 import { refOf } from '../model/refs'
 import type { Losses } from '../sync/losses'
 import type { ProgressTables } from './progress-tables'
@@ -25,7 +25,7 @@ export function trackLostPlaces(tables: ProgressTables, losses: Losses) {
     tables.put(blankRow(row), positionSec > 0 ? oldPlace : null)
   }
 
-  function settle({ ref, isRemoved }: LossOf<'place'>, outcome: Outcome) {
+  function settle({ ref, isRemoved }: LossOf<'place'>, outcome: LossDecision) {
     const row = tables.rowOf(ref)
     if (!isRemoved) {
       // The merge has repaired the record, and took the backup's place for another device's.

@@ -6,7 +6,7 @@ import type { Sync, UnsentChange } from '../sync/contract'
 import { isRefusal } from '../sync/outbox'
 import { createHandOff } from './hand-off/create-hand-off'
 import { watchOtherDevices } from './hand-off/other-devices'
-import { createItemChecks } from './item-checks'
+import { createDueRecordReads } from './due-record-reads'
 import type { ProgressTables } from './progress-tables'
 import { watchLiveProgress } from './live-progress'
 import type { ProgressRow } from './progress-row'
@@ -24,7 +24,7 @@ export function createProgressSync(base: Foundation, accounts: Accounts, sync: S
   const handOff = createHandOff(base, { accounts, tables, others, check })
   const puller = createPuller(base, tables, sync.losses, { others, ...handOff })
   const sendUnsent = createSender(base, accounts, tables, sync)
-  const checks = createItemChecks(base.ports, puller.pullOne)
+  const checks = createDueRecordReads(base.ports, puller.pullOne)
   const hasUnsent = (ref: PlayableRef) =>
     unsentRows(tables, ref.accountId).some((row) => keyOf(row) === keyOf(ref))
 

@@ -5,7 +5,7 @@ import { isMarkedFinished, overtakingConflict, statusOf, type Place } from '../m
 import { startAfterHearing } from '../model/listening-dates'
 import { keyOf, type PlayableRef } from '../model/refs'
 import { createEmitter } from '../async/emitter'
-import { isLargeJump } from '../model/timeline'
+import { isLargeJump } from '../model/positions'
 import type { HistoryEntry, Origin, PlaceChange } from './contract'
 import { AT_END_WITHIN_SEC } from './finish-rules'
 import { stampFrom } from './hand-off/play-stamp'

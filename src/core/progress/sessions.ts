@@ -4,7 +4,7 @@ import type { Foundation } from '../foundation'
 import type { Place } from '../model/progress'
 import { keyOf, refFields, refOf, type PlayableRef } from '../model/refs'
 import { createDayReader } from '../model/server-day'
-import type { Receipt } from '../sync/receipts'
+import type { Receipt } from '../sync/session-receipts'
 
 const sessionSchema = v.object({
   ...refFields,

@@ -1,6 +1,6 @@
 import { entryKey, type PlaylistEntry } from '../model/playlist'
 import { itemKeyOf, keyOf, type PlayableRef } from '../model/refs'
-import { displace } from './displaced-entries'
+import { displace } from './displaced-playlist-entries'
 import type { Target } from './item-lookup'
 import type { RestoreServices } from './services'
 import type { Move, RestoreTables } from './tables'
@@ -25,7 +25,7 @@ export function carryOver(
   bookmarks.carryOver(from, to)
   services.carryOver(from, playable)
   progress.leaveBehind(from, to)
-  downloads.handOver(from, to, item)
+  downloads.carryOver(from, to, item)
 
   const preference = shows.rows.get(itemKeyOf(from))
   if (preference && !shows.rows.get(itemKeyOf(to))) {

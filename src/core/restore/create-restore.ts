@@ -7,7 +7,7 @@ import type { Restore, RestoreQuestion } from './contract'
 import { createMoveFollower } from './follow-moves'
 import { createIdentityLearner } from './learn-identities'
 import { applyAnswer, questionFor } from './question'
-import { agreedPreviousId, concludeReplacement } from './replacement'
+import { agreedPreviousId, concludeReplacement } from './replaced-account'
 import type { RestoreServices } from './services'
 import type { LossReviews } from './start-loss-reviews'
 

@@ -1,7 +1,7 @@
 import type { RecentSessions } from '../api/session-history'
-import type { Loss, Outcome } from '../model/loss'
+import type { Loss, LossDecision } from '../model/loss'
 import { keyOf } from '../model/refs'
-import type { Receipt } from '../sync/receipts'
+import type { Receipt } from '../sync/session-receipts'
 
 export interface Evidence {
   /** The server has just said that it applied a backup. */
@@ -16,7 +16,7 @@ export interface Evidence {
   recent: RecentSessions | null
 }
 
-export type Verdict = Outcome | 'ask'
+export type Verdict = LossDecision | 'ask'
 
 /** The server may round a total, and a record may be stamped a moment after its session. */
 const ROUNDING_SEC = 1

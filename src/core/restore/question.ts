@@ -1,7 +1,7 @@
 import { keyOf } from '../model/refs'
 import type { RestoreQuestion } from './contract'
 import { nameOf } from './identity'
-import { previousAccountOf } from './replacement'
+import { previousAccountOf } from './replaced-account'
 import type { RestoreServices } from './services'
 import { singleRowId, type RestoreTables } from './tables'
 

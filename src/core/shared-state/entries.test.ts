@@ -1,6 +1,6 @@
 import { describe as suite, expect, test } from 'vitest'
 import { seededRandom } from '../../../demo-server/library/random'
-import { describe, readDescription } from './description'
+import { describe, readDescription } from './playlist-description'
 import { isCoveredBy, mergeEntries, valuesOf, withoutOldRemovals, withValues } from './entries'
 import { inRankOrder, rank } from './ranks'
 

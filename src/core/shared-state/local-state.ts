@@ -3,7 +3,7 @@ import type { Accounts } from '../accounts/contract'
 import type { StatePlaylist } from '../api/state-playlists'
 import type { UserStore } from '../store/user-store'
 import { CHOICES, sharingId } from './contract'
-import { readDescription } from './description'
+import { readDescription } from './playlist-description'
 import {
   entrySchema,
   isCoveredBy,

@@ -1,7 +1,7 @@
 import type { Connection } from '../api/connection'
 import { STATE_MARK, statePlaylistApi, type StatePlaylist } from '../api/state-playlists'
 import type { SyncPart } from '../sync/contract'
-import { describe } from './description'
+import { describe } from './playlist-description'
 import type { LocalState } from './local-state'
 
 interface Fetched {

@@ -5,7 +5,7 @@ import { checkAddress } from '../connection/check-address'
 import { headerSummary } from '../connection/custom-headers'
 import { signInToDemo } from '../connection/demo'
 import type { Foundation } from '../foundation'
-import { draftOf, isSecure, needsProof, type Account } from '../model/account'
+import { unsavedCopyOf, isSecure, needsProof, type Account } from '../model/account'
 import { accountAfter, matchAccount, mergeHeaders, type Accepted } from './account-after-sign-in'
 import { authenticate } from './authenticate'
 import { checkHeaders } from './check-headers'
@@ -40,7 +40,7 @@ export function createSigningIn(base: Foundation, { accounts, connectionFor }: S
   async function save(accepted: Accepted, id: string, before?: Account): Promise<SignInResult> {
     const { baseUrl, grant } = accepted
     const details = { id, before, nowMs: ports.clock.nowMs(), others: accounts.rows.all() }
-    const account = draftOf(accountAfter(accepted, details))
+    const account = unsavedCopyOf(accountAfter(accepted, details))
     // Only someone who is signing in again has been shown the saved headers, and can mean to remove one.
     const unseen = before && before.id !== accepted.intendedId ? await accounts.headersOf(before.id) : []
     const isPair = account.get().secondUrl !== null && before?.id !== accepted.intendedId

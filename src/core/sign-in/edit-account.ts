@@ -1,7 +1,7 @@
 import { isOutage } from '../api/errors'
 import { isTurnedAway } from '../connection/check-address'
 import { headerSummary, type CustomHeader } from '../connection/custom-headers'
-import { addressesOf, draftOf, isSecure, type Account } from '../model/account'
+import { addressesOf, unsavedCopyOf, isSecure, type Account } from '../model/account'
 import { defaultLabel } from './account-after-sign-in'
 import { checkNewAddress, checkNewHeaders, discoverNew, type EditContext } from './check-edit'
 import { checkHeaders } from './check-headers'
@@ -41,7 +41,7 @@ export async function editAccount(context: EditContext, edit: AccountEdit): Prom
     if (toWarnOf && !edit.allowHttp) throw new ProblemError({ kind: 'plain-http', address: toWarnOf })
 
     const headers = typedHeaders.flatMap((header) => afterMove(header, before, addresses))
-    const proposal = { account: draftOf({ ...before, ...addresses }), headers }
+    const proposal = { account: unsavedCopyOf({ ...before, ...addresses }), headers }
     for (const address of answering) {
       field = address === baseUrl ? 'address' : 'secondAddress'
       await checkNewAddress(context, proposal, address)

@@ -4,7 +4,7 @@ import type { ServerFailure } from '../api/errors'
 import type { PlayableRef } from '../model/refs'
 import type { ItemNames } from './item-names'
 import type { Losses } from './losses'
-import type { Receipts } from './receipts'
+import type { Receipts } from './session-receipts'
 
 /** How the latest run since the start went. A failure is null when it was not the server's. */
 export type LastRun = { outcome: 'none' | 'succeeded' } | { outcome: 'failed'; failure: ServerFailure | null }

@@ -6,7 +6,7 @@ import { createAccountSync } from './account-sync'
 import type { ListedChange, Sync, SyncPart, SyncState } from './contract'
 import { openItemNames } from './item-names'
 import { openLosses } from './losses'
-import { openReceipts } from './receipts'
+import { openReceipts } from './session-receipts'
 
 const NO_CHANGES = atom<readonly ListedChange[]>([])
 const NEVER_SYNCED = atom<SyncState>({

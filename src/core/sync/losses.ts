@@ -1,4 +1,4 @@
-import { lossSchema, type Loss, type LossOf, type Outcome } from '../model/loss'
+import { lossSchema, type Loss, type LossOf, type LossDecision } from '../model/loss'
 import { createEmitter } from '../async/emitter'
 import type { Rows } from '../store/table'
 import type { UserStore } from '../store/user-store'
@@ -13,15 +13,15 @@ export interface Losses {
   /** For one that needs no settling, because the server has the thing again or the listener has changed it. */
   drop(id: string): void
   markAsked(losses: Loss[]): void
-  settle(losses: Loss[], outcome: Outcome): void
-  onSettled(listener: (event: { loss: Loss; outcome: Outcome }) => void): void
+  settle(losses: Loss[], outcome: LossDecision): void
+  onSettled(listener: (event: { loss: Loss; outcome: LossDecision }) => void): void
 }
 
 export function openLosses(store: UserStore): Losses {
   const rows = store.table('losses', lossSchema)
-  const settled = createEmitter<{ loss: Loss; outcome: Outcome }>()
+  const settled = createEmitter<{ loss: Loss; outcome: LossDecision }>()
 
-  function settleOne({ id }: Loss, outcome: Outcome) {
+  function settleOne({ id }: Loss, outcome: LossDecision) {
     const loss = rows.get(id)
     rows.remove(id)
     if (loss) settled.emit({ loss, outcome })

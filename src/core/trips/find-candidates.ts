@@ -1,5 +1,5 @@
 import { isOutage } from '../api/errors'
-import { totalBytesOf } from '../downloads/records/manifest'
+import { totalBytesOf } from '../downloads/rows/manifest'
 import type { Foundation } from '../foundation'
 import { isDecodable } from '../model/playable'
 import { lastHeardBook, showsAsFinished } from '../model/progress'

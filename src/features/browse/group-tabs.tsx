@@ -4,7 +4,7 @@ import { useCore } from '@/hooks/core-context'
 import { GroupRow, groupRowHeight, hasOrder } from '@/components/group-row'
 import { AwaitingCopy } from '@/components/library-notices'
 import { useListing } from '@/hooks/use-catalogue'
-import { named } from '@/core/browse/named'
+import { filterByName } from '@/core/browse/filter-by-name'
 import type { Catalogue } from '@/core/catalogue/contract'
 import type { Group, NamedKind } from '@/core/catalogue/listing/groups'
 import { groupKeyIn } from '@/core/catalogue/listing/sorted-listing'
@@ -60,7 +60,7 @@ function GroupList({ accountId, kind, groups, ignoredPrefixes = [], awaiting }: 
   const { fontScale, gutter, wide } = useLayout()
   const [text, setText] = useState('')
   const list = useRef<ListHandle>(null)
-  const shown = useMemo(() => named(groups, text), [groups, text])
+  const shown = useMemo(() => filterByName(groups, text), [groups, text])
   const renderGroup = useCallback(
     (group: Group) => <GroupRow accountId={accountId} group={group} />,
     [accountId],

@@ -25,7 +25,7 @@ import { BookActions } from './book-actions'
 import { BookDocuments, ReadButton } from './book-documents'
 import { BookHeading } from './book-heading'
 import { BookMenu } from './book-menu'
-import { refusalOf } from './refusal'
+import { lastingFailureOf } from './lasting-failure'
 
 const COVER_SHARE = 0.38
 
@@ -49,7 +49,7 @@ export function BookPage({
   const source = useCoverSource(bookRef, summary.coverVersion, 'small')
   const chapters = item?.chapters ?? []
   const ebook = summary.unplayable === 'ebook-only' ? item?.documents?.[0] : undefined
-  const refusal = refusalOf(failure)
+  const refusal = lastingFailureOf(failure)
   const heading = (
     <BookHeading
       bookRef={bookRef}

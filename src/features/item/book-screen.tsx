@@ -9,7 +9,7 @@ import { useValue } from '@/hooks/use-value'
 import { useTranslation } from '@/i18n'
 import { ErrorState, LoadingState, Screen } from '@/ui'
 import { BookPage } from './book-page'
-import { refusalOf } from './refusal'
+import { lastingFailureOf } from './lasting-failure'
 
 export function BookScreen() {
   const accountId = useValue(useCore().accounts.activeId)
@@ -27,7 +27,7 @@ const Book = memo(function Book({ accountId, itemId }: { accountId: string; item
   if (summary?.mediaType === 'podcast') return <Redirect href={itemHref(summary)} />
   if (summary) return <BookPage bookRef={bookRef} summary={summary} view={view} />
 
-  const refusal = refusalOf(failure)
+  const refusal = lastingFailureOf(failure)
   return (
     <Screen title={t('book')} hideTitle back>
       {refusal ? (

@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n'
 import { Button, ConfirmButton, Inset, TextField, goBack, useToast } from '@/ui'
 import { HeaderFields } from './header-fields'
 import { ProblemNotice } from './problem-notice'
-import { useChanges } from './use-changes'
+import { useFormValues } from './use-form-values'
 import { useDiscardGuard } from './use-discard-guard'
 import { errorAt, isHttpWarning, useProblemWords } from './use-problem-words'
 
@@ -15,7 +15,7 @@ export function EditServerForm({ account, headers }: { account: Account; headers
   const { t } = useTranslation('servers')
   const { accounts } = useCore()
   const toast = useToast()
-  const form = useChanges({
+  const form = useFormValues({
     label: account.label,
     address: account.baseUrl,
     secondAddress: account.secondUrl ?? '',

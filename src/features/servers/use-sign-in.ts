@@ -6,7 +6,7 @@ import type { Account, CustomHeader } from '@/core/accounts/contract'
 import type { AlreadySaved, SignInMethod, SignInResult } from '@/core/sign-in/contract'
 import type { Problem, ServerInfo } from '@/core/sign-in/problem'
 import { host } from '@/ui'
-import { useChanges } from './use-changes'
+import { useFormValues } from './use-form-values'
 
 type Way = 'form' | 'openid' | 'demo'
 
@@ -17,7 +17,7 @@ export function useSignIn(account: Account | undefined, savedHeaders: CustomHead
   const { accounts } = useCore()
   // An address in use has shown that it is the server, so it needs no second warning about http.
   const [provenAddress] = useState(() => (beside ? accounts.addressInUse(beside.id).get() : null))
-  const form = useChanges({
+  const form = useFormValues({
     address: provenAddress ?? (account ?? beside)?.baseUrl ?? '',
     label: (account ?? beside)?.label ?? '',
     username: account?.username ?? '',

@@ -2,7 +2,7 @@ import { createTurns } from '@/core/async/one-at-a-time'
 import type { Clock, Storage } from '@/core/ports'
 import { isDamage, mayBeFullDisk } from './database'
 import { type Changes, createEntriesFile } from './store/entries-file'
-import { checkAfter, checkRowOf, recoverSnapshot, type Snapshot } from './store/snapshot'
+import { checkAfter, checkRowOf, recoverEntries, type Snapshot } from './store/recover-entries'
 
 /** A database and a copy of it. `clearCaches` makes room when the disk is full. */
 export function createStorage(clock: Pick<Clock, 'nowMs'>, clearCaches = async () => {}): Storage {
@@ -33,7 +33,7 @@ export function createStorage(clock: Pick<Clock, 'nowMs'>, clearCaches = async (
 
   async function load() {
     const [mainJson, copyJson] = await Promise.all([makingRoom(main.read), copy.read().catch(() => null)])
-    const { snapshot, damage } = recoverSnapshot(mainJson, copyJson)
+    const { snapshot, damage } = recoverEntries(mainJson, copyJson)
     isCurrent.main = !damage
     isCurrent.copy = !damage && copyJson === mainJson
     const setAside = damage && mainJson !== '{}' ? await setMainAside().catch(() => null) : null

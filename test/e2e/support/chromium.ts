@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs'
 import type { LaunchOptions } from '@playwright/test'
-import { browserCandidates } from '../../../desktop/system/window'
+import { browserCandidates } from '../../../desktop/system/browser-window'
 
 /** CHROMIUM, or else the browser that the app would use, or else Playwright's own. */
 export function launchOptions(): LaunchOptions {

@@ -6,7 +6,7 @@ import type { ItemSummary } from '../../model/item'
 import { fold } from '../../model/text'
 import type { BookProgress } from '../book-progress'
 import { lengthOf } from '../titles/facets'
-import { sampleOf } from './sample'
+import { pickAcross } from './pick-across'
 
 export const MAX_SUGGESTED = 15
 const MAX_SERIES = 50
@@ -95,7 +95,7 @@ export function* suggestionsOf({
       for (const name of NAMES_OF[kind](item)) {
         const person = listing.groups[kind].get(fold(name))
         if (!person || booksByPerson.has(person)) continue
-        const books = yield* sampleOf(person.items, { count: MAX_SUGGESTED, seed: 0, fits: isStart })
+        const books = yield* pickAcross(person.items, { count: MAX_SUGGESTED, seed: 0, fits: isStart })
         booksByPerson.set(person, books)
         if (books.length > 0) peopleWithBooks++
       }
@@ -114,7 +114,7 @@ export function* suggestionsOf({
     const kept = take(before.flatMap(({ id }) => itemOf(id) ?? []).filter(fits))
     return [
       ...kept,
-      ...take(yield* sampleOf(listing.items, { count: MAX_SUGGESTED - kept.length, seed, fits })),
+      ...take(yield* pickAcross(listing.items, { count: MAX_SUGGESTED - kept.length, seed, fits })),
     ]
   }
 

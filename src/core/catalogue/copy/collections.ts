@@ -5,11 +5,11 @@ import type { Log } from '../../log/log'
 import type { Collection } from '../../model/item'
 import { oneAtATime } from '../../async/one-at-a-time'
 import type { CollectionsState } from '../contract'
-import { folderOf, revalidate, type Source, type Tagged } from './library-source'
+import { folderOf, revalidate, type LibrarySource, type Tagged } from './library-source'
 
 const NAME = 'collections'
 
-export function createCollections(source: Source, log: Log) {
+export function createCollections(source: LibrarySource, log: Log) {
   const state = atom<CollectionsState>({ list: null, failure: null })
 
   async function load() {

@@ -8,7 +8,7 @@ import type { Catalogue, CopyStatus, FirstItems } from '../contract'
 import { MAX_ITEMS, type Demand } from './copy-policy'
 import { createItemCopy } from './item-copy'
 import { buildListing, type Listing } from '../listing/sorted-listing'
-import type { Source } from './library-source'
+import type { LibrarySource } from './library-source'
 import { updateCopy } from './update-copy'
 
 const AFTER_MOVING_MS = 2 * 60_000
@@ -28,7 +28,11 @@ export interface UpdatableCatalogue extends Catalogue {
 }
 
 /** One library's copy, and the listing made from it. */
-export function createCatalogue(base: Foundation, source: Source, onListed: () => void): UpdatableCatalogue {
+export function createCatalogue(
+  base: Foundation,
+  source: LibrarySource,
+  onListed: () => void,
+): UpdatableCatalogue {
   const { libraryId, inSlices, signal } = source
   const copy = createItemCopy(source)
   const collections = createCollections(source, base.log)

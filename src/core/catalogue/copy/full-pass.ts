@@ -3,13 +3,13 @@ import { each } from '../../async/interruptible-work'
 import { MAX_ITEMS, PAGE_SIZE } from './copy-policy'
 import type { ItemCopy } from './item-copy'
 import { readRows, type createRowReader } from './row-reader'
-import type { Source } from './library-source'
+import type { LibrarySource } from './library-source'
 
 /** Two keep the link busy while the server builds the next, and leave room for its other users. */
 const PAGES_AT_ONCE = 2
 
 interface Pass {
-  source: Source
+  source: LibrarySource
   copy: ItemCopy
   withNames: ReturnType<typeof createRowReader>
   total: number

@@ -1,8 +1,8 @@
 import type { ItemSummary } from '../../model/item'
 import { oneAtATime } from '../../async/one-at-a-time'
 import { each, type Work } from '../../async/interruptible-work'
-import { folderOf, type Source } from './library-source'
-import { createValueSharer } from './share-values'
+import { folderOf, type LibrarySource } from './library-source'
+import { createInterner } from './intern-values'
 
 const CHUNK_SIZE = 250
 const CHUNKS_READ_AT_ONCE = 4
@@ -42,7 +42,7 @@ function fingerprintOf({ authors, series, ...rest }: ItemSummary): string {
 }
 
 /** One library's items, in memory and in the cache. They are saved in chunks, so a change rewrites little. */
-export function createItemCopy({ libraryId, cache, inSlices, signal }: Source) {
+export function createItemCopy({ libraryId, cache, inSlices, signal }: LibrarySource) {
   const folder = folderOf(libraryId)
   const manifest: Manifest = {
     shape: SHAPE,
@@ -56,7 +56,7 @@ export function createItemCopy({ libraryId, cache, inSlices, signal }: Source) {
   const entries = new Map<string, Entry>()
   const chunks: Entry[][] = []
   const unsaved = new Set<number>()
-  const shareValues = createValueSharer()
+  const shareValues = createInterner()
   let revision = 0
 
   function* adopt(saved: Entry[] | null, index: number): Work<void> {

@@ -3,7 +3,7 @@ import type { RunInSlices } from '../../time/slicer'
 import type { AccountCache } from '../../cache/account-cache'
 
 /** One library of one account: where it comes from and where its copy goes. */
-export interface Source {
+export interface LibrarySource {
   libraryId: string
   connection: Connection
   cache: AccountCache
@@ -23,7 +23,7 @@ export interface Tagged<Reply> {
 
 /** The server's present reply, which costs no transfer when it equals the saved one. */
 export async function revalidate<Reply>(
-  { libraryId, connection, cache, signal }: Source,
+  { libraryId, connection, cache, signal }: LibrarySource,
   name: string,
   request: ServerRequest<Reply>,
 ): Promise<Reply | null> {

@@ -4,7 +4,7 @@ import { expandedItem, readListRow, summaryOfExpanded, type ListRow } from '../.
 import { batchRequest, namesRequest, readListedName } from '../../api/library-requests'
 import type { ItemSummary } from '../../model/item'
 import { each, type Work } from '../../async/interruptible-work'
-import { revalidate, type Source } from './library-source'
+import { revalidate, type LibrarySource } from './library-source'
 import { splitNames, type KnownNames } from './split-names'
 
 /** An expanded book can be 400 kB. */
@@ -50,7 +50,7 @@ function* readExpanded(inputs: readonly unknown[], into: Map<string, ItemSummary
 }
 
 /** Turns rows into items with exact names. It serves one refresh, and asks for the name lists at most once. */
-export function createRowReader(source: Source): (rows: readonly ListRow[]) => Promise<ItemSummary[]> {
+export function createRowReader(source: LibrarySource): (rows: readonly ListRow[]) => Promise<ItemSummary[]> {
   const { libraryId, connection, inSlices, signal } = source
   let names: Promise<KnownNames> | null = null
 

@@ -6,7 +6,7 @@ import { MAX_ITEMS, PAGE_SIZE, wantsFullPass, type Demand } from './copy-policy'
 import { runFullPass, unreadableCountOf } from './full-pass'
 import type { ItemCopy } from './item-copy'
 import { createRowReader, readRows } from './row-reader'
-import type { Source } from './library-source'
+import type { LibrarySource } from './library-source'
 import { withUnsplitByline } from './split-names'
 
 export const FIRST_ITEMS_COUNT = 20
@@ -16,7 +16,7 @@ const COVERS_HEAD_START_MS = 500
 type UpdateOutcome = { kind: 'settled' | 'moved' | 'spared' } | { kind: 'too-many-items'; total: number }
 
 interface Update {
-  source: Source
+  source: LibrarySource
   copy: ItemCopy
   demand: Demand
   onFirstItems(firstItems: FirstItems): void

@@ -1,7 +1,7 @@
 import type { Files, StoredFile } from '../../ports'
 import type { Download } from '../contract'
-import type { AudioFile } from '../records/manifest'
-import { looksLikeMedia } from './content'
+import type { AudioFile } from '../rows/manifest'
+import { looksLikeMedia } from './looks-like-media'
 
 export interface InspectedFile extends AudioFile {
   /** `doubtful` is finished, but not audio or not of a size that was expected. */

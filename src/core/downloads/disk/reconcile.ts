@@ -2,8 +2,8 @@ import { playableOf } from '../../model/playable'
 import { keyOf } from '../../model/refs'
 import type { DownloadContext } from '../context'
 import type { Download } from '../contract'
-import { audioFilesOf } from '../records/manifest'
-import { DESCRIPTION_FILE, readDescription, writeDescription } from './description'
+import { audioFilesOf } from '../rows/manifest'
+import { DESCRIPTION_FILE, readDescription, writeDescription } from './description-file'
 import { inspectFolder, type FolderContents } from './folder-contents'
 
 /** A store that lost its last saves may know other files than the folder's own description does. */

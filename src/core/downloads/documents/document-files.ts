@@ -4,7 +4,7 @@ import { itemKeyOf, type ItemRef } from '../../model/refs'
 import { fold } from '../../model/text'
 import type { DownloadContext } from '../context'
 import { SPARE_BYTES, type DocumentProblem } from '../contract'
-import type { DocumentRow } from '../records/tables'
+import type { DocumentRow } from '../rows/tables'
 
 const LONGEST_NAME = 60
 

@@ -2,11 +2,11 @@ import type { Account } from '../../accounts/contract'
 import { playableOf } from '../../model/playable'
 import { keyOf, type PlayableRef } from '../../model/refs'
 import type { DownloadContext } from '../context'
-import { writeDescription, type Description } from '../disk/description'
+import { writeDescription, type Description } from '../disk/description-file'
 import { reconcile } from '../disk/reconcile'
 import type { RemoveDownloads } from '../removal/remove-downloads'
-import type { Manifest } from '../records/manifest'
-import { newRow } from '../saved/new-row'
+import type { Manifest } from '../rows/manifest'
+import { newRow } from '../queue/new-row'
 
 /** Says whose and what a found folder is. */
 export interface IdentifiedFolder {

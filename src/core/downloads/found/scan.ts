@@ -3,9 +3,9 @@ import { playableOf } from '../../model/playable'
 import type { StoredFile } from '../../ports'
 import type { DownloadContext } from '../context'
 import type { FoundFolder } from '../contract'
-import { DESCRIPTION_FILE, readDescription, type Description } from '../disk/description'
+import { DESCRIPTION_FILE, readDescription, type Description } from '../disk/description-file'
 import { sizeOfAll } from '../disk/folder-contents'
-import { COVER_FILE, type Covers } from '../saved/covers'
+import { COVER_FILE, type Covers } from '../metadata/covers'
 
 export interface ScannedFolder extends FoundFolder {
   description: Description | null

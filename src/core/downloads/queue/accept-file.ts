@@ -1,9 +1,9 @@
 import { keyOf } from '../../model/refs'
 import type { DownloadContext } from '../context'
 import type { Download } from '../contract'
-import { looksLikeMedia } from '../disk/content'
-import { writeDescription } from '../disk/description'
-import type { AudioFile } from '../records/manifest'
+import { looksLikeMedia } from '../disk/looks-like-media'
+import { writeDescription } from '../disk/description-file'
+import type { AudioFile } from '../rows/manifest'
 import { sampleServerFile } from '../server-file'
 
 /**

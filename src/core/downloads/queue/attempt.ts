@@ -3,18 +3,22 @@ import { isDecodable, playableOf } from '../../model/playable'
 import { keyOf } from '../../model/refs'
 import type { DownloadContext } from '../context'
 import type { Download } from '../contract'
-import { writeDescription } from '../disk/description'
+import { writeDescription } from '../disk/description-file'
 import { inspectFolder } from '../disk/folder-contents'
-import type { Covers } from '../saved/covers'
-import { audioFilesOf, planManifest, totalBytesOf } from '../records/manifest'
+import type { Covers } from '../metadata/covers'
+import { audioFilesOf, planManifest, totalBytesOf } from '../rows/manifest'
 import { unlessAborted } from '../../api/unless-aborted'
 import { fetchFiles } from './fetch-files'
 import { tryFailureOfError, type TryFailure } from './retry-rule'
 import { createSpace } from './space'
 
-export type Outcome = { type: 'completed'; sizeBytes: number } | { type: 'failed'; cause: TryFailure }
+export type AttemptResult = { type: 'completed'; sizeBytes: number } | { type: 'failed'; cause: TryFailure }
 
-export type Attempt = (row: Download, signal: AbortSignal, lastFailure: TryFailure | null) => Promise<Outcome>
+export type Attempt = (
+  row: Download,
+  signal: AbortSignal,
+  lastFailure: TryFailure | null,
+) => Promise<AttemptResult>
 
 /** One try at a download, from asking what it consists of to checking its last file. Never rejects. */
 export function createAttempt(context: DownloadContext, covers: Covers): Attempt {

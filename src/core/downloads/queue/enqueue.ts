@@ -2,7 +2,7 @@ import type { Libraries } from '../../catalogue/contract'
 import { playableOf } from '../../model/playable'
 import { keyOf, refOf, type PlayableRef } from '../../model/refs'
 import type { DownloadContext } from '../context'
-import { newRow } from '../saved/new-row'
+import { newRow } from './new-row'
 
 export type Enqueue = (refs: PlayableRef[], options: { automatic: boolean }) => void
 

@@ -1,7 +1,7 @@
 import { keyOf } from '../../model/refs'
 import type { DownloadContext } from '../context'
 import type { Download } from '../contract'
-import type { Attempt, Outcome } from './attempt'
+import type { Attempt, AttemptResult } from './attempt'
 import { inQueueOrder, mayRunBeside } from './concurrency'
 import { createRetries } from './retries'
 
@@ -26,7 +26,7 @@ export function createQueue(context: DownloadContext, attempt: Attempt) {
     tables.rows.update(keyOf(row.ref), { receivedBytes, ...change })
   }
 
-  function conclude(row: Download, outcome: Outcome) {
+  function conclude(row: Download, outcome: AttemptResult) {
     if (outcome.type === 'completed') {
       retries.forget(row)
       const { sizeBytes } = outcome

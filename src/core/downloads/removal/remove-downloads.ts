@@ -1,7 +1,7 @@
 import type { DownloadContext } from '../context'
 import type { Download } from '../contract'
 import type { Queue } from '../queue/queue'
-import type { Covers } from '../saved/covers'
+import type { Covers } from '../metadata/covers'
 
 export type RemoveDownloads = (rows: readonly Download[]) => Promise<void>
 

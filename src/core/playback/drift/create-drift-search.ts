@@ -5,7 +5,7 @@ import type { PlaybackParts } from '../effect-runner'
 import type { WayBack } from '../sleep/way-back'
 import { isPlayIntended } from '../state'
 import type { DriftSearch } from './contract'
-import { questionCountFor, stepAfter } from './narrow'
+import { questionCountFor, stepAfter } from './bisect'
 import { createSampler } from './sampler'
 
 interface Surroundings {

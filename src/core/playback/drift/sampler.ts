@@ -5,7 +5,7 @@ import type { PlaybackParts } from '../effect-runner'
 import type { Effect } from '../events'
 import type { NamedPlace } from '../sleep/contract'
 import { IDLE, isPlayIntended } from '../state'
-import { SAMPLE_SEC } from './narrow'
+import { SAMPLE_SEC } from './bisect'
 
 /** What finds and plays audio. Whatever is not listed is dropped, so a sample can write nothing. */
 // prettier-ignore

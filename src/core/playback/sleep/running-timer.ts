@@ -1,9 +1,9 @@
-import { toSavedSec } from '../engine/timeline'
+import { toSavedSec } from '../timelines'
 import type { Notice } from '../events'
 import type { LoadedItem } from '../state'
 import type { NamedPlace } from './contract'
 import { chapterGoal, goalAfterMove, type Goal } from './goal'
-import { lengthen } from './stretch'
+import { lengthen } from './unattended-stretch'
 import type { SleepPlace } from './way-back'
 
 /** What the listener asked for, which is what a timer that runs again gets. */

@@ -5,10 +5,10 @@ import { keyOf, refFields } from '../../model/refs'
 import type { UserStore } from '../../store/user-store'
 import type { Controller } from '../controller'
 import { restoreSnapshots, type PlaybackParts } from '../effect-runner'
-import { snapshotSchema } from '../snapshot'
+import { snapshotSchema } from '../undo-snapshot'
 import { holds } from '../state'
 import type { NamedPlace } from './contract'
-import { stretchSchema } from './stretch'
+import { stretchSchema } from './unattended-stretch'
 
 const placeSchema = v.object({
   ref: v.object(refFields),

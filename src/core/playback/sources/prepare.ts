@@ -1,11 +1,11 @@
 import type { Foundation } from '../../foundation'
 import { resumePositionSec } from '../../model/progress'
 import { keyOf, type PlayableRef } from '../../model/refs'
-import { positionOfPlace, timelinesOf } from '../engine/timeline'
+import { positionOfPlace, timelinesOf } from '../timelines'
 import { placeFor, type FileMemory } from '../file-memory'
 import type { PlaybackServices } from '../services'
 import { fileSources, serverFilesOf } from './audio-sources'
-import { plansFor, toEnginePlace } from './delivery'
+import { plansFor, toEnginePlace } from './choose-source'
 import { findPlayable } from './find-playable'
 
 /** Opens the file that Play would start with. Not on cellular, and never a transcode, which costs the server. */

@@ -1,12 +1,12 @@
-import { positionAt } from '../../model/timeline'
+import { positionAt } from '../../model/positions'
 import { LONGEST_SKIPPED_SILENCE_SEC } from '../../ports/audio'
-import { endOfFileSec, guessLengthSec, timelinesOf } from '../engine/timeline'
+import { endOfFileSec, guessLengthSec, timelinesOf } from '../timelines'
 import { lengthKeyOf } from '../file-memory'
-import { planEndSec } from '../sources/delivery'
+import { planEndSec } from '../sources/choose-source'
 import type { SourcePlan } from '../state'
 import type { ItemDraft } from './draft'
 import { confirmWithServer, reload } from './load-sources'
-import { recordHeard, remember, setPosition } from './record'
+import { recordHeard, remember, setPosition } from './save-position'
 import { recoverFrom } from './recovery'
 
 /** How far an engine's word on a place may be from ours, at normal speed, and still be believed. */

@@ -1,15 +1,15 @@
 import { isMarkedFinished, overtakingConflict, type Progress } from '../../model/progress'
-import { timelinesOf } from '../engine/timeline'
+import { timelinesOf } from '../timelines'
 import { NO_MEMORY, placeFor, withVersion, type FilePlace } from '../file-memory'
 import { conflictAnswer, reasonNotToFinish, restingSec, versionToPlay } from '../resume-policy'
-import { hasSameFiles } from '../sources/delivery'
-import { snapshotOf } from '../snapshot'
+import { hasSameFiles } from '../sources/choose-source'
+import { snapshotOf } from '../undo-snapshot'
 import { isPlayIntended, NO_RECOVERY, type Versions } from '../state'
 import type { ItemDraft } from './draft'
-import { fail, halt } from './intent'
+import { fail, halt } from './play-and-pause'
 import { offerUndo, withdrawUndo } from './jumps'
 import { moveTo, reload } from './load-sources'
-import { lengthsOf, recordHeard, recordUnread, remember, setPosition } from './record'
+import { lengthsOf, recordHeard, recordUnread, remember, setPosition } from './save-position'
 
 /** While playing, the saved place trails the live one. */
 const SAME_PLACE_SEC = { playing: 10, paused: 0.25 }

@@ -1,15 +1,15 @@
 import { nextChapterSec, previousChapterSec, scrubbedToSec } from '../../model/chapters'
 import { isMarkedFinished } from '../../model/progress'
-import { clampPosition, isLargeJump } from '../../model/timeline'
+import { clampPosition, isLargeJump } from '../../model/positions'
 import type { JumpTarget } from '../events'
 import { isPastEnd, restingSec } from '../resume-policy'
 import { scrubberSpanOf } from '../scrubber-span'
-import { snapshotOf, type Snapshot } from '../snapshot'
-import { fromEnginePlace } from '../sources/delivery'
+import { snapshotOf, type Snapshot } from '../undo-snapshot'
+import { fromEnginePlace } from '../sources/choose-source'
 import { isPlayIntended, type LoadedItem, type UndoOffer } from '../state'
 import type { Draft, ItemDraft } from './draft'
 import { moveTo } from './load-sources'
-import { recordMove, recordUnread } from './record'
+import { recordMove, recordUnread } from './save-position'
 
 const UNDO_OFFERED_FOR_MS = 10_000
 

@@ -1,12 +1,18 @@
-import { placeAt } from '../../model/timeline'
+import { placeAt } from '../../model/positions'
 import type { AudioSource } from '../../ports'
 import type { PlaybackFailure } from '../contract'
-import { endOfFileSec, toSavedSec } from '../engine/timeline'
+import { endOfFileSec, toSavedSec } from '../timelines'
 import { isPastEnd, isPlaceMissing } from '../resume-policy'
-import { hasSameFiles, largestIndexBytes, planCovers, plansFor, toEnginePlace } from '../sources/delivery'
+import {
+  hasSameFiles,
+  largestIndexBytes,
+  planCovers,
+  plansFor,
+  toEnginePlace,
+} from '../sources/choose-source'
 import { isPlayIntended } from '../state'
 import type { ItemDraft } from './draft'
-import { recordUnread, setPosition } from './record'
+import { recordUnread, setPosition } from './save-position'
 
 const STALL_MS = 10_000
 const SLOW_LINK_BYTES_PER_MS = 500

@@ -1,15 +1,15 @@
 import type { PlaybackFailure } from '../contract'
-import { timelinesOf, toRealSec } from '../engine/timeline'
+import { timelinesOf, toRealSec } from '../timelines'
 import type { FoundItem } from '../events'
 import { placeFor, withVersion } from '../file-memory'
 import { conflictAnswer, isPastEnd, placeOnLoading, restingSec } from '../resume-policy'
-import { snapshotOf } from '../snapshot'
+import { snapshotOf } from '../undo-snapshot'
 import { isPlayIntended, NO_RECOVERY, type LoadedItem, type PlayRequest } from '../state'
 import type { Draft, ItemDraft } from './draft'
-import { pause, resume, startSound } from './intent'
+import { pause, resume, startSound } from './play-and-pause'
 import { adoptVersion } from './item-changes'
 import { jumpTo, playerBefore, withdrawUndo } from './jumps'
-import { remember } from './record'
+import { remember } from './save-position'
 
 function newItem({ playable, versions, memory, speed }: FoundItem, { facts }: Draft): LoadedItem {
   const timelines = timelinesOf(playable, memory.lengths)

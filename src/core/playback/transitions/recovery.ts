@@ -1,7 +1,7 @@
 import type { PlaybackFailure } from '../contract'
 import { isPlayIntended, type Delivery, type PlaybackFault } from '../state'
 import type { ItemDraft } from './draft'
-import { fail } from './intent'
+import { fail } from './play-and-pause'
 import { goBackTo } from './jumps'
 import { cancelTask, openSources } from './load-sources'
 

@@ -1,6 +1,6 @@
 import { holds, isPlayIntended } from '../state'
 import type { Draft } from './draft'
-import { pause, startSound } from './intent'
+import { pause, startSound } from './play-and-pause'
 import { goBackTo, withdrawUndo } from './jumps'
 import { close, unload } from './open-item'
 

@@ -36,7 +36,7 @@ export interface UpNext {
 const NONE: Entries = []
 
 /** Each account's saved queue. An item is in it once: adding it again moves it. */
-export function createQueue(
+export function createUpNext(
   store: UserStore,
   { accounts: { activeId }, progress, items }: PlaybackServices,
 ): UpNext {

@@ -5,7 +5,7 @@ import type { ServerProgress } from '../../api/progress'
 import type { Foundation } from '../../foundation'
 import { keyOf, refOf, type PlayableRef } from '../../model/refs'
 import { afterReport, LONGEST_REPORT_GAP_MS, playsUntilMs, type OtherDevice } from './other-device'
-import { createWriterLookup } from './writers'
+import { createWriterLookup } from './writer-lookup'
 
 const ASK_AFTER_DUE_MS = 3_000
 

@@ -2,7 +2,7 @@ import type { Ref } from 'react'
 import Svg, { G, Rect, Text, type TextProps } from 'react-native-svg'
 import type { YearReview } from '@/core/stats/year'
 import { CLOTHS, FOIL, host, Spine } from '@/ui'
-import { arrangeShelves, BOARD } from './arrange-shelves'
+import { arrangeSpines, BOARD } from './arrange-spines'
 import type { YearWords } from './use-year-words'
 
 export const PICTURE = { width: 360, height: 560 }
@@ -33,7 +33,7 @@ function Stamped({
 }
 
 function Shelves({ books, y }: { books: YearReview['finished']; y: number }) {
-  const { spines, boardYs } = arrangeShelves(books, { width: ROOM, height: PICTURE.height - MARGIN - y })
+  const { spines, boardYs } = arrangeSpines(books, { width: ROOM, height: PICTURE.height - MARGIN - y })
   return (
     <G transform={`translate(${MARGIN} ${y})`}>
       {spines.map(({ itemId, title, ...spine }, index) => {

@@ -1,6 +1,6 @@
 import type { AudioEvent, AudioPlace, AudioSource } from '@/core/ports'
-import { checkAddress } from '../check-address'
-import { throughRelay } from './relay'
+import { checkRedirects } from '../check-redirects'
+import { throughRelay } from './ios-relay'
 import { Cue, type CueContext } from './cue'
 import type { NativePlayer } from './native-player'
 import { commandOf, type NativeStatus, reasonOf } from './native-status'
@@ -25,7 +25,7 @@ export class PlaylistDriver {
     if (!this.player.onIos || !first || first.uri.startsWith('file:')) return this.open(id, from)
     const cue = this.replaceCue(new Cue(this.context, id, 'checking', from))
     cue.refresh()
-    void checkAddress(first, this.player.clock)
+    void checkRedirects(first, this.player.clock)
       .then((failure) => {
         if (failure) cue.fail('network', JSON.stringify(failure))
         else if (cue.step === 'checking') this.open(cue.id, cue.seen)

@@ -5,7 +5,7 @@ import {
   type DownloadTask,
 } from '@kesha-antonov/react-native-background-downloader'
 import type { Clock, TransferFailure } from '@/core/ports'
-import { checkAddress } from '../check-address'
+import { checkRedirects } from '../check-redirects'
 import { fileAt, isWithin, taskIdOf } from './locations'
 import type { Resuming } from './resuming'
 import { filesIn } from './stored-files'
@@ -32,7 +32,7 @@ export function createSessionResuming(clock: Clock): Resuming {
     check(path, source) {
       // A book's files are handed over together, and one answer serves them all.
       const [folder = path] = path.split('/')
-      const check = checks.get(folder) ?? checkAddress(source, clock).finally(() => checks.delete(folder))
+      const check = checks.get(folder) ?? checkRedirects(source, clock).finally(() => checks.delete(folder))
       checks.set(folder, check)
       return check
     },

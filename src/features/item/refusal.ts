@@ -1,7 +1,0 @@
-import type { ServerFailure } from '@/core/api/errors'
-
-/** The failures that asking again will not mend. */
-export function refusalOf(failure: ServerFailure | null): 'gone' | 'forbidden' | null {
-  if (failure?.kind !== 'status') return null
-  return failure.status === 404 ? 'gone' : failure.status === 403 ? 'forbidden' : null
-}
