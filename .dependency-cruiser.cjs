@@ -31,7 +31,7 @@ const CORE = [
   'api', 'connection', 'cache', 'accounts', 'sign-in',
   'sync', 'progress', 'bookmarks', 'playlists', 'stats',
   'catalogue', 'downloads', 'podcasts', 'browse', 'items',
-  'playback', 'automatic-downloads', 'trips', 'shared-state', 'restore',
+  'playback', 'automatic-downloads', 'trips', 'shared-state', 'restore', 'car',
 ]
 
 // prettier-ignore
@@ -79,8 +79,14 @@ module.exports = {
     forbid(
       'runtime-at-the-top',
       'Screens get the core from the context.',
-      { path: '^src/', pathNot: '^src/app/_layout' },
+      { path: '^src/', pathNot: '^src/(app/_layout|runtime)' },
       { path: '^src/runtime' },
+    ),
+    forbid(
+      'car-draws-no-screen',
+      'It runs with no screen mounted.',
+      { path: layer('car') },
+      { pathNot: [layer('(car|core)'), '^src/i18n/index', '^node_modules/nanostores/'] },
     ),
     forbid(
       'routes-only-mount',

@@ -72,6 +72,7 @@ const config: ExpoConfig = {
     './plugins/with-downloads',
     './plugins/with-android-policies',
     './plugins/with-private-requests',
+    ...(process.env.CAR === '1' ? ['./plugins/with-car'] : []),
   ],
 }
 

@@ -22,8 +22,11 @@ const patternsIn = (source: string) =>
     .filter((template) => template.includes('.'))
     .map((template) => new RegExp(`^${template.replaceAll('.', '\\.').replaceAll('*', '[\\w-]+')}$`))
 
+/** What shows that a file uses a namespace without naming it. */
+const OTHER_MARKS: Record<string, string[]> = { common: ['useTranslation()', 'TFunction'], car: ['CarWords'] }
+
 function unusedIn([namespace, strings]: [string, object]): string[] {
-  const marks = namespace === 'common' ? ["'common'", 'useTranslation()', 'TFunction'] : [`'${namespace}'`]
+  const marks = [`'${namespace}'`, ...(OTHER_MARKS[namespace] ?? [])]
   const users = sources.filter((source) => marks.some((mark) => source.includes(mark))).join('\n')
   const patterns = patternsIn(users)
   const isUsed = (key: string) => users.includes(`'${key}'`) || patterns.some((pattern) => pattern.test(key))

@@ -1,5 +1,5 @@
-import { createCore, type Core } from './core/create-core'
-import { createPorts } from './platform/create-ports'
+import type { Core } from './core/create-core'
+import { startCore } from './runtime-start'
 
 /** Started once per process and outside React, so playback and sync go on with no screen mounted. */
-export const startingCore: Promise<Core> = createPorts().then(createCore)
+export const startingCore: Promise<Core> = startCore()

@@ -20,6 +20,12 @@ env:
 
 jobs:
   android:
+    strategy:
+      fail-fast: false
+      matrix:
+        car: ['0', '1']
+    env:
+      CAR: ${{ matrix.car }}
     runs-on: ubuntu-24.04
     timeout-minutes: 90
     steps:
@@ -37,12 +43,14 @@ jobs:
         working-directory: android
       - uses: actions/upload-artifact@v7
         with:
-          name: android-apk
+          name: ${{ matrix.car == '1' && 'android-apk-car' || 'android-apk' }}
           path: android/app/build/outputs/apk/release/app-release.apk
           if-no-files-found: error
 
   android-flows:
     needs: android
+    # The default build is tested even when the one with the car screen has failed.
+    if: ${{ !cancelled() }}
     runs-on: ubuntu-24.04
     timeout-minutes: 45
     steps:
@@ -68,6 +76,12 @@ jobs:
           include-hidden-files: true
 
   ios:
+    strategy:
+      fail-fast: false
+      matrix:
+        car: ['0', '1']
+    env:
+      CAR: ${{ matrix.car }}
     runs-on: macos-26
     timeout-minutes: 120
     steps:
@@ -90,6 +104,6 @@ jobs:
       - uses: actions/upload-artifact@v7
         if: failure()
         with:
-          name: ios-flows
+          name: ios-flows-car-${{ matrix.car }}
           path: test-results/device
           include-hidden-files: true

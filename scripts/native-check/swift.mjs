@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
+import withCar from '../../plugins/with-car.js'
 import withDownloads from '../../plugins/with-downloads.js'
 import { root } from '../stamps.mjs'
 import { filesIn, patchedFiles, runTool } from './sources.mjs'
@@ -9,7 +10,10 @@ const needsNoSdk = (path) => !/^import (?!Foundation)/m.test(readFileSync(join(r
 function writeAppDelegate(scratch) {
   const template = ['-xzOf', 'node_modules/expo/template.tgz', 'package/ios/HelloWorld/AppDelegate.swift']
   const path = join(scratch, 'AppDelegate.swift')
-  writeFileSync(path, withDownloads.addDownloadSupport(runTool('tar', template).stdout))
+  writeFileSync(
+    path,
+    withCar.addCarSupport(withDownloads.addDownloadSupport(runTool('tar', template).stdout)),
+  )
   return path
 }
 

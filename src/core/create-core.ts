@@ -3,6 +3,7 @@ import { createAutomaticDownloads } from './automatic-downloads/create-automatic
 import { createDownloads } from './downloads/create-downloads'
 import { createItems } from './items/create-items'
 import { createBrowsing } from './browse/create-browsing'
+import { createCar } from './car/create-car'
 import { createLibraries } from './catalogue/create-libraries'
 import { createShowPreferences } from './podcasts/show-preferences'
 import { createPlayback } from './playback/create-playback'
@@ -40,6 +41,7 @@ export async function createCore(ports: Ports) {
     { ...catalogue, ...offline, ...playback, playlists, episodes, items },
     lossReviews,
   )
+  const car = createCar(base, { ...catalogue, ...offline, ...browsing, ...playback, items, podcasts })
 
   sync.itemNames.lookUpWith(items.name)
   // Registered after the player's step, so the final sync carries the last second heard.
@@ -59,6 +61,7 @@ export async function createCore(ports: Ports) {
     stats,
     restore,
     sharedState,
+    car,
     ...browsing,
     ...playback,
     settings: base.settings,

@@ -1,1 +1,1 @@
-export { LocaleProvider, useFormat, useTranslation } from './provider'
+export { forThisDevice, LocaleProvider, useFormat, useTranslation } from './provider'

@@ -4,7 +4,7 @@ import { createContext, useContext, useMemo, useState, type ReactNode } from 're
 import { createI18n } from './create-i18n'
 import { createFormat } from './format'
 
-function forThisDevice() {
+export function forThisDevice() {
   const { i18n, locale } = createI18n(getLocales().map(({ languageTag }) => languageTag))
   return { i18n, format: createFormat(i18n.t, locale) }
 }

@@ -2,6 +2,7 @@ import type { Ports } from '@/core/ports'
 import { createAudio } from './phone/audio/create-audio'
 import { registerPlayButton } from './phone/audio/play-button'
 import { createCache } from './phone/cache'
+import { createCarScreen } from './phone/car/create-car-screen'
 import { createDevice } from './phone/device'
 import { createFiles } from './phone/files/create-files'
 import { createNetwork } from './phone/network'
@@ -12,6 +13,7 @@ import { systemClock } from './system-clock'
 
 export async function createPorts(): Promise<Ports> {
   const withPlayButton = registerPlayButton(systemClock)
+  const car = createCarScreen()
   const network = createNetwork()
   const cache = createCache()
   const [device, audio] = await Promise.all([createDevice(), createAudio(systemClock)])
@@ -25,6 +27,7 @@ export async function createPorts(): Promise<Ports> {
     signInBrowser,
     audio: withPlayButton(audio),
     files: createFiles(network, systemClock),
+    car,
     startDemo: null,
   }
 }

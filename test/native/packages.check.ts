@@ -25,6 +25,7 @@ describe.each(['ios', 'android'])('On %s', (platform) => {
     expect(native).toContain('@kesha-antonov/react-native-background-downloader')
     expect(linked).toEqual(expect.arrayContaining(native))
     expect(linked).toContain(platform === 'ios' ? 'audio-relay' : 'play-button')
+    expect(linked).not.toContain('car-screen')
     // A prebuilt module would leave our patch out.
     const patched = readdirSync(join(root, 'patches'))
       .filter((patch) => patch.startsWith('expo-') && read(root, 'patches', patch).includes(`/${platform}/`))

@@ -1,30 +1,20 @@
-import { cpSync, existsSync, symlinkSync } from 'node:fs'
+import { existsSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { join } from 'node:path'
 import { beforeAll, describe, expect, test } from 'vitest'
-import { read, root, run, temporaryFolder } from './expo'
+import { generateProjects, read, root, temporaryFolder } from './expo'
 
 const require = createRequire(import.meta.url)
 const project = temporaryFolder()
 
-beforeAll(async () => {
-  for (const name of [
-    'package.json',
-    'package-lock.json',
-    'app.config.ts',
-    'plugins',
-    'modules',
-    'scripts',
-    'assets',
-  ]) {
-    cpSync(join(root, name), join(project, name), { recursive: true })
-  }
-  symlinkSync(join(root, 'node_modules'), join(project, 'node_modules'), 'junction')
-  // A second run finds the project of the first.
-  for (const name of ['android', 'ios', 'android', 'ios']) {
-    const [, script, ...args] = require('../../package.json').scripts[name].split(' ')
-    await run(script, [...args, '--generate-only'], project)
-  }
+beforeAll(() => generateProjects(project))
+
+test('without the option, neither project has any part of the car screen', () => {
+  const ios = ['AppDelegate.swift', 'Info.plist', 'AudiobookClient.entitlements'].map(
+    (name) => `AudiobookClient/${name}`,
+  )
+  for (const file of ['android/settings.gradle', ...['Podfile', ...ios].map((path) => `ios/${path}`)])
+    expect(read(project, file)).not.toMatch(/searchPaths|CarScreen|CarScene|carplay|siri/i)
 })
 
 test('`npm run android` and `npm run ios` leave package.json as it was', () => {

@@ -2,6 +2,7 @@ import type { ReadableAtom } from 'nanostores'
 import type { ServerFailure } from '../api/errors'
 import type { Playable } from '../model/item'
 import type { ItemRef, PlayableRef } from '../model/refs'
+import type { RemoteCommand } from '../ports'
 
 export interface PlayerState {
   /** Null when nothing is loaded. Its lengths and chapters follow what the files have turned out to be. */
@@ -69,6 +70,13 @@ export interface Player {
   undoJump(): void
   dismissQuestion(): void
   close(): void
+}
+
+/** For controls that are not the phone's screen, where nobody can be asked a question. */
+export interface Remote {
+  obey(command: RemoteCommand): void
+  /** Resolves with null once there is sound, or the listener has taken over. */
+  play(ref: PlayableRef): Promise<PlaybackFailure | null>
 }
 
 export function wantsSound({ phase }: PlayerState): boolean {

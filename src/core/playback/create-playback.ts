@@ -3,12 +3,14 @@ import type { Foundation } from '../foundation'
 import type { Playable } from '../model/item'
 import { isMarkedFinished } from '../model/progress'
 import { keyOf, type PlayableRef } from '../model/refs'
+import type { Remote } from './contract'
 import { createController } from './controller'
 import { createPlayer } from './create-player'
 import { createDriftSearch } from './drift/create-drift-search'
 import { describeItem } from './effect-runner'
 import { takeTurnsWithOtherDevices } from './hand-off'
 import { describeToLockScreen, obey } from './lock-screen'
+import { playUntilSound } from './play-until-sound'
 import { openSavedPlayback } from './saved-playback'
 import type { PlaybackServices } from './services'
 import { createSleepTimer } from './sleep/create-sleep-timer'
@@ -33,6 +35,10 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
   const sound = createSound(base, parts.soundChoices, controller)
   const drift = createDriftSearch(base, parts, { controller, wayBack, releaseEngine })
   const { moveOn, passedOver } = createMoveOn(base, parts, controller)
+  const remote: Remote = {
+    obey: (command) => obey(timer.interpret(command), player, controller),
+    play: (ref) => playUntilSound(controller, { ref, by: 'remote' }),
+  }
 
   function releaseEngine() {
     audio.unload()
@@ -88,7 +94,7 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
     accounts.setListening(isListening),
   )
   audio.listen((event) => {
-    if (event.type === 'command') obey(timer.interpret(event.command), player, controller)
+    if (event.type === 'command') remote.obey(event.command)
     else dispatch({ type: 'engine-reported', report: event })
   })
   controller.notices.listen((notice) => notice.type === 'ended' && void afterEnd(notice.ref))
@@ -101,5 +107,14 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
   const itemChoices = { speeds: saved, soundChoices: parts.soundChoices }
   const after = (ended: PlayableRef) => nextAfter(services, queue.entries.get(), ended)
 
-  return { player, upNext: { ...queue, passedOver, after }, sleep, drift, sound, carryOver, itemChoices }
+  return {
+    player,
+    remote,
+    upNext: { ...queue, passedOver, after },
+    sleep,
+    drift,
+    sound,
+    carryOver,
+    itemChoices,
+  }
 }

@@ -1,4 +1,5 @@
 import bedtime from './bedtime'
+import car from './car'
 import common from './common'
 import devices from './devices'
 import downloads from './downloads'
@@ -18,6 +19,7 @@ import sync from './sync'
 // The German text is model-made.
 export const de = {
   bedtime,
+  car,
   common,
   devices,
   downloads,

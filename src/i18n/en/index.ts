@@ -1,4 +1,5 @@
 import bedtime from './bedtime'
+import car from './car'
 import common from './common'
 import devices from './devices'
 import downloads from './downloads'
@@ -17,6 +18,7 @@ import sync from './sync'
 
 export const en = {
   bedtime,
+  car,
   common,
   devices,
   downloads,

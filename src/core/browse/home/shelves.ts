@@ -37,7 +37,7 @@ interface Facts {
 }
 
 /** One pass, where sorting a whole library would cost many times as much. */
-function* newestIn({ items }: Listing): Work<ItemSummary[]> {
+export function* newestIn({ items }: Listing): Work<ItemSummary[]> {
   const newest: ItemSummary[] = []
   yield* each(items, (item) => {
     if (item.addedAtMs <= (newest[FIRST_ITEMS_COUNT - 1]?.addedAtMs ?? -1)) return

@@ -15,7 +15,7 @@ interface Finder {
   find(query: string): ResultSection[]
 }
 
-interface Search {
+export interface Search {
   /** Covers all libraries of the active account, and is replaced when they change. */
   finder: ReadableAtom<Finder>
   /** Says that the listener is about to search, so that episodes, and libraries left uncopied to save data, are now wanted. */

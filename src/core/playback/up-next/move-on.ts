@@ -6,9 +6,9 @@ import { waitAtMost } from '../../time/wait-at-most'
 import { canPlayNow } from '../can-play'
 import type { Controller } from '../controller'
 import type { PlaybackParts } from '../effect-runner'
+import { playUntilSound } from '../play-until-sound'
 import { playbackFailureOf } from '../sources/failures'
 import { ANSWER_WITHIN_MS } from '../sources/source-effect-runner'
-import { holds, isPlayIntended } from '../state'
 import type { QueueEntry } from './queue'
 import { sequelOf } from './what-follows'
 
@@ -50,12 +50,9 @@ export function createMoveOn(
 
   /** Null once there is sound, or the listener has taken over. */
   async function reasonItFails(ref: PlayableRef): Promise<PassedOver['reason'] | null> {
-    await controller.play({ ref, by: 'queue' })
-    const { failure } = await controller.until(
-      ({ item }) => !holds(item, ref) || !isPlayIntended(item) || item.hasSounded.sincePlay,
-    )
-    if (!failure || keyOf(failure.ref) !== keyOf(ref)) return null
-    return failure.cause.kind === 'no-audio' ? 'gone' : 'unplayable'
+    const failure = await playUntilSound(controller, { ref, by: 'queue' })
+    if (!failure) return null
+    return failure.kind === 'no-audio' ? 'gone' : 'unplayable'
   }
 
   async function moveOn(ended: PlayableRef): Promise<void> {

@@ -1,23 +1,6 @@
 import type { AudioPlaylist } from 'expo-audio'
-import { randomUUID } from 'expo-crypto'
-import { Directory, File, Paths } from 'expo-file-system'
 import type { MediaSource, NowPlaying } from '@/core/ports'
-import { fetchDirectly } from '../network'
-
-/** The lock screen fetches its picture without headers, so it gets a file. A new name makes it look again. */
-async function saveArtwork(source: MediaSource, stillWanted: () => boolean): Promise<string | undefined> {
-  if (source.uri.startsWith('file:')) return source.uri
-  const response = await fetchDirectly(source)
-  if (!response.ok) return undefined
-  const bytes = new Uint8Array(await response.arrayBuffer())
-  if (!stillWanted()) return undefined
-  const folder = new Directory(Paths.cache, 'lock-screen')
-  if (folder.exists) folder.delete()
-  folder.create()
-  const file = new File(folder, randomUUID())
-  await file.write(bytes)
-  return file.uri
-}
+import { saveArtwork } from './artwork'
 
 export function createLockScreen(playlist: AudioPlaylist) {
   let shown: NowPlaying | null = null
@@ -38,7 +21,7 @@ export function createLockScreen(playlist: AudioPlaylist) {
 
   async function showArtwork(source: MediaSource) {
     const stillWanted = () => shown?.artwork?.uri === source.uri
-    const saved = await saveArtwork(source, stillWanted).catch(() => undefined)
+    const saved = await saveArtwork(source, 'lock-screen', stillWanted).catch(() => undefined)
     if (!saved || !shown || !stillWanted()) return
     artworkUrl = saved
     playlist.updateLockScreenMetadata(metadata(shown))
