@@ -28,6 +28,7 @@ export interface Settings {
   /** Whether titles are sorted without a leading "the" or "a". */
   ignorePrefixes: boolean
   episodeFetchMs: number
+  podcastSearchRegion: string
   directory: DirectoryEntry[]
   feeds: Feed[]
 }

@@ -16,6 +16,8 @@ export interface FeedEpisode {
   description?: string
   durationSec: number | null
   publishedAtMs: number | null
+  season?: string
+  episode?: string
   /** The server's attempt to fetch it fails. */
   broken?: boolean
   /** What the server stores. Silence of the feed's duration by default. */
@@ -28,6 +30,9 @@ export interface Feed {
   author: string
   description: string
   imageUrl?: string
+  type?: 'episodic' | 'serial'
+  /** Addresses that redirect to it. The server's reply names only the one that was asked for. */
+  formerUrls?: string[]
   genres: string[]
   episodes: FeedEpisode[]
 }

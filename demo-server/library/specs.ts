@@ -72,6 +72,9 @@ export interface EpisodeSpec extends Omit<FileSpec, 'name'> {
   guid?: string | null
   url?: string
   publishedAtMs?: number | null
+  season?: string
+  episode?: string
+  addedAtMs?: number
   chapters?: ChaptersSpec
 }
 
@@ -85,6 +88,7 @@ export interface ShowSpec {
   feedUrl?: string | null
   imageUrl?: string | null
   itunesId?: string | null
+  type?: string | null
   cover?: false | string
   episodes?: number | EpisodeSpec[]
   addedAtMs?: number

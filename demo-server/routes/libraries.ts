@@ -28,6 +28,7 @@ export function libraryJson(state: State, type: MediaType) {
       coverAspectRatio: 1,
       disableWatcher: false,
       autoScanCronExpression: null,
+      ...(type === 'podcast' && { podcastSearchRegion: state.settings.podcastSearchRegion }),
       markAsFinishedPercentComplete: null,
       markAsFinishedTimeRemaining: FINISHED_WITHIN_SEC,
       ...state.settings.finishRule,

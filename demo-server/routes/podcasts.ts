@@ -25,6 +25,7 @@ const NewShow = v.object({
       feedUrl: textOrNull,
       imageUrl: textOrNull,
       itunesId: textOrNull,
+      type: textOrNull,
       genres: v.fallback(v.array(v.string()), []),
     }),
   }),
@@ -35,6 +36,8 @@ const FeedEpisodes = v.pipe(
       title: v.fallback(v.string(), ''),
       description: v.fallback(v.string(), ''),
       guid: textOrNull,
+      season: v.fallback(v.string(), ''),
+      episode: v.fallback(v.string(), ''),
       publishedAt: v.fallback(v.nullable(v.number()), null),
       enclosure: v.object({ url: v.string() }),
     }),
@@ -68,9 +71,12 @@ export const podcastRoutes = router()
   .post('/podcasts/feed', (c) => {
     requireAdmin(c)
     const { rssFeed } = bodyOf(c, FeedRequest, 'Invalid request body. "rssFeed" must be a valid URL')
-    const feed = c.env.state.settings.feeds.find(({ url }) => url === new URL(rssFeed).href)
+    const { href } = new URL(rssFeed)
+    const feed = c.env.state.settings.feeds.find(
+      ({ url, formerUrls }) => url === href || formerUrls?.includes(href),
+    )
     if (!feed?.episodes.length) return refuse(404, 'Podcast RSS feed request failed or invalid response data')
-    return json(c, { podcast: feedJson(feed) })
+    return json(c, { podcast: feedJson({ ...feed, url: href }) })
   })
   .post('/podcasts', (c) => {
     const { state } = c.env

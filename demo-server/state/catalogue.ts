@@ -66,7 +66,9 @@ export function addEpisode(state: State, show: Show, spec: EpisodeSpec): Episode
     guid: spec.guid === undefined ? `guid-${id}` : spec.guid,
     url: spec.url ?? `https://feeds.example.test/audio/${id}.mp3`,
     publishedAtMs: spec.publishedAtMs === undefined ? state.now() : spec.publishedAtMs,
-    addedAtMs: state.now(),
+    season: spec.season,
+    episode: spec.episode,
+    addedAtMs: spec.addedAtMs ?? state.now(),
     chapters: spec.chapters ?? 0,
     files: [createFile(state, spec, spec.title, show.addedAtMs)],
   }

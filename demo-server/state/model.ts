@@ -31,6 +31,8 @@ export interface Episode extends Playable {
   guid: string | null
   url: string
   publishedAtMs: number | null
+  season?: string
+  episode?: string
   addedAtMs: number
 }
 

@@ -27,6 +27,7 @@ export function resolveSettings(options: StandInOptions): Settings {
     finishRule: options.finishRule ?? {},
     ignorePrefixes: options.ignorePrefixes ?? false,
     episodeFetchMs: options.episodeFetchMs ?? 150,
+    podcastSearchRegion: options.podcastSearchRegion ?? 'us',
     directory: options.directory ?? DIRECTORY,
     feeds: options.feeds ?? FEEDS,
   }

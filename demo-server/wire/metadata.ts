@@ -40,7 +40,7 @@ const showFacts = (show: Show) => ({
   itunesArtistId: null,
   explicit: false,
   language: 'en',
-  type: 'episodic',
+  type: show.type ?? 'episodic',
 })
 
 /** The form with real arrays of authors, narrators and series. */

@@ -4,6 +4,7 @@ import { tidyAudio, tidyEpisode } from '../model/tidy-audio'
 import { documentsSchema } from './documents'
 import { mimeTypeOfExtension } from './audio-types'
 import { amount, flag, optionalListOf, optionalNumber, readAs, text, uncheckedList } from './fields'
+import { isSerialType, numberingFields, numberingOf } from './podcast-numbering'
 
 const id = v.pipe(v.string(), v.nonEmpty())
 
@@ -49,6 +50,8 @@ const episode = v.object({
   description: optionalText,
   chapters,
   audioTrack: v.fallback(v.nullable(track), null),
+  addedAt: amount,
+  ...numberingFields,
 })
 
 const itemFields = {
@@ -105,6 +108,7 @@ export const expandedItem = v.object({
       narrators: optionalListOf(id),
       series: optionalListOf(v.object({ name: id, sequence: optionalText })),
       description: optionalText,
+      type: optionalText,
     }),
   }),
 })
@@ -182,6 +186,8 @@ export function readEpisode(input: unknown): Episode | null {
     descriptionHtml: found.description,
     chapters: found.chapters,
     track: found.audioTrack,
+    ...numberingOf(found),
+    ...(found.addedAt > 0 && { addedAtMs: found.addedAt }),
   })
 }
 
@@ -205,5 +211,6 @@ export function* detailOfExpanded(found: ExpandedItem): Generator<void, ItemDeta
     ...(found.libraryFiles.length > 0 && { documents: found.libraryFiles }),
     episodes,
     serverFetchesEpisodes: media.autoDownloadEpisodes,
+    ...(isSerialType(media.metadata.type) && { isSerial: true }),
   })
 }

@@ -14,9 +14,11 @@ const library = v.pipe(
     name: v.string(),
     mediaType: v.picklist(['book', 'podcast']),
     folders: optionalListOf(v.object({ id: v.string(), fullPath: v.string() })),
+    settings: v.fallback(v.optional(v.object({ podcastSearchRegion: v.string() })), undefined),
   }),
-  v.transform((found): Library => ({
+  v.transform(({ settings, ...found }): Library => ({
     ...found,
+    ...(settings && { searchRegion: settings.podcastSearchRegion }),
     folders: found.folders.map(({ id, fullPath }) => ({ id, path: fullPath })),
   })),
 )

@@ -1,8 +1,9 @@
 import * as v from 'valibot'
 import type { DirectoryResult, Feed, FeedEpisode, Placement } from '../model/podcast'
 import { failureOf } from './errors'
-import { listOf, optionalListOf, optionalNumber } from './fields'
+import { flag, listOf, optionalListOf, optionalNumber, readAs } from './fields'
 import { itemPath, libraryPath, podcastPath } from './paths'
+import { isSerialType, numberingFields, numberingOf } from './podcast-numbering'
 
 /** How long the server waits for the directory before it answers with an empty list. */
 export const DIRECTORY_WAIT_MS = 10_000
@@ -35,12 +36,14 @@ const directoryResult = v.pipe(
   })),
 )
 
-export const directoryRequest = (term: string) => ({
+export const directoryRequest = (term: string, country = 'us') => ({
   path: '/api/search/podcast',
-  query: { term },
+  query: { term, country },
   schema: listOf(directoryResult),
   timeoutMs: DIRECTORY_WAIT_MS * 1.5,
 })
+
+const numbering = v.object(numberingFields)
 
 const feedEpisode = v.pipe(
   v.looseObject({
@@ -56,6 +59,7 @@ const feedEpisode = v.pipe(
     enclosureUrl: found.enclosure.url,
     publishedAtMs: found.publishedAt,
     durationSec: found.durationSeconds ?? 0,
+    ...numberingOf(v.parse(numbering, found)),
     asRead: found,
   })),
 )
@@ -89,7 +93,7 @@ export const feedRequest = (feedUrl: string) => ({
       artworkUrl: metadata.image,
       genres: metadata.categories,
       language: metadata.language,
-      showType: metadata.type,
+      isSerial: isSerialType(metadata.type),
       explicit: /^(yes|true|explicit)$/i.test(String(metadata.explicit)),
       episodes,
     })),
@@ -118,7 +122,7 @@ export const createShowRequest = (
         imageUrl: show.artworkUrl,
         genres: show.genres,
         language: show.language,
-        type: show.showType,
+        type: show.isSerial ? 'serial' : 'episodic',
         explicit: show.explicit,
         itunesId: directoryId,
       },
@@ -156,6 +160,16 @@ const queued = v.pipe(
     episode: { title: episodeDisplayTitle, guid, enclosureUrl: url },
   })),
 )
+
+const fetchOutcome = v.object({ isFinished: flag, failed: flag })
+
+/** The socket's word that the server has begun or ended an episode. */
+export function readFetchEvent(payload: unknown) {
+  const entry = readAs(queued, payload)
+  const outcome = readAs(fetchOutcome, payload)
+  if (!entry || !outcome) return null
+  return { ...entry, state: outcome.failed ? 'failed' : outcome.isFinished ? 'done' : 'fetching' } as const
+}
 
 export const queueRequest = (libraryId: string) => ({
   path: libraryPath(libraryId, 'episode-downloads'),

@@ -1,7 +1,8 @@
 import { hasStatus } from '../api/errors'
 import type { Foundation } from '../foundation'
 import type { Libraries } from '../catalogue/contract'
-import { inShowOrder, type ShowPreferences } from '../podcasts/show-preferences'
+import { inOrder } from '../podcasts/episode-order'
+import type { ShowPreferences } from '../podcasts/show-preferences'
 import type { ItemDetail } from '../model/item'
 import { playableOf } from '../model/playable'
 import { lastHeardBook, statusOf } from '../model/progress'
@@ -29,7 +30,7 @@ export function createFindWanted(
   const seenShows = new Map<string, { newestFirst: Wanted[]; atMs: number }>()
 
   function see(accountId: string, show: ItemDetail) {
-    const newestFirst = inShowOrder(show.episodes, 'newest').flatMap(({ id, track }) =>
+    const newestFirst = inOrder(show, 'newest').flatMap(({ id, track }) =>
       track ? { ref: { accountId, itemId: show.id, episodeId: id }, sizeBytes: track.sizeBytes } : [],
     )
     seenShows.set(keyOf({ accountId, itemId: show.id }), { newestFirst, atMs: ports.clock.nowMs() })

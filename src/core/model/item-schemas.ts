@@ -29,6 +29,9 @@ const episode = v.object({
   descriptionHtml: optionalText,
   chapters,
   track: v.nullable(track),
+  season: v.optional(v.number()),
+  number: v.optional(v.number()),
+  addedAtMs: v.optional(v.number()),
 })
 
 const document = v.object({
@@ -66,6 +69,7 @@ const item = v.object({
   documents: v.optional(v.array(document)),
   episodes: v.array(episode),
   serverFetchesEpisodes: v.boolean(),
+  isSerial: v.optional(v.boolean()),
 })
 
 export const itemSchema: v.GenericSchema<unknown, ItemDetail> = v.pipe(

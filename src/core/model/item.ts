@@ -8,6 +8,8 @@ export interface Library {
   name: string
   mediaType: MediaType
   folders: { id: string; path: string }[]
+  /** The country whose podcast directory is searched. */
+  searchRegion?: string
 }
 
 export interface SeriesEntry {
@@ -66,6 +68,11 @@ export interface Episode {
   descriptionHtml: string | null
   chapters: Chapter[]
   track: Track | null
+  /** These are left out when the feed gives none. */
+  season?: number
+  number?: number
+  /** When the server fetched it. */
+  addedAtMs?: number
 }
 
 export interface ItemDetail extends ItemSummary {
@@ -78,6 +85,8 @@ export interface ItemDetail extends ItemSummary {
   documents?: BookDocument[]
   episodes: Episode[]
   serverFetchesEpisodes: boolean
+  /** Its episodes are meant to be heard from the first on. */
+  isSerial?: boolean
 }
 
 export function summaryOf(detail: ItemDetail): ItemSummary {

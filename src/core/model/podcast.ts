@@ -13,7 +13,8 @@ export interface DirectoryResult {
 /** What tells one episode from another, in a feed, in the server's queue and in a show. */
 export type EpisodeIdentity = Pick<Episode, 'title' | 'guid' | 'enclosureUrl'>
 
-export interface FeedEpisode extends EpisodeIdentity, Pick<Episode, 'publishedAtMs' | 'durationSec'> {
+export interface FeedEpisode
+  extends EpisodeIdentity, Pick<Episode, 'publishedAtMs' | 'durationSec' | 'season' | 'number'> {
   enclosureUrl: string
   /** The server wants its own description of the episode back. */
   asRead: object
@@ -27,7 +28,7 @@ export interface Feed {
   artworkUrl: string | null
   genres: string[]
   language: string | null
-  showType: string | null
+  isSerial: boolean
   explicit: boolean
   episodes: FeedEpisode[]
 }

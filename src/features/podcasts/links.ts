@@ -3,4 +3,5 @@ import { itemHref } from '@/hooks/links'
 
 export const showHref = (itemId: string): Href => itemHref({ id: itemId, mediaType: 'podcast' })
 
-export const fetchHref = (itemId: string): Href => `/podcast-episodes/${encodeURIComponent(itemId)}`
+export const fetchHref = (itemId: string, { justAdded = false } = {}): Href =>
+  `/podcast-episodes/${encodeURIComponent(itemId)}${justAdded ? '?added=1' : ''}`

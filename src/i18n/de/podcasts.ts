@@ -111,6 +111,7 @@ export default {
     noFeed: 'Dieser Podcast hat keine Feed-Adresse',
     noFeedHint: 'Trage auf dem Server eine ein, dann lassen sich seine Folgen holen.',
     emptyFeed: 'Der Feed nennt keine Folgen',
+    first: 'Erste {{count}}',
     latest: 'Neueste {{count}}',
     all: 'Alle',
     none: 'Keine',
@@ -124,6 +125,7 @@ export default {
       left: 'Wird geprüft',
       done: 'Auf dem Server',
       failed: 'Fehlgeschlagen',
+      interrupted: 'Nicht geholt',
     },
     running: 'Der Server holt {{current}} von {{total}}',
     stop: 'Rest abbrechen',
@@ -131,7 +133,10 @@ export default {
     done_other: 'Der Server hat {{number}} Folgen geholt',
     failed_one: 'Der Server konnte {{number}} Folge nicht holen',
     failed_other: 'Der Server konnte {{number}} Folgen nicht holen',
-    failedHint:
-      '{{titles}}. Vielleicht hat der Herausgeber die Datei entfernt; die Ursache steht im Protokoll des Servers.',
+    failedHint: '{{titles}}. Die Ursache steht im Protokoll des Servers.',
+    interrupted_one: '{{number}} Folge ist nicht angekommen',
+    interrupted_other: '{{number}} Folgen sind nicht angekommen',
+    interruptedHint:
+      '{{titles}}. Vielleicht wurde der Server inzwischen neu gestartet; das leert seine Warteschlange.',
   },
 }

@@ -1,4 +1,4 @@
-import { inShowOrder } from '../../podcasts/show-preferences'
+import { inOrder, orderOf } from '../../podcasts/episode-order'
 import { showsAsFinished, statusOf } from '../../model/progress'
 import { keyOf, type PlayableRef } from '../../model/refs'
 import type { PlaybackServices } from '../services'
@@ -31,7 +31,7 @@ export async function sequelOf(
   }
   const online = accounts.connection(ended.accountId).status.get() === 'online'
   const show = online ? await libraries.details.get(ended) : downloads.savedDetails(ended)
-  const episodes = inShowOrder(show?.episodes ?? [], shows.of(ended).order)
+  const episodes = show ? inOrder(show, orderOf(show, shows.of(ended).order)) : []
   const endedIndex = episodes.findIndex(({ id }) => id === ended.episodeId)
   return episodes
     .filter(({ track }, index) => index > endedIndex && track !== null)

@@ -1,5 +1,7 @@
 import type { ServerFailure } from '../../api/errors'
-import type { EpisodeIdentity } from '../../model/podcast'
+import type { DirectoryResult, EpisodeIdentity } from '../../model/podcast'
+
+export type ShowSource = Pick<DirectoryResult, 'feedUrl' | 'directoryId'> & Partial<DirectoryResult>
 
 export type PodcastProblem =
   | { kind: 'not-allowed' }
@@ -16,5 +18,7 @@ export type Outcome<Value> = { value: Value; problem: null } | { problem: Podcas
 
 /** An episode that the server was asked to fetch. One that has `left` the queue is yet to be found in the show. */
 export interface ServerFetch extends EpisodeIdentity {
-  state: 'waiting' | 'fetching' | 'left' | 'done' | 'failed'
+  /** One that vanished while it was out of sight is `interrupted`: a server that restarts forgets its queue. */
+  state: 'waiting' | 'fetching' | 'left' | 'done' | 'failed' | 'interrupted'
+  wasOutOfSight?: boolean
 }

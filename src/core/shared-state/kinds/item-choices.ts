@@ -2,7 +2,7 @@ import * as v from 'valibot'
 import { itemKeyOf, type ItemRef } from '../../model/refs'
 import type { SavedPlayback } from '../../playback/saved-playback'
 import type { SoundChoices } from '../../playback/sound/sound-choices'
-import type { ShowPreferences } from '../../podcasts/show-preferences'
+import { orderSchema, type ShowPreferences } from '../../podcasts/show-preferences'
 import { speedSchema } from '../../settings/settings'
 import type { Rows } from '../../store/table'
 import type { Kind } from './kind'
@@ -66,7 +66,7 @@ export function itemChoiceKinds({ shows, speeds, soundChoices }: ItemChoices): K
   }
   return [
     choiceKind(speedChoices, 'speed', speedSchema),
-    choiceKind(shows, 'order', v.picklist(['newest', 'oldest']), 'newest'),
+    choiceKind(shows, 'order', orderSchema, 'own'),
     choiceKind(shows, 'autoDownloadCount', v.pipe(amount, v.integer()), 0),
     choiceKind(shows, 'skipStartSec', amount, 0),
     choiceKind(shows, 'skipEndSec', amount, 0),

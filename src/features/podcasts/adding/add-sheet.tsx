@@ -18,7 +18,6 @@ import {
   Sheet,
   space,
   TextField,
-  useToast,
 } from '@/ui'
 import { fetchHref } from '../links'
 import { useEpisodeWords } from '../use-episode-words'
@@ -48,7 +47,6 @@ function usePlacement(feed: Feed | null) {
 export function AddSheet({ result, onClose }: { result: DirectoryResult; onClose: () => void }) {
   const { podcasts } = useCore()
   const { t } = useTranslation('podcasts')
-  const toast = useToast()
   const words = useEpisodeWords()
   const problemWords = useProblemWords()
   const read = useCallback(
@@ -71,8 +69,7 @@ export function AddSheet({ result, onClose }: { result: DirectoryResult; onClose
     setProblem(added.problem)
     if (added.problem) return
     onClose()
-    toast({ message: t('add.added', { title: feed.title }) })
-    router.push(fetchHref(added.value))
+    router.push(fetchHref(added.value, { justAdded: true }))
   }
 
   function body() {

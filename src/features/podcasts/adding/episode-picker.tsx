@@ -5,7 +5,8 @@ import { useValue } from '@/hooks/use-value'
 import type { ItemDetail } from '@/core/model/item'
 import type { Feed, FeedEpisode } from '@/core/model/podcast'
 import type { ItemRef } from '@/core/model/refs'
-import type { PodcastProblem } from '@/core/podcasts/adding/contract'
+import type { PodcastProblem, ServerFetch } from '@/core/podcasts/adding/contract'
+import { inOrder, orderOf } from '@/core/podcasts/episode-order'
 import { titled } from '@/core/podcasts/episodes/episode-filter'
 import { episodeSet } from '@/core/podcasts/same-episode'
 import { useTranslation } from '@/i18n'
@@ -30,7 +31,7 @@ import { useEpisodeWords } from '../use-episode-words'
 import { FetchProgress } from './fetch-progress'
 import { ProblemBanner } from './problem'
 
-const LATEST_FEW = 3
+const FEW = 3
 const STATE_ICONS = {
   waiting: 'clock',
   fetching: 'cloudDownload',
@@ -38,6 +39,20 @@ const STATE_ICONS = {
   done: 'finished',
 } as const
 const keyOfEpisode = ({ enclosureUrl }: FeedEpisode) => enclosureUrl
+const isMissing = (state: ServerFetch['state'] | undefined) =>
+  state === undefined || state === 'failed' || state === 'interrupted'
+
+/** Ticks outside `among` stay, so that one choice can span several filters. */
+function retick(
+  ticked: ReadonlySet<FeedEpisode>,
+  among: readonly FeedEpisode[],
+  chosen: readonly FeedEpisode[],
+) {
+  const next = new Set(ticked)
+  for (const episode of among) next.delete(episode)
+  for (const episode of chosen) next.add(episode)
+  return next
+}
 
 interface Props {
   showRef: ItemRef
@@ -55,7 +70,7 @@ export function EpisodePicker({ showRef, show, feed, children }: Props) {
   const server = useCore().podcasts.fetchesOf(showRef, show.libraryId)
   const fetches = useValue(server.fetches)
   const [text, setText] = useState('')
-  const [ticked, setTicked] = useState<readonly FeedEpisode[]>([])
+  const [ticked, setTicked] = useState<ReadonlySet<FeedEpisode>>(new Set())
   const [sending, setSending] = useState<number | null>(null)
   const [problem, setProblem] = useState<PodcastProblem | null>(null)
 
@@ -67,25 +82,26 @@ export function EpisodePicker({ showRef, show, feed, children }: Props) {
     )
   }, [feed, show, fetches])
   const missing = (episodes: readonly FeedEpisode[]) =>
-    episodes.filter((episode) => (states.get(episode) ?? 'failed') === 'failed')
+    episodes.filter((episode) => isMissing(states.get(episode)))
   const shown = useMemo(() => titled(feed.episodes, text), [feed, text])
-  const chosen = missing(ticked)
+  const chosen = missing(feed.episodes).filter((episode) => ticked.has(episode))
   const count = sending ?? chosen.length
+
+  // A request that seemed to fail may turn out to have arrived.
+  if (problem && chosen.length === 0 && fetches.some(({ state }) => state === 'done')) setProblem(null)
 
   const renderEpisode = useCallback(
     (episode: FeedEpisode) => {
       const state = states.get(episode)
       const subtitle = dotted(state && t(`fetch.state.${state}`), words.date(episode), words.length(episode))
       const row = { title: words.title(episode), subtitle, lines: 1, divider: true }
-      if (state && state !== 'failed') return <Row {...row} icon={STATE_ICONS[state]} />
+      if (!isMissing(state)) return <Row {...row} icon={STATE_ICONS[state]} />
       return (
         <CheckRow
           {...row}
           danger={state === 'failed'}
-          value={ticked.includes(episode)}
-          onChange={(on) =>
-            setTicked(on ? [...ticked, episode] : ticked.filter((other) => other !== episode))
-          }
+          value={ticked.has(episode)}
+          onChange={(on) => setTicked(retick(ticked, [episode], on ? [episode] : []))}
         />
       )
     },
@@ -94,15 +110,18 @@ export function EpisodePicker({ showRef, show, feed, children }: Props) {
 
   async function submit() {
     setSending(chosen.length)
-    const asked = await server.ask(chosen).finally(() => setSending(null))
+    setProblem(null)
+    const asked = await server
+      .ask(inOrder({ ...feed, episodes: chosen }, orderOf(feed, 'own')))
+      .finally(() => setSending(null))
     setProblem(asked.problem)
     if (asked.problem) return
-    setTicked([])
+    setTicked(new Set())
     if (asked.value === 0) toast({ message: t('fetch.nothingNew') })
   }
 
   const pick = (title: string, episodes: readonly FeedEpisode[]) => (
-    <Chip title={title} onPress={() => setTicked(missing(episodes))} />
+    <Chip title={title} onPress={() => setTicked(retick(ticked, shown, missing(episodes)))} />
   )
   const header = (
     <>
@@ -111,7 +130,8 @@ export function EpisodePicker({ showRef, show, feed, children }: Props) {
         <FilterField label={t('filter', { ns: 'common' })} value={text} onChangeText={setText} />
       </Inset>
       <ChipRow>
-        {pick(t('fetch.latest', { count: LATEST_FEW }), shown.slice(0, LATEST_FEW))}
+        {feed.isSerial && pick(t('fetch.first', { count: FEW }), shown.slice(-FEW))}
+        {pick(t('fetch.latest', { count: FEW }), shown.slice(0, FEW))}
         {pick(t('fetch.all'), shown)}
         {pick(t('fetch.none'), [])}
       </ChipRow>
@@ -130,7 +150,7 @@ export function EpisodePicker({ showRef, show, feed, children }: Props) {
           <EmptyState icon="feed" title={t(feed.episodes.length > 0 ? 'noMatch.title' : 'fetch.emptyFeed')} />
         }
       />
-      {problem && <ProblemBanner problem={problem} />}
+      {problem && chosen.length > 0 && <ProblemBanner problem={problem} />}
       <FetchProgress showRef={showRef} libraryId={show.libraryId} />
       <Inset style={{ paddingVertical: space.md }}>
         {count > 0 ? (

@@ -2,7 +2,8 @@ import { useEffect } from 'react'
 import { useCore } from '@/hooks/core-context'
 import { useValue } from '@/hooks/use-value'
 import type { ItemRef } from '@/core/model/refs'
-import { isQueued, isUnsettled } from '@/core/podcasts/adding/fetch-states'
+import type { Outcome } from '@/core/podcasts/adding/contract'
+import { hasNotArrived, isQueued, isUnsettled } from '@/core/podcasts/adding/fetch-states'
 import { useFormat, useTranslation } from '@/i18n'
 import { Banner, Inset, ProgressBar, useToast } from '@/ui'
 import { useEpisodeWords } from '../use-episode-words'
@@ -22,8 +23,8 @@ export function FetchProgress({ showRef, libraryId }: { showRef: ItemRef; librar
   useEffect(() => server.check(), [server])
   if (fetches.length === 0) return null
 
-  async function cancelWaiting() {
-    const { problem } = await server.cancelWaiting()
+  async function reportProblem(outcome: Promise<Outcome<unknown>>) {
+    const { problem } = await outcome
     if (problem) toast({ message: problemWords(problem).title })
   }
 
@@ -41,7 +42,11 @@ export function FetchProgress({ showRef, libraryId }: { showRef: ItemRef; librar
           icon="cloudDownload"
           message={message}
           detail={current && words.title(current)}
-          action={canCancel ? { title: t('fetch.stop'), onPress: () => void cancelWaiting() } : undefined}
+          action={
+            canCancel
+              ? { title: t('fetch.stop'), onPress: () => void reportProblem(server.cancelWaiting()) }
+              : undefined
+          }
         />
         <Inset>
           <ProgressBar value={past / fetches.length} label={message} />
@@ -50,7 +55,7 @@ export function FetchProgress({ showRef, libraryId }: { showRef: ItemRef; librar
     )
   }
 
-  const failed = fetches.filter(({ state }) => state === 'failed')
+  const failed = fetches.filter(hasNotArrived)
   if (failed.length === 0)
     return (
       <Banner
@@ -62,11 +67,14 @@ export function FetchProgress({ showRef, libraryId }: { showRef: ItemRef; librar
   const titles =
     failed.slice(0, NAMED_FAILURES).map(words.title).join(', ') +
     (failed.length > NAMED_FAILURES ? ', …' : '')
+  const how = failed.some(({ state }) => state === 'interrupted') ? 'interrupted' : 'failed'
+  const retriable = server.retriable()
   return (
     <Banner
       tone="error"
-      message={t('fetch.failed', words.counted(failed.length))}
-      detail={t('fetch.failedHint', { titles })}
+      message={t(`fetch.${how}`, words.counted(failed.length))}
+      detail={t(`fetch.${how}Hint`, { titles })}
+      onRetry={retriable.length > 0 ? () => void reportProblem(server.ask(retriable)) : undefined}
       onDismiss={server.dismiss}
     />
   )

@@ -7,7 +7,7 @@ import { useValue } from '@/hooks/use-value'
 import type { ItemDetail } from '@/core/model/item'
 import type { ItemRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
-import { EmptyState, Inset, LoadingState, Screen, SwitchRow, Text, useToast } from '@/ui'
+import { Banner, EmptyState, Inset, LoadingState, Screen, SwitchRow, Text, useToast } from '@/ui'
 import { AwaitingShow } from '../awaiting-show'
 import { EpisodePicker } from './episode-picker'
 import { ProblemState, useProblemWords } from './problem'
@@ -23,6 +23,7 @@ function Fetching({ accountId, itemId }: ItemRef) {
   const { podcasts } = useCore()
   const { t } = useTranslation('podcasts')
   const showRef = useMemo(() => ({ accountId, itemId }), [accountId, itemId])
+  const { added } = useRouteParams<{ added: string }>()
   const view = useItemDetail(showRef)
   const show = view.item
   const feedUrl = view.summary?.show?.feedUrl ?? null
@@ -48,6 +49,7 @@ function Fetching({ accountId, itemId }: ItemRef) {
     }
     return (
       <EpisodePicker showRef={showRef} show={show} feed={outcome.value}>
+        {added && <Banner icon="check" message={t('add.added', { title: show.title })} />}
         <Inset>
           <Text tone="soft">{t('fetch.intro', { title: show.title })}</Text>
         </Inset>

@@ -44,7 +44,7 @@ export function PodcastSearchScreen() {
 
   function submit() {
     setSettledTerm(term)
-    if (pasted && isOnline && !podcasts.inLibrary(pasted)) setAdding(pasted)
+    if (pasted && isOnline && account?.canAddPodcasts && !podcasts.inLibrary(pasted)) setAdding(pasted)
   }
 
   return (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import { useCore } from '@/hooks/core-context'
+import { useActiveAccount } from '@/hooks/use-account'
 import { useSelected } from '@/hooks/use-value'
 import type { DirectoryResult } from '@/core/model/podcast'
 import { useTranslation } from '@/i18n'
@@ -18,6 +19,7 @@ export function ResultRow({
   const { libraries, podcasts } = useCore()
   const { t } = useTranslation('podcasts')
   const presentId = useSelected(libraries.catalogues, () => podcasts.inLibrary(result)?.id)
+  const canAdd = useActiveAccount()?.canAddPodcasts
   const { title, author, genres, artworkUrl, feedUrl } = result
   const button = (action: string, variant: 'secondary' | 'quiet', onPress: () => void) => (
     <Button
@@ -47,7 +49,7 @@ export function ResultRow({
       trailing={
         presentId
           ? button(t('search.open'), 'quiet', () => router.push(showHref(presentId)))
-          : feedUrl && button(t('add', { ns: 'common' }), 'secondary', () => onAdd(result))
+          : feedUrl && canAdd && button(t('add', { ns: 'common' }), 'secondary', () => onAdd(result))
       }
     >
       {presentId ? (

@@ -54,7 +54,7 @@ function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummar
   const { height } = useEpisodeRowShape(false)
   const { twoPane } = useDetailLayout()
   const { item } = view
-  const list = useEpisodeList(showRef, item?.episodes)
+  const list = useEpisodeList(showRef, item)
   const { open, menu } = useEpisodeMenu({ linksToShow: false })
   // A phone's keyboard would cover the matches, so the cover and description make way for the filter.
   const [isFiltering, setFiltering] = useState(false)

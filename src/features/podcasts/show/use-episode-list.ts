@@ -2,8 +2,8 @@ import { useMemo, useState, useSyncExternalStore } from 'react'
 import { useCore } from '@/hooks/core-context'
 import { useConnectionStatus } from '@/hooks/use-account'
 import { useRowPart, useValue } from '@/hooks/use-value'
-import { inShowOrder } from '@/core/podcasts/show-preferences'
-import type { Episode } from '@/core/model/item'
+import { inOrder, orderOf } from '@/core/podcasts/episode-order'
+import type { ItemDetail } from '@/core/model/item'
 import { keyOf, type ItemRef } from '@/core/model/refs'
 import {
   episodeToPlay,
@@ -16,11 +16,11 @@ import {
 export type EpisodeListView = ReturnType<typeof useEpisodeList>
 
 /** A show's episodes as the listener has ordered and narrowed them. */
-export function useEpisodeList(showRef: ItemRef, episodes: readonly Episode[] | undefined) {
+export function useEpisodeList(showRef: ItemRef, show: ItemDetail | null) {
   const { shows, progress, downloads } = useCore()
   const [filter, setFilter] = useState<EpisodeFilter>('all')
   const [text, setText] = useState('')
-  const order = useRowPart(shows.rows, keyOf(showRef), () => shows.of(showRef).order)
+  const order = useRowPart(shows.rows, keyOf(showRef), () => orderOf(show, shows.of(showRef).order))
   const isOnline = useConnectionStatus(showRef.accountId) === 'online'
   const listVersion = useValue(progress.listVersion)
   const downloadedIds = useSyncExternalStore(downloads.rows.watchAll, () =>
@@ -42,14 +42,14 @@ export function useEpisodeList(showRef: ItemRef, episodes: readonly Episode[] | 
       isDownloaded: ({ id }) => downloaded.has(id),
     }
   }, [progress, showRef, listVersion, downloadedIds])
-  const inOrder = useMemo(() => inShowOrder(episodes ?? [], order), [episodes, order])
-  const named = useMemo(() => titled(inOrder, text), [inOrder, text])
+  const ordered = useMemo(() => (show ? inOrder(show, order) : []), [show, order])
+  const named = useMemo(() => titled(ordered, text), [ordered, text])
   const shown = useMemo(() => passing(named, filter, facts), [named, filter, facts])
-  const next = useMemo(() => episodeToPlay(inOrder, facts, isOnline), [inOrder, facts, isOnline])
+  const next = useMemo(() => episodeToPlay(ordered, facts, isOnline), [ordered, facts, isOnline])
 
   return {
     shown,
-    total: inOrder.length,
+    total: ordered.length,
     next,
     filter,
     setFilter,
