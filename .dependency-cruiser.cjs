@@ -31,7 +31,7 @@ const CORE = [
   'api', 'connection', 'cache', 'accounts', 'sign-in',
   'sync', 'progress', 'bookmarks', 'playlists', 'stats',
   'catalogue', 'downloads', 'podcasts', 'browse', 'items',
-  'playback', 'automatic-downloads', 'trips', 'shared-state', 'restore', 'car',
+  'playback', 'new-episodes', 'automatic-downloads', 'trips', 'shared-state', 'restore', 'car',
 ]
 
 // prettier-ignore
@@ -61,7 +61,7 @@ module.exports = {
       'The core knows no screen or platform.',
       { path: layer('core') },
       {
-        pathNot: [layer('core'), '^node_modules/(nanostores|valibot)/'],
+        pathNot: [layer('core'), '^node_modules/(nanostores|valibot|htmlparser2)/'],
       },
     ),
     ...allInOrder('src/core', CORE),

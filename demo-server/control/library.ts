@@ -36,6 +36,17 @@ export function libraryControl(state: State) {
       return id
     },
 
+    /** Everyone's progress goes with it. */
+    removeEpisode(name: string, episode: string) {
+      const show = showNamed(state, name)
+      const { id } = episodeNamed(state, name, episode)
+      show.episodes = show.episodes.filter((other) => other.id !== id)
+      for (const user of state.users)
+        user.progress = user.progress.filter(({ episodeId }) => episodeId !== id)
+      touch(state, show)
+      announce('item_updated', show)
+    },
+
     /** A change of chapters alone leaves `updatedAt` as it was. */
     editBook(name: string, changes: Partial<BookDetails> & { chapters?: ChaptersSpec }) {
       const book = Object.assign(bookNamed(state, name), changes)

@@ -5,6 +5,7 @@ import { createItems } from './items/create-items'
 import { createBrowsing } from './browse/create-browsing'
 import { createCar } from './car/create-car'
 import { createLibraries } from './catalogue/create-libraries'
+import { createNewEpisodes } from './new-episodes/create-new-episodes'
 import { createShowPreferences } from './podcasts/show-preferences'
 import { createPlayback } from './playback/create-playback'
 import { createPlaylists } from './playlists/create-playlists'
@@ -33,6 +34,7 @@ export async function createCore(ports: Ports) {
   const items = createItems({ libraries, episodes, ...offline, ...browsing })
   const podcasts = createPodcasts(base, { ...catalogue, episodes })
   const { itemChoices, ...playback } = createPlayback(base, { ...catalogue, ...offline, items, episodes })
+  const newEpisodes = createNewEpisodes({ ...catalogue, ...offline, ...playback, podcasts })
   const automaticDownloads = createAutomaticDownloads(base, { ...catalogue, ...offline, ...playback })
   const sharedState = createSharedState(base, { ...catalogue, ...playback, ...itemChoices, playlists })
   const trips = createTrips(base, { ...catalogue, ...offline, ...playback, items, episodes, podcasts })
@@ -57,6 +59,7 @@ export async function createCore(ports: Ports) {
     episodes,
     items,
     podcasts,
+    newEpisodes,
     playlists,
     stats,
     restore,

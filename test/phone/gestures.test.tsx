@@ -40,9 +40,9 @@ test('a long drag down hides the player, and a short one does not', async () => 
 test("a long swipe runs a row's action, and a short one does not", async () => {
   const alert = jest.spyOn(Alert, 'alert').mockClear()
   const phone = await launchPhone({ library, url: '/servers' })
-  await drag(phone, 'swipe-left', { translationX: -30 })
+  await drag(phone, 'swipe', { translationX: -30 })
   expect(alert).not.toHaveBeenCalled()
-  await drag(phone, 'swipe-left', { translationX: -150 })
+  await drag(phone, 'swipe', { translationX: -150 })
   expect(alert).toHaveBeenCalledTimes(1)
 })
 

@@ -51,6 +51,8 @@ const allRecordsSchema = v.pipe(
 /** Less than any time remaining, which is negative once the audio has outrun its stated length. */
 const NEVER_BY_RULE_SEC = -1e9
 
+const MANY_WRITES_MS = 60_000
+
 const recordPath = ({ itemId, episodeId }: PlayableRef) =>
   pathUnder('/api/me/progress', itemId, episodeId || null)
 
@@ -83,16 +85,16 @@ export function progressInSessionEvent(payload: unknown): ServerProgress | null 
   return readAs(v.object({ data: recordSchema }), payload)?.data ?? null
 }
 
+interface Overwrite {
+  wanted: ServerProgress
+  present: Pick<ServerProgress, 'finishedAtMs'> | null
+}
+
 /**
- * Makes the server's record equal `wanted`, in one request so that no kill can come between its steps.
  * The server stamps a new record with its own time, zeroes the position when un-finishing,
  * and un-finishes when the position moves: each of those takes a step of its own.
  */
-export async function overwriteProgress(
-  connection: Connection,
-  wanted: ServerProgress,
-  present: Pick<ServerProgress, 'finishedAtMs'> | null,
-) {
+function stepsOf({ wanted, present }: Overwrite): object[] {
   const shared = {
     libraryItemId: wanted.itemId,
     episodeId: wanted.episodeId,
@@ -107,13 +109,30 @@ export async function overwriteProgress(
     progress: wanted.durationSec > 0 ? wanted.positionSec / wanted.durationSec : 0,
   }
   const steps: object[] = []
-  if (!present) steps.push(place)
-  else if (present.finishedAtMs !== null) steps.push({ ...shared, isFinished: false })
+  if (!present && wanted.finishedAtMs === null) steps.push(place)
+  else if (present && present.finishedAtMs !== null) steps.push({ ...shared, isFinished: false })
   steps.push(place)
   if (wanted.finishedAtMs !== null)
     steps.push({ ...shared, isFinished: true, finishedAt: wanted.finishedAtMs })
-  await connection.request({ method: 'PATCH', path: '/api/me/progress/batch/update', body: steps })
+  return steps
 }
+
+const batchRequest = (overwrites: Overwrite[]) => ({
+  method: 'PATCH' as const,
+  path: '/api/me/progress/batch/update',
+  body: overwrites.flatMap(stepsOf),
+})
+
+/** Makes the server's record equal `wanted`, in one request so that no kill can come between its steps. */
+export const overwriteProgress = (
+  connection: Connection,
+  wanted: ServerProgress,
+  present: Overwrite['present'],
+) => connection.request(batchRequest([{ wanted, present }]))
+
+/** The server writes step by step, and says nothing until the last. */
+export const overwriteAll = (connection: Connection, overwrites: Overwrite[]) =>
+  connection.request({ ...batchRequest(overwrites), timeoutMs: MANY_WRITES_MS })
 
 /** Names the record's own time, which the server would otherwise move as if someone had listened. */
 export async function sendHidden(connection: Connection, ref: PlayableRef, hidden: boolean, atMs: number) {

@@ -1,10 +1,16 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
-import { keyOf, type ItemRef } from '../model/refs'
+import { keyOf, type ItemRef, type PlayableRef } from '../model/refs'
+import type { ProgressService } from '../progress/contract'
 import { createShowAdding } from './adding/add-shows'
 import { createHeldShows } from './adding/held-shows'
-import { createEpisodeShelves, type ShelfServices } from './episodes/episode-shelves'
+import { outcomeOf } from './adding/outcome'
 import { createShowFetches, type ShowFetches } from './adding/show-fetches'
+import { createEpisodeShelves, type ShelfServices } from './episodes/episode-shelves'
+import { markOlderPlayed } from './episodes/mark-older'
+import { createUnplayedCounts } from './episodes/unplayed-counts'
+import { exportShows } from './opml/export-shows'
+import { createShowImport, type ShowImport } from './opml/import-shows'
 
 function kept<Value>(values: Map<string, Value>, key: string, create: () => Value): Value {
   const value = values.get(key) ?? create()
@@ -12,12 +18,25 @@ function kept<Value>(values: Map<string, Value>, key: string, create: () => Valu
   return value
 }
 
-export function createPodcasts(base: Foundation, services: ShelfServices & { accounts: Accounts }) {
-  const { accounts, libraries } = services
+export type Podcasts = ReturnType<typeof createPodcasts>
+
+export function createPodcasts(
+  base: Foundation,
+  services: ShelfServices & { accounts: Accounts; progress: ProgressService },
+) {
+  const { accounts, libraries, progress } = services
+  const held = createHeldShows(libraries)
+  const adding = createShowAdding(base, { accounts, libraries, held })
   const shelves = new Map<string, ReturnType<typeof createEpisodeShelves>>()
   const fetches = new Map<string, ShowFetches>()
+  const imports = new Map<string, ShowImport>()
   return {
-    ...createShowAdding(base, { ...services, held: createHeldShows(libraries) }),
+    ...adding,
+    unplayedCount: createUnplayedCounts(progress),
+    markOlderPlayed: (ref: PlayableRef) => outcomeOf(() => markOlderPlayed(libraries.details, progress, ref)),
+    exportShows: () => exportShows(libraries, held),
+    importOf: (accountId: string) =>
+      kept(imports, accountId, () => createShowImport(base, accounts, adding, accountId)),
     shelvesOf: (accountId: string, libraryId: string) =>
       kept(shelves, `${accountId}/${libraryId}`, () =>
         createEpisodeShelves(base, services, accountId, libraryId),

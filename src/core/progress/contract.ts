@@ -76,8 +76,18 @@ export interface ProgressCarrier {
   sendAgain(ref: PlayableRef): void
 }
 
+export interface Marks {
+  markFinished(ref: PlayableRef, durationSec: number): void
+  markUnfinished(ref: PlayableRef): void
+  /** Marks those that do not show as finished, and counts them. `undo` leaves alone what has changed since. */
+  markAllFinished(
+    accountId: string,
+    entries: readonly { ref: PlayableRef; durationSec: number }[],
+  ): { count: number; undo(): void }
+}
+
 /** The only writer of positions and listening time. */
-export interface ProgressService extends ProgressCarrier {
+export interface ProgressService extends ProgressCarrier, Marks {
   /** By `keyOf(ref)`. The playing row changes every second. */
   rows: Rows<Progress>
   /** Counts the changes that can alter a list: status, order and hiding, but not a position tick. */
@@ -92,8 +102,6 @@ export interface ProgressService extends ProgressCarrier {
   check(ref: PlayableRef): void
   /** Whether a position, mark or listening time for it has yet to reach the server. */
   hasUnsent(ref: PlayableRef): boolean
-  markFinished(ref: PlayableRef, durationSec: number): void
-  markUnfinished(ref: PlayableRef): void
   setHidden(ref: PlayableRef, hidden: boolean): void
   /**
    * Settles a conflict; the other place stays in the history. While the other device's place is the newer one

@@ -7,6 +7,7 @@ import { isRefusal } from '../sync/outbox'
 import { createHandOff } from './hand-off/create-hand-off'
 import { watchOtherDevices } from './hand-off/other-devices'
 import { createDueRecordReads } from './due-record-reads'
+import { createMarkBatches } from './mark-batches'
 import type { ProgressTables } from './progress-tables'
 import { watchLiveProgress } from './live-progress'
 import type { ProgressRow } from './progress-row'
@@ -24,6 +25,7 @@ export function createProgressSync(base: Foundation, accounts: Accounts, sync: S
   const handOff = createHandOff(base, { accounts, tables, others, check })
   const puller = createPuller(base, tables, sync.losses, { others, ...handOff })
   const sendUnsent = createSender(base, accounts, tables, sync)
+  const batchFor = createMarkBatches(base, sync, tables, puller.pullAll)
   const checks = createDueRecordReads(base.ports, puller.pullOne)
   const hasUnsent = (ref: PlayableRef) =>
     unsentRows(tables, ref.accountId).some((row) => keyOf(row) === keyOf(ref))
@@ -73,7 +75,9 @@ export function createProgressSync(base: Foundation, accounts: Accounts, sync: S
   sync.add({
     unsent(accountId) {
       tables.change()
-      return unsentRows(tables, accountId).map(changeOf)
+      const batch = batchFor(accountId)
+      const singles = unsentRows(tables, accountId).filter((row) => !batch?.keys.has(keyOf(row)))
+      return [...singles.map(changeOf), ...(batch ? [batch.change] : [])]
     },
     pull(connection) {
       liveWatches.get(connection.accountId)

@@ -87,6 +87,8 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
     const reordered = row.updatedAtMs !== before?.updatedAtMs && key !== lastChangedKey
     if (reordered) lastChangedKey = key
     listsChanged ||= reordered || statusOf(before) !== statusOf(row) || before?.hidden !== row.hidden
+    // A record that the server has lost no longer counts among a show's played episodes.
+    listsChanged ||= Boolean(before?.seen) !== Boolean(row.seen) && !row.dirty && !before?.dirty
     if (isUnsent(row)) unsentKeys.add(key)
     else unsentKeys.delete(key)
     rows.set(key, row)

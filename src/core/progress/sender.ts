@@ -8,10 +8,10 @@ import { keyOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
 import type { ProgressTables } from './progress-tables'
 import type { ProgressRow } from './progress-row'
+import { onceAccepted, placeToSend, whileSending } from './sent-place'
 import type { ListeningSession } from './sessions'
 
 const SESSIONS_PER_REQUEST = 5
-const MOST_SENT_PLACES = 8
 
 const itemIsGone = () => new ServerError({ kind: 'status', status: 404, text: 'Media item not found' })
 
@@ -43,7 +43,7 @@ export function createSender(
     tables.change(() => tables.sessions.sealDoubtful(ref.accountId))
     const nowMs = tables.nowMs(ref.accountId)
     const row = tables.rowOf(ref)
-    const place = { positionSec: row.positionSec, atMs: Math.min(row.updatedAtMs, nowMs) }
+    const place = placeToSend(row, nowMs)
     // Newest first: the server then refuses the older positions and still counts their time.
     const sessions = tables.sessions
       .unsent(ref.accountId)
@@ -52,12 +52,9 @@ export function createSender(
     const reports = sessions.map((session) => reportOf(session, row, nowMs))
     const newestMs = reports[0]?.updatedAtMs ?? 0
     const reported = reports.slice(0, 1).map(({ positionSec }) => ({ positionSec, atMs: newestMs }))
-    const sent = [...(row.dirty ? [place] : []), ...reported, ...row.sent]
-      .filter((entry, index, all) => index === all.findIndex(({ atMs }) => atMs === entry.atMs))
-      .slice(0, MOST_SENT_PLACES)
     tables.change(() => {
       sessions.forEach(tables.sessions.sending)
-      tables.put({ ...row, sent })
+      tables.put(whileSending(row, [...(row.dirty ? [place] : []), ...reported]))
     })
     const sessionWillStand = row.seen !== null && row.seen.updatedAtMs <= place.atMs && newestMs >= place.atMs
     return {
@@ -107,17 +104,7 @@ export function createSender(
     }
     const stands = (await sendSessions(connection, sessions, reports)) || overwrite
     if (row.dirty && !stands) return false
-    // A change that was discarded meanwhile is left for the next pull to find.
-    if (row.dirty && tables.rowOf(ref).sent.length > 0) {
-      const seen = { positionSec: place.positionSec, finishedAtMs: row.finishedAtMs, updatedAtMs: place.atMs }
-      // An overwrite also takes back a finish by the library's rule.
-      const known = overwrite ? { seen, finishedFromSec: null } : { seen }
-      amend(ref, (latest) =>
-        latest.revision === row.revision
-          ? { ...known, updatedAtMs: place.atMs, dirty: false, needsOverwrite: false }
-          : known,
-      )
-    }
+    if (row.dirty) amend(ref, (latest) => onceAccepted(latest, row, place, overwrite))
 
     if (row.hiddenUnsent) {
       const { seen } = tables.rowOf(ref)

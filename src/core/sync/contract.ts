@@ -21,6 +21,8 @@ export type ProgressEdit = 'moved' | 'finished' | 'hidden' | 'shown' | 'listened
 
 export type ChangeSubject =
   | { kind: 'progress'; ref: PlayableRef; edit: ProgressEdit }
+  /** Many episodes, marked played or unplayed. */
+  | { kind: 'marks'; count: number }
   | { kind: 'bookmark'; ref: PlayableRef; edit: 'added' | 'renamed' | 'deleted'; title: string }
   | { kind: 'playlist'; name: string; edit: 'created' | 'edited' | 'deleted' }
   | { kind: 'shared-state'; edit: 'changed' | 'stopped' }

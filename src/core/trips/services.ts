@@ -1,10 +1,10 @@
 import type { Player } from '../playback/contract'
 import type { PlaybackServices } from '../playback/services'
 import type { UpNext } from '../playback/up-next/queue'
-import type { createPodcasts } from '../podcasts/create-podcasts'
+import type { Podcasts } from '../podcasts/create-podcasts'
 
 export interface TripServices extends PlaybackServices {
   player: Pick<Player, 'listenSecOf'>
   upNext: Pick<UpNext, 'entriesOf'>
-  podcasts: Pick<ReturnType<typeof createPodcasts>, 'shelvesOf'>
+  podcasts: Pick<Podcasts, 'shelvesOf'>
 }

@@ -15,7 +15,7 @@ import { Titles } from './titles/titles'
 import { useFollowedParam } from './use-followed-param'
 
 const BOOK_TABS = ['titles', 'series', 'collections', 'authors', 'narrators'] as const
-const PODCAST_TABS = ['titles', 'latest', 'in-progress'] as const
+const PODCAST_TABS = ['titles', 'new', 'latest', 'in-progress'] as const
 const TABS = [...BOOK_TABS, ...PODCAST_TABS] as const
 const KIND_OF_TAB = { series: 'series', authors: 'author', narrators: 'narrator' } satisfies Record<
   string,
@@ -26,7 +26,7 @@ const openPlaylists = () => router.push('/playlists')
 
 interface Props {
   /** Draws a podcast library's tabs of episodes. */
-  episodeList: (libraryId: string, list: 'latest' | 'in-progress') => ReactNode
+  episodeList: (libraryId: string, list: 'new' | 'latest' | 'in-progress') => ReactNode
 }
 
 export function BrowseScreen({ episodeList }: Props) {
@@ -36,7 +36,7 @@ export function BrowseScreen({ episodeList }: Props) {
   const library = useValue(libraries.selected)
   const catalogue = useCatalogue(library?.id)
   const [chosenTab, setTab] = useFollowedParam('tab', TABS)
-  const { gutter, cramped, short, mode } = useLayout()
+  const { gutter, short, mode } = useLayout()
   const title = t('tabs.browse', { ns: 'common' })
 
   if (accountId === null || !library || !catalogue) {
@@ -58,7 +58,7 @@ export function BrowseScreen({ episodeList }: Props) {
         options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
         value={tab}
         onChange={setTab}
-        style={cramped && library.mediaType === 'podcast' && { marginRight: TARGET + space.sm }}
+        style={library.mediaType === 'podcast' && { marginRight: TARGET + space.sm }}
       />
       {library.mediaType === 'podcast' && (
         <IconButton
@@ -96,7 +96,7 @@ export function BrowseScreen({ episodeList }: Props) {
       <CopyProgress catalogue={catalogue} />
       {tab === 'titles' ? (
         <Titles key={key} {...shared} />
-      ) : tab === 'latest' || tab === 'in-progress' ? (
+      ) : tab === 'new' || tab === 'latest' || tab === 'in-progress' ? (
         episodeList(library.id, tab)
       ) : tab === 'collections' ? (
         <CollectionsTab key={key} {...shared} />

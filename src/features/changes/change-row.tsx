@@ -7,6 +7,7 @@ import { useWaitReason } from './use-wait-reason'
 
 const ICONS = {
   progress: 'headphones',
+  marks: 'podcast',
   bookmark: 'bookmark',
   playlist: 'playlist',
   'shared-state': 'device',

@@ -18,6 +18,10 @@ export function useChangeWords(subject: ChangeSubject): { title: string; what: s
     const what = t(`changes.sharedState.${subject.edit}`)
     return { title: t('changes.sharedState.title'), what, loss: t('changes.loss.sharedState') }
   }
+  if (subject.kind === 'marks') {
+    const title = t('changes.marks.title', { number: format.number(subject.count) })
+    return { title, what: t('changes.marks.what'), loss: t('changes.marks.loss') }
+  }
   if (subject.kind === 'playlist') {
     const loss = subject.edit === 'created' ? t('changes.loss.newPlaylist') : t('changes.loss.playlist')
     return { title: subject.name, what: t(`changes.playlist.${subject.edit}`), loss }

@@ -67,6 +67,7 @@ export function PlayerControls({ playable, shape, onOpen }: Props) {
                 look={isBare ? 'bare' : 'captioned'}
                 onShowBookmarks={() => onOpen('bookmarks')}
                 onOpenChapters={openChapters}
+                onOpenNotes={playable.ref.episodeId === null ? undefined : () => onOpen('notes')}
               />
             </>
           )}

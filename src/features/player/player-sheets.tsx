@@ -9,9 +9,10 @@ import type { Playable } from '@/core/model/item'
 import { useTranslation } from '@/i18n'
 import { Menu, Sheet, goBack } from '@/ui'
 import { PlayerChapters } from './player-chapters'
+import { PlayerNotes } from './player-notes'
 import { UpNextList } from './up-next-list'
 
-export type PlayerSheet = 'chapters' | 'bookmarks' | 'history' | 'queue' | 'more'
+export type PlayerSheet = 'chapters' | 'notes' | 'bookmarks' | 'history' | 'queue' | 'more'
 
 interface Props {
   playable: Playable
@@ -38,6 +39,19 @@ export function PlayerSheets({ playable, shown, onShow, listsQueue }: Props) {
     <>
       <Sheet open={shown === 'chapters'} onClose={onClose} title={t('chapters')} scroll={false}>
         <PlayerChapters playable={playable} onChosen={onClose} />
+      </Sheet>
+      <Sheet
+        open={shown === 'notes' && isEpisode}
+        onClose={onClose}
+        title={t('showNotes', { ns: 'podcasts' })}
+      >
+        <PlayerNotes
+          episodeRef={ref}
+          onJump={(fromSec) => {
+            onClose()
+            onJump(fromSec)
+          }}
+        />
       </Sheet>
       <Sheet open={shown === 'queue'} onClose={onClose} title={t('queue.title')} scroll={false}>
         <UpNextList onPlay={onClose} />

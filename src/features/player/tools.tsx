@@ -16,9 +16,10 @@ interface Props {
   look: 'captioned' | 'bare'
   onShowBookmarks: () => void
   onOpenChapters?: () => void
+  onOpenNotes?: () => void
 }
 
-export function Tools({ playable, look, onShowBookmarks, onOpenChapters }: Props) {
+export function Tools({ playable, look, onShowBookmarks, onOpenChapters, onOpenNotes }: Props) {
   const { player, sleep } = useCore()
   const { t } = useTranslation('player')
   const speed = useFormat().speed(useValue(player.speed))
@@ -64,6 +65,16 @@ export function Tools({ playable, look, onShowBookmarks, onOpenChapters }: Props
         onPress={addBookmark}
         {...uncaptioned}
       />
+      {onOpenNotes && (
+        <IconButton
+          style={styles.tool}
+          icon="notes"
+          label={t('notes', { ns: 'podcasts' })}
+          caption={t('notes', { ns: 'podcasts' })}
+          onPress={onOpenNotes}
+          {...uncaptioned}
+        />
+      )}
       {onOpenChapters && (
         <IconButton
           style={styles.tool}

@@ -59,6 +59,7 @@ export default {
     collections: 'Sammlungen',
     authors: 'Autoren',
     narrators: 'Sprecher',
+    new: 'Neu',
     latest: 'Neueste',
     'in-progress': 'Angefangen',
   },

@@ -22,6 +22,11 @@ export default {
       shown: 'Wieder in „Weiterhören“',
       listened: 'Hörzeit',
     },
+    marks: {
+      title: '{{number}} Folgen',
+      what: 'Als gehört oder ungehört markiert',
+      loss: 'Die Markierungen gehen auf den Stand des Servers zurück.',
+    },
     bookmark: {
       added: 'Neues Lesezeichen „{{title}}“',
       renamed: 'Lesezeichen in „{{title}}“ umbenannt',

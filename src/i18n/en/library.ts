@@ -59,6 +59,7 @@ export default {
     collections: 'Collections',
     authors: 'Authors',
     narrators: 'Narrators',
+    new: 'New',
     latest: 'Latest',
     'in-progress': 'In progress',
   },

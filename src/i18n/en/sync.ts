@@ -21,6 +21,11 @@ export default {
       shown: 'Back in Continue listening',
       listened: 'Time listened',
     },
+    marks: {
+      title: '{{number}} episodes',
+      what: 'Marked played or unplayed',
+      loss: 'The marks go back to what the server has.',
+    },
     bookmark: {
       added: 'New bookmark “{{title}}”',
       renamed: 'Bookmark renamed to “{{title}}”',

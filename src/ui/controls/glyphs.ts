@@ -11,6 +11,7 @@ import CaseUpper from 'lucide-react-native/icons/case-upper'
 import CircleUser from 'lucide-react-native/icons/circle-user'
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal'
 import Check from 'lucide-react-native/icons/check'
+import CheckCheck from 'lucide-react-native/icons/check-check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
@@ -52,6 +53,7 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import Mic from 'lucide-react-native/icons/mic'
 import Minus from 'lucide-react-native/icons/minus'
 import Moon from 'lucide-react-native/icons/moon'
+import NotebookText from 'lucide-react-native/icons/notebook-text'
 import Pause from 'lucide-react-native/icons/pause'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Play from 'lucide-react-native/icons/play'
@@ -88,6 +90,8 @@ export const glyphs = {
   search: Search,
   close: X,
   check: Check,
+  checkAll: CheckCheck,
+  notes: NotebookText,
   back: ChevronLeft,
   forward: ChevronRight,
   down: ChevronDown,

@@ -11,8 +11,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets'
 import { useReducedMotion } from '../theme/motion'
 import { MOTION_MS } from '../theme/tokens'
-import { HANDLE_SLOP_DP, SLOP_DP, dismisses, isFarEnough } from './rules'
-import type { DragHandleProps, DragToDismissProps, MovingViewProps, SwipeLeftProps } from './rules'
+import { HANDLE_SLOP_DP, SLOP_DP, dismisses, sideReached } from './rules'
+import type { DragHandleProps, DragToDismissProps, MovingViewProps, SwipeProps } from './rules'
 
 /** Needed once around the app, and again inside each modal, which on Android is a window of its own. */
 export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler'
@@ -64,17 +64,17 @@ export function DragToDismiss({ offset, onDismiss, disabled, ...view }: DragToDi
   )
 }
 
-export function SwipeLeft({ offset, onRelease, ...view }: SwipeLeftProps<Offset>) {
+export function Swipe({ offset, bothWays, onRelease, ...view }: SwipeProps<Offset>) {
   const reducedMotion = useReducedMotion()
-  const release = (distanceDp: number) => onRelease(isFarEnough(distanceDp))
+  const release = (distanceDp: number) => onRelease(sideReached(distanceDp))
   const pan = usePanGesture({
-    testID: 'swipe-left',
-    activeOffsetX: -SLOP_DP,
+    testID: 'swipe',
+    activeOffsetX: bothWays ? [-SLOP_DP, SLOP_DP] : -SLOP_DP,
     failOffsetY: [-SLOP_DP, SLOP_DP],
-    onUpdate: ({ translationX }) => offset.set(Math.min(0, translationX)),
+    onUpdate: ({ translationX }) => offset.set(bothWays ? translationX : Math.min(0, translationX)),
     onDeactivate: ({ translationX, canceled }) => {
       glideToRest(offset, reducedMotion)
-      if (!canceled) scheduleOnRN(release, -translationX)
+      if (!canceled) scheduleOnRN(release, translationX)
     },
   })
   return (

@@ -2,8 +2,8 @@
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react'
 import { Animated, PanResponder, View, type PanResponderGestureState } from 'react-native'
 import { glide, useReducedMotion } from '../theme/motion'
-import { HANDLE_SLOP_DP, SLOP_DP, dismisses, isFarEnough } from './rules'
-import type { DragHandleProps, DragToDismissProps, MovingViewProps, SwipeLeftProps } from './rules'
+import { HANDLE_SLOP_DP, SLOP_DP, dismisses, sideReached } from './rules'
+import type { DragHandleProps, DragToDismissProps, MovingViewProps, SwipeProps } from './rules'
 
 export { useEntrance as useDragOffset } from '../theme/motion'
 
@@ -64,11 +64,11 @@ export function DragToDismiss({ offset, onDismiss, disabled, ...view }: DragToDi
   return <View {...view} {...(disabled ? {} : handlers)} />
 }
 
-export function SwipeLeft({ offset, onRelease, ...view }: SwipeLeftProps<Animated.Value>) {
+export function Swipe({ offset, bothWays, onRelease, ...view }: SwipeProps<Animated.Value>) {
   const handlers = usePan(offset, {
-    claims: ({ dx, dy }) => dx < -SLOP_DP && Math.abs(dx) > 2 * Math.abs(dy),
-    follow: ({ dx }) => Math.min(0, dx),
-    onRelease: ({ dx }) => onRelease(isFarEnough(-dx)),
+    claims: ({ dx, dy }) => (bothWays ? Math.abs(dx) : -dx) > SLOP_DP && Math.abs(dx) > 2 * Math.abs(dy),
+    follow: ({ dx }) => (bothWays ? dx : Math.min(0, dx)),
+    onRelease: ({ dx }) => onRelease(sideReached(dx)),
   })
   return <View {...view} {...handlers} />
 }

@@ -8,7 +8,12 @@ export const HANDLE_SLOP_DP = 4
 const FAR_DP = 92
 const FAST_DP_PER_SEC = 800
 
-export const isFarEnough = (distanceDp: number) => distanceDp > FAR_DP
+const isFarEnough = (distanceDp: number) => distanceDp > FAR_DP
+
+export type SwipeSide = 'left' | 'right'
+
+export const sideReached = (distanceDp: number): SwipeSide | null =>
+  isFarEnough(Math.abs(distanceDp)) ? (distanceDp < 0 ? 'left' : 'right') : null
 
 export const dismisses = (distanceDp: number, speedDpPerSec: number) =>
   isFarEnough(distanceDp) || (distanceDp > SLOP_DP && speedDpPerSec > FAST_DP_PER_SEC)
@@ -27,9 +32,12 @@ export interface DragToDismissProps<Offset> {
   children: ReactNode
 }
 
-export interface SwipeLeftProps<Offset> {
+export interface SwipeProps<Offset> {
   offset: Offset
-  onRelease: (isFarEnough: boolean) => void
+  /** Otherwise it only goes to the left. */
+  bothWays: boolean
+  /** Null when it did not go far enough. */
+  onRelease: (side: SwipeSide | null) => void
   style?: StyleProp<ViewStyle>
   children: ReactNode
 }

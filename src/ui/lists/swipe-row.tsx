@@ -3,15 +3,21 @@ import { View } from 'react-native'
 import type { IconName } from '../controls/glyphs'
 import { Icon } from '../controls/icon'
 import { IconButton } from '../controls/icon-button'
-import { MovingView, SwipeLeft, useDragOffset } from '../gestures/drag'
+import { MovingView, Swipe, useDragOffset } from '../gestures/drag'
+import type { SwipeSide } from '../gestures/rules'
+import { Text } from '../text/text'
 import { makeStyles, useTheme } from '../theme/theme'
 import { space } from '../theme/tokens'
 import { Row, type RowProps } from './row'
 
-interface Props extends RowProps {
-  /** Runs after a swipe to the left. It is also a button at the end of the row, and a screen reader's action. */
-  action: { label: string; icon: IconName; onPress: () => void }
+export interface RowAction {
+  label: string
+  icon: IconName
+  onPress: () => void
 }
+
+/** With a `caption` it says what it does. Without one it is drawn as a removal. */
+export type Swipes = { left: RowAction & { caption?: string }; right?: RowAction & { caption: string } }
 
 const useStyles = makeStyles(({ colors }) => ({
   clip: { overflow: 'hidden' },
@@ -19,46 +25,71 @@ const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: '100%',
     width: '100%',
-    justifyContent: 'center',
-    alignItems: 'flex-start',
-    paddingLeft: space.xxl,
-    backgroundColor: colors.danger,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xxl,
+    backgroundColor: colors.accent,
   },
+  left: { left: '100%', flexDirection: 'row' },
+  right: { right: '100%', flexDirection: 'row-reverse' },
+  removal: { backgroundColor: colors.danger },
 }))
 
-export function SwipeRow({ action, trailing, onPress, ...row }: Props) {
+/** A row whose swipes are also a screen reader's actions. */
+export function SwipeableRow({ swipes, onPress, ...row }: RowProps & { swipes: Swipes }) {
   const styles = useStyles()
   const { colors } = useTheme()
   const offset = useDragOffset(0)
+  const sides = (['left', 'right'] as const).flatMap((side) =>
+    swipes[side] ? { side, ...swipes[side] } : [],
+  )
   // A browser follows a mouse drag with a click on the row that moved along with it.
   const justDragged = useRef(false)
-  function release(isFarEnough: boolean) {
+  function release(side: SwipeSide | null) {
     justDragged.current = true
     setTimeout(() => (justDragged.current = false))
-    if (isFarEnough) action.onPress()
+    if (side) swipes[side]?.onPress()
   }
 
   return (
-    <SwipeLeft offset={offset} onRelease={release} style={styles.clip}>
+    <Swipe offset={offset} bothWays={swipes.right !== undefined} onRelease={release} style={styles.clip}>
       <MovingView offset={offset} axis="x">
         <Row
           {...row}
           onPress={onPress && (() => justDragged.current || onPress())}
-          accessibilityActions={[{ name: 'swipe', label: action.label }]}
-          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'swipe' && action.onPress()}
-          trailing={
-            <>
-              {trailing}
-              <IconButton size={20} tone="soft" {...action} />
-            </>
+          accessibilityActions={sides.map(({ side, label }) => ({ name: side, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            sides.find(({ side }) => side === nativeEvent.actionName)?.onPress()
           }
         />
-        <View style={styles.behind}>
-          <Icon name={action.icon} color={colors.ground} />
-        </View>
+        {sides.map(({ side, icon, caption }) => (
+          <View key={side} aria-hidden style={[styles.behind, styles[side], !caption && styles.removal]}>
+            <Icon name={icon} color={caption ? colors.onAccent : colors.ground} />
+            {caption ? (
+              <Text variant="small" tone="onAccent" strong>
+                {caption}
+              </Text>
+            ) : null}
+          </View>
+        ))}
       </MovingView>
-    </SwipeLeft>
+    </Swipe>
+  )
+}
+
+/** `action` runs after a swipe to the left, and is also a button at the end of the row. */
+export function SwipeRow({ action, trailing, ...row }: RowProps & { action: RowAction }) {
+  return (
+    <SwipeableRow
+      {...row}
+      swipes={{ left: action }}
+      trailing={
+        <>
+          {trailing}
+          <IconButton size={20} tone="soft" {...action} />
+        </>
+      }
+    />
   )
 }

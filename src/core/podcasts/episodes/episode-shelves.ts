@@ -1,18 +1,17 @@
 import { atom } from 'nanostores'
 import type { Accounts } from '../../accounts/contract'
 import { failureOf, isOutage, type ServerFailure } from '../../api/errors'
-import { recentEpisodesRequest } from '../../api/podcast-episodes'
 import type { Foundation } from '../../foundation'
-import { openAccountCache } from '../../cache/account-cache'
 import type { Libraries } from '../../catalogue/contract'
-import { folderOf } from '../../catalogue/copy/library-source'
-import { statusOf } from '../../model/progress'
+import { showsAsFinished, statusOf } from '../../model/progress'
 import { keyOf, refOf, type PlayableRef } from '../../model/refs'
 import type { Unsubscribe } from '../../async/emitter'
 import { oneAtATime } from '../../async/one-at-a-time'
 import type { ProgressService } from '../../progress/contract'
 import type { ShowEpisode } from '../../model/playable'
-import { showEpisodeOf, type EpisodeIndex } from './episode-index'
+import type { Sync } from '../../sync/contract'
+import type { EpisodeIndex } from './episode-index'
+import { createLatestEpisodes } from './latest-episodes'
 
 const MAX_ON_SHELF = 50
 /** A run of fetched episodes changes a show many times over. */
@@ -21,7 +20,8 @@ const GATHER_MS = 1000
 export interface ShelfServices {
   accounts: Pick<Accounts, 'connection'>
   libraries: Libraries
-  progress: Pick<ProgressService, 'rows' | 'listVersion'>
+  progress: Pick<ProgressService, 'rows' | 'listVersion' | 'onPlaceChanged'>
+  sync: Pick<Sync, 'state'>
   episodes: EpisodeIndex
 }
 
@@ -32,28 +32,18 @@ interface EpisodeShelves {
   failure: ServerFailure | null
 }
 
-interface LatestList {
-  refs: PlayableRef[]
-  etag: string | null
-}
-
 /** One podcast library's episodes in progress and its latest ones. */
 export function createEpisodeShelves(
   base: Foundation,
-  { accounts, libraries, progress, episodes }: ShelfServices,
+  { accounts, libraries, progress, sync, episodes }: ShelfServices,
   accountId: string,
   libraryId: string,
 ) {
   const connection = accounts.connection(accountId)
-  const cache = openAccountCache(base, connection)
-  const cacheName = `${folderOf(libraryId)}/latest-episodes`
+  const latest = createLatestEpisodes(base, { connection, libraries, episodes }, libraryId)
   const shelves = atom<EpisodeShelves>({ inProgress: [], latest: null, failure: null })
   const gone = new Set<string>()
-  let latest: LatestList | null = null
   let failure: ServerFailure | null = null
-  const loaded = Promise.all([cache.read<LatestList>(cacheName), episodes.loaded(accountId)]).then(
-    ([saved]) => void (latest = saved),
-  )
 
   const started = () =>
     progress.rows
@@ -65,18 +55,20 @@ export function createEpisodeShelves(
       .slice(0, MAX_ON_SHELF)
       .map(refOf)
 
+  const unplayedLatest = () => latest.refs()?.filter((ref) => !showsAsFinished(progress.rows.get(keyOf(ref))))
+
   function publish() {
     const catalogue = libraries.catalogue(libraryId)
     const isListed = ({ itemId }: PlayableRef) =>
       !catalogue?.listing.get()?.complete || catalogue.item(itemId)
     const entriesOf = (refs: PlayableRef[]) =>
       refs.filter(isListed).flatMap((ref) => episodes.known(ref) ?? [])
-    const unplayed = latest?.refs.filter((ref) => statusOf(progress.rows.get(keyOf(ref))) !== 'finished')
+    const unplayed = unplayedLatest()
     shelves.set({ inProgress: entriesOf(started()), latest: unplayed ? entriesOf(unplayed) : null, failure })
   }
 
   const update = oneAtATime(async () => {
-    await loaded
+    await latest.loaded
     publish()
     for (const ref of started().filter((one) => !episodes.known(one) && !gone.has(keyOf(one)))) {
       try {
@@ -88,30 +80,8 @@ export function createEpisodeShelves(
     }
   })
 
-  async function fetchLatest() {
-    await loaded
-    const held = latest?.refs.flatMap((ref) => episodes.known(ref) ?? []) ?? []
-    const etag = held.length === latest?.refs.length ? latest.etag : null
-    const [changed] = await Promise.all([
-      connection.requestIfChanged(recentEpisodesRequest(libraryId, MAX_ON_SHELF), etag),
-      libraries.catalogue(libraryId)?.load(),
-    ])
-    const listed = changed?.reply.episodes.flatMap(({ itemId, showTitle, episode }) => {
-      const show = { libraryId, title: showTitle, coverVersion: null }
-      return episode ? { ref: { accountId, itemId, episodeId: episode.id }, show, episode } : []
-    })
-    // The reply lacks the version of each cover, which the library's copy has.
-    const entries = (listed ?? held).map(({ ref, show, episode }) =>
-      showEpisodeOf(ref, libraries.summary(ref) ?? show, episode),
-    )
-    latest = { refs: entries.map(({ ref }) => ref), etag: changed ? changed.etag : etag }
-    failure = null
-    await episodes.remember(accountId, entries)
-    if (changed) await cache.write(cacheName, latest)
-  }
-
   const refresh = oneAtATime(async () => {
-    await fetchLatest().catch((error: unknown) => void (failure = failureOf(error)))
+    failure = await latest.fetch().then(() => null, failureOf)
     publish()
   })
 
@@ -119,14 +89,28 @@ export function createEpisodeShelves(
   function follow(): Unsubscribe {
     let cancelRefresh = () => {}
     const catchUp = () => void Promise.all([update(), refresh()])
+    const refreshSoon = () => {
+      cancelRefresh()
+      cancelRefresh = base.scheduler.after(GATHER_MS, () => void refresh())
+    }
+    // The server's list can follow a mark only once it has the mark.
+    let awaitsSync = false
     const stops = [
+      progress.onPlaceChanged(({ before, after }) => {
+        if (after.episodeId === null || showsAsFinished(before) === showsAsFinished(after)) return
+        awaitsSync ||= showsAsFinished(before) || latest.isRunningLow(unplayedLatest()?.length ?? 0)
+      }),
+      sync.state(accountId).listen(({ waiting }) => {
+        if (!awaitsSync || waiting > 0) return
+        awaitsSync = false
+        refreshSoon()
+      }),
       progress.listVersion.listen(() => void update()),
       episodes.changes.listen(publish),
       // A new episode changes its show in the library's copy, with or without a socket.
       libraries.items(libraryId).listen(() => {
         void update()
-        cancelRefresh()
-        cancelRefresh = base.scheduler.after(GATHER_MS, () => void refresh())
+        refreshSoon()
       }),
       connection.status.listen((status) => status === 'online' && catchUp()),
       () => cancelRefresh(),

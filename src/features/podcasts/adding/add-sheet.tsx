@@ -1,48 +1,16 @@
 import { router } from 'expo-router'
 import { useCallback, useState } from 'react'
 import { useCore } from '@/hooks/core-context'
-import { useValue } from '@/hooks/use-value'
-import type { DirectoryResult, Feed, Placement } from '@/core/model/podcast'
+import type { DirectoryResult } from '@/core/model/podcast'
 import type { PodcastProblem } from '@/core/podcasts/adding/contract'
 import { MAX_FOLDER_NAME_LENGTH, safeFolderName, serverPathOf } from '@/core/podcasts/adding/folder-name'
 import { useTranslation } from '@/i18n'
-import {
-  Button,
-  ChoiceRow,
-  Cover,
-  dotted,
-  EmptyState,
-  Inset,
-  LoadingState,
-  Row,
-  Sheet,
-  space,
-  TextField,
-} from '@/ui'
+import { Button, Cover, dotted, EmptyState, Inset, LoadingState, Row, Sheet, space, TextField } from '@/ui'
 import { fetchHref } from '../links'
 import { useEpisodeWords } from '../use-episode-words'
 import { ProblemBanner, ProblemState, useProblemWords } from './problem'
+import { useFolderChoice } from './use-folder-choice'
 import { useOutcome } from './use-outcome'
-
-/** Until the admin chooses: the library on screen, its first folder, and a name made from the title. */
-function usePlacement(feed: Feed | null) {
-  const { libraries } = useCore()
-  const selectedId = useValue(libraries.selected)?.id
-  const choices = useValue(libraries.list).filter(
-    ({ mediaType, folders }) => mediaType === 'podcast' && folders.length > 0,
-  )
-  const [libraryId, setLibraryId] = useState(selectedId)
-  const [folderId, setFolderId] = useState<string | null>(null)
-  const [typedName, setName] = useState<string | null>(null)
-  const library = choices.find(({ id }) => id === libraryId) ?? choices[0]
-  const folders = library?.folders ?? []
-  const folder = folders.find(({ id }) => id === folderId) ?? folders[0]
-  const place: Placement | null =
-    feed && library && folder
-      ? { libraryId: library.id, folder, folderName: typedName ?? safeFolderName(feed.title) }
-      : null
-  return { place, choices, folders, setLibraryId, setFolderId, setName }
-}
 
 export function AddSheet({ result, onClose }: { result: DirectoryResult; onClose: () => void }) {
   const { podcasts } = useCore()
@@ -56,7 +24,9 @@ export function AddSheet({ result, onClose }: { result: DirectoryResult; onClose
   )
   const { outcome, retry } = useOutcome(read)
   const feed = outcome && !outcome.problem ? outcome.value : null
-  const { place, choices, folders, setLibraryId, setFolderId, setName } = usePlacement(feed)
+  const folder = useFolderChoice()
+  const [typedName, setName] = useState<string | null>(null)
+  const place = feed && folder && { ...folder.place, folderName: typedName ?? safeFolderName(feed.title) }
   const [busy, setBusy] = useState(false)
   const [problem, setProblem] = useState<PodcastProblem | null>(null)
   const nameProblem =
@@ -93,18 +63,7 @@ export function AddSheet({ result, onClose }: { result: DirectoryResult; onClose
             />
           }
         />
-        <ChoiceRow
-          title={t('add.library')}
-          options={choices.map(({ id, name }) => ({ value: id, label: name }))}
-          value={place.libraryId}
-          onChange={setLibraryId}
-        />
-        <ChoiceRow
-          title={t('add.folder')}
-          options={folders.map(({ id, path }) => ({ value: id, label: path }))}
-          value={place.folder.id}
-          onChange={setFolderId}
-        />
+        {folder?.rows}
         <Inset style={{ paddingTop: space.sm }}>
           <TextField
             label={t('add.folderName')}

@@ -5,6 +5,7 @@ import type { DirectoryResult } from '@/core/model/podcast'
 import { readQuery, SEARCH_LENGTH, type Query } from '@/core/podcasts/adding/feed-address'
 import { useTranslation } from '@/i18n'
 import { Banner, EmptyState, FilterField, Inset, List, LoadingState, Screen, space } from '@/ui'
+import { OpmlButtons } from '../opml/opml-buttons'
 import { AddSheet } from './add-sheet'
 import { ProblemState } from './problem'
 import { ResultRow } from './result-row'
@@ -67,7 +68,9 @@ export function PodcastSearchScreen() {
         />
       )}
       {!isOnline ? (
-        <EmptyState icon="offline" title={t('search.away')} message={t('search.awayHint')} />
+        <EmptyState icon="offline" title={t('search.away')} message={t('search.awayHint')}>
+          <OpmlButtons />
+        </EmptyState>
       ) : pasted ? (
         <ResultRow result={pasted} onAdd={setAdding} />
       ) : term === null ? (
@@ -83,7 +86,11 @@ export function PodcastSearchScreen() {
 function Hint({ query: { kind } }: { query: Query }) {
   const { t } = useTranslation('podcasts')
   if (kind === 'term' || kind === 'address') return null
-  return <EmptyState icon="podcast" title={t('search.prompt')} message={t(`search.${kind}`, SEARCH_LENGTH)} />
+  return (
+    <EmptyState icon="podcast" title={t('search.prompt')} message={t(`search.${kind}`, SEARCH_LENGTH)}>
+      <OpmlButtons />
+    </EmptyState>
+  )
 }
 
 const keyOfResult = (_: DirectoryResult, index: number) => String(index)

@@ -9,6 +9,7 @@ import type { MenuAction } from '@/ui'
 import { showHref } from '../links'
 import { useEpisodeWords } from '../use-episode-words'
 import { useMarkActions } from './use-mark-actions'
+import { useMarkOlderAction } from './use-mark-older'
 
 /** One menu for a whole screen, since the rows of a list are reused. */
 export function useEpisodeMenu({ linksToShow }: { linksToShow: boolean }) {
@@ -51,7 +52,7 @@ function EpisodeMenu({ entry, part, onPart, linksToShow }: Props) {
       chapters={episode.chapters}
       shown={part}
       onShow={onPart}
-      first={[...useMarkActions(entry).all, useDownloadMenuAction(ref)]}
+      first={[...useMarkActions(entry).all, useMarkOlderAction(ref), useDownloadMenuAction(ref)]}
       last={linksToShow ? [openShow] : []}
     />
   )

@@ -1,4 +1,5 @@
 import { router } from 'expo-router'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
 import { DownloadControl } from '@/components/download-control'
@@ -10,7 +11,18 @@ import { useRowPart, useSelected } from '@/hooks/use-value'
 import { keyOf } from '@/core/model/refs'
 import type { ShowEpisode } from '@/core/model/playable'
 import { useFormat, useTranslation } from '@/i18n'
-import { dotted, Icon, IconButton, Row, rowHeight, space, Text, useLayout } from '@/ui'
+import {
+  dotted,
+  Icon,
+  IconButton,
+  Row,
+  rowHeight,
+  space,
+  SwipeableRow,
+  Text,
+  useLayout,
+  type Swipes,
+} from '@/ui'
 import { useEpisodeWords } from '../use-episode-words'
 import { useMarkActions } from './use-mark-actions'
 
@@ -28,9 +40,12 @@ interface Props {
   /** For a list of several shows' episodes. */
   withShow?: boolean
   onMore: (entry: ShowEpisode) => void
+  swipes?: Swipes
+  /** Stand before Play, in place of the usual ones. */
+  buttons?: ReactNode
 }
 
-export function EpisodeRow({ entry, withShow = false, onMore }: Props) {
+export function EpisodeRow({ entry, withShow = false, onMore, swipes, buttons }: Props) {
   const { progress, player } = useCore()
   const { t } = useTranslation('podcasts')
   const format = useFormat()
@@ -49,68 +64,76 @@ export function EpisodeRow({ entry, withShow = false, onMore }: Props) {
   })
   const facts = dotted(words.date(episode), played ? t('played') : standing)
 
-  return (
-    <Row
-      serif
-      divider
-      lines={roomy ? 1 : 2}
-      current={isLoaded}
-      title={title}
-      label={[title, withShow && show.title, facts].filter(Boolean).join(', ')}
-      style={{ height }}
-      leading={
-        withShow && (
-          <ItemCover
-            itemRef={ref}
-            coverVersion={show.coverVersion}
-            title={show.title}
-            mediaType="podcast"
-            size={COVER_SIZE}
-          />
-        )
-      }
-      trailing={
-        <>
-          <IconButton
-            icon="more"
-            tone="soft"
-            label={t('moreFor', { ns: 'library', title })}
-            onPress={() => onMore(entry)}
-          />
-          {roomy && (
-            <IconButton
-              icon={mark.icon}
-              tone="soft"
-              label={t('named', { action: mark.title, title })}
-              onPress={mark.onPress}
-            />
-          )}
-          {(roomy || !withShow) && <DownloadControl compact playableRef={ref} title={title} />}
-          <PlayControl compact playableRef={ref} durationSec={episode.durationSec} title={title} />
-        </>
-      }
-      onPress={() => router.push(playableHref(ref))}
-      onLongPress={() => onMore(entry)}
-    >
-      {withShow && (
-        <Text variant="caption" numberOfLines={1}>
-          {show.title}
-        </Text>
-      )}
-      <View style={styles.facts}>
-        {played && <Icon name="finished" size={14} tone="accent" />}
-        <Text
-          variant={roomy ? 'small' : 'caption'}
-          tone="soft"
-          tabular
-          numberOfLines={1}
-          style={styles.words}
-        >
-          {facts}
-        </Text>
-      </View>
-    </Row>
+  const more = (
+    <IconButton
+      icon="more"
+      tone="soft"
+      label={t('moreFor', { ns: 'library', title })}
+      onPress={() => onMore(entry)}
+    />
   )
+  const usualButtons = (
+    <>
+      {roomy && (
+        <IconButton
+          icon={mark.icon}
+          tone="soft"
+          label={t('named', { action: mark.title, title })}
+          onPress={mark.onPress}
+        />
+      )}
+      {(roomy || !withShow) && <DownloadControl compact playableRef={ref} title={title} />}
+    </>
+  )
+  const row = {
+    serif: true,
+    divider: true,
+    lines: roomy ? 1 : 2,
+    current: isLoaded,
+    title,
+    label: [title, withShow && show.title, facts].filter(Boolean).join(', '),
+    style: { height },
+    leading: withShow && (
+      <ItemCover
+        itemRef={ref}
+        coverVersion={show.coverVersion}
+        title={show.title}
+        mediaType="podcast"
+        size={COVER_SIZE}
+      />
+    ),
+    trailing: (
+      <>
+        {(roomy || !buttons) && more}
+        {buttons ?? usualButtons}
+        <PlayControl compact playableRef={ref} durationSec={episode.durationSec} title={title} />
+      </>
+    ),
+    onPress: () => router.push(playableHref(ref)),
+    onLongPress: () => onMore(entry),
+    children: (
+      <>
+        {withShow && (
+          <Text variant="caption" numberOfLines={1}>
+            {show.title}
+          </Text>
+        )}
+        <View style={styles.facts}>
+          {played && <Icon name="finished" size={14} tone="accent" />}
+          <Text
+            variant={roomy ? 'small' : 'caption'}
+            tone="soft"
+            tabular
+            numberOfLines={1}
+            style={styles.words}
+          >
+            {facts}
+          </Text>
+        </View>
+      </>
+    ),
+  }
+  return swipes ? <SwipeableRow {...row} swipes={swipes} /> : <Row {...row} />
 }
 
 const styles = StyleSheet.create({

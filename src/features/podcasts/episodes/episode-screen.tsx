@@ -8,12 +8,13 @@ import { useFailureText } from '@/hooks/use-failure-text'
 import { useCoverSource } from '@/components/item-cover'
 import { ProgressLine } from '@/components/progress-line'
 import { ResumeControl } from '@/components/resume-control'
+import { ShowNotes } from '@/components/show-notes'
 import { useEpisode } from '@/hooks/use-episode'
 import { useRouteParams } from '@/hooks/use-route-params'
 import { useValue } from '@/hooks/use-value'
 import type { PlayableRef } from '@/core/model/refs'
 import type { ShowEpisode } from '@/core/model/playable'
-import { useFormat, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import {
   Button,
   DetailLayout,
@@ -23,13 +24,10 @@ import {
   Inset,
   LinkText,
   LoadingState,
-  RichText,
   Screen,
   Section,
   space,
-  Text,
   useDetailLayout,
-  useToast,
 } from '@/ui'
 import { showHref } from '../links'
 import { CoverWithHeading, Heading } from '../show-heading'
@@ -64,22 +62,14 @@ function Lookup({ episodeRef }: { episodeRef: PlayableRef }) {
 function KnownEpisode({ entry }: { entry: ShowEpisode }) {
   const { player } = useCore()
   const { t } = useTranslation('podcasts')
-  const format = useFormat()
-  const toast = useToast()
   const words = useEpisodeWords()
   const { twoPane } = useDetailLayout()
   const { open, menu } = useEpisodeMenu({ linksToShow: true })
   const { ref, show, episode } = entry
-  const { durationSec, chapters, descriptionHtml } = episode
+  const { durationSec, chapters } = episode
   const title = words.title(episode)
   const source = useCoverSource(ref, show.coverVersion, 'small')
   const playFrom = (fromSec: number) => void player.play(ref, { fromSec })
-
-  // Notes also hold times of day, and a jump to the end would mark the episode played.
-  function followTimestamp(positionSec: number) {
-    if (durationSec === 0 || positionSec < durationSec) playFrom(positionSec)
-    else toast({ message: t('pastTheEnd', { duration: format.clock(durationSec) }) })
-  }
 
   const heading = (
     <Heading title={title} facts={dotted(words.date(episode), words.length(episode))}>
@@ -116,17 +106,7 @@ function KnownEpisode({ entry }: { entry: ShowEpisode }) {
             {top}
             {twoPane && <Inset>{heading}</Inset>}
             <Section title={t('showNotes')}>
-              <Inset>
-                {descriptionHtml ? (
-                  <RichText
-                    html={descriptionHtml}
-                    collapsible={chapters.length > 0}
-                    onTimestamp={followTimestamp}
-                  />
-                ) : (
-                  <Text tone="soft">{t('noShowNotes')}</Text>
-                )}
-              </Inset>
+              <ShowNotes episode={episode} collapsible={chapters.length > 0} onJump={playFrom} />
             </Section>
           </ChapterList>
         )}

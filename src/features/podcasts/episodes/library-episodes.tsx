@@ -1,39 +1,46 @@
-import { router, useFocusEffect } from 'expo-router'
+import { router } from 'expo-router'
 import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useCore } from '@/hooks/core-context'
 import { useFailureText } from '@/hooks/use-failure-text'
-import { useValue } from '@/hooks/use-value'
-import { keyOf } from '@/core/model/refs'
 import type { ShowEpisode } from '@/core/model/playable'
-import { useTranslation } from '@/i18n'
-import { Banner, EmptyState, ErrorState, List, LoadingState, READING_WIDTH, Section, useLayout } from '@/ui'
+import { useFormat, useTranslation } from '@/i18n'
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  List,
+  LoadingState,
+  READING_WIDTH,
+  Row,
+  Section,
+  useLayout,
+} from '@/ui'
+import { NewEpisodes } from '../new/new-episodes'
+import { useNewEpisodes } from '../new/use-new-episodes'
 import { useEpisodeMenu } from './episode-menu'
 import { EpisodeRow, useEpisodeRowShape } from './episode-row'
+import { keyOfEntry, useShelves } from './use-shelves'
 
 type ListName = 'latest' | 'in-progress'
 
 const ON_HOME = { 'in-progress': 3, latest: 5 }
 const COLUMNS_FROM_WIDTH = 1150
-const keyOfEntry = ({ ref }: ShowEpisode) => keyOf(ref)
 
-function useShelves(libraryId: string) {
-  const { accounts, podcasts } = useCore()
-  const { shelves, follow, refresh } = podcasts.shelvesOf(useValue(accounts.activeId) ?? '', libraryId)
-  useFocusEffect(follow)
+function useEpisodeLists(libraryId: string) {
   const { open, menu } = useEpisodeMenu({ linksToShow: true })
   const renderEntry = useCallback(
     (entry: ShowEpisode) => <EpisodeRow withShow entry={entry} onMore={open} />,
     [open],
   )
-  return { ...useValue(shelves), refresh: () => void refresh(), renderEntry, menu }
+  return { ...useShelves(libraryId), fresh: useNewEpisodes(libraryId), renderEntry, open, menu }
 }
 
 /** The top of a podcast library's Home. */
 export function EpisodeShelves({ libraryId }: { libraryId: string }) {
   const { t } = useTranslation('podcasts')
-  const { inProgress, latest, failure, refresh, renderEntry, menu } = useShelves(libraryId)
+  const { inProgress, latest, fresh, failure, refresh, renderEntry, menu } = useEpisodeLists(libraryId)
   const { contentWidth, fontScale } = useLayout()
+  const format = useFormat()
   const started = new Set(inProgress.map(keyOfEntry))
   const hasColumns = contentWidth / fontScale >= COLUMNS_FROM_WIDTH
 
@@ -58,6 +65,17 @@ export function EpisodeShelves({ libraryId }: { libraryId: string }) {
 
   return (
     <View style={!hasColumns && styles.measure}>
+      {fresh && fresh.length > 0 && (
+        <Row
+          serif
+          divider
+          chevron
+          icon="podcast"
+          title={t('new.title')}
+          value={format.number(fresh.length)}
+          onPress={() => router.navigate('/browse?tab=new')}
+        />
+      )}
       {section('in-progress', t('shelf.continueListening', { ns: 'library' }), inProgress)}
       {section(
         'latest',
@@ -73,32 +91,36 @@ export function EpisodeShelves({ libraryId }: { libraryId: string }) {
 }
 
 /** A tab of a podcast library's Browse. */
-export function LibraryEpisodes({ libraryId, list }: { libraryId: string; list: ListName }) {
+export function LibraryEpisodes({ libraryId, list }: { libraryId: string; list: ListName | 'new' }) {
   const { t } = useTranslation('podcasts')
   const failureText = useFailureText()
   const { height } = useEpisodeRowShape(true)
-  const { inProgress, latest, failure, refresh, renderEntry, menu } = useShelves(libraryId)
-  const entries = list === 'latest' ? latest : inProgress
+  const { inProgress, latest, fresh, failure, refresh, renderEntry, open, menu } = useEpisodeLists(libraryId)
+  const entries = { new: fresh, latest, 'in-progress': inProgress }[list]
   if (!entries && !failure) return <LoadingState />
-  if (failure && list === 'latest' && !entries?.length)
+  if (failure && list !== 'in-progress' && !latest?.length)
     return <ErrorState title={t('shelves.latestFailed')} message={failureText(failure)} onRetry={refresh} />
   return (
     <View style={[styles.fill, styles.measure]}>
-      <List
-        data={entries ?? []}
-        keyOf={keyOfEntry}
-        renderItem={renderEntry}
-        itemHeight={height}
-        resetKey={list}
-        onRefresh={refresh}
-        empty={
-          <EmptyState
-            icon="podcast"
-            title={t(`shelves.empty.${list}`)}
-            message={t(`shelves.emptyHint.${list}`)}
-          />
-        }
-      />
+      {list === 'new' ? (
+        <NewEpisodes key={libraryId} entries={entries ?? []} onMore={open} onRefresh={refresh} />
+      ) : (
+        <List
+          data={entries ?? []}
+          keyOf={keyOfEntry}
+          renderItem={renderEntry}
+          itemHeight={height}
+          resetKey={list}
+          onRefresh={refresh}
+          empty={
+            <EmptyState
+              icon="podcast"
+              title={t(`shelves.empty.${list}`)}
+              message={t(`shelves.emptyHint.${list}`)}
+            />
+          }
+        />
+      )}
       {menu}
     </View>
   )

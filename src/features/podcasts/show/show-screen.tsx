@@ -9,6 +9,7 @@ import { PlayControl } from '@/components/play-control'
 import { useActiveAccount } from '@/hooks/use-account'
 import { useItemDetail, type ItemView } from '@/hooks/use-item-detail'
 import { useRouteParams } from '@/hooks/use-route-params'
+import { useUnplayedWords } from '@/hooks/use-unplayed-words'
 import { useValue } from '@/hooks/use-value'
 import type { Episode, ItemSummary } from '@/core/model/item'
 import type { ItemRef } from '@/core/model/refs'
@@ -63,6 +64,7 @@ function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummar
   const title = show.title || t('untitled', { ns: 'library' })
   const source = useCoverSource(showRef, show.coverVersion, 'small')
   const episodeCount = t('episodeCount', words.counted(show.show?.episodeCount ?? 0))
+  const unplayed = useUnplayedWords(show)
 
   const renderEpisode = useCallback(
     (episode: Episode) => (
@@ -72,7 +74,7 @@ function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummar
   )
 
   const heading = (
-    <Heading title={title} facts={dotted(episodeCount, show.genres.join(', '))}>
+    <Heading title={title} facts={dotted(episodeCount, unplayed, show.genres.join(', '))}>
       {show.authors.join(', ')}
     </Heading>
   )
