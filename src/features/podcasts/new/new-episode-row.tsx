@@ -30,7 +30,7 @@ export function NewEpisodeRow({ entry, isChosen, onClear, onMore }: Props) {
   })
   const swipe = (how: Clearing) => ({ ...action(how), caption: t(`new.action.${how}`) })
   return (
-    <View style={isChosen && { backgroundColor: colors.hover }}>
+    <View style={isChosen && { backgroundColor: colors.sunken }}>
       <EpisodeRow
         withShow
         entry={entry}
