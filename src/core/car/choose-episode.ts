@@ -1,7 +1,7 @@
 import type { Foundation } from '../foundation'
 import { statusOf } from '../model/progress'
 import { keyOf, refOf, type ItemRef, type PlayableRef } from '../model/refs'
-import { inShowOrder } from '../podcasts/show-preferences'
+import { inOrder, orderOf } from '../podcasts/episode-order'
 import type { CarServices } from './contract'
 import { patiently } from './patience'
 
@@ -25,7 +25,8 @@ export async function chooseEpisode(
   const detail = isStreamed
     ? (saved ?? downloads.savedDetails(show))
     : (downloads.savedDetails(show) ?? saved)
-  const all = inShowOrder(detail?.episodes ?? [], wantsNewest ? 'newest' : shows.of(show).order)
+  const order = wantsNewest ? 'newest' : orderOf(detail, shows.of(show).order)
+  const all = inOrder(detail ?? { episodes: [] }, order)
     .filter(({ track }) => track !== null)
     .map(({ id }) => ({ ...show, episodeId: id }))
   const choices = all.filter((ref) => services.canPlay(ref))
