@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { ACCOUNTS, startStandIn } from '../../demo-server'
 import { expect, expectSound, signInThrough, soundOf, test } from './support'
-import { button } from './support/controls'
+import { button, pressPlay } from './support/controls'
 
 const field = (page: Page, name: string) => page.getByLabel(name, { exact: true })
 
@@ -52,7 +52,7 @@ test('Acceptance 11, Two servers: switching changes the library and stops playba
   await field(page, 'Label').fill('Attic')
   await signInThrough(page, { address: server.url, ...ACCOUNTS.listener })
   await button(page, /^Tide/).first().click()
-  await button(page, /^Play/).first().click()
+  await pressPlay(page)
   await expectSound(page)
 
   await page.getByRole('tab', { name: 'Settings' }).click()
@@ -123,7 +123,7 @@ test('a required header goes with everything, and a stream moves to the second a
 
   await page.getByRole('tab', { name: 'Home' }).click()
   await button(page, /^Tide/).first().click()
-  await button(page, /^Play/).first().click()
+  await pressPlay(page)
   await expectSound(page)
   await first.close()
   await button(page, /^Skip forward/).click()

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process'
 import type { Page } from '@playwright/test'
 
 const RATE = 16_000
-const BLOCK_SEC = 0.02
+export const BLOCK_SEC = 0.02
 
 function tapOutput() {
   const { connect } = AudioNode.prototype
