@@ -66,7 +66,7 @@ describe('Behind a proxy that wants a header', () => {
   })
 })
 
-test('a cover's request names the app, and carries no token', async () => {
+test("a cover's request names the app, and carries no token", async () => {
   const phone = await launchPhone({ library, url: null })
   expect(phone.core.libraries.cover(phone.ref('tide'), 1, 'small').headers).toEqual({
     'User-Agent': expect.stringMatching(/^AudiobookClient\//),
