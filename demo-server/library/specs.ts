@@ -52,6 +52,7 @@ export interface DocumentSpec {
   name: string
   /** In place of a file of the type that the name says. */
   content?: string
+  modifiedAtMs?: number
 }
 
 export interface BookSpec extends BookDetails {

@@ -55,6 +55,7 @@ export const documentsOf = (item: Item) =>
     ino: `${item.ino}0${index}`,
     name: document.name,
     bytes: documentBytes(document),
+    modifiedAtMs: document.modifiedAtMs ?? item.addedAtMs,
   }))
 
 export function addEpisode(state: State, show: Show, spec: EpisodeSpec): Episode {

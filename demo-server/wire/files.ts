@@ -33,9 +33,9 @@ function fileJson(item: Item, file: AudioFile) {
 }
 
 export const documentsJson = (item: Item) =>
-  documentsOf(item).map(({ ino, name, bytes }, index) => ({
+  documentsOf(item).map(({ ino, name, bytes, modifiedAtMs }, index) => ({
     ino,
-    metadata: fileMetadata(item, name, bytes.length, item.addedAtMs),
+    metadata: fileMetadata(item, name, bytes.length, modifiedAtMs),
     isSupplementary: index > 0,
     addedAt: item.addedAtMs,
     updatedAt: item.addedAtMs,

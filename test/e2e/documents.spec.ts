@@ -18,14 +18,14 @@ test("an ebook, and a download's PDF offline, open in the system's viewer", asyn
 
   await app.open('/item/tide')
   await button(page, /^Trap/).click()
-  await expect(page.getByText('This file was not opened, because it is not really PDF.')).toBeVisible()
+  await expect(page.getByText('This file was not opened, because it is not a real PDF file.')).toBeVisible()
   await expectAccessible(page, 'Book with documents')
   await button(page, /^Download/).click()
   await expect
     .poll(async () => (await readdir(app.dataDir, { recursive: true })).map((path) => basename(path)))
     .toContain('charts.pdf')
   await app.goOffline()
-  await button(page, /^Charts/).click()
+  await button(page, /^Charts/).dblclick({ delay: 100 })
   await expect.poll(() => app.openedDocuments.length).toBe(2)
   expect(await readFile(app.openedDocuments[1], 'latin1')).toMatch(/^%PDF/)
 })

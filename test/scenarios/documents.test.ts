@@ -34,13 +34,13 @@ test('a download brings its documents, which open offline after a restart and le
 
   expect(await open('tide', charts)).toBeNull()
   expect(device.files.viewed).toMatchObject([
-    { mimeType: 'application/pdf', path: expect.stringMatching(/\/charts\.pdf$/) },
+    { mimeType: 'application/pdf', path: expect.stringMatching(/\/maps-charts\.pdf$/) },
   ])
   expect(device.core.downloads.found.get()).toEqual([])
 
   await world.until(device.core.downloads.remove(device.ref('tide')))
   await world.wait(1)
-  expect(onDisk()).toEqual(['charts.pdf'])
+  expect(onDisk()).toEqual(['maps-charts.pdf'])
   await world.until(device.core.downloads.removeAll())
   expect(onDisk()).toEqual([])
 })
@@ -77,6 +77,26 @@ test("a download's documents follow the server", async () => {
   await documentsOf('tide')
   await world.wait(5)
   expect(onDisk()).toEqual(['second-edition.epub'])
+})
+
+test('a file that was rewritten to the same size is fetched again', async () => {
+  const { world, device, documentsOf, open } = await setUp()
+  for (const modifiedAtMs of [1000, 2000, 2000]) {
+    world.control.editBook('tide', { documents: [{ name: 'Charts.pdf', modifiedAtMs }] })
+    expect(await open('tide', (await documentsOf('tide'))[0])).toBeNull()
+  }
+  const [old, rewritten, again] = device.files.viewed.map(({ path }) => path)
+  expect([old === rewritten, rewritten === again]).toEqual([false, true])
+})
+
+test('files of one name are told apart by their folders, and none is named as a Windows device is', async () => {
+  const { world, documentsOf, open, onDisk } = await setUp()
+  const names = ['CD 1/Notes.pdf', 'CD 2/Notes.pdf', 'CON.pdf']
+  world.control.editBook('tide', { documents: names.map((name) => ({ name })) })
+  const documents = await documentsOf('tide')
+  expect(documents.map(({ title }) => title)).toEqual(['CD 1/Notes', 'CD 2/Notes', 'CON'])
+  await open('tide', documents[2])
+  expect(onDisk()).toEqual(['con_.pdf'])
 })
 
 test('a refusal, a deleted file and a full disk are each named', async () => {

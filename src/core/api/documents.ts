@@ -6,7 +6,7 @@ const ebookFile = v.object({
   ino: v.string(),
   fileType: v.literal('ebook'),
   isSupplementary: flag,
-  metadata: v.object({ filename: v.string(), size: amount }),
+  metadata: v.object({ relPath: v.string(), size: amount, mtimeMs: amount }),
 })
 
 /** The documents among an item's `libraryFiles`, with the one that the server calls its ebook first. */
@@ -15,10 +15,16 @@ export const documentsSchema = v.pipe(
   v.transform((files) =>
     files
       .sort((a, b) => Number(a.isSupplementary) - Number(b.isSupplementary))
-      .flatMap(({ ino, metadata: { filename, size } }): BookDocument | [] => {
-        const format = documentFormatOf(filename)
+      .flatMap(({ ino, metadata: { relPath, size, mtimeMs } }): BookDocument | [] => {
+        const format = documentFormatOf(relPath)
         return format
-          ? { fileId: ino, title: filename.slice(0, -format.length - 1), format, sizeBytes: size }
+          ? {
+              fileId: ino,
+              title: relPath.slice(0, -format.length - 1),
+              format,
+              sizeBytes: size,
+              changedAtMs: mtimeMs,
+            }
           : []
       }),
   ),

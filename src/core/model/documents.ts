@@ -19,10 +19,12 @@ export const DOCUMENT_FORMATS = Object.keys(DOCUMENT_TYPES) as DocumentFormat[]
 /** An ebook, or a PDF that comes with a recording. */
 export interface BookDocument {
   fileId: string
-  /** The file's name without its extension. */
+  /** The file's name without its extension, after its folder if it lies in one. */
   title: string
   format: DocumentFormat
   sizeBytes: number
+  /** When the file was last written on the server. */
+  changedAtMs?: number
 }
 
 export function documentFormatOf(fileName: string): DocumentFormat | undefined {

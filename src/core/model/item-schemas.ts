@@ -39,6 +39,7 @@ const document = v.object({
   title: v.string(),
   format: v.picklist(DOCUMENT_FORMATS),
   sizeBytes: v.number(),
+  changedAtMs: v.optional(v.number()),
 })
 
 const item = v.object({

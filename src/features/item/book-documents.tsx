@@ -3,7 +3,7 @@ import { useCore } from '@/hooks/core-context'
 import type { BookDocument } from '@/core/model/documents'
 import type { ItemRef } from '@/core/model/refs'
 import { useFormat, useTranslation } from '@/i18n'
-import { Button, dotted, Row, Section, useToast } from '@/ui'
+import { blockSecondTap, Button, dotted, Row, Section, useToast } from '@/ui'
 
 interface Props {
   bookRef: ItemRef
@@ -18,6 +18,8 @@ function useOpening({ bookRef, document }: Props) {
 
   async function open() {
     if (isOpening) return
+    // A file that is here already opens before the second tap of two.
+    blockSecondTap()
     setOpening(true)
     const problem = await downloads.openDocument(bookRef, document)
     setOpening(false)

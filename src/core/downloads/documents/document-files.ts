@@ -1,4 +1,5 @@
 import { downloadPath } from '../../api/paths'
+import { avoidDeviceName } from '../../model/windows-names'
 import { startsLike, type BookDocument } from '../../model/documents'
 import { itemKeyOf, type ItemRef } from '../../model/refs'
 import { fold } from '../../model/text'
@@ -9,15 +10,15 @@ import type { DocumentRow } from '../rows/tables'
 const LONGEST_NAME = 60
 
 /** A file that the server has replaced has another key, so that its bytes never join the old one's. */
-export const documentKeyOf = (ref: ItemRef, { fileId, sizeBytes }: BookDocument) =>
-  `${itemKeyOf(ref)}#${fileId}-${sizeBytes}`
+export const documentKeyOf = (ref: ItemRef, { fileId, sizeBytes, changedAtMs }: BookDocument) =>
+  `${itemKeyOf(ref)}#${[fileId, sizeBytes, changedAtMs].filter((part) => part !== undefined).join('-')}`
 
 export const pathOf = ({ folder, fileName }: DocumentRow) => `${folder}/${fileName}`
 
 /** A viewer shows it, so it follows the title as far as a safe name can. */
 function fileNameOf({ title, format }: BookDocument) {
   const words = fold(title).match(/[a-z\d]+/g) ?? ['document']
-  return `${words.join('-').slice(0, LONGEST_NAME)}.${format}`
+  return `${avoidDeviceName(words.join('-').slice(0, LONGEST_NAME))}.${format}`
 }
 
 /** Brings documents onto the disk, each in a folder of its own, and takes them off it. */

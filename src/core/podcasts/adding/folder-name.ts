@@ -1,3 +1,4 @@
+import { avoidDeviceName } from '../../model/windows-names'
 import type { Placement } from '../../model/podcast'
 import { trimEnd } from '../../model/trim-end'
 
@@ -11,7 +12,6 @@ const SEPARATORS = /\s*[/\\|]+\s*|:\s+/g
 const FORBIDDEN = /[<>:"?*\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu
 // A leading dot hides a folder from the server's scanner, and Windows drops a trailing one.
 const LOOSE_ENDS = /^[\s.-]+|[\s.-]+$/g
-const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i
 
 /** One folder's name that Linux, macOS and Windows all accept. */
 export function safeFolderName(title: string): string {
@@ -23,8 +23,10 @@ export function safeFolderName(title: string): string {
     .normalize('NFC')
     .replace(/ {2,}/g, ' ')
     .replace(LOOSE_ENDS, '')
-    .replace(WINDOWS_DEVICE, '$1_')
-  return [...cleaned].slice(0, MAX_FOLDER_NAME_LENGTH).join('').replace(LOOSE_ENDS, '') || FALLBACK
+  return (
+    [...avoidDeviceName(cleaned)].slice(0, MAX_FOLDER_NAME_LENGTH).join('').replace(LOOSE_ENDS, '') ||
+    FALLBACK
+  )
 }
 
 export function serverPathOf({ folder, folderName }: Placement): string {
