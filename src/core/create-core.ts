@@ -37,7 +37,15 @@ export async function createCore(ports: Ports) {
   const newEpisodes = createNewEpisodes({ ...catalogue, ...offline, ...playback, podcasts })
   const automaticDownloads = createAutomaticDownloads(base, { ...catalogue, ...offline, ...playback })
   const sharedState = createSharedState(base, { ...catalogue, ...playback, ...itemChoices, playlists })
-  const trips = createTrips(base, { ...catalogue, ...offline, ...playback, items, episodes, podcasts })
+  const trips = createTrips(base, {
+    ...catalogue,
+    ...offline,
+    ...browsing,
+    ...playback,
+    items,
+    episodes,
+    podcasts,
+  })
   const restore = createRestore(
     base,
     { ...catalogue, ...offline, ...playback, playlists, episodes, items },

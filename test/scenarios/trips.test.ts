@@ -14,6 +14,7 @@ const library = {
     inSeries('two', '2'),
     inSeries('three', '3'),
     { id: 'queued', title: 'queued', durationSec: 1200 },
+    { id: 'wanted', title: 'wanted', durationSec: 900 },
     { id: 'streams', title: 'streams', codec: 'wma' },
     { id: 'deleted', title: 'deleted' },
   ],
@@ -47,6 +48,16 @@ test('the current book, the queue, its series and new episodes fill the time, at
 
   device.core.settings.change({ defaultSpeed: 2 })
   expect(titlesOf((await plan(1500)).proposed)).toEqual(['one', 'queued', 'two', 'three', 'e1'])
+})
+
+test('Want to listen fills the hours that are left', async () => {
+  const { device, accountId, plan } = await setUp()
+  const { libraryId } = device.core.items.summary(device.ref('wanted'))
+  for (const itemId of ['wanted', 'three']) {
+    const entry = { itemId, episodeId: null, title: itemId, byline: '', durationSec: 0, coverVersion: null }
+    device.core.wantToListen.add({ accountId, libraryId }, entry, 'Want to listen')
+  }
+  expect(titlesOf((await plan(3600)).proposed)).toEqual(['one', 'queued', 'two', 'three', 'e1', 'wanted'])
 })
 
 test('what does not fit in the free space is passed over', async () => {

@@ -33,6 +33,13 @@ async function newEpisodesOf({ libraries, podcasts }: TripServices, accountId: s
   return ofLibraries.flatMap(({ shelves }) => shelves.get().latest ?? []).map(({ ref }) => ref)
 }
 
+function wantedBooksOf({ libraries, wantToListen }: TripServices, accountId: string): PlayableRef[] {
+  return libraries.list
+    .get()
+    .flatMap(({ id }) => wantToListen.itemIds({ accountId, libraryId: id }))
+    .map((itemId) => ({ accountId, itemId, episodeId: null }))
+}
+
 /** What a trip could hold, most wanted first. Rejects when the server stops answering. */
 export async function findCandidates(
   { ports }: Foundation,
@@ -51,6 +58,7 @@ export async function findCandidates(
     ],
     ['series', book ? await sequelsOf(services, refOf(book), wantedSec) : []],
     ['episode', await newEpisodesOf(services, accountId)],
+    ['wanted', wantedBooksOf(services, accountId).filter(isDue)],
   ]
 
   async function describe(ref: PlayableRef, reason: TripCandidate['reason']): Promise<TripCandidate[]> {
@@ -59,11 +67,21 @@ export async function findCandidates(
       isOutage(error) ? Promise.reject(error) : null,
     )
     if (!playable || !isDecodable(playable, ports.audio)) return []
-    const { title, byline, durationSec, tracks } = playable
+    const { title, byline, coverVersion, durationSec, tracks } = playable
     const download = downloads.rows.get(keyOf(ref))
     const missingBytes =
       download?.state === 'complete' ? 0 : Math.max(totalBytesOf(tracks) - (download?.receivedBytes ?? 0), 0)
-    return [{ ref, title, byline, reason, missingBytes, listenSec: player.listenSecOf(ref, durationSec) }]
+    return [
+      {
+        ref,
+        title,
+        byline,
+        coverVersion,
+        reason,
+        missingBytes,
+        listenSec: player.listenSecOf(ref, durationSec),
+      },
+    ]
   }
 
   const seen = new Set<string>()

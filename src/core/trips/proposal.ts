@@ -2,11 +2,14 @@ import type { PlayableRef } from '../model/refs'
 
 export const TRIP_HOURS = { least: 0.5, most: 200, usual: 8 }
 
+export const TRIP_REASONS = ['current', 'queue', 'series', 'episode', 'wanted'] as const
+
 export interface TripCandidate {
   ref: PlayableRef
   title: string
   byline: string
-  reason: 'current' | 'queue' | 'series' | 'episode'
+  coverVersion: number | null
+  reason: (typeof TRIP_REASONS)[number]
   /** What is left to hear, at the listener's speed for it. */
   listenSec: number
   /** What is not on the device yet. */

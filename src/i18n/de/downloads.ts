@@ -114,10 +114,11 @@ export default {
       queue: 'Als Nächstes',
       series: 'Weiter in der Reihe',
       episode: 'Neue Folgen',
+      wanted: 'Möchte ich hören',
     },
     needsServer: 'Zum Packen braucht es deinen Server',
     nothing: 'Noch kein Vorschlag',
-    nothingHint: 'Beginne ein Buch oder füge eines zu „Als Nächstes“ hinzu.',
+    nothingHint: 'Beginne ein Buch oder füge eines zu „Als Nächstes“ oder „Möchte ich hören“ hinzu.',
     state: {
       packing: 'Für die Reise sind {{done}} von {{total}} heruntergeladen.',
       stuck: 'Die Reise ist nicht bereit: Ein Download ist angehalten oder fehlgeschlagen.',

@@ -112,10 +112,11 @@ export default {
       queue: 'Up Next',
       series: 'Next in the series',
       episode: 'New episodes',
+      wanted: 'Want to listen',
     },
     needsServer: 'Packing needs your server',
     nothing: 'Nothing to propose yet',
-    nothingHint: 'Start a book, or add some to Up Next.',
+    nothingHint: 'Start a book, or add some to Up Next or Want to listen.',
     state: {
       packing: 'Packing for your trip: {{done}} of {{total}} downloaded.',
       stuck: 'Your trip is not ready: a download is paused or needs attention.',

@@ -58,14 +58,27 @@ export function SwitchRow({ value, onChange, ...row }: ToggleProps) {
   )
 }
 
-export function CheckRow({ value, onChange, ...row }: ToggleProps) {
+export function CheckRow({ value, onChange, leading, ...row }: ToggleProps) {
   const styles = useStyles()
   const box = (
     <View style={[styles.box, value && styles.boxOn]}>
       {value && <Icon name="check" size={16} tone="onAccent" />}
     </View>
   )
-  return <Row {...row} role="checkbox" aria-checked={value} onPress={() => onChange(!value)} leading={box} />
+  return (
+    <Row
+      {...row}
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      leading={
+        <>
+          {box}
+          {leading}
+        </>
+      }
+    />
+  )
 }
 
 type ChoiceRowProps<T> = Shared & { options: readonly Choice<T>[]; value: T; onChange: (value: T) => void }

@@ -1,12 +1,13 @@
 import { useState } from 'react'
+import { PlayableCover } from '@/components/playable-cover'
 import { useCore } from '@/hooks/core-context'
 import { keyOf } from '@/core/model/refs'
 import type { TripPlan } from '@/core/trips/create-trips'
-import { totalsOf, type TripCandidate } from '@/core/trips/proposal'
+import { totalsOf, TRIP_REASONS, type TripCandidate } from '@/core/trips/proposal'
 import { useFormat, useTranslation } from '@/i18n'
 import { Button, CheckRow, dotted, goBack, Inset, Section, space, Text, useToast } from '@/ui'
 
-const REASONS = ['current', 'queue', 'series', 'episode'] as const
+const COVER_SIZE = 44
 
 export function TripChoices({
   accountId,
@@ -55,7 +56,7 @@ export function TripChoices({
           onPress={pack}
         />
       </Inset>
-      {REASONS.map((reason) => {
+      {TRIP_REASONS.map((reason) => {
         const candidates = plan.candidates.filter((one) => one.reason === reason)
         return (
           candidates.length > 0 && (
@@ -66,10 +67,12 @@ export function TripChoices({
                   serif
                   title={one.title}
                   subtitle={dotted(
-                    one.byline,
                     format.duration(one.listenSec),
                     one.missingBytes > 0 ? format.bytes(one.missingBytes) : t('trip.isHere'),
+                    one.byline,
                   )}
+                  lines={2}
+                  leading={<PlayableCover playable={one} size={COVER_SIZE} />}
                   value={isChosen(one)}
                   onChange={(isTicked) => setTicks({ ...ticks, [keyOf(one.ref)]: isTicked })}
                 />
