@@ -69,6 +69,15 @@
         outline: 2px solid var(--focus);
         outline-offset: -2px;
       }
+      /* Not from events: a row that moves from under a resting mouse is never told that the mouse left. */
+      @media (hover: hover) {
+        [data-feedback='wash']:hover:not(:active, [aria-disabled='true']) {
+          background-image: linear-gradient(#8080801c, #8080801c);
+        }
+        [data-feedback='dim']:hover:not(:active, [aria-disabled='true']) {
+          opacity: 0.9;
+        }
+      }
       /* A field draws its own ring, around its buttons too. */
       input:focus-visible {
         outline: none;

@@ -34,9 +34,7 @@ const EXTRA_KEY: Partial<Record<string, string>> = {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  washHovered: { backgroundColor: colors.hover },
   washPressed: { backgroundColor: colors.pressed },
-  dimHovered: { opacity: 0.9 },
   dimPressed: { opacity: 0.72 },
   disabled: { opacity: 0.45 },
 }))
@@ -75,6 +73,8 @@ export function Tap({
   const platformProps = host.isDesktop
     ? {
         'aria-current': current || undefined,
+        // public/index.html draws the hover.
+        dataSet: { feedback },
         onKeyDown: handleKey,
         ...(rest.onLongPress && { onContextMenu }),
       }
@@ -87,7 +87,6 @@ export function Tap({
       style={(state) => [
         rest.disabled && styles.disabled,
         style,
-        'hovered' in state && state.hovered === true && styles[`${feedback}Hovered`],
         state.pressed && styles[`${feedback}Pressed`],
       ]}
       {...platformProps}
