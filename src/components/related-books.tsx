@@ -46,7 +46,13 @@ function Shelves({ accountId, book, catalogue }: Props & { catalogue: Catalogue 
           size={COVER_SIZE}
           keyOf={({ id }) => id}
           renderItem={(item, size) => (
-            <ItemTile accountId={accountId} item={item} size={size} note={numberIn(group, item)} />
+            <ItemTile
+              accountId={accountId}
+              item={item}
+              size={size}
+              showsLength={kind !== 'narrator'}
+              note={numberIn(group, item)}
+            />
           )}
         />
       </Section>

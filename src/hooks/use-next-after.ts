@@ -6,8 +6,11 @@ import { useValue } from './use-value'
 
 export type Next = NonNullable<Awaited<ReturnType<Core['upNext']['after']>>>
 
-/** Undefined until it is known, and null when nothing follows. */
-export function useNextAfter({ accountId, itemId, episodeId }: PlayableRef): Next | null | undefined {
+/** Undefined until it is known, and null when nothing follows. `sequelTo` leaves Up Next aside. */
+export function useNextAfter(
+  { accountId, itemId, episodeId }: PlayableRef,
+  find: 'after' | 'sequelTo' = 'after',
+): Next | null | undefined {
   const { upNext, progress, libraries } = useCore()
   const key = keyOf({ accountId, itemId, episodeId })
   const queued = useValue(upNext.entries)
@@ -16,8 +19,8 @@ export function useNextAfter({ accountId, itemId, episodeId }: PlayableRef): Nex
   const [found, setFound] = useState<{ key: string; next: Next | null }>()
   useEffect(() => {
     let isWanted = true
-    void upNext.after({ accountId, itemId, episodeId }).then((next) => isWanted && setFound({ key, next }))
+    void upNext[find]({ accountId, itemId, episodeId }).then((next) => isWanted && setFound({ key, next }))
     return () => void (isWanted = false)
-  }, [upNext, key, accountId, itemId, episodeId, queued, listVersion, catalogues])
+  }, [upNext, find, key, accountId, itemId, episodeId, queued, listVersion, catalogues])
   return found?.key === key ? found.next : undefined
 }

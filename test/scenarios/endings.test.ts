@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { chapterReached, chapterState } from '@/core/model/chapters'
+import { chapterExcerpt, chapterReached, chapterState } from '@/core/model/chapters'
 import { listeningDates } from '@/core/model/listening-dates'
 import { keyOf } from '@/core/model/refs'
 import { createListener } from '../fakes/listener'
@@ -57,6 +57,7 @@ test('the next is the first unheard entry of Up Next, then the sequel, then noth
   upNext.add([device.ref('lamp-1'), device.ref('weir'), device.ref('bells')])
   progress.markFinished(device.ref('weir'), 480)
   expect(await next()).toEqual(['bells', 'queue'])
+  expect(await until(upNext.sequelTo(device.ref('lamp-1')))).toMatchObject({ ref: { itemId: 'lamp-2' } })
   upNext.remove(device.ref('bells'))
   expect(await next()).toEqual(['lamp-2', 'sequel'])
   progress.markFinished(device.ref('lamp-2'), 30)
@@ -70,4 +71,14 @@ test.each([
 ])('the chapters of a book that is %s', (_, progress, states) => {
   const chapters = [0, 10, 20].map((startSec) => ({ title: '', startSec, endSec: startSec + 10 }))
   expect(chapters.map((_, index) => chapterState(index, chapterReached(chapters, progress)))).toEqual(states)
+})
+
+test.each([
+  ['a short list is whole', 8, 6, [0, 8]],
+  ['a book that is not begun shows its start', 40, -1, [0, 5]],
+  ['a book under way shows the current chapter', 40, 27, [25, 30]],
+  ['a tap on another of those moves none', 40, 29, [25, 30]],
+  ['a finished book shows its start', 40, 40, [0, 5]],
+])('of many chapters, %s', (_, count, currentIndex, [fromIndex, toIndex]) => {
+  expect(chapterExcerpt(count, currentIndex)).toEqual({ fromIndex, toIndex })
 })

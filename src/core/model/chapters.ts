@@ -58,6 +58,18 @@ export function chapterReached(
   return progress?.positionSec ? chapterIndexAt(chapters, progress.positionSec) : -1
 }
 
+const EXCERPT_CHAPTERS = 5
+/** Leaving out fewer would save little room, and cost a tap. */
+const FEWEST_LEFT_OUT = 4
+
+/** The few chapters that stand for a long list. They go by pages, so a tap on one of them moves none. */
+export function chapterExcerpt(count: number, currentIndex: number): { fromIndex: number; toIndex: number } {
+  if (count < EXCERPT_CHAPTERS + FEWEST_LEFT_OUT) return { fromIndex: 0, toIndex: count }
+  const isUnderWay = currentIndex > 0 && currentIndex < count
+  const fromIndex = isUnderWay ? currentIndex - (currentIndex % EXCERPT_CHAPTERS) : 0
+  return { fromIndex, toIndex: fromIndex + EXCERPT_CHAPTERS }
+}
+
 export type ChapterState = 'heard' | 'current' | 'ahead'
 
 /** Places are all that is known, so what lies before the current chapter counts as heard. */

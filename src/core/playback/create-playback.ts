@@ -106,11 +106,12 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
 
   const itemChoices = { speeds: saved, soundChoices: parts.soundChoices }
   const after = (ended: PlayableRef) => nextAfter(services, queue.entries.get(), ended)
+  const sequelTo = (ended: PlayableRef) => nextAfter(services, [], ended)
 
   return {
     player,
     remote,
-    upNext: { ...queue, passedOver, after },
+    upNext: { ...queue, passedOver, after, sequelTo },
     sleep,
     drift,
     sound,

@@ -40,6 +40,6 @@ export function BookActions({ bookRef, book, title, chapters, refused }: Props) 
 }
 
 function Sequel({ bookRef }: { bookRef: PlayableRef }) {
-  const next = useNextAfter(bookRef)
+  const next = useNextAfter(bookRef, 'sequelTo')
   return next && <NextOffer next={next} isAside />
 }
