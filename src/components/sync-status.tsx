@@ -47,7 +47,7 @@ function useSyncSummary(accountId: string): { icon: IconName; words: string } | 
   if (isWorking && lastRun.outcome === 'none') return { icon: 'cloudUpload', words: t('syncing') }
   if (isWorking) return { icon: 'synced', words: t('synced') }
   if (status === 'signed-out' || lastSyncedAtMs === null) return null
-  return { icon: 'clock', words: t('syncedAsOf', { date: format.dateTime(lastSyncedAtMs) }) }
+  return { icon: 'clock', words: t('syncedAsOf', { date: format.dayAndTime(lastSyncedAtMs) }) }
 }
 
 const openChanges = (account: string) => router.push({ pathname: '/changes', params: { account } })

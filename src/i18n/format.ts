@@ -57,6 +57,7 @@ export function createFormat(t: TFunction, locale: string) {
     bytes,
     date,
     dateTime: dates({ year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }),
+    dayAndTime: dates({ month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }),
     timeOfDay: (minuteOfDay: number) => timeInUtc(minuteOfDay * 60_000),
     day: days({ month: 'short', day: 'numeric' }),
     weekday: days({ weekday: 'short' }),

@@ -45,6 +45,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   wideHeader: { marginTop: space.lg },
   shortHeader: { minHeight: TARGET, paddingVertical: 0 },
+  shortField: { paddingTop: space.sm },
   title: { flex: 1, minWidth: 0, paddingRight: space.md },
   // A tab's name is one word, which must not break: the actions move under it instead.
   wrapping: { flexWrap: 'wrap', alignContent: 'center' },
@@ -90,7 +91,7 @@ function Frame({ title, hideTitle, header, back, actions, scroll = true, narrow,
         <View
           style={[
             styles.header,
-            short ? styles.shortHeader : wide && styles.wideHeader,
+            short ? [styles.shortHeader, header ? styles.shortField : null] : wide && styles.wideHeader,
             isTabRoot && styles.wrapping,
             measure,
             { paddingLeft: back ? gutter - space.lg : gutter, paddingRight: gutter - space.md },

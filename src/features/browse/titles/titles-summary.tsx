@@ -1,6 +1,6 @@
 import { FACETS, type TitlesView } from '@/core/browse/titles/view'
 import { useFormat, useTranslation } from '@/i18n'
-import { dotted, Inset, Text } from '@/ui'
+import { dotted, Inset, space, Text } from '@/ui'
 import { useFacetWords } from './use-facet-words'
 
 /** Spells out the choices, since a chip that was chosen at an earlier visit may be out of sight. */
@@ -11,7 +11,7 @@ export function TitlesSummary({ count, view: { filter, order } }: { count: numbe
   const { sort, descending } = order
   const direction = sort !== 'random' && t(`direction.${sort}.${descending ? 'down' : 'up'}`)
   return (
-    <Inset>
+    <Inset style={{ paddingBottom: space.xs }}>
       <Text variant="caption" tone="soft" role="status" tabular>
         {dotted(
           t('titleCount', { count, total: number(count) }),

@@ -6,13 +6,24 @@ import { useRow, useValue } from '@/hooks/use-value'
 import { snapshotId } from '@/core/stats/create-stats'
 import { reviewYear, yearsToReview, type YearFacts } from '@/core/stats/year'
 import { useTranslation } from '@/i18n'
-import { Button, Chip, ChipRow, EmptyState, Inset, savePicture, Screen, useLayout, useToast } from '@/ui'
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  Inset,
+  savePicture,
+  Screen,
+  space,
+  useLayout,
+  useToast,
+} from '@/ui'
 import { useYearWords } from './use-year-words'
 import { PICTURE, YearPicture } from './year-picture'
 
 const PICTURE_WIDTH = { least: 340, most: 520 }
-/** The header, the years, the button and the mini-player. */
-const OTHERS_HEIGHT = 270
+/** The header, the years and the mini-player. */
+const OTHERS_HEIGHT = 250
 
 export function YearScreen() {
   const { accounts, items, libraries, progress, stats } = useCore()
@@ -33,13 +44,10 @@ export function YearScreen() {
       },
     [stats, items, accountId, snapshot, catalogues, listVersion],
   )
+  if (facts) return <Year facts={facts} />
   return (
     <Screen title={t('year.title')} back>
-      {facts ? (
-        <Year facts={facts} />
-      ) : (
-        <EmptyState icon="stats" title={t('unread')} message={t('unreadHint')} />
-      )}
+      <EmptyState icon="stats" title={t('unread')} message={t('unreadHint')} />
     </Screen>
   )
 }
@@ -66,25 +74,30 @@ function Year({ facts }: { facts: YearFacts }) {
   }
 
   return (
-    <View style={{ width: width + 2 * gutter, alignSelf: 'center' }}>
-      {years.length > 1 && (
-        <ChipRow>
-          {[...years].reverse().map((other) => (
-            <Chip
-              key={other}
-              title={String(other)}
-              selected={other === year}
-              onPress={() => setYear(other)}
-            />
-          ))}
-        </ChipRow>
-      )}
-      <Inset>
-        <View accessible role="img" aria-label={words.spoken}>
-          <YearPicture ref={picture} words={words} books={review.finished} width={width} />
-        </View>
-        <Button icon="download" title={t('year.save')} onPress={save} />
-      </Inset>
-    </View>
+    <Screen
+      title={t('year.title')}
+      back
+      actions={<Button variant="quiet" icon="download" title={t('year.save')} onPress={save} />}
+    >
+      <View style={{ gap: space.sm, width: width + 2 * gutter, alignSelf: 'center' }}>
+        {years.length > 1 && (
+          <ChipRow>
+            {[...years].reverse().map((other) => (
+              <Chip
+                key={other}
+                title={String(other)}
+                selected={other === year}
+                onPress={() => setYear(other)}
+              />
+            ))}
+          </ChipRow>
+        )}
+        <Inset>
+          <View accessible role="img" aria-label={words.spoken}>
+            <YearPicture ref={picture} words={words} books={review.finished} width={width} />
+          </View>
+        </Inset>
+      </View>
+    </Screen>
   )
 }
