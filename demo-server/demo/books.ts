@@ -311,7 +311,7 @@ export const BOOKS: DemoBook[] = [
     slug: 'rain',
     title: 'The Weight of Rain',
     ...READERS.tom,
-    authors: ['Samir Delacourt'],
+    authors: ['Samir Delacourt', 'Ines Marrowby'],
     genres: ['Fiction'],
     publishedYear: '2025',
     chapterMinutes: 23,

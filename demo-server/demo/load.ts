@@ -21,7 +21,7 @@ const HISTORY = [
 
 const PLAYLISTS = {
   'For the Train': ['A Key for Every Door', 'Contour Lines', 'Rooms Facing West'],
-  'Want to listen': ['The Weight of Rain', 'Signal from Ardent', 'The Last Ferry to Orrow'],
+  'Want to listen': ['A Short History of Stairs', 'Signal from Ardent', 'Contour Lines'],
 }
 
 function loadHistory(state: State): void {

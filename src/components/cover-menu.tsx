@@ -3,7 +3,7 @@ import type { PlayableLabel } from '@/core/model/playable'
 import { resumePositionSec } from '@/core/model/progress'
 import { keyOf, type PlayableRef } from '@/core/model/refs'
 import { useTranslation } from '@/i18n'
-import { Menu, useToast, type MenuAction } from '@/ui'
+import { dotted, Menu, useToast, type MenuAction, type Point } from '@/ui'
 import { useCore } from '@/hooks/core-context'
 import { useCanPlay } from '@/hooks/use-can-play'
 import { CoverMenuContext } from '@/hooks/use-cover-menu'
@@ -15,34 +15,50 @@ import { useQueueActions } from '@/hooks/use-queue-actions'
 import { useRowPart } from '@/hooks/use-value'
 import { useWant } from '@/hooks/use-want'
 import { AddToPlaylistSheet } from './add-to-playlist-sheet'
+import { ShowMenu } from './show-menu'
 
 interface Shown {
   playableRef: PlayableRef
   part: 'menu' | 'playlist'
+  at?: Point
 }
 
 /** One menu serves every cover, since lists reuse their tiles and an action may take one away. */
 export function CoverMenuProvider({ children }: { children: ReactNode }) {
   const { accounts } = useCore()
   const [shown, setShown] = useState<Shown | null>(null)
-  const open = useCallback((playableRef: PlayableRef) => setShown({ playableRef, part: 'menu' }), [])
+  const open = useCallback(
+    (playableRef: PlayableRef, at?: Point) => setShown({ playableRef, at, part: 'menu' }),
+    [],
+  )
   useEffect(() => accounts.activeId.listen(() => setShown(null)), [accounts])
   return (
     <CoverMenuContext value={open}>
       {children}
-      {shown && <NamedMenu {...shown} onShow={setShown} />}
+      {shown && <ItemMenu {...shown} onShow={setShown} />}
     </CoverMenuContext>
   )
 }
 
 type Props = Shown & { onShow: (shown: Shown | null) => void }
 
+function ItemMenu(props: Props) {
+  const { playableRef, at, onShow } = props
+  const item = useCore().items.summary(playableRef)
+  if (item?.mediaType !== 'podcast' || playableRef.episodeId !== null) return <NamedMenu {...props} />
+  return (
+    <ShowMenu showRef={playableRef} title={item.title} at={at} onClose={() => onShow(null)}>
+      {(episodeRef) => <NamedMenu {...props} playableRef={episodeRef} />}
+    </ShowMenu>
+  )
+}
+
 function NamedMenu(props: Props) {
   const label = useItemLabel(props.playableRef)
   return label && <CoverMenu {...props} label={label} />
 }
 
-function CoverMenu({ playableRef: ref, part, onShow, label }: Props & { label: PlayableLabel }) {
+function CoverMenu({ playableRef: ref, part, at, onShow, label }: Props & { label: PlayableLabel }) {
   const { items, player, progress } = useCore()
   const { t } = useTranslation('library')
   const want = useWant(ref, label.libraryId)
@@ -69,8 +85,9 @@ function CoverMenu({ playableRef: ref, part, onShow, label }: Props & { label: P
     <>
       <Menu
         open={part === 'menu'}
+        at={at}
         onClose={onClose}
-        title={label.title || t('untitled')}
+        title={dotted(ref.episodeId !== null && label.byline, label.title || t('untitled'))}
         actions={[
           hasAudio && play,
           ref.episodeId === null && { title: want.title, icon: 'want', onPress: want.toggle },

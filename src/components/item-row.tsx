@@ -31,7 +31,6 @@ export function PlayableRow(props: PlayableRowProps) {
   const { playableRef, mediaType, title, byline, note, value, durationSec, coverSize = ROW_COVER } = props
   const format = useFormat()
   const { share, badge, spoken } = useItemMarks(playableRef)
-  const isShow = mediaType === 'podcast' && playableRef.episodeId === null
   return (
     <Row
       serif
@@ -57,7 +56,7 @@ export function PlayableRow(props: PlayableRowProps) {
         )
       }
       onPress={() => router.push(props.href)}
-      {...useCoverMenu(isShow ? null : playableRef)}
+      {...useCoverMenu(playableRef)}
     />
   )
 }

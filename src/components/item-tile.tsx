@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router'
 import { memo } from 'react'
 import type { ItemSummary, MediaType } from '@/core/model/item'
 import type { PlayableRef } from '@/core/model/refs'
-import { useTranslation } from '@/i18n'
+import { useFormat, useTranslation } from '@/i18n'
 import { dotted, Tile } from '@/ui'
 import { useCoverSource } from './item-cover'
 import { itemHref } from '@/hooks/links'
@@ -35,11 +35,10 @@ export function PlayableTile({
 }: PlayableTileProps) {
   const { t } = useTranslation('player')
   const { share, badge, spoken } = useItemMarks(playableRef)
-  const isShow = mediaType === 'podcast' && playableRef.episodeId === null
   return (
     <Tile
       {...tile}
-      {...useCoverMenu(isShow ? null : playableRef)}
+      {...useCoverMenu(playableRef)}
       source={useCoverSource(playableRef, coverVersion, 'small')}
       kind={mediaType}
       subtitle={dotted(note, byline)}
@@ -56,13 +55,18 @@ export function PlayableTile({
 interface ItemTileProps extends Pick<PlayableTileProps, 'size' | 'note' | 'dimmed'> {
   accountId: string
   item: ItemSummary
+  /** In place of the author, among books that all have the same one. */
+  showsLength?: boolean
 }
 
-export const ItemTile = memo(function ItemTile({ accountId, item, ...tile }: ItemTileProps) {
+export const ItemTile = memo(function ItemTile({ accountId, item, showsLength, ...tile }: ItemTileProps) {
+  const format = useFormat()
+  const { title, byline } = useItemWords(item)
   return (
     <PlayableTile
       {...tile}
-      {...useItemWords(item)}
+      title={title}
+      byline={showsLength && !item.unplayable ? format.duration(item.durationSec) : byline}
       playableRef={{ accountId, itemId: item.id, episodeId: null }}
       mediaType={item.mediaType}
       coverVersion={item.coverVersion}

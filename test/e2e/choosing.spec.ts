@@ -51,7 +51,9 @@ test('a cover’s menu fills Want to listen, shelves can be hidden, and offline 
   await app.signIn()
   await expect(shelfNames(page)).toContainText([
     'Want to listen',
+    'More from your authors',
     'More from your narrators',
+    'Short listens',
     'Discover',
     'Listen again',
   ])
@@ -107,4 +109,31 @@ test('Search leads to an author, a series and its next book, and to tags and epi
   await expect(shelfNames(page)).toContainText(['More in Inspector Quill', 'More read by Benedict Vane'])
   await cover(page, 'Rooms Facing West').click()
   await expect(heading(page, 'More by Samir Delacourt')).toBeAttached()
+})
+
+test('a show and a row of Up Next have the menu, and related books come before a long chapter list ends', async ({
+  app,
+  page,
+}) => {
+  await app.signIn()
+  await cover(page, 'A Tide for the Taking').first().click()
+  await expect(button(page, /^An Honest Man/)).toBeAttached()
+  await expect(button(page, /^Finders/)).toHaveCount(0)
+  await button(page, 'Show all 9').click()
+  await heading(page, 'More in The Saltmarsh Lights').scrollIntoViewIfNeeded()
+  await expect(button(page, /^Finders/)).toBeVisible()
+
+  await page.setViewportSize({ width: 1280, height: 800 })
+  await button(page, /^Podcasts/).click()
+  await tab(page, 'Browse').click()
+  const show = await cover(page, 'Small Hours').boundingBox()
+  await cover(page, 'Small Hours').click({ button: 'right', position: { x: 10, y: 10 } })
+  const title = heading(page, 'Small Hours · Last Bus, First Bus')
+  expect((await title.boundingBox()).x - show.x).toBeLessThan(60)
+  await button(page, 'Add to Up Next').click()
+
+  await app.open('/up-next')
+  await button(page, /^Play.*Last Bus/).click({ button: 'right' })
+  await button(page, 'Remove from Up Next').click()
+  await expect(button(page, /^Play.*Last Bus/)).toHaveCount(0)
 })

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { BookmarksSheet } from '@/components/bookmarks-sheet'
 import { useCore } from '@/hooks/core-context'
+import { CoverMenuProvider } from '@/components/cover-menu'
 import { HistorySheet } from '@/components/history-sheet'
 import { playableHref } from '@/hooks/links'
 import { useCanPlay } from '@/hooks/use-can-play'
@@ -54,7 +55,10 @@ export function PlayerSheets({ playable, shown, onShow, listsQueue }: Props) {
         />
       </Sheet>
       <Sheet open={shown === 'queue'} onClose={onClose} title={t('queue.title')} scroll={false}>
-        <UpNextList onPlay={onClose} />
+        {/* iOS shows a sheet over this one only if it comes from inside. */}
+        <CoverMenuProvider>
+          <UpNextList onPlay={onClose} />
+        </CoverMenuProvider>
       </Sheet>
       <BookmarksSheet open={shown === 'bookmarks'} {...places} />
       <HistorySheet open={shown === 'history'} {...places} />

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react'
 import { useCore } from '@/hooks/core-context'
 import { useCanPlay } from '@/hooks/use-can-play'
+import { useCoverMenu } from '@/hooks/use-cover-menu'
 import { PlayableCover } from '@/components/playable-cover'
 import { useItemLabel } from '@/hooks/use-item-label'
 import type { QueueEntry } from '@/core/playback/up-next/queue'
@@ -25,6 +26,7 @@ export function UpNextRow({ entry, index, drag, onPlay }: Props) {
   const { ref } = entry
   const label = useItemLabel(ref)
   const title = label?.title ?? entry.title ?? t('queue.unknown')
+  const menu = useCoverMenu(ref)
   const canPlay = useCanPlay(ref)
   const lengthSec = useQueueLengthSec(useMemo(() => [entry], [entry]))
   // A narrow row has no room for the buttons until they are asked for.
@@ -45,6 +47,7 @@ export function UpNextRow({ entry, index, drag, onPlay }: Props) {
             canPlay ? label?.byline : t('notDownloaded'),
           )}
           label={named(t('play', { ns: 'common' }))}
+          {...menu}
           leading={<PlayableCover playable={{ ref, title, byline, coverVersion }} size={COVER_SIZE} />}
           trailing={
             <>

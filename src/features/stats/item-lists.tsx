@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
 import { ItemCover } from '@/components/item-cover'
 import { itemHref } from '@/hooks/links'
+import { useCoverMenu } from '@/hooks/use-cover-menu'
 import { useValue } from '@/hooks/use-value'
 import type { MediaType } from '@/core/model/item'
 import type { Stats } from '@/core/model/stats'
@@ -63,6 +64,7 @@ function ItemLine({ accountId, item, detail, share }: LineProps) {
         />
       }
       onPress={() => router.push(itemHref(item))}
+      {...useCoverMenu({ accountId, itemId: id, episodeId: null })}
     >
       {share !== undefined && <View style={[styles.bar, { width: `${share * 100}%` }]} />}
     </Row>

@@ -3,9 +3,10 @@ import { View, type ViewInstance, type ViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { host } from '../host'
 import { useLayout } from '../layout/layout'
-import { popoverPlace } from './popover-place'
+import { placeAtPointer, popoverPlace, type Point } from './popover-place'
 
-export const AnchorContext = createContext<RefObject<ViewInstance | null> | null>(null)
+/** What a sheet opens at: a button, or the point that was clicked. */
+export const AnchorContext = createContext<RefObject<ViewInstance | null> | Point | null>(null)
 
 /** Holds a button and its sheet. In a large desktop window that sheet opens as a popover at the button. */
 export function Anchor(props: ViewProps) {
@@ -25,9 +26,9 @@ export function usePopoverPlace() {
   const fits = host.hasPointer && wide && !short
   const [place, setPlace] = useState<ReturnType<typeof popoverPlace> | null>(null)
   useLayoutEffect(() => {
-    const button = fits ? anchor?.current?.getBoundingClientRect() : undefined
+    const button = fits && anchor && 'current' in anchor && anchor.current?.getBoundingClientRect()
     // eslint-disable-next-line react-hooks/set-state-in-effect -- a measurement, taken before the first paint
     setPlace(button ? popoverPlace(button, { width, height }, top) : null)
   }, [anchor, fits, width, height, top])
-  return place
+  return fits && anchor && 'x' in anchor ? placeAtPointer(anchor, { width, height }) : place
 }

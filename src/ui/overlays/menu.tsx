@@ -3,6 +3,8 @@ import type { IconName } from '../controls/glyphs'
 import { Icon } from '../controls/icon'
 import { List } from '../lists/list'
 import { Row } from '../lists/row'
+import { AnchorContext } from './anchor'
+import type { Point } from './popover-place'
 import { Sheet, type SheetProps } from './sheet'
 import { LEAVING_MS } from './sheet-queue'
 
@@ -17,25 +19,29 @@ export interface MenuAction {
   onPress: () => void
 }
 
+interface MenuProps extends Shared {
+  actions: readonly (MenuAction | false | null | undefined)[]
+  /** Where it was asked for. In a large desktop window it opens there. */
+  at?: Point
+}
+
 const LONG_LIST = 40
 
-export function Menu({
-  actions,
-  ...sheet
-}: Shared & { actions: readonly (MenuAction | false | null | undefined)[] }) {
+export function Menu({ actions, at, ...sheet }: MenuProps) {
   function run(action: () => void) {
     sheet.onClose()
     // On iOS the sheet belongs to the screen under it, which the action may take away.
     if (Platform.OS === 'ios') setTimeout(action, LEAVING_MS)
     else action()
   }
-  return (
+  const menu = (
     <Sheet {...sheet}>
       {actions.map(
         (action) => action && <Row key={action.title} {...action} onPress={() => run(action.onPress)} />,
       )}
     </Sheet>
   )
+  return at ? <AnchorContext value={at}>{menu}</AnchorContext> : menu
 }
 
 export interface Choice<T> {

@@ -7,6 +7,18 @@ interface Box {
 
 export const POPOVER_WIDTH = 360
 const MARGIN = 8
+const LONGEST_MENU = 560
+
+export type Point = Pick<Box, 'x' | 'y'>
+
+/** To the side of the pointer, and moved along it as far as a long menu needs to fit. */
+export function placeAtPointer({ x, y }: Point, window: Pick<Box, 'width' | 'height'>) {
+  const fitsRight = x + POPOVER_WIDTH + 2 * MARGIN <= window.width
+  const left = Math.max(MARGIN, fitsRight ? x + MARGIN : x - POPOVER_WIDTH - MARGIN)
+  const gap = Math.max(MARGIN, Math.min(y, window.height - y, window.height - LONGEST_MENU))
+  const maxHeight = window.height - gap - MARGIN
+  return y < window.height / 2 ? { left, top: gap, maxHeight } : { left, bottom: gap, maxHeight }
+}
 
 /** Beside its button, on the side with more room, and inside the window. */
 export function popoverPlace(button: Box, window: Pick<Box, 'width' | 'height'>, topInset: number) {

@@ -57,6 +57,7 @@ export function AuthorBooks({ accountId, listing, author }: Props) {
             accountId={accountId}
             item={item}
             size={size}
+            showsLength
             note={series ? numberIn(series, item) : undefined}
           />
         )
