@@ -95,6 +95,15 @@ test('new episodes are those of two weeks, and each way of clearing one can be u
   expect([upNext.entries.get(), downloads.rows.all(), onServer('e2').isFinished]).toEqual([[], [], false])
 })
 
+test('an automatic download stays new, and is not made one that Undo would delete', async () => {
+  const { world, open } = await morning(2, DAY_MS)
+  const { device, shows, newEpisodes, list, ids } = await open()
+  shows.change(device.ref('daily'), { autoDownloadCount: 1 })
+  await world.wait(20)
+  expect(newEpisodes.clear(list.get()[0], 'download')).toBe('downloaded')
+  expect(ids()).toEqual(['e0', 'e1'])
+})
+
 test('Queue all new puts every one behind the queue, oldest first, and Undo leaves the rest', async () => {
   const { open } = await morning(70, HOUR_MS)
   const { device, newEpisodes, list, ids, upNext } = await open()

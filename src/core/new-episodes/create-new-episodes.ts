@@ -61,13 +61,15 @@ export function createNewEpisodes({ accounts, podcasts, progress, downloads, upN
       })
     },
 
-    /** Null when the account may not download. */
-    clear(entry: ShowEpisode, how: Clearing): Undo | null {
+    /** An automatic download is left as it is, since Undo would delete it. */
+    clear(entry: ShowEpisode, how: Clearing): Undo | 'not-allowed' | 'downloaded' {
       const { ref, episode } = entry
       if (how === 'queue') return queue([entry])
       if (how === 'played')
         return progress.markAllFinished(ref.accountId, [{ ref, durationSec: episode.durationSec }]).undo
-      return downloads.add([ref]) === 'queued' ? () => void cancelDownload(ref).catch(() => {}) : null
+      if ((downloads.rows.get(keyOf(ref))?.state ?? 'failed') !== 'failed') return 'downloaded'
+      if (downloads.add([ref]) !== 'queued') return 'not-allowed'
+      return () => void cancelDownload(ref).catch(() => {})
     },
 
     /** Oldest first, so that a story in parts is heard in order. */

@@ -58,13 +58,14 @@ export default {
   new: {
     title: 'Neue Folgen',
     swipes: 'Nach rechts wischen reiht ein, nach links markiert als gehört.',
-    keys: '↑ ↓ wählen · Q einreihen · D herunterladen · M gehört · Z rückgängig',
+    keys: '↑\u00a0↓\u00a0wählen · Q\u00a0einreihen · D\u00a0herunterladen · M\u00a0gehört · Z\u00a0rückgängig',
     action: { queue: 'Einreihen', download: 'Herunterladen', played: 'Als gehört markieren' },
     cleared: {
       queue: '„{{title}}“ eingereiht',
       download: '„{{title}}“ wird heruntergeladen',
       played: '„{{title}}“ als gehört markiert',
     },
+    downloaded: 'Diese Folge ist schon in den Downloads.',
     queueAll: 'Alle einreihen',
     queuedAll_one: '{{number}} Folge eingereiht',
     queuedAll_other: '{{number}} Folgen eingereiht',

@@ -54,13 +54,14 @@ export default {
   new: {
     title: 'New episodes',
     swipes: 'Swipe right to queue, left to mark played.',
-    keys: '↑ ↓ choose · Q queue · D download · M mark played · Z undo',
+    keys: '↑\u00a0↓\u00a0choose · Q\u00a0queue · D\u00a0download · M\u00a0mark\u00a0played · Z\u00a0undo',
     action: { queue: 'Queue', download: 'Download', played: 'Mark played' },
     cleared: {
       queue: 'Queued “{{title}}”',
       download: 'Downloading “{{title}}”',
       played: 'Marked “{{title}}” played',
     },
+    downloaded: 'This episode is in Downloads already.',
     queueAll: 'Queue all new',
     queuedAll_one: 'Queued {{number}} episode',
     queuedAll_other: 'Queued {{number}} episodes',

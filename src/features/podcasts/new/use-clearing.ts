@@ -32,8 +32,9 @@ export function useClearing() {
       undoLast,
       clear(entry: ShowEpisode, how: Clearing) {
         const undo = newEpisodes.clear(entry, how)
-        if (undo) announce(t(`new.cleared.${how}`, { title: words.title(entry.episode) }), undo)
-        else toast({ message: t('notAllowed', { ns: 'downloads' }) })
+        if (undo === 'not-allowed') toast({ message: t('notAllowed', { ns: 'downloads' }) })
+        else if (undo === 'downloaded') toast({ message: t('new.downloaded') })
+        else announce(t(`new.cleared.${how}`, { title: words.title(entry.episode) }), undo)
       },
       queueAll: (entries: readonly ShowEpisode[]) =>
         announce(t('new.queuedAll', words.counted(entries.length)), newEpisodes.queueAll(entries)),
