@@ -1,13 +1,12 @@
 import { STATUS_PATH } from '../api/auth'
 import { failureOf } from '../api/errors'
 import { findServer, NotAServerError, type Found, type Visit } from '../connection/find-server'
-import { isOlder } from '../model/server-version'
+import { isOlder, OLDEST_SERVER } from '../model/server-version'
 import type { Scheduler } from '../time/scheduler'
 import type { ServerAddress } from './contract'
 import { ProblemError, type ServerInfo } from './problem'
 import { parseAddress, urlOf } from './typed-address'
 
-export const OLDEST_SERVER = { major: 2, minor: 26 }
 const PLAIN_PROBE_MS = 5_000
 
 /** Finds the server behind what was typed. No header goes over plain http before the warning. */

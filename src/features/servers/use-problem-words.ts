@@ -1,6 +1,6 @@
 import { useFailureWords } from '@/hooks/use-failure-text'
 import { MAX_HEADER_LENGTH, MAX_HEADERS } from '@/core/sign-in/check-headers'
-import { OLDEST_SERVER } from '@/core/sign-in/discover'
+import { OLDEST_SERVER } from '@/core/model/server-version'
 import type { Problem } from '@/core/sign-in/problem'
 import { useTranslation } from '@/i18n'
 

@@ -1,8 +1,9 @@
-import { atom, type ReadableAtom } from 'nanostores'
+import { computed, type ReadableAtom } from 'nanostores'
 import * as v from 'valibot'
 import type { Unsubscribe } from '../../async/emitter'
 import { showsAsFinished } from '../../model/progress'
 import { keyOf, refFields, refOf, type PlayableRef } from '../../model/refs'
+import { rowsAtom } from '../../store/rows-atom'
 import type { UserStore } from '../../store/user-store'
 import type { PlaybackServices } from '../services'
 
@@ -41,9 +42,9 @@ export function createUpNext(
   { accounts: { activeId }, progress, items }: PlaybackServices,
 ): UpNext {
   const queues = store.table('up-next', queueSchema)
-  const entries = atom(NONE)
   const idOf = (accountId: string) => `${accountId}/queue`
   const queueOf = (accountId: string | null) => (accountId && queues.get(idOf(accountId))?.entries) || NONE
+  const entries = computed([activeId, rowsAtom(queues)], queueOf)
 
   const indexOf = (ref: PlayableRef) =>
     queueOf(ref.accountId).findIndex((entry) => keyOf(entry.ref) === keyOf(ref))
@@ -73,9 +74,6 @@ export function createUpNext(
   }
 
   const remove = (refs: PlayableRef[]) => rearrange(refs, (others) => others)
-  const show = () => entries.set(queueOf(activeId.get()))
-  queues.watchAll(show)
-  activeId.subscribe(show)
 
   return {
     entries,
