@@ -42,7 +42,7 @@ const DOWNLOADS = [
 
 // prettier-ignore
 const HOST = [
-  'product', 'errors', 'protocol', 'serial-queue', 'demo', 'storage', 'secrets', 'system',
+  'product', 'errors', 'protocol', 'demo', 'storage', 'secrets', 'system',
   'http', 'relay', 'downloads', 'window-link', 'endpoints', 'start-host', 'command',
 ]
 
@@ -69,6 +69,8 @@ module.exports = {
     ...allInOrder('demo-server', STAND_IN),
     ...inOrder('src/core/catalogue', ['listing', 'contract', 'copy', 'details']),
     ...inOrder('src/core/downloads', DOWNLOADS),
+    ...inOrder('src/core/browse', ['search', 'titles', 'home']),
+    ...inOrder('src/core/playback', ['sources', 'transitions', 'up-next', 'sound', 'sleep', 'drift']),
     ...inOrder('src', ['hooks', 'components', 'features', 'app']),
     forbid(
       'one-wiring',
@@ -175,11 +177,11 @@ module.exports = {
     ),
     forbid(
       'host-holds-no-rules',
-      'The host sees only the ports.',
+      'The host sees only the ports and the helpers for promises.',
       { path: '^(desktop|demo-server)/' },
       {
         path: '^src/',
-        pathNot: layer('core/ports'),
+        pathNot: layer('core/(ports|async)'),
       },
     ),
   ],

@@ -51,7 +51,7 @@ export async function buildHost() {
   await unlessFresh('demo', ['demo-server/demo/assets'], (folder) =>
     cpSync(join(root, 'demo-server/demo/assets'), folder, { recursive: true }),
   )
-  await unlessFresh('host', ['desktop', 'demo-server'], async (outdir) => {
+  await unlessFresh('host', ['desktop', 'demo-server', 'src/core/async'], async (outdir) => {
     const esbuild = await import('esbuild')
     await esbuild.build({
       absWorkingDir: root,

@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../serial-queue'
+import { createTurns } from '../../src/core/async/one-at-a-time'
 import type { Keychain } from './keychain'
 
 export type HostSecrets = ReturnType<typeof createSecrets>
@@ -6,7 +6,7 @@ export type HostSecrets = ReturnType<typeof createSecrets>
 /** One data folder's secrets. Without a keychain they are only ever in this process's memory. */
 export function createSecrets(opening: Promise<Keychain | null>, folderId: string) {
   const known = new Map<string, string | null>()
-  const enqueue = createSerialQueue()
+  const enqueue = createTurns()
   const nameOf = (key: string) => `${folderId.slice(0, 12)}.${key}`
 
   return {

@@ -1,7 +1,7 @@
 import { mkdir, readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { nullIfMissing } from '../errors'
-import { createSerialQueue } from '../serial-queue'
+import { createTurns } from '../../src/core/async/one-at-a-time'
 import { newToken } from './data-folder'
 import { createDiskCache } from './disk-cache'
 import { createEssentialWrites } from './essential-writes'
@@ -44,7 +44,7 @@ export async function openDataFolder(dataDir: string, port: number, launchToken:
     // The id is written after the first log, so an id without a log means that the log was lost.
     const wasUsedBefore = (await readToken(join(dataDir, 'id'))) !== null
     const log = await openRowLog(join(dataDir, 'rows.log'), { wasUsedBefore })
-    const enqueue = createSerialQueue()
+    const enqueue = createTurns()
     const rows: RowLog = {
       load: () => enqueue(async () => ({ ...(await log.load()), needsSave: writes.hasPostponed() })),
       write: (changes) => enqueue(() => writes.save(() => log.write(changes))),

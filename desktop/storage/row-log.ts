@@ -1,7 +1,7 @@
 import { readFile, rename } from 'node:fs/promises'
 import type { Storage } from '../../src/core/ports'
 import { codeOf, nullIfMissing } from '../errors'
-import { createSerialQueue } from '../serial-queue'
+import { createTurns } from '../../src/core/async/one-at-a-time'
 import { createLogFile } from './row-log-file'
 import { type Change, formatLog, formatSave, parseLog } from './row-log-format'
 import { recoverRows } from './recover-rows'
@@ -26,7 +26,7 @@ export async function openRowLog(file: string, { wasUsedBefore = false } = {}): 
   const { rows, damage } = recoverRows(parsed, parsedCopy, wasUsedBefore)
   const main = createLogFile(file, parsed.state === 'whole' && !damage ? text : null)
   const copy = createLogFile(copyFile, main.sizeBytes() !== null && copyText === text ? text : null)
-  const enqueue = createSerialQueue()
+  const enqueue = createTurns()
   const setAside = damage && text ? `${file}.damaged-${new Date().toISOString().replaceAll(':', '-')}` : null
   let unreported = { setAside, damage }
   let pendingSetAside = setAside

@@ -8,7 +8,7 @@ import { type CallInput, type CallName, type CallResult, callSchemas } from '../
 import type { MediaFailures } from '../relay/media-failures'
 import type { Upstream } from '../relay/upstream'
 import type { HostSecrets } from '../secrets/secrets'
-import { createSerialQueue } from '../serial-queue'
+import { createTurns } from '../../src/core/async/one-at-a-time'
 import type { RowLog } from '../storage/row-log'
 import { readNetworkId } from '../system/network-id'
 
@@ -34,7 +34,7 @@ const isCallName = (name: string): name is CallName => Object.hasOwn(schemas, na
 export function createCalls(services: Services) {
   const { rows, secrets, upstream, failures, folder, transfers, demo } = services
   // A start that follows a pause or a removal must not overtake it.
-  const enqueue = createSerialQueue()
+  const enqueue = createTurns()
 
   const handlers: Handlers = {
     saveRows: ({ changes }) => rows.write(changes),

@@ -4,7 +4,7 @@ import * as v from 'valibot'
 import type { WebSocket } from 'ws'
 import { describeError } from '../errors'
 import type { HostEvent, HostMessage, Welcome } from '../protocol'
-import { createSerialQueue } from '../serial-queue'
+import { createTurns } from '../../src/core/async/one-at-a-time'
 
 export type Windows = ReturnType<typeof createWindows>
 
@@ -35,7 +35,7 @@ const send = (socket: WebSocket, message: HostMessage) => socket.send(JSON.strin
 /** One window has the app at a time. The newest takes over, after the one before it has saved and stopped. */
 export function createWindows({ welcome, answer, onOpened, onGone }: Dependencies) {
   const runId = randomUUID()
-  const enqueue = createSerialQueue()
+  const enqueue = createTurns()
   let current: WindowSession | null = null
 
   async function answerCall(socket: WebSocket, text: string) {
