@@ -11,7 +11,7 @@ import { loadLibrary } from './state/catalogue'
 import { advanceEpisodeQueue } from './activity/episode-queue'
 import { createState, freshMemory, type ServerEvent } from './state/state'
 
-export interface LoggedRequest {
+interface LoggedRequest {
   method: string
   /** Without the base path. */
   path: string

@@ -5,7 +5,7 @@ import { emit, libraryIdsFor, nextId, stableId, type State } from '../state/stat
 import { announceItems, announceRemoval } from './announce'
 import { copyOfFile } from './files'
 
-export interface Backup {
+interface Backup {
   items: Item[]
   collections: Collection[]
   users: User[]

@@ -104,5 +104,3 @@ export function createLink() {
 
   return { carry, addFault, clearFaults: () => faults.clear(), resetConnections, resetListeners }
 }
-
-export type Link = ReturnType<typeof createLink>

@@ -32,7 +32,7 @@ function fileJson(item: Item, file: AudioFile) {
   }
 }
 
-export const documentsJson = (item: Item) =>
+const documentsJson = (item: Item) =>
   documentsOf(item).map(({ ino, name, bytes, modifiedAtMs }, index) => ({
     ino,
     metadata: fileMetadata(item, name, bytes.length, modifiedAtMs),

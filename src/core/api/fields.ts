@@ -2,7 +2,7 @@ import * as v from 'valibot'
 
 // A value of the wrong type counts as absent, so that one odd field does not cost the whole reply.
 
-export const measure = v.pipe(v.number(), v.finite(), v.minValue(0))
+const measure = v.pipe(v.number(), v.finite(), v.minValue(0))
 export const amount = v.fallback(measure, 0)
 export const optionalNumber = v.fallback(v.nullable(v.pipe(v.number(), v.finite())), null)
 export const text = v.fallback(v.string(), '')

@@ -10,7 +10,7 @@ const CACHE_NAME = 'profiles'
 const MAX_SAVED = 200
 
 /** What the server holds about an author or a series. */
-export interface Profile {
+interface Profile {
   id: string
   /** Plain text or HTML, and empty when there is none. */
   description: string

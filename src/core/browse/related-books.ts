@@ -8,7 +8,7 @@ const MAX_RELATED = 20
 /** An anthology or a full cast names dozens. */
 const MAX_GROUPS_OF_A_KIND = 2
 
-export interface GroupPart {
+interface GroupPart {
   group: Group
   items: ItemSummary[]
 }

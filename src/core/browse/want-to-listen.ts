@@ -7,7 +7,7 @@ export const WANT_LIST_NAMES = ['Want to listen', 'Möchte ich hören']
 
 const FOLDED_NAMES = WANT_LIST_NAMES.map(fold)
 
-export interface LibraryRef {
+interface LibraryRef {
   accountId: string
   libraryId: string
 }

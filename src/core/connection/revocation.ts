@@ -10,7 +10,7 @@ import { headersFor } from './custom-headers'
 import type { Credentials } from './credentials'
 import type { Unrevoked, SecretStorage } from './secret-storage'
 
-export interface Revocation {
+interface Revocation {
   /** Keeps the token, apart from those that sign in, until the server has revoked it. */
   owe(refreshToken: string): Promise<void>
   /** Tells the server, and goes on trying until that works. Resolves with whether nothing is owed any more. */

@@ -9,7 +9,7 @@ const SAMPLE_BYTES = 1024
 const TIMEOUT_MS = 10_000
 
 /** One audio file on a server's disk, which can change without the server's records knowing. */
-export interface ServerFile {
+interface ServerFile {
   ref: ItemRef
   track: Track
 }

@@ -2,7 +2,7 @@ import type { PlayableLabel } from '../model/playable'
 import { entryRef, type Playlist } from '../model/playlist'
 import type { PlayableRef } from '../model/refs'
 
-export interface LibraryFacts {
+interface LibraryFacts {
   /** Whether a whole copy of the library lacks the item. */
   lacks(itemId: string): boolean
   labelOf(ref: PlayableRef): PlayableLabel | undefined

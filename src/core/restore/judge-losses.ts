@@ -16,7 +16,7 @@ export interface Evidence {
   recent: RecentSessions | null
 }
 
-export type Verdict = LossDecision | 'ask'
+type Verdict = LossDecision | 'ask'
 
 /** The server may round a total, and a record may be stamped a moment after its session. */
 const ROUNDING_SEC = 1

@@ -25,7 +25,7 @@ const rowSchema = v.object({
   isUnsent: v.optional(v.boolean(), false),
 })
 
-export type SharingRow = v.InferOutput<typeof rowSchema>
+type SharingRow = v.InferOutput<typeof rowSchema>
 export type LocalState = ReturnType<typeof openLocalState>
 
 /** This device's copy of the shared entries, kept in step with the tables that they stand for. */

@@ -15,7 +15,7 @@ export interface Accepted {
   intendedId?: string
 }
 
-export type Match =
+type Match =
   | { kind: 'new' }
   | { kind: 'same' | 'same-at-another-address'; saved: Account }
   /** Another user id in a saved account's place, as after a reinstall of the server. */

@@ -24,7 +24,7 @@ export interface EditContext extends Foundation {
 }
 
 /** An account as it would be saved. */
-export interface Proposal {
+interface Proposal {
   account: AccountRecord
   headers: CustomHeader[]
 }

@@ -4,7 +4,7 @@ import type { UserStore } from '../store/user-store'
 
 const nameSchema = v.object({ title: v.string(), author: v.string() })
 
-export type ItemName = v.InferOutput<typeof nameSchema>
+type ItemName = v.InferOutput<typeof nameSchema>
 export type ItemNames = ReturnType<typeof openItemNames>
 
 /** Saved when a change is made, since the change may outlast its item. */

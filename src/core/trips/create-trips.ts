@@ -8,7 +8,7 @@ import { findCandidates } from './find-candidates'
 import { propose } from './proposal'
 import type { TripServices } from './services'
 
-export interface Trip {
+interface Trip {
   /** It is ready only once every file has been found whole on the disk, after the last has arrived. */
   state: 'packing' | 'stuck' | 'checking' | 'ready'
   downloads: Download[]

@@ -37,7 +37,7 @@ function bookAfterFinished(series: Group, statusOf: StatusOf): ItemSummary | nul
   return furthest ? bookAfter(series, furthest, statusOf) : null
 }
 
-export interface SeriesProgress {
+interface SeriesProgress {
   finishedCount: number
   /** The one under way, else the one after the furthest finished, else the first that is left. */
   next: ItemSummary | null

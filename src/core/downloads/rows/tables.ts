@@ -6,7 +6,7 @@ import type { UserStore } from '../../store/user-store'
 import { DOWNLOAD_FAILURES, DOWNLOAD_STATES, type Download } from '../contract'
 import { audioFilesOf, totalBytesOf, type Manifest } from './manifest'
 
-export const ownName = v.pipe(v.string(), v.regex(/^[\w-]+(\.\w+)?$/))
+const ownName = v.pipe(v.string(), v.regex(/^[\w-]+(\.\w+)?$/))
 
 export const manifestSchema: v.GenericSchema<unknown, Manifest> = v.object({
   item: itemSchema,

@@ -8,7 +8,7 @@ import type { Controller } from '../controller'
 import { maySkipSilence } from './skipping'
 import type { SoundChoices } from './sound-choices'
 
-export interface Sound {
+interface Sound {
   /** Whether this device can apply the effects. */
   isOffered: boolean
   /** Of the loaded book or show. */

@@ -36,7 +36,7 @@ export function confirmWithServer({ item, emit }: ItemDraft, failure: PlaybackFa
   emit({ type: 'confirm-item' })
 }
 
-export function plansLeft({ item, facts }: ItemDraft) {
+function plansLeft({ item, facts }: ItemDraft) {
   const plans = plansFor(item, hasSameFiles(item.stated, item.versions.download), facts)
   return plans.filter(({ delivery }) => !item.recovery.abandoned.includes(delivery))
 }

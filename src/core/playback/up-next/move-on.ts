@@ -12,7 +12,7 @@ import { ANSWER_WITHIN_MS } from '../sources/source-effect-runner'
 import type { QueueEntry } from './queue'
 import { sequelOf } from './what-follows'
 
-export interface PassedOver {
+interface PassedOver {
   ref: PlayableRef
   title: string | undefined
   reason: 'finished' | 'gone' | 'unplayable'

@@ -17,7 +17,7 @@ export interface OtherDevice extends Place {
   nextReportDueMs: number
 }
 
-export type Report = Pick<OtherDevice, 'ref' | 'session' | 'runsThisApp' | 'positionSec' | 'atMs'>
+type Report = Pick<OtherDevice, 'ref' | 'session' | 'runsThisApp' | 'positionSec' | 'atMs'>
 
 /** Some clients report only once a minute on mobile data. */
 export const LONGEST_REPORT_GAP_MS = 90_000

@@ -1,7 +1,7 @@
 import type { OtherDevice } from './other-device'
 
 /** A Play on this device, for as long as it wants sound. */
-export interface OwnPlay {
+interface OwnPlay {
   /** On the server's clock, as other devices are told it. */
   sinceMs: number
   deviceId: string

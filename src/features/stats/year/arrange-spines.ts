@@ -8,7 +8,7 @@ const HEIGHT_SHARES = [0.94, 0.86, 1, 0.9, 0.82, 0.97, 0.88]
 export const BOARD = 4
 const HEADROOM = 8
 
-export interface PlacedSpine {
+interface PlacedSpine {
   itemId: string
   title: string
   x: number

@@ -1,4 +1,4 @@
-export interface Mp3Frame {
+interface Mp3Frame {
   /** Where it starts in the bytes that were searched. */
   at: number
   sizeBytes: number

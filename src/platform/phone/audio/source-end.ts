@@ -10,7 +10,7 @@ export interface Sighting extends AudioPlace {
   atMs: number
 }
 
-export type SourceEnd =
+type SourceEnd =
   { kind: 'ended'; lengthSec: number } | { kind: 'failed'; reason: AudioFailureReason; detail: string }
 
 interface Circumstances {
