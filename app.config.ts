@@ -45,6 +45,7 @@ const config: ExpoConfig = {
       ios: {
         NSLocalNetworkUsageDescription:
           'Verbindet sich mit deinem Hörbuch-Server, wenn er in diesem Netzwerk ist.',
+        NSPhotoLibraryAddUsageDescription: 'Speichert das Bild deines Jahres.',
       },
     },
   },

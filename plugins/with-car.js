@@ -16,7 +16,8 @@ const START_JAVASCRIPT = `    reactNativeFactory = factory
       factory.rootViewFactory.initializeReactHost(
         launchOptions: nil,
         bundleConfiguration: factory.bundleConfiguration,
-        devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default()
+        // In a release build the default is nil, and Swift would stop on it.
+        devMenuConfiguration: RCTDevMenuConfiguration.default() ?? RCTDevMenuConfiguration()
       )
     }
 `

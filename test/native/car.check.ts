@@ -54,6 +54,8 @@ describe('iOS', () => {
   test('starts JavaScript and answers Siri from the app delegate, once each', () => {
     const [appDelegate] = read(app, 'AppDelegate.swift').split('\nclass ReactNativeDelegate')
     expect(appDelegate.match(/import CarScreen|SiriHandler\(\)|initializeReactHost/g)).toHaveLength(3)
+    // React Native's default is nil in a release build.
+    expect(appDelegate).toContain('RCTDevMenuConfiguration.default() ?? RCTDevMenuConfiguration()')
     expect(() => require('../../plugins/with-car').addCarSupport('class AppDelegate {}')).toThrow('with-car')
   })
 })
