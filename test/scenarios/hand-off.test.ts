@@ -113,6 +113,18 @@ describe('the latest Play wins', () => {
     )
   })
 
+  test('Play tapped again while it takes over still starts at the live place', async () => {
+    const world = await twoDevices({ playedSec: 28 })
+    const { phone, laptop } = world
+    world.delay('/api/session', 600)
+    press(laptop)
+    await world.wait(0.1)
+    press(laptop)
+    const { stoppedAtSec, startedAtSec } = await watchHandOver(world, phone, laptop)
+    expect(startedAtSec).toBeCloseTo(stoppedAtSec, 0)
+    expect([phaseOf(phone), phaseOf(laptop)]).toEqual(['paused', 'playing'])
+  })
+
   test('Play on both at the same moment leaves exactly one playing', async () => {
     const { phone, laptop, wait } = await twoDevices()
     phone.core.player.pause()

@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native'
 import { useCore } from '@/hooks/core-context'
 import { useSelected, useValue } from '@/hooks/use-value'
 import type { Playable } from '@/core/model/item'
+import { keyOf } from '@/core/model/refs'
 import { wantsSound } from '@/core/playback/contract'
 import { useTranslation } from '@/i18n'
-import { IconButton, PlayButton } from '@/ui'
+import { blockSecondTap, IconButton, PlayButton } from '@/ui'
 import { useChapterIndex, useIsStranded } from './use-playback'
 
 export function PlayPause({ playable, size }: { playable: Playable; size: number }) {
@@ -12,15 +13,23 @@ export function PlayPause({ playable, size }: { playable: Playable; size: number
   const { t } = useTranslation()
   const state = useValue(player.state)
   const playing = wantsSound(state)
+  const isOpening = useSelected(player.opening, (ref) => ref !== null && keyOf(ref) === keyOf(playable.ref))
   const stranded = useIsStranded(playable)
+
+  function toggle() {
+    player.toggle()
+    // Play is taking over from another device, and a second tap would leave both silent.
+    if (player.opening.get()) blockSecondTap()
+  }
+
   return (
     <PlayButton
       size={size}
       playing={playing}
-      busy={state.phase === 'waiting'}
+      busy={isOpening || state.phase === 'waiting'}
       label={t(playing ? 'pause' : 'play')}
       disabled={stranded}
-      onPress={player.toggle}
+      onPress={toggle}
     />
   )
 }

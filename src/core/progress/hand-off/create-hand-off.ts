@@ -24,6 +24,8 @@ export function createHandOff(base: Foundation, parts: HandOffParts) {
   const playingKey = atom<string | null>(null)
   /** What is playing, and what is being taken over. */
   const plays = new Map<string, Play>()
+  /** For each item that is being taken over, what the latest Play wants done then. */
+  const starts = new Map<string, () => void>()
   const lastPlayMs = new Map<string, number>()
   const nowMsOf = (ref: PlayableRef) => tables.nowMs(ref.accountId)
 
@@ -86,11 +88,15 @@ export function createHandOff(base: Foundation, parts: HandOffParts) {
     onSecondDevice: others.onSecondDevice,
 
     mustTakeOver: (ref) =>
-      !plays.has(keyOf(ref)) &&
-      others.playing(ref) !== undefined &&
-      accounts.connection(ref.accountId).status.get() === 'online',
+      starts.has(keyOf(ref)) ||
+      (!plays.has(keyOf(ref)) &&
+        others.playing(ref) !== undefined &&
+        accounts.connection(ref.accountId).status.get() === 'online'),
 
     async takeOver(ref, startPlaying) {
+      const isUnderWay = starts.has(keyOf(ref))
+      starts.set(keyOf(ref), startPlaying)
+      if (isUnderWay) return
       const other = others.playing(ref)
       // A client that has played on through an earlier Play here is not the one being listened to.
       const isLeftRunning = other && (lastPlayMs.get(keyOf(ref)) ?? -Infinity) > other.sinceMs
@@ -102,7 +108,9 @@ export function createHandOff(base: Foundation, parts: HandOffParts) {
       if (answer && ports.device.inForeground.get()) await waitAtMost(scheduler, SILENT_AT_MOST_MS, answer)
       // Never before this call has returned, since the player is still taking the request.
       await Promise.resolve()
-      startPlaying()
+      const start = starts.get(keyOf(ref))
+      starts.delete(keyOf(ref))
+      start?.()
       if (playingKey.get() !== keyOf(ref)) plays.delete(keyOf(ref))
     },
 
