@@ -139,6 +139,24 @@ test('a newer version’s kinds are passed on, and its format is never written o
   expect(await onServer()).toMatchObject([{ description: 'audiobook-client-state:2 ???' }])
 })
 
+test('a device that stops sharing before it has seen a newer format leaves that playlist alone', async () => {
+  const { phone, wait, call, onServer } = await twoDevices({ live: false })
+  const description = 'audiobook-client-state:2 ???'
+  await call('PATCH', `/api/playlists/${(await onServer())[0].id}`, { description })
+  share(phone, false)
+  await wait(2)
+  expect([await onServer(), waitingOn(phone)]).toMatchObject([[{ description }], 0])
+})
+
+test('several choices for one show arrive together', async () => {
+  const { phone, laptop, wait } = await twoDevices()
+  const choices = { skipStartSec: 10, skipEndSec: 20, autoDownloadCount: 1 }
+  phone.core.shows.change(phone.ref('notes'), choices)
+  await wait(3)
+  for (const device of [phone, laptop])
+    expect(device.core.shows.of(device.ref('notes'))).toMatchObject(choices)
+})
+
 test('the playlist goes when the last device stops sharing, and each keeps what it has', async () => {
   const { phone, laptop, wait, onServer } = await twoDevices()
   queue(phone, 'weir')

@@ -35,9 +35,9 @@ export function createSharedState({ store }: Foundation, services: Services): Sh
   sync.add(createStateSync(local, push))
 
   function choose(accountId: string, isOn: boolean) {
-    const { choice, needsUpdate } = local.rowOf(accountId)
-    if (isOn && choice === 'on') return
-    const isUnsent = choice === 'on' && !needsUpdate
+    const { choice } = local.rowOf(accountId)
+    if (choice === (isOn ? 'on' : 'off')) return
+    const isUnsent = choice === 'on'
     if (isOn) local.join(accountId)
     else local.update(accountId, { choice: 'off', entries: {}, needsUpdate: false, isUnsent })
     push(accountId)

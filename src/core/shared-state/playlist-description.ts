@@ -20,11 +20,17 @@ function parsed(json: string): unknown {
   }
 }
 
+function stateIn(description: string): string {
+  const start = description.indexOf(STATE_MARK)
+  return start === -1 ? '' : description.slice(start + STATE_MARK.length)
+}
+
+export const hasNewerFormat = (description: string) => Number.parseInt(stateIn(description), 10) > FORMAT
+
 /** Whatever is garbled counts as absent. Null for a newer format, which must not be written over. */
 export function readDescription(description: string, isValid: (key: string, value: unknown) => boolean) {
-  const start = description.indexOf(STATE_MARK)
-  const state = start === -1 ? '' : description.slice(start + STATE_MARK.length)
-  if (Number.parseInt(state, 10) > FORMAT) return null
+  if (hasNewerFormat(description)) return null
+  const state = stateIn(description)
   const json = state.slice(state.indexOf('{'), state.lastIndexOf('}') + 1)
   const fields = readAs(v.record(v.string(), v.unknown()), parsed(json)) ?? {}
   const entries = Object.entries(fields).flatMap(([key, field]) => {

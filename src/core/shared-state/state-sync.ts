@@ -1,7 +1,7 @@
 import type { Connection } from '../api/connection'
 import { STATE_MARK, statePlaylistApi, type StatePlaylist } from '../api/state-playlists'
 import type { SyncPart } from '../sync/contract'
-import { describe } from './playlist-description'
+import { describe, hasNewerFormat } from './playlist-description'
 import type { LocalState } from './local-state'
 
 interface Fetched {
@@ -72,8 +72,8 @@ export function createStateSync(local: LocalState, push: (accountId: string) => 
   async function remove(connection: Connection) {
     const { accountId } = connection
     const api = statePlaylistApi(connection)
-    for (const { id, hasEntries } of await api.list())
-      if (!hasEntries && !isOn(accountId)) await api.remove(id)
+    for (const { id, hasEntries, description } of await api.list())
+      if (!hasEntries && !hasNewerFormat(description) && !isOn(accountId)) await api.remove(id)
     if (!isOn(accountId)) local.update(accountId, { playlistIds: [], isUnsent: false })
   }
 
