@@ -6,7 +6,7 @@ const TITLES_NAMED = 3
 
 /** Before many downloads are removed: what to tell the listener of those that could not be fetched again. */
 export function useOnlyCopyWarning() {
-  const { downloads } = useCore()
+  const { accounts, downloads } = useCore()
   const { t } = useTranslation('downloads')
 
   function sentence(kind: 'certain' | 'unconfirmed', some: Download[]) {
@@ -20,8 +20,15 @@ export function useOnlyCopyWarning() {
   /** Resolves with a sentence for each kind of risk that there is. */
   return async (leaving: readonly Download[]): Promise<string[]> => {
     const risky = await downloads.removalRisks(leaving)
+    // Another person's titles are not for this one to read.
+    const own = risky.filter(({ download }) => download.ref.accountId === accounts.activeId.get())
+    const othersCount = risky.length - own.length
     const those = (areUnconfirmed: boolean) =>
-      risky.filter(({ risk }) => (risk === 'unconfirmed') === areUnconfirmed).map(({ download }) => download)
-    return [...sentence('certain', those(false)), ...sentence('unconfirmed', those(true))]
+      own.filter(({ risk }) => (risk === 'unconfirmed') === areUnconfirmed).map(({ download }) => download)
+    return [
+      ...sentence('certain', those(false)),
+      ...sentence('unconfirmed', those(true)),
+      ...(othersCount > 0 ? [t('onlyCopies.others', { count: othersCount })] : []),
+    ]
   }
 }

@@ -47,7 +47,7 @@ test('a second window continues what the first is playing, and Up Next follows o
   await secondApp.close()
 })
 
-test('another person is added without an address, and two taps change who is listening', async ({
+test('another person is added without an address, and two taps change who is listening and leave nothing behind', async ({
   app,
   page,
   server,
@@ -65,10 +65,29 @@ test('another person is added without an address, and two taps change who is lis
 
   await expect(button(page, 'Listening as admin')).toBeVisible()
   await expect(inProgress).toHaveCount(0)
+  const filter = page.getByRole('main').getByRole('textbox')
+  await tab(page, 'Browse').click()
+  await filter.fill('weir')
+  await button(page, /^Weir/).click({ button: 'right' })
+  await button(page, 'Download').click()
+  await tab(page, 'Downloads').click()
+  await expect(page.getByText(/used on this device/)).toBeVisible()
+  await button(page, /^Weir/).click()
+  await expect(button(page, /^Remove download/)).toBeVisible()
+  await button(page, /^More/).first().click()
+  await button(page, 'Add to Up Next').click()
+  server.control.removeItem('weir')
+  await tab(page, 'Home').click()
   await button(page, 'Listening as admin').click()
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^listener/ })
     .click()
   await expect(inProgress).toBeVisible()
+  expect(await button(page, 'Dismiss').count(), 'the other person’s toast').toBe(0)
+  await tab(page, 'Browse').click()
+  await expect(filter).toHaveValue('')
+  await tab(page, 'Settings').click()
+  await button(page, 'Clear all downloads').click()
+  await expect(page.getByText(/1 download of another person/)).not.toContainText('Weir')
 })

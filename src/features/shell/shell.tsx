@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCore } from '@/hooks/core-context'
 import { useValue } from '@/hooks/use-value'
-import { InShellContext, ToastOutlet, host, makeStyles, space, useLayout } from '@/ui'
+import { InShellContext, ToastOutlet, host, makeStyles, space, useLayout, useToast } from '@/ui'
 import { Navigation } from './navigation'
 import { useInShell } from './stacks'
 import { StatusLine } from './status-line'
@@ -30,6 +30,7 @@ export function Shell({ miniPlayer }: { miniPlayer: ReactNode }) {
 function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
   const { accounts } = useCore()
   const styles = useStyles()
+  const toast = useToast()
   const { wide, short } = useLayout()
   const isRailFullHeight = wide && short
   const { left, right, bottom } = useSafeAreaInsets()
@@ -40,12 +41,13 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
     activityEnabled: true,
   })
 
-  // Open books and groups belong to the account that is being left. Settings is where the switch is made.
+  // Open books, groups and toasts belong to the account that is being left. A switch made in Settings stays there.
   const closeDetails = useEffectEvent(() => {
-    for (const { name, state: stack } of state.routes) {
-      if (name !== '(settings)' && stack?.index)
-        navigation.dispatch({ type: 'POP_TO_TOP', target: stack.key })
-    }
+    toast(null)
+    state.routes.forEach(({ name, state: stack }, index) => {
+      const staysOpen = name === '(settings)' && index === state.index
+      if (!staysOpen && stack?.index) navigation.dispatch({ type: 'POP_TO_TOP', target: stack.key })
+    })
   })
   useEffect(() => accounts.activeId.listen(() => closeDetails()), [accounts])
 

@@ -1,6 +1,8 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useSegments } from 'expo-router'
-import { useMemo } from 'react'
+import { Fragment, useMemo, type ReactNode } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useCore } from '@/hooks/core-context'
+import { useValue } from '@/hooks/use-value'
 import { TARGET, ToastOutlet, space, useReducedMotion, useTheme } from '@/ui'
 import { ScreenCrash } from './failure-screens'
 import { StorageNotices } from './storage-notices'
@@ -54,10 +56,18 @@ function ToastsOutsideShell() {
 
 export const useInShell = () => useSegments()[0] === '(tabs)'
 
+/** What one person has typed, chosen or could undo on a screen is gone when another takes over. */
+function PerAccount({ children }: { children: ReactNode }) {
+  return <Fragment key={useValue(useCore().accounts.activeId)}>{children}</Fragment>
+}
+
+const perAccount = ({ children }: { children: ReactNode }) => <PerAccount>{children}</PerAccount>
+
 export function TabStack() {
   const still = useReducedMotion()
   return (
     <Stack
+      screenLayout={perAccount}
       activityEnabled={SCREENS_ABOVE_TO_REST}
       screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
     />

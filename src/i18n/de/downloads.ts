@@ -78,6 +78,9 @@ export default {
     certain_other: 'Diese kannst du nicht erneut herunterladen: {{titles}}. Es sind die einzigen Kopien.',
     unconfirmed_one: 'Der Server hat nicht bestätigt, dass er {{titles}} noch hat.',
     unconfirmed_other: 'Der Server hat nicht bestätigt, dass er diese noch hat: {{titles}}.',
+    others_one:
+      '{{count}} Download einer anderen Person oder eines anderen Servers ist vielleicht die einzige Kopie.',
+    others_other: '{{count}} Downloads anderer Personen oder Server sind vielleicht die einzigen Kopien.',
     found_one: '{{count}} auf diesem Gerät gefundener Download ist vielleicht die einzige Kopie.',
     found_other: '{{count}} auf diesem Gerät gefundene Downloads sind vielleicht die einzigen Kopien.',
   },
@@ -126,7 +129,7 @@ export default {
       ready: '{{time}} offline bereit',
     },
   },
-  usedElsewhere: '{{size}} davon gehören zu deinen anderen Servern',
+  usedElsewhere: '{{size}} davon gehören zu anderen Personen oder Servern',
   sections: {
     failed: 'Bitte prüfen',
     unfinished: 'Wird geladen',

@@ -77,6 +77,8 @@ export default {
     certain_other: 'You can’t download these again: {{titles}}. They are the only copies.',
     unconfirmed_one: 'The server has not confirmed that it still has {{titles}}.',
     unconfirmed_other: 'The server has not confirmed that it still has these: {{titles}}.',
+    others_one: '{{count}} download of another person or server may be the only copy.',
+    others_other: '{{count}} downloads of other people or servers may be the only copies.',
     found_one: '{{count}} download found on this device may be the only copy.',
     found_other: '{{count}} downloads found on this device may be the only copies.',
   },
@@ -124,7 +126,7 @@ export default {
       ready: '{{time}} ready offline',
     },
   },
-  usedElsewhere: '{{size}} of it belongs to your other servers',
+  usedElsewhere: '{{size}} of it belongs to other people or servers',
   sections: {
     failed: 'Needs attention',
     unfinished: 'In progress',
