@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest'
+import { ACCOUNTS } from '../../demo-server/options'
 import { createListener } from '../fakes/listener'
 
 /** Five seconds before a timer of two minutes ends, on a locked phone. */
@@ -87,6 +88,29 @@ test('Play soon after the stop runs the timer again, and Play next morning does 
   device.audio.press({ name: 'play' })
   await wait(2)
   expect([timer()[0], sleep.mode.get()]).toEqual(['playing', 'off'])
+})
+
+test.each([
+  ['a minute later', 60_000, 'minutes'],
+  ['next morning', 8 * 3600_000, 'off'],
+])('after a pause in the fade, Play %s leaves the timer at: %s', async (_, pausedMs, mode) => {
+  const { player, wait, time, phase, heard, sleep } = await inTheFade()
+  player.pause()
+  await wait(1)
+  time.skip(pausedMs)
+  player.resume()
+  await wait(20)
+  expect([phase(), heard().volume, sleep.mode.get()]).toEqual(['playing', 1, mode])
+})
+
+test('the next person on the device gets neither the timer nor the way back', async () => {
+  const { device, wait, signIn, play, sleep } = await inTheFade()
+  await wait(10)
+  device.setLocked(false)
+  await signIn(device, ACCOUNTS.admin)
+  expect(sleep.wayBack.get()).toBeNull()
+  await play('weir', 2)
+  expect(sleep.mode.get()).toBe('off')
 })
 
 test('a timer for the chapter runs again for one more chapter', async () => {

@@ -29,9 +29,10 @@ export function createSleepTimer(base: Foundation, parts: PlaybackParts, control
     timer && item ? Math.max(leftOf(timer, item), 0) : null,
   )
   const volumeShare = computed(timeLeftSec, (sec) => Math.min((sec ?? Infinity) / FADE_SEC, 1))
+  const isFading = computed(volumeShare, (share) => share < 1)
   let nightlyRestsUntilMs = 0
   /** By the wall clock, since the other one stands still while a phone sleeps. */
-  let stopped: { atMs: number; length: SleepLength } | null = null
+  let latest: { ranAtMs: number; length: SleepLength } | null = null
 
   const loadedItem = () => controller.state.get().item
   const nightLeftMs = () => nightLeftMin(base.settings.values.get(), clock.nowMs()) * 60_000
@@ -44,7 +45,7 @@ export function createSleepTimer(base: Foundation, parts: PlaybackParts, control
       (length === 'chapter'
         ? chapterGoal(item, item.positionSec)
         : { mode: 'minutes', leftSec: length.minutes * 60 })
-    stopped = null
+    latest = { ranAtMs: clock.nowMs(), length }
     running.set({ length, goal, setAt: awakeAt(item), commands })
   }
 
@@ -59,15 +60,19 @@ export function createSleepTimer(base: Foundation, parts: PlaybackParts, control
   }
 
   function runAgain() {
-    const length = (running.get() ?? stopped)?.length
+    const length = (running.get() ?? latest)?.length
     if (length === 'chapter' && running.get()) extend()
     else if (length) start(length)
   }
 
-  function expire({ length, goal, setAt }: RunningTimer, ranOutOfAudio = false) {
+  function turnOff() {
+    latest = null
+    running.set(null)
+  }
+
+  function expire({ goal, setAt }: RunningTimer, ranOutOfAudio = false) {
     controller.dispatch({ type: 'pause-requested', atSec: goal.mode === 'chapter' ? goal.endSec : undefined })
     running.set(null)
-    stopped = { atMs: clock.nowMs(), length }
     wayBack.keep({ ...setAt, ranOutOfAudio })
   }
 
@@ -80,6 +85,7 @@ export function createSleepTimer(base: Foundation, parts: PlaybackParts, control
     }
     const timer = afterHearing(afterCommands(before, controller.state.get().commands), item, listenedSec)
     const left = leftOf(timer, item)
+    latest = { ranAtMs: clock.nowMs(), length: timer.length }
     running.set(timer)
     if (endsWithItem(timer.goal) || left >= LAST_STRETCH_SEC) return
     if (left <= 0) return expire(timer)
@@ -96,7 +102,8 @@ export function createSleepTimer(base: Foundation, parts: PlaybackParts, control
   }
 
   controller.notices.listen(follow)
-  controller.state.listen(({ item }) => item ?? running.set(null))
+  controller.state.listen(({ item }) => !item && running.get() && turnOff())
+  parts.accounts.activeId.listen(turnOff)
 
   const sleep: SleepTimer = {
     mode: computed(running, (timer) => timer?.goal.mode ?? 'off'),
@@ -108,7 +115,7 @@ export function createSleepTimer(base: Foundation, parts: PlaybackParts, control
     extend,
     cancel() {
       nightlyRestsUntilMs = clock.nowMs() + nightLeftMs()
-      running.set(null)
+      turnOff()
     },
     goBack: () => wayBack.take(),
     dismissWayBack: wayBack.dismiss,
@@ -119,9 +126,12 @@ export function createSleepTimer(base: Foundation, parts: PlaybackParts, control
     wayBack,
     volumeShare,
     interpret: watchForWakefulness(base.ports, controller, {
-      isFading: computed(volumeShare, (share) => share < 1),
-      hasJustStopped: () => stopped !== null && clock.nowMs() - stopped.atMs < RUNS_AGAIN_WITHIN_MS,
+      isFading,
+      hasJustEnded: () =>
+        (isFading.get() || !running.get()) &&
+        clock.nowMs() - (latest?.ranAtMs ?? -Infinity) < RUNS_AGAIN_WITHIN_MS,
       runAgain,
+      turnOff,
     }),
     /** Call at an item's end. True when the timer ends there too, so that nothing follows. */
     stopsAtEnd(): boolean {

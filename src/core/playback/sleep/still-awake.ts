@@ -9,8 +9,10 @@ const PRESS_REPORTED_WITHIN_MS = 2000
 
 interface Timer {
   isFading: ReadableAtom<boolean>
-  hasJustStopped(): boolean
+  /** Whether it is fading or has stopped, and was heard or set a short while ago. */
+  hasJustEnded(): boolean
   runAgain(): void
+  turnOff(): void
 }
 
 /** Runs the timer again at each sign that the listener is still awake: a shake, a button, or Play. */
@@ -32,7 +34,9 @@ export function watchForWakefulness({ clock, device }: Ports, controller: Contro
   state.listen(({ item }, before) => {
     const isPlayPressed =
       item?.intent.kind === 'play' && item.intent.by !== 'queue' && !isPlayIntended(before?.item ?? null)
-    if (isPlayPressed && (timer.isFading.get() || timer.hasJustStopped())) timer.runAgain()
+    if (isPlayPressed && timer.hasJustEnded()) timer.runAgain()
+    // A pause in the fade has lasted the night.
+    else if (isPlayPressed && timer.isFading.get()) timer.turnOff()
   })
   controller.notices.listen(({ type }) => type === 'heard' && void (heardAtMs = clock.nowMs()))
 
