@@ -85,6 +85,12 @@ test('one that is shorter than stated still ends', async () => {
   expect([spans(), isFinished(), player.failure.get()]).toEqual([[[20, 70]], true, null])
 })
 
+test.each([15, 21])('one whose audio really ends after %d s is played whole', async (trueDurationSec) => {
+  const { playFirst, spans, isFinished, player } = await withShow({ durationSec: 100, trueDurationSec })
+  await playFirst(30)
+  expect([spans().at(-1), isFinished(), player.failure.get()]).toEqual([[0, trueDurationSec], true, null])
+})
+
 test('a sleep timer for the episode fades out before the closing, and nothing follows', async () => {
   const { device, playFirst, wait, heard, loadedId, isFinished } = await withShow({ durationSec: 100 }, {})
   device.core.upNext.add([device.ref('talk', 'e2')])

@@ -21,6 +21,12 @@ export const isEndUnknown = ({ stated, memory }: LoadedItem) =>
 /** Where the opening is over. */
 export const contentStartSec = (item: LoadedItem, skips: Skips) => (fit(item, skips) ? skips.skipStartSec : 0)
 
+/** Whether audio that turns out to end there has too little after the opening that was skipped. */
+export function endsInOpening(item: LoadedItem, skips: Skips, endSec: number): boolean {
+  const startSec = contentStartSec(item, skips)
+  return startSec > 0 && !item.isPlaceChosen && endSec - startSec < SHORTEST_REST_SEC
+}
+
 /** Where playing on from `fromSec` stops. Whoever has gone into the closing hears it out. */
 export function contentEndSec(item: LoadedItem, skips: Skips, fromSec: number): number {
   const closingSec = item.real.durationSec - skips.skipEndSec

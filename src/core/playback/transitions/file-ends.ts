@@ -1,6 +1,7 @@
 import { positionAt } from '../../model/positions'
 import { LONGEST_SKIPPED_SILENCE_SEC } from '../../ports/audio'
 import { endOfFileSec, guessLengthSec, timelinesOf } from '../timelines'
+import { endsInOpening } from '../episode-skips'
 import { lengthKeyOf } from '../file-memory'
 import { planEndSec } from '../sources/choose-source'
 import type { SourcePlan } from '../state'
@@ -63,8 +64,13 @@ export function fileEnded(draft: ItemDraft, index: number, lengthSec: number) {
   if (!isWithinReach(draft, endSec) || (isEarly && !isEarlyEndRepeated(draft, track.fileId, lengthSec)))
     return recoverFrom(draft, 'cut-short')
 
-  if (known?.isGuess || Math.abs(lengthSec - expectedSec) > SAME_LENGTH_SEC)
-    learnLength(draft, key, { sec: lengthSec, isGuess: false })
+  const isNews = known?.isGuess || Math.abs(lengthSec - expectedSec) > SAME_LENGTH_SEC
+  const startsOver = isNews && isLast && endsInOpening(item, draft.facts.skips, endSec)
+  if (isNews) learnLength(draft, key, { sec: lengthSec, isGuess: false })
+  if (startsOver) {
+    setPosition(draft, 0)
+    return reload(draft)
+  }
   if (isLast && !item.isPlaceChosen && item.positionSec > endSec + BELIEVED_WITHIN_SEC)
     return confirmWithServer(draft, { kind: 'ends-before-place' })
   const borderSec = endOfFileSec(item.real, index)
