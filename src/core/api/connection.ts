@@ -24,8 +24,12 @@ export interface Connection {
   accountId: string
   /** Fires when the account is removed. Its requests, those under way too, then reject as cancelled. */
   signal: AbortSignal
-  /** While not online, it keeps probing and turns online by itself. */
+  /** While not online, it probes at growing intervals and turns online by itself. */
   status: ReadableAtom<ConnectionStatus>
+  /** For when the listener does something. */
+  probeIfAway(): void
+  /** For work that waits for the server's return. It holds for as long as the account exists. */
+  probeOftenWhile(isWaiting: ReadableAtom<boolean>): void
   /** Rejects with a ServerError. */
   request<Reply = void>(request: ServerRequest<Reply>): Promise<Reply>
   /** Null when the server says that nothing changed since `etag`. */

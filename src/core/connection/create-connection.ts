@@ -98,6 +98,8 @@ export function createConnection(
     accountId: id,
     signal,
     status,
+    probeIfAway: watch.probeIfAway,
+    probeOftenWhile: watch.probeOftenWhile,
     media: (path) => network.media(id, path),
     routeVersion: route.version,
     serverNowMs: clock.nowMs,

@@ -29,12 +29,14 @@ export function keepConnected(base: Foundation, parts: Parts) {
   const isSignedIn = () => !account.get().signedOut
   const hasTwoAddresses = () => account.get().secondUrl !== null
   const status = atom<ConnectionStatus>(isSignedIn() ? 'online' : 'signed-out')
+  const waiters: ReadableAtom<boolean>[] = []
   let search: Promise<void> | null = null
 
   const reachability = createReachability(base, {
     name: `server ${id.slice(0, 8)}`,
     isWanted: isSignedIn,
     isResting: () => isResting.get(),
+    isAwaited: () => waiters.some((isWaiting) => isWaiting.get()),
     async probe() {
       const found = await route.locate()
       if (isSignedIn() && !hasTwoAddresses()) clock.observe(found.reply)
@@ -43,7 +45,11 @@ export function keepConnected(base: Foundation, parts: Parts) {
       await tokenRefresh.token().catch((error) => (isOutage(error) ? Promise.reject(error) : undefined))
     },
   })
-  const lookAgain = () => (isSignedIn() ? reachability.check().catch(ignore) : Promise.resolve())
+
+  async function lookAgain() {
+    reachability.shortenGaps()
+    if (isSignedIn()) await reachability.check().catch(ignore)
+  }
 
   const live = createLiveEvents(base, {
     routeId: id,
@@ -99,6 +105,11 @@ export function keepConnected(base: Foundation, parts: Parts) {
     status,
     reachability,
     onLive: live.on,
+    probeIfAway: () => void (status.get() !== 'online' && lookAgain()),
+    probeOftenWhile(isWaiting: ReadableAtom<boolean>) {
+      waiters.push(isWaiting)
+      stops.push(isWaiting.subscribe((is) => is && reachability.reschedule()))
+    },
     /** Call it when the account's row has changed. */
     update,
     /** Resolves once a search for the better address, if one is due, is over. */

@@ -30,13 +30,13 @@ const UNATTENDED_TIMEOUT_MS = 60_000
 
 export function createDownloads(
   base: Foundation,
-  { accounts, libraries }: { accounts: Accounts; libraries: Pick<Libraries, 'details' | 'summary'> },
+  { accounts, libraries }: { accounts: Accounts; libraries: Libraries },
 ): { downloads: Downloads; unattendedDownloads: UnattendedDownloads } {
   const { ports, store, log } = base
   const tables = openTables(store)
   const activities = createActivities(ports.clock)
-  const waitReasons = createWaitReasons(base, accounts)
-  const shared = { accounts, details: libraries.details, tables, activities, waitReasons }
+  const waitReasons = createWaitReasons(base, accounts, tables.rows)
+  const shared = { accounts, libraries, details: libraries.details, tables, activities, waitReasons }
   const context: DownloadContext = { ...base, ...shared, transfers: createTransfers(base, accounts) }
   const covers = createCovers(context)
   const documents = createDocuments(context)

@@ -112,6 +112,7 @@ export function createAccountSync({ log, ports }: Foundation, scope: AccountScop
       connection.onLive(event, (payload) => (part.concerns?.(event, payload) ?? true) && void pull([part]))
   }
   recount()
+  connection.probeOftenWhile(computed(changes, (listed) => listed.some(({ isRefused }) => !isRefused)))
 
   return {
     changes,

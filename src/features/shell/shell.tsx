@@ -11,6 +11,7 @@ import { useInShell } from './stacks'
 import { StatusLine } from './status-line'
 import { StorageNotices } from './storage-notices'
 import { TABS } from './tabs'
+import { useProbeOnAction } from './use-probe-on-action'
 
 const triggers = [...TABS]
 
@@ -31,6 +32,7 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
   const { accounts } = useCore()
   const styles = useStyles()
   const toast = useToast()
+  const probeOnTouch = useProbeOnAction()
   const { wide, short } = useLayout()
   const isRailFullHeight = wide && short
   const { left, right, bottom } = useSafeAreaInsets()
@@ -53,7 +55,7 @@ function Tabs({ miniPlayer }: { miniPlayer: ReactNode }) {
 
   return (
     <NavigationContent>
-      <View style={[styles.shell, { paddingLeft: left, paddingBottom: bottom }]}>
+      <View style={[styles.shell, { paddingLeft: left, paddingBottom: bottom }]} {...probeOnTouch}>
         <View style={styles.panes}>
           {wide && <Navigation />}
           <View style={styles.column}>
