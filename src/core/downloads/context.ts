@@ -1,6 +1,6 @@
 import type { Accounts } from '../accounts/contract'
 import type { Foundation } from '../foundation'
-import type { Details } from '../catalogue/contract'
+import type { Details, Libraries } from '../catalogue/contract'
 import type { Activities } from './transfer/activities'
 import type { Transfers } from './transfer/transfers'
 import type { WaitReasons } from './transfer/wait-reasons'
@@ -10,6 +10,7 @@ import type { Tables } from './rows/tables'
 export interface DownloadContext extends Foundation {
   accounts: Accounts
   details: Details
+  libraries: Pick<Libraries, 'summary' | 'catalogue' | 'catalogues' | 'listStatus'>
   tables: Tables
   transfers: Transfers
   activities: Activities

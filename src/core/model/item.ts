@@ -115,6 +115,11 @@ export function summaryOf(detail: ItemDetail): ItemSummary {
   }
 }
 
+/** The same item, whichever order the server's routes gave its names in. */
+export function fingerprintOf({ authors, series, ...rest }: ItemSummary): string {
+  return JSON.stringify([rest, [...authors].sort(), series.map((entry) => JSON.stringify(entry)).sort()])
+}
+
 /** All that is needed to play or download one book or episode. */
 export interface Playable {
   ref: PlayableRef

@@ -1,4 +1,4 @@
-import type { ItemSummary } from '../../model/item'
+import { fingerprintOf, type ItemSummary } from '../../model/item'
 import { oneAtATime } from '../../async/one-at-a-time'
 import { each, type Work } from '../../async/interruptible-work'
 import { folderOf, type LibrarySource } from './library-source'
@@ -35,11 +35,6 @@ interface Entry {
 }
 
 export type ItemCopy = ReturnType<typeof createItemCopy>
-
-/** The same item, whichever order the server's routes gave its names in. */
-function fingerprintOf({ authors, series, ...rest }: ItemSummary): string {
-  return JSON.stringify([rest, [...authors].sort(), series.map((entry) => JSON.stringify(entry)).sort()])
-}
 
 /** One library's items, in memory and in the cache. They are saved in chunks, so a change rewrites little. */
 export function createItemCopy({ libraryId, cache, inSlices, signal }: LibrarySource) {

@@ -42,6 +42,8 @@ export function createCovers({ ports: { files, device }, tables, transfers, log 
       return cover ? files.source(pathIn(cover.folder)) : null
     },
 
+    isSaved: (ref: ItemRef) => tables.covers.get(itemKeyOf(ref)) !== undefined,
+
     /** Never rejects: a download does without its cover until the next refresh. */
     update(ref: ItemRef, version: number | null): Promise<void> {
       const key = itemKeyOf(ref)

@@ -1,18 +1,22 @@
+import { hasStatus } from '../../api/errors'
 import { readAs } from '../../api/fields'
 import { libraryEvent } from '../../api/library-requests'
+import { oneAtATime } from '../../async/one-at-a-time'
+import { openAccountCache } from '../../cache/account-cache'
 import type { ItemDetail } from '../../model/item'
 import { playableOf } from '../../model/playable'
 import { keyOf, type ItemRef } from '../../model/refs'
 import type { DownloadContext } from '../context'
 import type { Covers } from './covers'
+import { openItemChecks, type ItemCheck, type ItemChecks, type ItemRows } from './item-checks'
 import { mergeDetails } from '../rows/manifest'
 
 const REFRESH_DELAY_MS = 5000
-const REFRESH_EVERY_MS = 60 * 60_000
+const TURNS_EVERY_MS = 60 * 60_000
 
-/** Keeps the saved details, covers and `onServer` in step with the server. Returns how to refresh an account's. */
+/** Keeps the saved details, covers and `onServer` in step with the server. Returns how to ask for all of an account's. */
 export function followServer(context: DownloadContext, covers: Covers) {
-  const { ports, accounts, details, tables, waitReasons, scheduler, log } = context
+  const { ports, accounts, libraries, details, tables, waitReasons, scheduler, log } = context
   let cancelRefresh = () => {}
 
   const perAccount = accounts.perAccount(({ accountId, connection, own }) => {
@@ -22,7 +26,10 @@ export function followServer(context: DownloadContext, covers: Covers) {
         if (itemId) markGone({ accountId, itemId })
       }),
     )
-    return { refreshedAtMs: -Infinity }
+    return {
+      tookTurnsAtMs: -Infinity,
+      checks: openItemChecks(context, openAccountCache(context, connection)),
+    }
   })
 
   function markGone(ref: ItemRef) {
@@ -47,41 +54,74 @@ export function followServer(context: DownloadContext, covers: Covers) {
     return wantsCover && covers.update({ accountId, itemId: fresh.id }, fresh.coverVersion)
   }
 
-  async function refresh(accountId: string) {
-    const account = perAccount.get(accountId)
-    if (!account) return
-    const rows = tables.rows
-      .all()
-      .filter((row) => row.ref.accountId === accountId && row.state === 'complete')
-    account.refreshedAtMs = ports.clock.nowMs()
-    for (const itemId of new Set(rows.map(({ ref }) => ref.itemId))) {
+  function completeItemsOf(accountId: string) {
+    const items = new Map<string, ItemRows>()
+    for (const row of tables.rows.all()) {
+      const { ref, state } = row
+      if (ref.accountId === accountId && state === 'complete')
+        items.set(ref.itemId, [row, ...(items.get(ref.itemId) ?? [])])
+    }
+    return items
+  }
+
+  /** Resolves with whether the server was there throughout. */
+  async function ask(accountId: string, checks: ItemChecks, due: ItemCheck[]): Promise<boolean> {
+    for (const check of due) {
       try {
-        await take(accountId, await details.refresh({ accountId, itemId }))
+        await take(accountId, await details.refresh(check.rows[0].ref))
+        await checks.note(check, true)
       } catch (error) {
         log.note('downloads', 'saved details were not refreshed', error)
+        await checks.note(check, hasStatus(error, 403, 404))
       }
-      if (!waitReasons.isOnline(accountId)) return void (account.refreshedAtMs = -Infinity)
+      if (!waitReasons.isOnline(accountId)) break
+    }
+    if (due.length > 0) await checks.save()
+    return waitReasons.isOnline(accountId)
+  }
+
+  async function fetchMissingCovers(items: Iterable<ItemRows>) {
+    for (const [{ ref, onServer }] of items) {
+      const item = tables.manifests.get(keyOf(ref))?.item
+      const isMissing = item && !item.unplayable && onServer !== 'gone' && !covers.isSaved(ref)
+      if (isMissing && waitReasons.isOnline(ref.accountId)) await covers.update(ref, item.coverVersion)
     }
   }
+
+  const refreshDue = oneAtATime(async () => {
+    const accountId = accounts.activeId.get()
+    if (accountId === null || tables.rows.all().length === 0 || waitReasons.of(accountId)) return
+    const account = perAccount.get(accountId)
+    if (!account || !libraries.listStatus.get().known) return
+    const items = completeItemsOf(accountId)
+    const takesTurns = ports.clock.nowMs() - account.tookTurnsAtMs >= TURNS_EVERY_MS
+    const due = await account.checks.pick(items, takesTurns)
+    // The copies that it was compared with are the active account's.
+    if (accounts.activeId.get() !== accountId) return
+    if (!(await ask(accountId, account.checks, due)) || !takesTurns) return
+    account.tookTurnsAtMs = ports.clock.nowMs()
+    await fetchMissingCovers(items.values())
+  })
 
   // It waits a little, so that what the listener is looking at loads first.
   function refreshSoon() {
     const accountId = accounts.activeId.get()
-    const account = accountId === null ? undefined : perAccount.get(accountId)
+    // Starts following its live events.
+    if (accountId !== null) perAccount.get(accountId)
     cancelRefresh()
-    if (accountId === null || !account) return
-    cancelRefresh = scheduler.after(REFRESH_DELAY_MS, () => {
-      if (tables.rows.all().length === 0 || waitReasons.of(accountId)) return
-      if (ports.clock.nowMs() - account.refreshedAtMs >= REFRESH_EVERY_MS) void refresh(accountId)
-    })
+    cancelRefresh = scheduler.after(REFRESH_DELAY_MS, () => void refreshDue())
   }
 
   details.onRefreshed(({ accountId, item }) => void take(accountId, item))
   details.onGone(markGone)
   waitReasons.onChanged(refreshSoon)
   accounts.activeId.listen(refreshSoon)
+  libraries.catalogues.listen(refreshSoon)
   ports.device.inForeground.listen((inForeground) => inForeground && refreshSoon())
   refreshSoon()
 
-  return refresh
+  return async function refreshAll(accountId: string) {
+    const checks = perAccount.get(accountId)?.checks
+    if (checks) await ask(accountId, checks, [...completeItemsOf(accountId).values()].map(checks.checkOf))
+  }
 }
