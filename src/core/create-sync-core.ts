@@ -10,6 +10,10 @@ import { createSigningIn } from './sign-in/create-signing-in'
 import { openUserStore } from './store/user-store'
 import { createSync } from './sync/create-sync'
 import { createScheduler } from './time/scheduler'
+import { createSlicer } from './time/slicer'
+
+/** The first screen and the library's copy come first. */
+const CHECK_ROWS_AFTER_MS = 3_000
 
 /** The part of the core that keeps the listener's place. It needs no catalogue and no player. */
 export async function createSyncCore(ports: Ports) {
@@ -24,5 +28,6 @@ export async function createSyncCore(ports: Ports) {
   const progress = createProgress(base, { accounts, sync })
   const bookmarks = createBookmarks(base, { sync })
   const lossReviews = startLossReviews(base, { accounts, sync })
+  scheduler.after(CHECK_ROWS_AFTER_MS, () => void createSlicer(base)(store.checkAllRows()))
   return { base, accounts, sync, progress, bookmarks, lossReviews }
 }

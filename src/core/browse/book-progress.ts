@@ -8,7 +8,7 @@ export interface BookProgress {
   statusOf(item: ItemSummary): ListeningStatus
 }
 
-export function* bookProgressOf(accountId: string, all: readonly Progress[]): Work<BookProgress> {
+export function* bookProgressOf(accountId: string, all: Iterable<Progress>): Work<BookProgress> {
   const rows = new Map<string, Progress>()
   yield* each(all, (row) => {
     if (row.accountId === accountId && row.episodeId === null) rows.set(row.itemId, row)

@@ -17,6 +17,7 @@ import { openSessions, roundedSec } from './sessions'
 const MOST_LEAD_MS = 1000
 /** Listening on for this long is a choice as well. */
 const CHOSEN_AFTER_SEC = 60
+const UNSENT_FLAGS = ['dirty', 'hiddenUnsent'] as const
 
 interface Heard {
   ref: PlayableRef
@@ -57,8 +58,7 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
   const history = openHistory(store)
   const sessions = openSessions(base, accounts)
   const listVersion = atom(0)
-  const isUnsent = (row: ProgressRow) => row.dirty || row.hiddenUnsent
-  const unsentKeys = new Set(rows.all().filter(isUnsent).map(keyOf))
+  const unsentKeys = new Set(rows.flagged(...UNSENT_FLAGS).map(keyOf))
   const placeChanges = createEmitter<PlaceChange>()
   const unreported: PlaceChange[] = []
   let depth = 0
@@ -89,7 +89,7 @@ export function openProgressTables(base: Foundation, accounts: Accounts) {
     listsChanged ||= reordered || statusOf(before) !== statusOf(row) || before?.hidden !== row.hidden
     // A record that the server has lost no longer counts among a show's played episodes.
     listsChanged ||= Boolean(before?.seen) !== Boolean(row.seen) && !row.dirty && !before?.dirty
-    if (isUnsent(row)) unsentKeys.add(key)
+    if (UNSENT_FLAGS.some((flag) => row[flag])) unsentKeys.add(key)
     else unsentKeys.delete(key)
     rows.set(key, row)
     if (movesPlace(before, row)) unreported.push({ before, after: row, origin })

@@ -117,7 +117,7 @@ export function createPuller(
       yield
     }
     const isAbsent = (row: ProgressRow) => row.accountId === accountId && !records.has(keyOf(row))
-    return yield* collect(tables.rows.all(), (row) => (isAbsent(row) ? row : null))
+    return yield* collect(tables.rows.oneByOne(), (row) => (isAbsent(row) ? row : null))
   }
 
   async function takeAbsence(connection: Connection, ref: PlayableRef) {

@@ -25,7 +25,7 @@ export function* usedItemsOf(
 
   // Up Next comes first, so that it is carried over in its order.
   yield* each(upNext.entriesOf(accountId), ({ ref }) => add(ref))
-  yield* each(progress.rows.all(), (row) => statusOf(row) !== 'not-started' && add(row))
+  yield* each(progress.rows.oneByOne(), (row) => statusOf(row) !== 'not-started' && add(row))
   yield* each(bookmarks.rows.all(), (row) => add(row))
   // Those with an entry come last, so that it is kept.
   yield* each(tables.displacedEntries.all(), (row) => add(entryRef(row.accountId, row.entry), row.entry))

@@ -1,5 +1,6 @@
 import { atom, type ReadableAtom } from 'nanostores'
-import * as v from 'valibot'
+import type * as v from 'valibot'
+import type { Work } from '../async/interruptible-work'
 import type { Log } from '../log/log'
 import type { Storage, StoreDamage } from '../ports'
 import type { Scheduler } from '../time/scheduler'
@@ -10,6 +11,7 @@ import { createTransactions } from './transactions'
 
 export const FORMAT_VERSION = 2
 const FORMAT_KEY = 'format'
+const DAMAGED = 'damaged'
 
 export class StoreTooNewError extends Error {
   constructor(version: number) {
@@ -19,8 +21,10 @@ export class StoreTooNewError extends Error {
 
 /** Everything that the user owns. Only changed rows are saved, so a save costs the same at any size. */
 export interface UserStore {
-  /** Opens a table, once. Rows hold JSON values and no undefined. */
+  /** Opens a table, once. Rows hold JSON values and no undefined, and each is parsed when first needed. */
   table<Row extends object>(name: string, schema: v.GenericSchema<unknown, Row>): Table<Row>
+  /** Reads the rows that nothing has needed yet, so that damage to any is reported. */
+  checkAllRows(): Work<void>
   /** Changes made inside are saved together. If `change` throws, they are undone and no listener hears of them. */
   transaction<Result>(change: () => Result): Result
   /** Also drops every later write to that account's rows, so that late work cannot bring one back. */
@@ -39,39 +43,43 @@ export interface UserStore {
   setAside: ReadableAtom<string | null>
 }
 
+/** Gives a table's saved texts by row id. */
+function groupByTable(entries: [key: string, json: string][]) {
+  const tables = new Map<string, Map<string, string>>()
+  function textsOf(name: string) {
+    const texts = tables.get(name) ?? new Map<string, string>()
+    if (texts.size === 0) tables.set(name, texts)
+    return texts
+  }
+  entries.forEach((entry) => {
+    const colonAt = entry[0].indexOf(':')
+    if (colonAt > 0) textsOf(entry[0].slice(0, colonAt)).set(entry[0].slice(colonAt + 1), entry[1])
+  })
+  return textsOf
+}
+
 export async function openUserStore(storage: Storage, scheduler: Scheduler, log: Log): Promise<UserStore> {
   const loaded = await storage.load()
-  const unopened = new Map(loaded.entries)
+  const textsOf = groupByTable(loaded.entries)
+  const damaged = textsOf(DAMAGED)
   const saves = createSaveQueue(storage, scheduler, log)
   const setAside = atom(loaded.setAside)
   const damage = atom(loaded.damage ?? null)
   const transactions = createTransactions()
-  const removers: ((prefix: string) => void)[] = []
+  const opened: { checkRows(): Work<void>; removeByPrefix(prefix: string): void }[] = []
   const removedPrefixes: string[] = []
 
-  const version = Number(unopened.get(FORMAT_KEY))
+  const version = Number(loaded.entries.find((entry) => entry[0] === FORMAT_KEY)?.[1])
   if (version > FORMAT_VERSION) throw new StoreTooNewError(version)
   if (version !== FORMAT_VERSION || loaded.needsSave) saves.add(FORMAT_KEY, String(FORMAT_VERSION))
 
-  function readRows<Row>(name: string, schema: v.GenericSchema<unknown, Row>) {
-    const rows = new Map<string, Row>()
-    const fromJson = v.pipe(v.string(), v.parseJson(), schema)
-    for (const [key, json] of unopened) {
-      if (!key.startsWith(`${name}:`)) continue
-      unopened.delete(key)
-      const parsed = v.safeParse(fromJson, json)
-      if (parsed.success) rows.set(key.slice(name.length + 1), parsed.output)
-      else keepDamaged(key, json)
-    }
-    return rows
-  }
-
   function keepDamaged(key: string, json: string) {
-    let copyKey = `damaged:${key}`
-    while (unopened.has(copyKey)) copyKey += '+'
+    let copyId = key
+    while (damaged.has(copyId)) copyId += '+'
+    const copyKey = `${DAMAGED}:${copyId}`
     saves.add(copyKey, JSON.stringify(json))
     saves.add(key, null)
-    unopened.set(copyKey, JSON.stringify(json))
+    damaged.set(copyId, JSON.stringify(json))
     damage.set('partly-lost')
     setAside.set(copyKey)
     log.note('store', `kept an unreadable row as ${copyKey}`)
@@ -79,29 +87,32 @@ export async function openUserStore(storage: Storage, scheduler: Scheduler, log:
 
   return {
     table(name, schema) {
-      const { table, removeByPrefix } = createTable({
+      const created = createTable({
         schema,
         transactions,
-        rows: readRows(name, schema),
+        rows: textsOf(name),
         accepts: (id) => !removedPrefixes.some((prefix) => id.startsWith(prefix)),
         save: (id, json) => saves.add(`${name}:${id}`, json),
+        keepDamaged: (id, json) => keepDamaged(`${name}:${id}`, json),
       })
-      removers.push(removeByPrefix)
-      return table
+      opened.push(created)
+      return created.table
+    },
+    *checkAllRows() {
+      for (const { checkRows } of opened) yield* checkRows()
     },
     transaction: transactions.run,
     removeAccountRows: (accountId) =>
       transactions.run(() => {
         removedPrefixes.push(`${accountId}/`)
         transactions.record({ undo: () => removedPrefixes.pop(), commit: () => [] })
-        for (const remove of removers) remove(`${accountId}/`)
+        for (const { removeByPrefix } of opened) removeByPrefix(`${accountId}/`)
       }),
     flush: saves.flush,
     saveFailure: saves.failure,
     damage,
     dismissDamage: () => damage.set(null),
-    damagedTexts: () =>
-      [...unopened].filter(([key]) => key.startsWith('damaged:')).map((entry) => entry.join(' ')),
+    damagedTexts: () => [...damaged].map((entry) => `${DAMAGED}:${entry.join(' ')}`),
     loadedAccountIds() {
       const prefixes = new Set(loaded.entries.flatMap(([key]) => /^[^:]+:([^/]+\/)/.exec(key)?.[1] ?? []))
       return [...prefixes]

@@ -11,7 +11,6 @@ import { createSlicer } from '../../time/slicer'
 import { openAccountCache } from '../../cache/account-cache'
 import type { Catalogue, Libraries } from '../../catalogue/contract'
 import { folderOf } from '../../catalogue/copy/library-source'
-import { bookProgressOf } from '../book-progress'
 import type { LibraryViews } from '../library-views'
 import type { WantToListen } from '../want-to-listen'
 import { arrangeShelves, type ShownShelf } from './arrange-shelves'
@@ -73,7 +72,8 @@ export function createHome(
       const next = await inSlices(
         shelvesOf({
           catalogue,
-          progress: await inSlices(bookProgressOf(accountId, progress.rows.all())),
+          accountId,
+          progressRows: progress.rows,
           wantedIds: wantToListen.itemIds({ accountId, libraryId }),
           saved: kept,
           nowMs: connection.serverNowMs(),

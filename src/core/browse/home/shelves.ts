@@ -1,10 +1,12 @@
 import type { ItemSummary } from '../../model/item'
 import type { ListeningStatus, Progress } from '../../model/progress'
+import { keyOf } from '../../model/refs'
 import { collect, each, sorted, type Work } from '../../async/interruptible-work'
 import type { Catalogue } from '../../catalogue/contract'
 import { FIRST_ITEMS_COUNT } from '../../catalogue/copy/update-copy'
 import type { Listing } from '../../catalogue/listing/sorted-listing'
-import type { BookProgress } from '../book-progress'
+import type { Rows } from '../../store/table'
+import { bookProgressOf } from '../book-progress'
 import { NO_SUGGESTIONS, stillUnstarted, suggestionsOf } from './suggestions'
 
 const MAX_ON_SHELF = 50
@@ -30,7 +32,8 @@ export const itemsOn = (shelves: Shelves) => Object.values(shelves).flat()
 
 interface Facts {
   catalogue: Catalogue
-  progress: BookProgress
+  accountId: string
+  progressRows: Rows<Progress>
   wantedIds: readonly string[]
   saved: Shelves
   nowMs: number
@@ -49,7 +52,8 @@ export function* newestIn({ items }: Listing): Work<ItemSummary[]> {
 }
 
 /** Until the listing is complete, the saved shelves and the first reply stand in for it. */
-export function* shelvesOf({ catalogue, progress, wantedIds, saved, nowMs }: Facts): Work<Shelves> {
+export function* shelvesOf(facts: Facts): Work<Shelves> {
+  const { catalogue, accountId, progressRows, wantedIds, saved, nowMs } = facts
   const listing = catalogue.listing.get()
   const firstItems = catalogue.firstItems.get()
   const standIns = listing?.complete
@@ -59,6 +63,13 @@ export function* shelvesOf({ catalogue, progress, wantedIds, saved, nowMs }: Fac
     standIns.filter(({ libraryId }) => libraryId === catalogue.libraryId).map((item) => [item.id, item]),
   )
   const itemOf = (itemId: string) => catalogue.item(itemId) ?? standInsById.get(itemId) ?? null
+  // The first Home reads only its own books' rows, however many have been heard.
+  const rows = listing
+    ? progressRows.oneByOne()
+    : [...standInsById.keys(), ...wantedIds].flatMap(
+        (itemId) => progressRows.get(keyOf({ accountId, itemId })) ?? [],
+      )
+  const progress = yield* bookProgressOf(accountId, rows)
 
   function* latestFirst(status: ListeningStatus, atMs: (row: Progress) => number) {
     const heard = yield* collect(progress.rows.values(), (row) => {

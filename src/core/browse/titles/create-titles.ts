@@ -21,7 +21,7 @@ const ORDERS_KEPT = 3
 export function createTitles(base: Foundation, { progress, downloads }: Services) {
   const inSlices = createSlicer(base)
   const orders = new WeakMap<Listing, Map<string, Promise<readonly Title[]>>>()
-  const progressOf = (accountId: string) => inSlices(bookProgressOf(accountId, progress.rows.all()))
+  const progressOf = (accountId: string) => inSlices(bookProgressOf(accountId, progress.rows.oneByOne()))
 
   function inOrder(listing: Listing, order: TitleOrder, books: BookProgress) {
     const sort = () => inSlices(sortTitles(listing, order, books))
