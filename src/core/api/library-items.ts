@@ -72,6 +72,7 @@ const mediaFields = {
 const metadataFields = {
   title: text,
   subtitle: optionalText,
+  description: optionalText,
   genres: optionalListOf(id),
   author: optionalText,
   feedUrl: optionalText,
@@ -107,7 +108,6 @@ export const expandedItem = v.object({
       authors: optionalListOf(v.object({ name: id })),
       narrators: optionalListOf(id),
       series: optionalListOf(v.object({ name: id, sequence: optionalText })),
-      description: optionalText,
       type: optionalText,
     }),
   }),
@@ -119,6 +119,7 @@ type ExpandedItem = v.InferOutput<typeof expandedItem>
 export interface ListRow {
   item: ItemSummary
   joined: { authors: string; narrators: string; series: string }
+  descriptionHtml: string | null
   /** When it was last edited; 0 when it is as it was added. */
   editedAtMs: number
 }
@@ -158,10 +159,11 @@ function summaryWithoutNames(found: v.InferOutput<typeof row> | ExpandedItem): I
 export function readListRow(input: unknown): ListRow | null {
   const found = readAs(row, input)
   if (!found) return null
-  const { authorName, narratorName, seriesName } = found.media.metadata
+  const { authorName, narratorName, seriesName, description } = found.media.metadata
   return {
     item: summaryWithoutNames(found),
     joined: { authors: authorName, narrators: narratorName, series: seriesName },
+    descriptionHtml: description,
     editedAtMs: found.updatedAt > found.addedAt ? found.updatedAt : 0,
   }
 }

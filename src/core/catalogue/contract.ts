@@ -71,6 +71,8 @@ export interface Catalogue {
   status: ReadableAtom<CopyStatus>
   collections: ReadableAtom<CollectionsState>
   item(itemId: string): ItemSummary | undefined
+  /** The HTML that came with the item's list, read from disk. It does not call the server. */
+  description(itemId: string): Promise<string | null>
   /** Loads the saved copy now. That happens by itself shortly after the start. */
   load(): Promise<void>
   /** Never rejects. */

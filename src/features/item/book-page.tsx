@@ -44,7 +44,7 @@ export function BookPage({
   const { twoPane, coverSize } = useDetailLayout()
   const { contentWidth, cramped } = useLayout()
   const isCoverBeside = !twoPane && !cramped
-  const { item, failure, loading } = view
+  const { item, descriptionHtml, failure, loading } = view
   const title = summary.title || tLibrary('untitled')
   const source = useCoverSource(bookRef, summary.coverVersion, 'small')
   const chapters = item?.chapters ?? []
@@ -94,10 +94,10 @@ export function BookPage({
   const about = (
     <>
       {twoPane && <Inset>{heading}</Inset>}
-      {item?.descriptionHtml ? (
+      {descriptionHtml ? (
         <Section title={t('description')}>
           <Inset>
-            <RichText html={item.descriptionHtml} collapsible />
+            <RichText html={descriptionHtml} collapsible />
           </Inset>
         </Section>
       ) : null}

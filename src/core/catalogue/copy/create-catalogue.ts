@@ -6,6 +6,7 @@ import { oneAtATime } from '../../async/one-at-a-time'
 import { createCollections } from './collections'
 import type { Catalogue, CopyStatus, FirstItems } from '../contract'
 import { MAX_ITEMS, type Demand } from './copy-policy'
+import { readDescription } from './descriptions'
 import { createItemCopy } from './item-copy'
 import { buildListing, type Listing } from '../listing/sorted-listing'
 import type { LibrarySource } from './library-source'
@@ -110,6 +111,12 @@ export function createCatalogue(
     collections: collections.state,
     refreshCollections: collections.refresh,
     item: (itemId) => copy.entries.get(itemId)?.item,
+    async description(itemId) {
+      if (!copy.entries.has(itemId)) await load()
+      const stamp = copy.entries.get(itemId)?.stamp
+      const pageIndex = copy.manifest.pages.findIndex((page) => page && page.stamp === stamp)
+      return readDescription(source, pageIndex < 0 ? 'newest' : pageIndex, itemId)
+    },
     load,
     refresh,
     async apply({ put = [], removeId }) {

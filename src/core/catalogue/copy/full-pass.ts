@@ -1,6 +1,7 @@
 import { pageRequest } from '../../api/library-requests'
 import { each } from '../../async/interruptible-work'
 import { MAX_ITEMS, PAGE_SIZE } from './copy-policy'
+import { saveDescriptions } from './descriptions'
 import type { ItemCopy } from './item-copy'
 import { readRows, type createRowReader } from './row-reader'
 import type { LibrarySource } from './library-source'
@@ -35,7 +36,9 @@ export async function runFullPass(pass: Pass): Promise<'settled' | 'moved'> {
     trustedOldPages ||= !changed
     if (!changed) return
     const { results, total } = changed.reply
-    const items = await withNames(await inSlices(readRows(results)))
+    const rows = await inSlices(readRows(results))
+    saveDescriptions(source, index, rows)
+    const items = await withNames(rows)
     const stamp = ++manifest.lastStamp
     await inSlices(copy.put(items, stamp))
     manifest.pages[index] = {

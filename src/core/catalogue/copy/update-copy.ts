@@ -3,6 +3,7 @@ import type { Foundation } from '../../foundation'
 import type { ItemSummary } from '../../model/item'
 import type { FirstItems } from '../contract'
 import { MAX_ITEMS, PAGE_SIZE, wantsFullPass, type Demand } from './copy-policy'
+import { saveDescriptions } from './descriptions'
 import { runFullPass, unreadableCountOf } from './full-pass'
 import type { ItemCopy } from './item-copy'
 import { createRowReader, readRows } from './row-reader'
@@ -32,7 +33,6 @@ export async function updateCopy(
   const { libraryId, connection, inSlices, signal } = source
   const { manifest } = copy
   const withNames = createRowReader(source)
-  const glanceAt = async (inputs: unknown[]) => (await inSlices(readRows(inputs))).map(withUnsplitByline)
 
   async function fetchInProgress(): Promise<ItemSummary[]> {
     try {
@@ -40,7 +40,7 @@ export async function updateCopy(
         ...inProgressRequest(libraryId, FIRST_ITEMS_COUNT, ports.clock.nowMs()),
         signal,
       })
-      return await glanceAt(results)
+      return (await inSlices(readRows(results))).map(withUnsplitByline)
     } catch (error) {
       log.note('library', 'no early list of items in progress', error)
       return []
@@ -58,10 +58,11 @@ export async function updateCopy(
   const total = (newest?.reply ?? manifest.newest)?.total ?? 0
   if (total > MAX_ITEMS) return { kind: 'too-many-items', total }
 
-  if (newest && manifest.complete) {
-    await inSlices(copy.put(await withNames(await inSlices(readRows(newest.reply.results)))))
-  } else if (newest) {
-    update.onFirstItems({ newest: await glanceAt(newest.reply.results), inProgress })
+  if (newest) {
+    const rows = await inSlices(readRows(newest.reply.results))
+    saveDescriptions(source, 'newest', rows)
+    if (manifest.complete) await inSlices(copy.put(await withNames(rows)))
+    else update.onFirstItems({ newest: rows.map(withUnsplitByline), inProgress })
   }
   const newestMark = newest ? { etag: newest.etag, total } : manifest.newest
   if (manifest.complete) manifest.newest = newestMark

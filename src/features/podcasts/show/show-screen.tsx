@@ -54,7 +54,7 @@ function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummar
   const words = useEpisodeWords()
   const { height } = useEpisodeRowShape(false)
   const { twoPane } = useDetailLayout()
-  const { item } = view
+  const { item, descriptionHtml } = view
   const list = useEpisodeList(showRef, item)
   const { open, menu } = useEpisodeMenu({ linksToShow: false })
   // A phone's keyboard would cover the matches, so the cover and description make way for the filter.
@@ -99,7 +99,7 @@ function KnownShow({ showRef, show, view }: { showRef: ItemRef; show: ItemSummar
     <>
       <Inset>
         {twoPane && heading}
-        {item?.descriptionHtml ? <About title={title} html={item.descriptionHtml} /> : null}
+        {descriptionHtml ? <About title={title} html={descriptionHtml} /> : null}
       </Inset>
       {canFetch && <FetchProgress showRef={showRef} libraryId={show.libraryId} />}
     </>
