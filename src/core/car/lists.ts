@@ -59,7 +59,7 @@ export function* listsOf(services: CarServices, accountId: string): Work<CarList
     })
   }
 
-  const begun = yield* collect(progress.rows.all(), (row) =>
+  const begun = yield* collect(progress.rows.oneByOne(), (row) =>
     row.accountId === accountId && !row.hidden && statusOf(row) === 'in-progress' ? row : null,
   )
   const downloaded = downloads.rows
