@@ -89,9 +89,9 @@ test('a file that was rewritten to the same size is fetched again', async () => 
   expect([old === rewritten, rewritten === again]).toEqual([false, true])
 })
 
-test('files of one name are told apart by their folders, and none is named as a Windows device is', async () => {
+test('each file is listed once, with its folder, and none is named as a Windows device is', async () => {
   const { world, documentsOf, open, onDisk } = await setUp()
-  const names = ['CD 1/Notes.pdf', 'CD 2/Notes.pdf', 'CON.pdf']
+  const names = ['CD 1/Notes.pdf', 'CD 2/Notes.pdf', 'CON.pdf', 'CON.pdf']
   world.control.editBook('tide', { documents: names.map((name) => ({ name })) })
   const documents = await documentsOf('tide')
   expect(documents.map(({ title }) => title)).toEqual(['CD 1/Notes', 'CD 2/Notes', 'CON'])

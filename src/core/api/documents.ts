@@ -15,6 +15,11 @@ export const documentsSchema = v.pipe(
   v.transform((files) =>
     files
       .sort((a, b) => Number(a.isSupplementary) - Number(b.isSupplementary))
+      // After a file was replaced, the server may list it twice.
+      .filter(
+        (file, index, all) =>
+          index === all.findIndex(({ metadata }) => metadata.relPath === file.metadata.relPath),
+      )
       .flatMap(({ ino, metadata: { relPath, size, mtimeMs } }): BookDocument | [] => {
         const format = documentFormatOf(relPath)
         return format
