@@ -18,6 +18,8 @@ export interface ProgressWrite {
 }
 
 export const FINISHED_WITHIN_SEC = 10
+/** A client dates its write before the real server reads its own clock, even where ours stands still. */
+const ARRIVES_AFTER_MS = 37
 
 export const fractionOf = (currentTime: number, duration: number) =>
   duration ? Math.max(0, Math.min(1, currentTime / duration)) : 0
@@ -75,8 +77,7 @@ function updated(state: State, old: Progress, write: ProgressWrite): Progress {
   const moved = next.currentTime !== old.currentTime
   if (moved && !write.hideFromContinueListening) next.hideFromContinueListening = false
   if (meetsFinishedRule(next, write)) {
-    // A session's own time is taken before the real server has looked anything up, so the two differ.
-    const finishedAt = next.finishedAt ?? state.now() + (write.lastUpdate === state.now() ? 1 : 0)
+    const finishedAt = next.finishedAt ?? state.now() + (write.lastUpdate ? ARRIVES_AFTER_MS : 0)
     if (!next.isFinished) Object.assign(next, { isFinished: true, progress: 1, finishedAt })
   } else if (moved && next.isFinished) {
     // This also undoes a mark that came in the same write as a new position.

@@ -84,10 +84,14 @@ export const OTHER_CLIENTS = {
     // A record has one date. To a device that never saw its place, that place is now as new as the page turn.
     const { currentTime, finishedAt } = run.control.progress(book.ids.at(-1))
     const rows = run.devices.map(({ watch }) => watch.savedRowOf(book))
+    const isSetBack = currentTime !== run.savesIn(book).at(-1)?.positionSec
     const isUninformed = (row) =>
-      row?.dirty && (row.seen?.positionSec !== currentTime || row.seen.finishedAtMs !== finishedAt)
+      row &&
+      (row.dirty || isSetBack) &&
+      (row.seen?.positionSec !== currentTime || row.seen.finishedAtMs !== finishedAt)
     if (rows.some(isUninformed) && (currentTime > 0 || wasFinished))
       addSave(run, book, wasFinished).mayBeLost = true
+    for (const save of run.savesIn(book)) save.isRedatedMark ||= save.isFinished
   },
 }
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import type { PlayableRef } from '../model/refs'
 import type { Connection } from './connection'
+import { failureOf, isOutage } from './errors'
 import { amount, listOf, readAs, text } from './fields'
 import { pathUnder } from './paths'
 
@@ -53,14 +54,25 @@ const sessionSchema = v.pipe(
   }),
 )
 
-export async function fetchNewestSessions(connection: Connection, { itemId, episodeId }: PlayableRef) {
-  const { sessions } = await connection.request({
-    path: pathUnder('/api/me/item/listening-sessions', itemId, episodeId),
-    query: { itemsPerPage: NEWEST_COUNT },
-    schema: v.object({ sessions: listOf(sessionSchema) }),
-  })
-  return sessions
+/** Empty when the server will not list them. */
+export function fetchNewestSessions(
+  connection: Connection,
+  { itemId, episodeId }: Omit<PlayableRef, 'accountId'>,
+): Promise<ItemSession[]> {
+  return connection
+    .request({
+      path: pathUnder('/api/me/item/listening-sessions', itemId, episodeId),
+      query: { itemsPerPage: NEWEST_COUNT },
+      schema: v.object({ sessions: listOf(sessionSchema) }),
+    })
+    .then(
+      ({ sessions }) => sessions,
+      (error: unknown) => (failureOf(error) && !isOutage(error) ? [] : Promise.reject(error)),
+    )
 }
+
+export const isAtPlaceOf = (session: ItemSession, { positionSec }: { positionSec: number }) =>
+  Math.abs(session.positionSec - positionSec) < 0.01
 
 export const sessionIdInEvent = (payload: unknown) =>
   readAs(v.object({ sessionId: v.string() }), payload)?.sessionId

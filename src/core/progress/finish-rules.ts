@@ -7,10 +7,13 @@ const DEFAULT_REMAINING_SEC = 10
 /** Players disagree by this much about where the audio ends. */
 export const AT_END_WITHIN_SEC = 2
 
+/** A session that reaches the stated length finishes the item, which other devices would take for the true end. */
+export const sessionFinishesFromSec = (statedSec: number) => statedSec - AT_END_WITHIN_SEC - 1
+
 type Finish = Pick<ServerProgress, 'positionSec' | 'durationSec' | 'finishedAtMs' | 'updatedAtMs'>
 
 /** A mark names one moment for both. A rule stamps the finish by itself, as some write goes by. */
-const isStampedAsMark = (record: Finish) => record.finishedAtMs === record.updatedAtMs
+export const isStampedAsMark = (record: Finish) => record.finishedAtMs === record.updatedAtMs
 
 const isAtEnd = (record: Finish) => Math.abs(record.durationSec - record.positionSec) <= AT_END_WITHIN_SEC
 

@@ -2,14 +2,16 @@ import type { FinishRule } from '../api/finish-rules'
 import type { ServerProgress } from '../api/progress'
 import { overtakingConflict, type Place } from '../model/progress'
 import type { HistoryEntry } from './contract'
+import { hasUncheckedDate } from './first-writes'
 import type { ProgressRow } from './progress-row'
 import {
   cameLate,
   finishedTooSoon,
   isUnheard,
   movedElsewhere,
-  newerMarkSurvived,
+  provesToBeMark,
   ruleThresholdSec,
+  survivingMark,
 } from './record-origin'
 
 export interface Merged {
@@ -24,6 +26,8 @@ export interface MergeMoment {
   finishRules: readonly FinishRule[]
   /** When the row last changed before a Play or seek that was made without knowing the server's record. */
   uninformedSinceMs?: number
+  /** When the record's place was reached, where its own date may be that of its arrival. */
+  heardAtMs?: number
   /** Of the device that wrote the record. */
   deviceName?: string
   /** Set while two devices play, when the later Play decides and not the later write. */
@@ -49,15 +53,17 @@ export function merge(local: ProgressRow, record: ServerProgress, moment: MergeM
   }
   const isNewFinish = thresholdSec !== null && local.seen?.finishedAtMs !== finishedAtMs
   const toRepair = { ...row, finishedFromSec: null, dirty: true, needsOverwrite: true }
-  if (cameLate(local, record)) return { row: toRepair, history: null }
+  const survivor = thresholdSec === null ? survivingMark(local, record) : null
+  if (cameLate(local, record) || survivor === 'older') return { row: toRepair, history: null }
   if (isNewFinish && finishedTooSoon(local, record, moment.finishRules)) {
     return { row: { ...toRepair, overwriteFromSec: thresholdSec }, history: null }
   }
-  const isMarkedElsewhere = thresholdSec === null && newerMarkSurvived(local, record)
+  const isMarkedElsewhere = survivor === 'newer' || provesToBeMark(local, record)
   if (!moment.stands && !isMarkedElsewhere && !movedElsewhere(local, record)) return { row, history: null }
 
   // No record can be newer than the moment at which it was read, whatever its writer's clock said.
-  const there = { positionSec, atMs: Math.min(updatedAtMs, moment.nowMs), deviceName: moment.deviceName }
+  const atMs = Math.min(updatedAtMs, moment.heardAtMs ?? Infinity, moment.nowMs)
+  const there = { positionSec, atMs, deviceName: moment.deviceName }
   const theirs = thresholdSec === null ? record : { ...record, finishedAtMs: null }
   if (!moment.stands && isUnheard(local, record)) {
     const hasPlace = local.positionSec > 0 || local.finishedAtMs !== null
@@ -65,7 +71,7 @@ export function merge(local: ProgressRow, record: ServerProgress, moment: MergeM
   }
   const changesAnything = differ(placeOf(local), there) || theirs.finishedAtMs !== null
   const sinceMs = (changesAnything ? moment.uninformedSinceMs : undefined) ?? local.updatedAtMs
-  const isLater = there.atMs + (local.dirty ? 0 : CLOCK_ERROR_MS) > sinceMs
+  const isLater = hasUncheckedDate(local, record) || there.atMs + (local.dirty ? 0 : CLOCK_ERROR_MS) > sinceMs
   const thereIsNewer = moment.stands ? moment.stands === 'there' : isLater
   return thereIsNewer
     ? adopt({ ...row, finishedFromSec: thresholdSec }, theirs, there)

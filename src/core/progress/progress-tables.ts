@@ -7,7 +7,7 @@ import { keyOf, type PlayableRef } from '../model/refs'
 import { createEmitter } from '../async/emitter'
 import { isLargeJump } from '../model/positions'
 import type { HistoryEntry, Origin, PlaceChange } from './contract'
-import { AT_END_WITHIN_SEC } from './finish-rules'
+import { sessionFinishesFromSec } from './finish-rules'
 import { stampFrom } from './hand-off/play-stamp'
 import { openHistory } from './history'
 import { blankRow, changedHere, progressRowSchema, type ProgressRow } from './progress-row'
@@ -43,9 +43,8 @@ function entryForLeaving(row: ProgressRow, to: Place): HistoryEntry | null {
   return isLargeJump(row.positionSec, to.positionSec) ? { kind: 'jumped', ...move } : null
 }
 
-/** A session that reaches the stated length finishes the item, which other devices would take for the true end. */
 function overwriteFromSec(row: ProgressRow, { positionSec, statedSec }: Heard): number | null {
-  const fromSec = statedSec - AT_END_WITHIN_SEC - 1
+  const fromSec = sessionFinishesFromSec(statedSec)
   return positionSec > fromSec ? Math.min(fromSec, row.overwriteFromSec ?? Infinity) : row.overwriteFromSec
 }
 

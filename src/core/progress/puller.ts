@@ -14,6 +14,7 @@ import { openEtags } from '../sync/etags'
 import type { Losses } from '../sync/losses'
 import { createUrgentSlicer } from '../time/slicer'
 import { finishRulesFor } from './finish-rules'
+import { fetchHeardAtMs, mayBeOlderThanDated } from './first-writes'
 import type { HandOffService } from './hand-off/create-hand-off'
 import { nameConflict } from './hand-off/name-conflict'
 import type { OtherDevices } from './hand-off/other-devices'
@@ -63,20 +64,28 @@ export function createPuller(
 
   function merged(ref: PlayableRef, record: ServerProgress, moment: MergeMoment) {
     lostPlaces.recordFound(tables.rowOf(ref), record)
+    // A date that leads our clock by a moment is kept exact, so that a repair from here writes the same record.
+    const isAhead = record.updatedAtMs > moment.nowMs
+    if (isAhead) tables.stampAfter(ref.accountId, record.updatedAtMs)
     return merge(tables.rowOf(ref), record, {
       ...moment,
+      nowMs: isAhead ? tables.nowMs(ref.accountId) : moment.nowMs,
       uninformedSinceMs: unanswered.uninformedSinceMs(ref),
     })
   }
 
-  function take(
-    accountId: string,
-    record: ServerProgress,
-    finishRules: FinishRule[],
-    nowMs = tables.nowMs(accountId),
-  ) {
-    const { row, history } = merged(refOf({ accountId, ...record }), record, { nowMs, finishRules })
+  function take(accountId: string, record: ServerProgress, moment: MergeMoment) {
+    const { row, history } = merged(refOf({ accountId, ...record }), record, moment)
     tables.put(row, history)
+  }
+
+  const isDateInDoubt = (accountId: string, record: ServerProgress) =>
+    mayBeOlderThanDated(tables.rowOf(refOf({ accountId, ...record })), record)
+
+  async function takeDated(connection: Connection, record: ServerProgress, finishRules: FinishRule[]) {
+    const { accountId } = connection
+    const heardAtMs = isDateInDoubt(accountId, record) ? await fetchHeardAtMs(connection, record) : undefined
+    tables.change(() => take(accountId, record, { nowMs: tables.nowMs(accountId), finishRules, heardAtMs }))
   }
 
   const mayBePlaying = (ref: PlayableRef, record: ServerProgress) =>
@@ -88,7 +97,7 @@ export function createPuller(
     const ref = refOf({ accountId, ...record })
     const other = await others.identify(connection, record)
     if (!other || (record.finishedAtMs !== null && !other.isPlaying))
-      return tables.change(() => take(accountId, record, finishRules))
+      return takeDated(connection, record, finishRules)
     const moment = { nowMs: tables.nowMs(accountId), finishRules, deviceName: other.deviceName }
     const isUnanswered = unanswered.uninformedSinceMs(ref) !== undefined
     handOff.meet(other, isUnanswered, (stands) => merged(ref, record, { ...moment, stands }))
@@ -113,7 +122,7 @@ export function createPuller(
     for (let start = 0; start < news.length; start += MERGED_AT_ONCE) {
       const slice = news.slice(start, start + MERGED_AT_ONCE)
       const nowMs = tables.nowMs(accountId)
-      tables.change(() => slice.forEach((record) => take(accountId, record, finishRules, nowMs)))
+      tables.change(() => slice.forEach((record) => take(accountId, record, { nowMs, finishRules })))
       yield
     }
     const isAbsent = (row: ProgressRow) => row.accountId === accountId && !records.has(keyOf(row))
@@ -146,7 +155,7 @@ export function createPuller(
       const isRecent = record && mayBePlaying(ref, record)
       if (!record) await takeAbsence(connection, ref)
       else if (isRecent) await takeRecent(connection, record, finishRules)
-      else tables.change(() => take(ref.accountId, record, finishRules))
+      else await takeDated(connection, record, finishRules)
       unanswered.remove(ref)
       handOff.informed(ref)
       if (record && !isRecent) await nameConflict(tables, others, connection, { ...record, ...refOf(ref) })
@@ -162,8 +171,11 @@ export function createPuller(
         .slice(0, MOST_PLAYING_AT_ONCE)
         .filter((record) => mayBePlaying(refOf({ accountId, ...record }), record))
       const older = news.filter((record) => !recent.includes(record))
-      const absent = await inSlices(takeAll(accountId, records, older, finishRules))
+      const inDoubt = new Set(older.filter((record) => isDateInDoubt(accountId, record)))
+      const plain = older.filter((record) => !inDoubt.has(record))
+      const absent = await inSlices(takeAll(accountId, records, plain, finishRules))
       for (const record of recent) await takeRecent(connection, record, finishRules)
+      for (const record of inDoubt) await takeDated(connection, record, finishRules)
       for (const row of absent) await takeAbsence(connection, row)
       etags.set(accountId, changed.etag)
     },

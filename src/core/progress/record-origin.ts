@@ -1,7 +1,7 @@
 import type { FinishRule } from '../api/finish-rules'
 import type { ServerProgress } from '../api/progress'
 import type { Place } from '../model/progress'
-import { AT_END_WITHIN_SEC, finishThresholdSec, mayBeFinishedByRule } from './finish-rules'
+import { AT_END_WITHIN_SEC, finishThresholdSec, isStampedAsMark, mayBeFinishedByRule } from './finish-rules'
 import type { ProgressRow } from './progress-row'
 
 // The server's record does not say who or what wrote it. These work that out from what this device knows.
@@ -15,7 +15,8 @@ export function isOwnWrite(row: ProgressRow, record: ServerProgress): boolean {
 /** One of our earlier writes, or a mark that we have since undone, has landed on top of a newer one. */
 export function cameLate(row: ProgressRow, record: ServerProgress): boolean {
   const markIsUndone = row.finishedAtMs === null && row.sent.some(({ atMs }) => atMs === record.finishedAtMs)
-  return isOwnWrite(row, record) && (markIsUndone || record.updatedAtMs < (row.seen?.updatedAtMs ?? 0))
+  const acceptedAtMs = Math.max(row.seen?.updatedAtMs ?? 0, row.dirty ? 0 : row.updatedAtMs)
+  return isOwnWrite(row, record) && (markIsUndone || record.updatedAtMs < acceptedAtMs)
 }
 
 /** A write of ours whose reply was lost, under a later date. */
@@ -32,10 +33,17 @@ export function movedElsewhere(row: ProgressRow, record: ServerProgress): boolea
   return row.seen?.positionSec !== record.positionSec || row.seen.finishedAtMs !== record.finishedAtMs
 }
 
-/** A write that knew of no record does not clear a mark at the same place, and only gives it our date. */
-export function newerMarkSurvived(row: ProgressRow, record: ServerProgress): boolean {
-  const isNewer = row.finishedAtMs === null && (record.finishedAtMs ?? 0) > row.updatedAtMs
-  return isNewer && isOwnWrite(row, record)
+/** A write that knew of no mark does not clear one at the same place, and only gives it our date. */
+export function survivingMark(row: ProgressRow, record: ServerProgress): 'older' | 'newer' | null {
+  if (row.finishedAtMs !== null || record.finishedAtMs === null || !isOwnWrite(row, record)) return null
+  return record.finishedAtMs > row.updatedAtMs ? 'newer' : 'older'
+}
+
+/** What passed for the library's rule was a mark under a late write's date, which its writer has now repaired. */
+export function provesToBeMark(row: ProgressRow, record: ServerProgress): boolean {
+  const isRedated =
+    row.seen?.finishedAtMs === record.finishedAtMs && row.seen.updatedAtMs !== record.updatedAtMs
+  return row.finishedFromSec !== null && isRedated && isStampedAsMark(record) && !isOwnWrite(row, record)
 }
 
 /** Opening an ebook, or hiding an item, makes a record at zero although nobody listened. */
@@ -48,6 +56,7 @@ export function isUnheard(row: ProgressRow, record: ServerProgress): boolean {
 export function ruleThresholdSec(row: ProgressRow, record: ServerProgress, rules: readonly FinishRule[]) {
   if (record.finishedAtMs === null) return null
   if (record.finishedAtMs === row.finishedAtMs && record.positionSec === row.positionSec) return null
+  if (provesToBeMark(row, record)) return null
   const { seen } = row
   if (seen?.finishedAtMs === record.finishedAtMs && !movedElsewhere(row, record)) return row.finishedFromSec
   const weOnlyListened = isOwnWrite(row, record) && row.finishedAtMs === null

@@ -6,6 +6,7 @@ import { fetchProgress, overwriteProgress, sendHidden } from '../api/progress'
 import type { Foundation } from '../foundation'
 import { keyOf, type PlayableRef } from '../model/refs'
 import type { Sync } from '../sync/contract'
+import { sessionFinishesFromSec } from './finish-rules'
 import type { ProgressTables } from './progress-tables'
 import type { ProgressRow } from './progress-row'
 import { onceAccepted, placeToSend, whileSending } from './sent-place'
@@ -16,8 +17,10 @@ const SESSIONS_PER_REQUEST = 5
 const itemIsGone = () => new ServerError({ kind: 'status', status: 404, text: 'Media item not found' })
 
 /** Its sessions are then dated just before the place, so that the server counts only their time. */
-const sessionWouldFinish = ({ finishedAtMs, positionSec, overwriteFromSec }: ProgressRow) =>
-  finishedAtMs === null && positionSec > (overwriteFromSec ?? Infinity)
+function sessionWouldFinish({ finishedAtMs, positionSec, durationSec, overwriteFromSec }: ProgressRow) {
+  const fromSec = Math.min(overwriteFromSec ?? Infinity, sessionFinishesFromSec(durationSec || Infinity))
+  return finishedAtMs === null && positionSec > fromSec
+}
 
 /** Sends one item's unsent work. Its record must have been pulled just before. Resolves false on losing a race. */
 export function createSender(
@@ -34,7 +37,7 @@ export function createSender(
     const recordMs = row.dirty ? row.updatedAtMs : (row.seen?.updatedAtMs ?? row.updatedAtMs)
     const latestMs = sessionWouldFinish(row) ? Math.min(recordMs, nowMs) - 1 : nowMs
     const updatedAtMs = Math.min(session.updatedAtMs, latestMs)
-    const couldStand = updatedAtMs >= Math.min(row.updatedAtMs, nowMs)
+    const couldStand = updatedAtMs >= Math.min(row.updatedAtMs, recordMs, nowMs)
     const positionSec = couldStand ? row.positionSec : session.positionSec
     return { ...session, updatedAtMs, positionSec, name: itemNames.get(session) }
   }

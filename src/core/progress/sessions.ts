@@ -128,7 +128,8 @@ export function openSessions({ store, ports, settings }: Foundation, accounts: A
         if (session.accountId !== accountId || inDoubtSec === null || listenedSec === inDoubtSec) continue
         const rest = { ...session, id: ports.device.newId(), sentSec: 0, inDoubtSec: null }
         table.set(rowId(rest), { ...rest, listenedSec: roundedSec(listenedSec - inDoubtSec) })
-        table.update(rowId(session), { listenedSec: inDoubtSec })
+        // Dated earlier, so that only one of the two moves the record, by one length of the item.
+        table.update(rowId(session), { listenedSec: inDoubtSec, updatedAtMs: session.updatedAtMs - 1 })
         if (openId === rowId(session)) openId = rowId(rest)
       }
     },

@@ -18,8 +18,8 @@ export const ACTIONS = {
     const { files } = book.versions.at(-1)
     const fromSec = run.dice.between(0, Math.floor(statedSecOf(files)) - 2)
     run.note(() => `from ${fromSec} s of ${book.title}`)
-    if (book !== shownBook(run, device) && device.core.player.undoable.get()) device.beforeJump = null
-    noteForUndo(run, device)
+    if (book !== shownBook(run, device) || book !== device.beforeJump?.book) device.beforeJump = null
+    noteForUndo(run, device, book)
     const where = device.watch.sound.whereIn(book)
     const [rowBefore, reachedBefore, left] = [
       device.watch.savedRowOf(book),

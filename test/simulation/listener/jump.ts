@@ -11,20 +11,28 @@ function spotsShownAt(run, device, positionSec: number) {
   })
 }
 
-/** A run of jumps is undone as one. */
-export function noteForUndo(run, device) {
-  if (device.core.player.undoable.get()) return
-  const spots = run.books.map((book) => device.watch.sound.whereIn(book).spots)
-  device.beforeJump = { state: stateOf(run, device), spots, overtaken: new Set() }
+function beforeJumpIn(run, device, book) {
+  const spots = run.books.map((each) => device.watch.sound.whereIn(each).spots)
+  return { book, state: stateOf(run, device), spots, overtaken: new Set() }
+}
+
+/** A run of jumps in one book is undone as one. */
+export function noteForUndo(run, device, book) {
+  if (!device.core.player.undoable.get()) device.beforeJump = beforeJumpIn(run, device, book)
 }
 
 export function jump(run, device, targetsSec: number[], command: () => void) {
   const { player } = device.core
-  const where = device.watch.sound.whereIn(shownBook(run, device))
+  const book = shownBook(run, device)
+  const where = device.watch.sound.whereIn(book)
   const targets = targetsSec.flatMap((sec) => spotsShownAt(run, device, sec))
   const [fromSec, { spots }] = [player.positionSec.get(), where]
-  noteForUndo(run, device)
+  const [offer, before] = [player.undoable.get(), beforeJumpIn(run, device, book)]
+  noteForUndo(run, device, book)
   Object.assign(where, { left: spots, spots: [...spots, ...targets] })
   command()
+  // The queue has moved on since the offer was made, so this jump begins a run of its own.
+  if (device.beforeJump && device.beforeJump.book !== book && player.undoable.get() !== offer)
+    device.beforeJump = before
   if (Math.abs(player.positionSec.get() - fromSec) > 1) where.spots = targets
 }

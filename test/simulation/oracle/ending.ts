@@ -56,8 +56,11 @@ function checkPlace(run, server, book) {
   if (!save) return
   const record = server.progress.find(({ libraryItemId }) => libraryItemId === book.ids.at(-1))
   const rows = run.devices.map((device) => device.core.progress.rows.get(keyOf(device.ref(book.ids.at(-1)))))
+  // Past the threshold, only its date tells a mark from the library's rule.
+  const isTakenAsRule = (row) => save.isRedatedMark && row?.positionSec > (row?.finishedFromSec ?? Infinity)
+  const hasMark = (row) => Boolean(row?.finishedAtMs || isTakenAsRule(row))
   const last = save.mayBeLost
-    ? { positionSec: rows[0]?.positionSec ?? 0, isFinished: Boolean(rows[0]?.finishedAtMs) }
+    ? { positionSec: rows[0]?.positionSec ?? 0, isFinished: hasMark(rows[0]) }
     : save
   const expected = `${last.positionSec} s${last.isFinished ? ', finished' : ''}`
   if ((record?.currentTime ?? 0) !== last.positionSec || (last.isFinished && !record?.isFinished))
@@ -66,7 +69,7 @@ function checkPlace(run, server, book) {
       `the server has ${record?.currentTime} s of ${book.title} (${record?.isFinished}), not ${expected}`,
     )
   rows.forEach((row, index) => {
-    const found = `${row?.positionSec ?? 0} s${row?.finishedAtMs ? ', finished' : ''}`
+    const found = `${row?.positionSec ?? 0} s${hasMark(row) ? ', finished' : ''}`
     if (found !== expected)
       run.fail('merge', `${run.devices[index].name} has ${found} of ${book.title}, not ${expected}`)
   })

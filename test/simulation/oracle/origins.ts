@@ -33,6 +33,7 @@ export function checkOwn(run, device, book: Book, before, row) {
     isOutdated,
     atMs: run.time.nowMs(),
     datedMs,
+    isRedatedMark: isFinished(row) && row.finishedAtMs !== datedMs,
   }
   // There is nothing to carry over from a book that stands at its start.
   save.mayBeLost = run.serverChanges.moveFolder && positionSec === 0 && !isFinished(row)

@@ -30,6 +30,9 @@ export function watchSaves(run, device) {
 
   function savedProgress(row) {
     const book = run.books.find(({ ids }) => ids.includes(row.itemId))
+    // One write can take a place under the old id and leave that id.
+    if (row.hiddenUnsent && row.revision === (rows.get(row.itemId) ?? BLANK).revision)
+      savedProgress({ ...row, hiddenUnsent: false })
     const before = rows.get(row.itemId) ?? BLANK
     const carried = latest.get(book)
     rows.set(row.itemId, row)
@@ -40,7 +43,7 @@ export function watchSaves(run, device) {
     if (watch.leftIds.has(row.itemId)) return
     // Another device may be first to carry over, with an older place than this one is about to bring.
     if (carried && carried.itemId !== row.itemId && !row.dirty && row.updatedAtMs < carried.updatedAtMs)
-      return
+      return void rows.set(row.itemId, before)
     const hasChanged = row.positionSec !== before.positionSec || isFinished(row) !== isFinished(before)
     const isCarriedOver =
       carried &&

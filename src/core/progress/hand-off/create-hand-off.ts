@@ -41,16 +41,19 @@ export function createHandOff(base: Foundation, parts: HandOffParts) {
     const nowMs = nowMsOf(ref)
     tables.change()
     const { positionSec, updatedAtMs } = tables.rowOf(ref)
+    const hasNewPlace = updatedAtMs >= play.sinceMs
     const own = {
       sinceMs: Math.max(play.sinceMs, tables.sessions.openSinceMs(ref)),
       deviceId: accounts.deviceInfo.deviceId,
       positionSec,
-      isUninformed: isUnanswered && !play.isInformed,
+      isUninformed: (isUnanswered || !hasNewPlace) && !play.isInformed,
       awaitedDeviceId: play.awaited && nowMs < play.awaited.untilMs ? play.awaited.deviceId : null,
     }
     const turn = turnAfter(own, other, nowMs)
     const isSilent = nowMs - Math.max(updatedAtMs, play.sinceMs) > SOUNDED_WITHIN_MS
-    return turn === 'overrule' && isSilent ? null : turn
+    // Until there is sound, a Play has nothing to set against a place where another device has stopped.
+    const isIdle = isSilent || (!hasNewPlace && !other.isPlaying)
+    return turn === 'overrule' && isIdle ? null : turn
   }
 
   /** Merges a record that `other` has written. `merge` is told which place stands, if a turn decides that. */

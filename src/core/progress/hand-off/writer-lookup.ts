@@ -1,10 +1,8 @@
 import type { Accounts } from '../../accounts/contract'
 import type { Connection } from '../../api/connection'
-import { failureOf, isOutage } from '../../api/errors'
-import { fetchNewestSessions, type ItemSession } from '../../api/item-sessions'
+import { fetchNewestSessions, isAtPlaceOf, type ItemSession } from '../../api/item-sessions'
 import type { ServerProgress } from '../../api/progress'
 import { createEmitter } from '../../async/emitter'
-import { refOf } from '../../model/refs'
 
 /** The server stamps a session and its record one after the other, unless the client gives the time. */
 const STAMPED_WITHIN_MS = 5_000
@@ -16,18 +14,16 @@ export function createWriterLookup({ deviceInfo }: Accounts) {
 
   function wrote(session: ItemSession, record: ServerProgress): boolean {
     const apartMs = Math.abs(session.updatedAtMs - record.updatedAtMs)
-    const isSamePlace = Math.abs(session.positionSec - record.positionSec) < 0.01
-    return isSamePlace && (runsThisApp(session) ? apartMs === 0 : apartMs < STAMPED_WITHIN_MS)
+    return (
+      isAtPlaceOf(session, record) && (runsThisApp(session) ? apartMs === 0 : apartMs < STAMPED_WITHIN_MS)
+    )
   }
 
   /** Undefined for a mark, a seek, or a write of this device's. */
   async function find(connection: Connection, record: ServerProgress): Promise<ItemSession | undefined> {
-    const ref = refOf({ ...record, accountId: connection.accountId })
-    const sessions = await fetchNewestSessions(connection, ref).catch((error: unknown) =>
-      failureOf(error) && !isOutage(error) ? [] : Promise.reject(error),
-    )
+    const sessions = await fetchNewestSessions(connection, record)
     const others = sessions.filter(({ deviceId }) => deviceId !== deviceInfo.deviceId)
-    if (others.some(runsThisApp)) secondDevices.emit(ref.accountId)
+    if (others.some(runsThisApp)) secondDevices.emit(connection.accountId)
     return others.find((session) => wrote(session, record))
   }
 
