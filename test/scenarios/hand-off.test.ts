@@ -289,3 +289,33 @@ test('an older place from elsewhere is offered until the listener has listened o
   expect(rowOf(phone).conflict).toBeNull()
   expect(historyOf(phone)).toContainEqual(expect.objectContaining({ kind: 'elsewhere', positionSec: 9000 }))
 })
+
+test('a Play that has made no sound does not overrule the place where another device has just stopped', async () => {
+  const { device, play, wait, control, row } = await createListener()
+  await play('long', 2)
+  device.core.player.pause()
+  await wait(60)
+  device.setConnection('none')
+  control.listen('long', { toSec: 500, listenedSec: 4 })
+  await device.restart()
+  control.fault({ kind: 'hang', route: '/file/' })
+
+  press(device)
+  device.setConnection('unmetered')
+  await wait(5)
+
+  expect([control.progress('long').currentTime, row('long').positionSec]).toEqual([500, 500])
+})
+
+test('taking over at a book’s last second does not finish it', async () => {
+  const { phone, laptop, wait, control } = await twoDevices({ playedSec: 2 })
+  phone.core.player.seek(14_399)
+  await wait(0.2)
+  phone.setConnection('none')
+  phone.core.player.pause()
+
+  press(laptop)
+  await wait(0.5)
+
+  expect(control.progress('long')).toMatchObject({ currentTime: 14_399, isFinished: false })
+})

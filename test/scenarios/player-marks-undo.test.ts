@@ -199,3 +199,15 @@ test('Undo after the end leaves in the queue what was passed over', async () => 
   await wait(20)
   expect([loadedId(), queued()]).toEqual(['weir', ['bells', 'long']])
 })
+
+test('Undo of a jump in the first instant of a finished book puts the mark back at its place', async () => {
+  const { device, player, play, wait, row } = await createListener()
+  await play('weir', 2, { fromSec: 300 })
+  device.core.progress.markFinished(device.ref('weir'), 480)
+  await wait(1)
+  const { positionSec, finishedAtMs } = row('weir')
+  await play('weir', 0.2)
+  player.seek(200)
+  player.undoJump()
+  expect(row('weir')).toMatchObject({ positionSec, finishedAtMs })
+})

@@ -145,3 +145,15 @@ test('a seek that is ignored in mid-play is made again by loading', async () => 
     expect.closeTo(505, 0),
   ])
 })
+
+test('a place in the overrun of a file follows the book to a new id', async () => {
+  const { device, player, play, wait, heard, control } = await withBook([LONGER, 60])
+  await play('rip', 30)
+  player.pause()
+  await wait(5)
+  const id = control.moveFolder('rip', { oldItem: 'removed' })
+  void device.core.libraries.refresh()
+  await wait(20)
+  await play(id, 1)
+  expect([heard().index, heard().offsetSec]).toEqual([0, expect.closeTo(31, -0.5)])
+})

@@ -278,3 +278,20 @@ test('a restore whose losses show only at the server’s next restart is still m
   expect(serverMarks('tide')).toEqual(['Gulls'])
   phone.expectSettled()
 })
+
+test('a lost session that is sent again does not bring back a jump that was undone', async () => {
+  const { world, control, phone, addDevice } = await setUp()
+  await addDevice({ live: true })
+  const backup = control.backup()
+  await world.until(phone.core.player.play(phone.ref('tide')))
+  await world.wait(10)
+  phone.core.player.seek(400)
+  await world.wait(0)
+  phone.core.player.undoJump()
+  phone.core.player.pause()
+  await world.wait(5)
+
+  await phone.whileAway(() => control.restoreBackup(backup, { live: true }))
+
+  expect(control.progress('tide').currentTime).toBeCloseTo(10, 0)
+})

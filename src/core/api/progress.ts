@@ -16,6 +16,8 @@ export interface ServerProgress {
   startedAtMs?: number | null
   finishedAtMs: number | null
   hidden: boolean
+  /** The ebook is being read too, and each page that is turned moves `updatedAtMs`. */
+  isReadToo?: boolean
   updatedAtMs: number
 }
 
@@ -27,6 +29,7 @@ const recordSchema = v.pipe(
     duration: amount,
     isFinished: flag,
     hideFromContinueListening: flag,
+    ebookLocation: v.optional(v.unknown()),
     lastUpdate: v.number(),
     startedAt: optionalNumber,
     finishedAt: optionalNumber,
@@ -39,6 +42,7 @@ const recordSchema = v.pipe(
     startedAtMs: record.startedAt,
     finishedAtMs: record.isFinished ? (record.finishedAt ?? record.lastUpdate) : null,
     hidden: record.hideFromContinueListening,
+    isReadToo: Boolean(record.ebookLocation),
     updatedAtMs: record.lastUpdate,
   })),
 )

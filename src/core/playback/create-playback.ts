@@ -8,6 +8,7 @@ import { createController } from './controller'
 import { createPlayer } from './create-player'
 import { createDriftSearch } from './drift/create-drift-search'
 import { describeItem } from './effect-runner'
+import { withCarriedOver } from './file-memory'
 import { takeTurnsWithOtherDevices } from './hand-off'
 import { describeToLockScreen, obey } from './lock-screen'
 import { playUntilSound } from './play-until-sound'
@@ -74,6 +75,7 @@ export function createPlayback(base: Foundation, services: PlaybackServices) {
     const { item } = state.get()
     const last = saved.lastItemOf(from.accountId)
     saved.copySpeed(from, to.ref)
+    saved.saveMemory(to.ref, withCarriedOver(saved.memoryOf(to.ref), saved.memoryOf(from), to))
     parts.soundChoices.copy(from, to.ref)
     queue.replace(from, to.ref)
     if (last && keyOf(last.ref) === keyOf(from)) {

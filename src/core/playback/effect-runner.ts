@@ -80,12 +80,14 @@ export function createEffectRunner(
       case 'find-item':
         return void find(effect.request)
       case 'take-over':
-        return void parts.progress.handOff.takeOver(effect.request.ref, () =>
-          dispatch({
-            type: 'item-found',
-            request: effect.request,
-            found: describeItem(parts, effect.playable),
-          }),
+        return void parts.progress.handOff.takeOver(
+          { ref: effect.request.ref, isPlaceChosen: effect.request.fromSec !== undefined },
+          () =>
+            dispatch({
+              type: 'item-found',
+              request: effect.request,
+              found: describeItem(parts, effect.playable),
+            }),
         )
       case 'attach-item':
         return void (item = createItemEffectRunner(base, parts, effect.found, dispatch))

@@ -46,9 +46,23 @@ export function withVersion(memory: FileMemory, stated: Playable): FileMemory {
   return { ...memory, fullest: { fileCount: tracks.length, statedSec, excludedSec } }
 }
 
+/** Adds what was learned under an item's old id. Its files have new ids too, and are known by their stated lengths. */
+export function withCarriedOver(memory: FileMemory, old: FileMemory, { tracks }: Playable): FileMemory {
+  const carried = { ...memory, lengths: { ...memory.lengths } }
+  const { inFile, savedSec } = old.place
+  for (const [key, length] of Object.entries(old.lengths)) {
+    const [track, twin] = tracks.filter(({ durationSec }) => key.endsWith(`/${durationSec}`))
+    if (!track || twin) continue
+    carried.lengths[lengthKeyOf(track)] ??= length
+    if (inFile && key === lengthKeyOf({ ...track, fileId: inFile.fileId }))
+      carried.place = { savedSec, inFile: { fileId: track.fileId, offsetSec: inFile.offsetSec } }
+  }
+  return carried
+}
+
 const SAVED_TO_SEC = 0.002
 
 /** The remembered file holds only for the very place that this device saved. */
-export function placeFor({ place }: FileMemory, savedSec: number): FilePlace {
+export function placeFor({ place }: Pick<FileMemory, 'place'>, savedSec: number): FilePlace {
   return Math.abs(place.savedSec - savedSec) < SAVED_TO_SEC ? place : { savedSec, inFile: null }
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot'
-import type { Progress } from '../model/progress'
+import { isMarkedFinished, type Progress } from '../model/progress'
 import { refFields, type PlayableRef } from '../model/refs'
-import { filePlaceSchema, type FilePlace } from './file-memory'
+import { filePlaceSchema, placeFor, type FilePlace } from './file-memory'
 
 /** All that playing an item can change about it, so that it can be put back. */
 export const snapshotSchema = v.object({
@@ -22,7 +22,7 @@ export type Snapshot = v.InferOutput<typeof snapshotSchema>
 
 export function snapshotOf(
   ref: PlayableRef,
-  place: FilePlace,
+  reached: FilePlace,
   { row, queueIndex }: { row: Progress | undefined; queueIndex: number },
 ): Snapshot {
   const {
@@ -32,6 +32,8 @@ export function snapshotOf(
     hidden = false,
     updatedAtMs = 0,
   } = row ?? {}
+  // Sound that has only just begun is not in the row yet, and a mark belongs with the place where it was set.
+  const place = row && isMarkedFinished(row) ? placeFor({ place: reached }, row.positionSec) : reached
   const progress = {
     positionSec: place.savedSec,
     durationSec,

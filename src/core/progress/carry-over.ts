@@ -13,8 +13,16 @@ function withPlaceOf(target: ProgressRow, source: ProgressRow, durationSec: numb
   // Another device that has carried over hides the old item, which says nothing of the new one.
   const hidden = source.hidden && (target.hidden || !isStarted(target))
   const place = { positionSec, finishedAtMs, finishedFromSec, updatedAtMs, hidden }
+  // Another device may yet carry over a place that this one has sent and left behind.
+  const sent = [...target.sent, ...source.sent]
   // A true end past the stated length stays an end.
-  return sentAgain({ ...target, ...place, durationSec: Math.max(durationSec, positionSec), conflict: null })
+  return sentAgain({
+    ...target,
+    ...place,
+    sent,
+    durationSec: Math.max(durationSec, positionSec),
+    conflict: null,
+  })
 }
 
 /** An item whose files are missing keeps its record, which would stay in Continue listening on every device. */

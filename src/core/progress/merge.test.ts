@@ -16,3 +16,33 @@ test('a finish measured against too short a stated length is taken back', () => 
     needsOverwrite: true,
   })
 })
+
+const moment = { nowMs: 60_000, finishRules: [] }
+const recordOf = (positionSec: number, finishedAtMs: number | null, updatedAtMs: number) => ({
+  ...ref,
+  ...{ positionSec, finishedAtMs, updatedAtMs, durationSec: 100, hidden: false },
+})
+
+test('an older mark that outlives our write at its place is cleared', () => {
+  const sent = [{ positionSec: 24, atMs: 9000 }]
+  const row = { ...blankRow(ref), positionSec: 24, durationSec: 100, updatedAtMs: 9000, sent }
+  expect(merge(row, recordOf(24, 5000, 9000), moment).row).toMatchObject({
+    finishedAtMs: null,
+    dirty: true,
+    needsOverwrite: true,
+  })
+})
+
+test('a mark that passed for the library’s rule under a late write’s date is a mark once repaired', () => {
+  const misread = merge(blankRow(ref), recordOf(95, 9000, 5000), moment).row
+  expect(misread).toMatchObject({ finishedAtMs: null, finishedFromSec: 90 })
+  expect(merge(misread, recordOf(95, 9000, 9000), moment).row.finishedAtMs).toBe(9000)
+})
+
+test.each([
+  ['defended', false, 24],
+  ['given up if a page turn may have dated it', true, 30],
+])('a place from another device is %s when the record goes back in time', (_, isReadToo, positionSec) => {
+  const taken = merge(blankRow(ref), { ...recordOf(24, null, 50_000), isReadToo }, moment).row
+  expect(merge(taken, { ...recordOf(30, null, 9000), isReadToo }, moment).row.positionSec).toBe(positionSec)
+})

@@ -2,7 +2,7 @@ import type { FinishRule } from '../api/finish-rules'
 import type { ServerProgress } from '../api/progress'
 import { overtakingConflict, type Place } from '../model/progress'
 import type { HistoryEntry } from './contract'
-import { hasUncheckedDate } from './first-writes'
+import { hasUncheckedDate } from './record-dates'
 import type { ProgressRow } from './progress-row'
 import {
   cameLate,

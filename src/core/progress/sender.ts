@@ -16,10 +16,11 @@ const SESSIONS_PER_REQUEST = 5
 
 const itemIsGone = () => new ServerError({ kind: 'status', status: 404, text: 'Media item not found' })
 
-/** Its sessions are then dated just before the place, so that the server counts only their time. */
-function sessionWouldFinish({ finishedAtMs, positionSec, durationSec, overwriteFromSec }: ProgressRow) {
+/** A session that goes further would finish an item that is not finished. */
+function furthestReportSec({ finishedAtMs, durationSec, overwriteFromSec }: ProgressRow): number {
+  if (finishedAtMs !== null) return Infinity
   const fromSec = Math.min(overwriteFromSec ?? Infinity, sessionFinishesFromSec(durationSec || Infinity))
-  return finishedAtMs === null && positionSec > fromSec
+  return Math.max(fromSec, 0)
 }
 
 /** Sends one item's unsent work. Its record must have been pulled just before. Resolves false on losing a race. */
@@ -35,10 +36,12 @@ export function createSender(
   /** A session never carries a place over the one that stands, nor a time that is yet to come. */
   function reportOf(session: ListeningSession, row: ProgressRow, nowMs: number): SessionReport {
     const recordMs = row.dirty ? row.updatedAtMs : (row.seen?.updatedAtMs ?? row.updatedAtMs)
-    const latestMs = sessionWouldFinish(row) ? Math.min(recordMs, nowMs) - 1 : nowMs
+    const furthestSec = furthestReportSec(row)
+    // Dated just before the place, only its time counts. A late write can still let it stand, so it stops short too.
+    const latestMs = row.positionSec > furthestSec ? Math.min(recordMs, nowMs) - 1 : nowMs
     const updatedAtMs = Math.min(session.updatedAtMs, latestMs)
     const couldStand = updatedAtMs >= Math.min(row.updatedAtMs, recordMs, nowMs)
-    const positionSec = couldStand ? row.positionSec : session.positionSec
+    const positionSec = Math.min(couldStand ? row.positionSec : session.positionSec, furthestSec)
     return { ...session, updatedAtMs, positionSec, name: itemNames.get(session) }
   }
 

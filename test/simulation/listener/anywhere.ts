@@ -28,6 +28,8 @@ export const ACTIONS = {
     ]
     Object.assign(where, { left, asked: [...where.asked, ...spotsAt(book, fromSec)] })
     device.watch.mayMark = true
+    // A jump to the very place breaks the count of listening, though not the sound.
+    if (device.core.player.positionSec.get() === fromSec) device.watch.sound.totals.breaks++
     await play(run, device, () => device.core.player.play(refOf(device, book), { fromSec }))
     if (!device.core.player.failure.get()) return
     // A tap that the server turns out not to serve is taken back.

@@ -1,9 +1,10 @@
-import { type Book, describe, isNear, names, spotsAt } from '../books'
+import { type Book, describe, isNear, names, spotsAt, statedSecOf } from '../books'
 import { shownVersion } from './steps'
 import { checkEnd } from './true-end'
 
 /** How long a Play or seek waits for the server before it counts as the newest place. */
 const UNINFORMED_MS = 47_000
+const SESSION_STOPS_SHORT_SEC = 3
 
 export const isFinished = (row) => row.finishedAtMs !== null
 
@@ -49,10 +50,16 @@ export function checkAdopted(run, device, book: Book, row) {
   // The server finishes what is reported at its own end. Only a writer that knows the present files can avoid that.
   const mayLookFinished = (save) =>
     save.isFinished || (isNear(save.positionSec, row.durationSec) && (!save.by || save.isOutdated))
+  // So that it finishes nothing, a session stops short of the stated end. It stands only after a late write.
+  const isCutShort = (save) =>
+    run.has.network &&
+    save.by &&
+    save.positionSec > row.positionSec &&
+    book.versions.some(({ files }) => statedSecOf(files) - SESSION_STOPS_SHORT_SEC === row.positionSec)
   const index = saves.findLastIndex(
     (save) =>
       (save.by !== device || device.mayTakeRestoreAsReset) &&
-      save.positionSec === row.positionSec &&
+      (save.positionSec === row.positionSec || isCutShort(save)) &&
       (!isFinished(row) || mayLookFinished(save)),
   )
   if (index === -1) {

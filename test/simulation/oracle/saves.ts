@@ -30,15 +30,13 @@ export function watchSaves(run, device) {
 
   function savedProgress(row) {
     const book = run.books.find(({ ids }) => ids.includes(row.itemId))
-    // One write can take a place under the old id and leave that id.
-    if (row.hiddenUnsent && row.revision === (rows.get(row.itemId) ?? BLANK).revision)
-      savedProgress({ ...row, hiddenUnsent: false })
     const before = rows.get(row.itemId) ?? BLANK
     const carried = latest.get(book)
     rows.set(row.itemId, row)
     // What stays under an old id is hidden, and no longer the listener's place.
     const isOldId = row.itemId !== book.ids.at(-1)
-    if (isOldId && (row.updatedAtMs === 0 || row.hiddenUnsent || carried?.itemId === book.ids.at(-1)))
+    const isCleared = row.updatedAtMs === 0 && !row.seen
+    if (isOldId && (isCleared || row.hiddenUnsent || carried?.itemId === book.ids.at(-1)))
       watch.leftIds.add(row.itemId)
     if (watch.leftIds.has(row.itemId)) return
     // Another device may be first to carry over, with an older place than this one is about to bring.

@@ -96,14 +96,15 @@ export function createHandOff(base: Foundation, parts: HandOffParts) {
         others.playing(ref) !== undefined &&
         accounts.connection(ref.accountId).status.get() === 'online'),
 
-    async takeOver(ref, startPlaying) {
+    async takeOver({ ref, isPlaceChosen }, startPlaying) {
       const isUnderWay = starts.has(keyOf(ref))
       starts.set(keyOf(ref), startPlaying)
       if (isUnderWay) return
       const other = others.playing(ref)
       // A client that has played on through an earlier Play here is not the one being listened to.
       const isLeftRunning = other && (lastPlayMs.get(keyOf(ref)) ?? -Infinity) > other.sinceMs
-      tables.change(() => choosePlace(tables, ref, isLeftRunning && !other.runsThisApp ? 'here' : 'there'))
+      const keepsOwn = isLeftRunning && !other.runsThisApp && !isPlaceChosen
+      tables.change(() => choosePlace(tables, ref, keepsOwn ? 'here' : 'there'))
       const play = begin(ref, true)
       const answer = other?.runsThisApp ? awaitAnswer(other, play) : null
       if (other) askToStop(other, play)

@@ -21,9 +21,10 @@ export function mayBeOlderThanDated(row: ProgressRow, record: ServerProgress): b
   return row.updatedAtMs > 0 && isAnotherPlace && isNews && isTimeOfMaking(record, record.updatedAtMs)
 }
 
-/** A device with no place of its own takes such a date unchecked, so it must not defend it. */
+/** A date that was taken over may be that of an arrival or a page turn. Only its writer can defend it. */
 export function hasUncheckedDate(row: ProgressRow, record: ServerProgress): boolean {
-  return !row.dirty && isTimeOfMaking(record, row.updatedAtMs) && !isOwnDate(row, row.updatedAtMs)
+  const isTakenOver = !row.dirty && !isOwnDate(row, row.updatedAtMs)
+  return isTakenOver && (record.isReadToo || isTimeOfMaking(record, row.updatedAtMs))
 }
 
 /** Undefined unless a session made the record. */
