@@ -28,7 +28,17 @@ function withPlaceOf(target: ProgressRow, source: ProgressRow, durationSec: numb
 /** An item whose files are missing keeps its record, which would stay in Continue listening on every device. */
 function leftBehind(source: ProgressRow, to: PlayableRef): ProgressRow {
   if (!source.seen || source.accountId !== to.accountId) return blankRow(source)
-  return { ...source, dirty: false, needsOverwrite: false, conflict: null, hidden: true, hiddenUnsent: true }
+  // No newer than its record, which then needs no repair.
+  const updatedAtMs = Math.min(source.updatedAtMs, source.seen.updatedAtMs)
+  return {
+    ...source,
+    updatedAtMs,
+    dirty: false,
+    needsOverwrite: false,
+    conflict: null,
+    hidden: true,
+    hiddenUnsent: true,
+  }
 }
 
 export function createProgressCarrier(tables: ProgressTables, sync: Sync): ProgressCarrier {

@@ -3,6 +3,7 @@ import { merge } from './merge'
 import { blankRow } from './progress-row'
 
 const ref = { accountId: 'me', itemId: 'rip', episodeId: null }
+const moment = { nowMs: 60_000, finishRules: [] }
 
 test('a finish measured against too short a stated length is taken back', () => {
   const heard = { positionSec: 24, updatedAtMs: 5000 }
@@ -17,7 +18,13 @@ test('a finish measured against too short a stated length is taken back', () => 
   })
 })
 
-const moment = { nowMs: 60_000, finishRules: [] }
+test('a finish that waits to be taken back does not become a mark when it is read again', () => {
+  const heard = { positionSec: 24, updatedAtMs: 5000 }
+  const row = { ...blankRow(ref), ...heard, durationSec: 40, sent: [{ positionSec: 24, atMs: 5000 }] }
+  const record = { ...ref, ...heard, durationSec: 30, finishedAtMs: 5020, hidden: false }
+  expect(merge(merge(row, record, moment).row, record, moment).row.finishedAtMs).toBeNull()
+})
+
 const recordOf = (positionSec: number, finishedAtMs: number | null, updatedAtMs: number) => ({
   ...ref,
   ...{ positionSec, finishedAtMs, updatedAtMs, durationSec: 100, hidden: false },

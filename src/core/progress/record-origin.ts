@@ -36,6 +36,8 @@ export function movedElsewhere(row: ProgressRow, record: ServerProgress): boolea
 /** A write that knew of no mark does not clear one at the same place, and only gives it our date. */
 export function survivingMark(row: ProgressRow, record: ServerProgress): 'older' | 'newer' | null {
   if (row.finishedAtMs !== null || record.finishedAtMs === null || !isOwnWrite(row, record)) return null
+  // A finish that was seen before has been judged, and may be waiting for its repair.
+  if (row.seen?.finishedAtMs === record.finishedAtMs) return null
   return record.finishedAtMs > row.updatedAtMs ? 'newer' : 'older'
 }
 

@@ -36,8 +36,9 @@ export function watchSaves(run, device) {
     // What stays under an old id is hidden, and no longer the listener's place.
     const isOldId = row.itemId !== book.ids.at(-1)
     const isCleared = row.updatedAtMs === 0 && !row.seen
-    if (isOldId && (isCleared || row.hiddenUnsent || carried?.itemId === book.ids.at(-1)))
-      watch.leftIds.add(row.itemId)
+    // A device can take the new id's record before it learns of the move, and go on under the old id.
+    const isOvertaken = carried?.itemId === book.ids.at(-1) && row.revision === before.revision
+    if (isOldId && (isCleared || row.hiddenUnsent || isOvertaken)) watch.leftIds.add(row.itemId)
     if (watch.leftIds.has(row.itemId)) return
     // Another device may be first to carry over, with an older place than this one is about to bring.
     if (carried && carried.itemId !== row.itemId && !row.dirty && row.updatedAtMs < carried.updatedAtMs)

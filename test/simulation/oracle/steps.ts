@@ -4,6 +4,8 @@ import { idOn, isNear } from '../books'
 /** An outage that the player waits through, after which the network heals. */
 const OUTAGE_SEC = 50
 const LONGEST_SILENCE_SEC = 180
+const LONGEST_REPORT_GAP_SEC = 90
+const FASTEST_SPEED = 3.6
 
 export const shownBook = (run, device) =>
   run.books.find(({ ids }) => ids.includes(device.core.player.state.get().playable?.ref.itemId))
@@ -24,6 +26,20 @@ export function checkItemIsPresent(run, device) {
     run.fail('rule 4', `${device.name} plays an outdated ${book.title}`)
 }
 
+/** Another client that seems to play on is listed once, at its latest place. */
+function nextReportsAfter(run, book, positionSec: number) {
+  const reports = run.savesIn(book).filter(({ by }) => by === null)
+  const first = reports.find((report) => report.positionSec === positionSec)
+  return reports.filter(({ positionSec: laterSec, datedMs }) => {
+    const passedSec = (datedMs - first?.datedMs) / 1000
+    return (
+      passedSec < LONGEST_REPORT_GAP_SEC &&
+      laterSec > positionSec &&
+      laterSec <= positionSec + passedSec * FASTEST_SPEED
+    )
+  })
+}
+
 /** Rule 5, for places. */
 export function checkHistory(run, device) {
   const { history, rows } = device.core.progress
@@ -32,7 +48,9 @@ export function checkHistory(run, device) {
       const key = keyOf(device.ref(id))
       return [rows.get(key), rows.get(key)?.conflict?.here, ...(history.get(key)?.entries ?? [])]
     })
-    if (!places.some((place) => place && Math.abs(place.positionSec - positionSec) < 1.5))
+    const isListed = (kept) =>
+      places.some((place) => place && Math.abs(place.positionSec - kept.positionSec) < 1.5)
+    if (![{ positionSec }, ...nextReportsAfter(run, book, positionSec)].some(isListed))
       run.fail('rule 5', `${device.name} has lost ${positionSec} s of ${book.title} from History`)
   }
 }
