@@ -50,12 +50,13 @@ export function checkAdopted(run, device, book: Book, row) {
   // The server finishes what is reported at its own end. Only a writer that knows the present files can avoid that.
   const mayLookFinished = (save) =>
     save.isFinished || (isNear(save.positionSec, row.durationSec) && (!save.by || save.isOutdated))
-  // So that it finishes nothing, a session stops short of the stated end. It stands only after a late write.
+  // So that it finishes nothing, a session stops short of the stated end or the threshold. It stands only after a late write.
   const isCutShort = (save) =>
     run.has.network &&
     save.by &&
     save.positionSec > row.positionSec &&
-    book.versions.some(({ files }) => statedSecOf(files) - SESSION_STOPS_SHORT_SEC === row.positionSec)
+    (save.by.watch.savedRowOf(book).overwriteFromSec === row.positionSec ||
+      book.versions.some(({ files }) => statedSecOf(files) - SESSION_STOPS_SHORT_SEC === row.positionSec))
   const index = saves.findLastIndex(
     (save) =>
       (save.by !== device || device.mayTakeRestoreAsReset) &&
