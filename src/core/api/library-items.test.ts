@@ -1,7 +1,8 @@
 import * as v from 'valibot'
 import { expect, test } from 'vitest'
 import { atOnce } from '../async/interruptible-work'
-import { detailOfExpanded, expandedItem, readListRow } from './library-items'
+import { expandedItem } from './item-replies'
+import { detailOfExpanded, readListRow } from './library-items'
 
 const item = (mediaType, media) => ({
   id: 'i',

@@ -1,119 +1,8 @@
-import * as v from 'valibot'
-import type { Chapter, Episode, ItemDetail, ItemSummary, Track } from '../model/item'
+import type { Episode, ItemDetail, ItemSummary } from '../model/item'
 import { tidyAudio, tidyEpisode } from '../model/tidy-audio'
-import { documentsSchema } from './documents'
-import { mimeTypeOfExtension } from './audio-types'
-import { amount, flag, optionalListOf, optionalNumber, readAs, text, uncheckedList } from './fields'
-import { isSerialType, numberingFields, numberingOf } from './podcast-numbering'
-
-const id = v.pipe(v.string(), v.nonEmpty())
-
-const optionalText = v.fallback(
-  v.nullable(v.pipe(v.union([v.string(), v.number()]), v.transform(String), v.nonEmpty())),
-  null,
-)
-
-const chapters = optionalListOf(
-  v.pipe(
-    v.object({ title: text, start: v.pipe(v.number(), v.finite()), end: amount }),
-    v.transform(({ title, start, end }): Chapter => ({ title, startSec: Math.max(start, 0), endSec: end })),
-  ),
-)
-
-const track = v.pipe(
-  v.object({
-    contentUrl: id,
-    startOffset: amount,
-    duration: amount,
-    mimeType: text,
-    codec: optionalText,
-    metadata: v.fallback(v.object({ size: amount, ext: text }), { size: 0, ext: '' }),
-  }),
-  v.transform((found): Track => ({
-    fileId: found.contentUrl.slice(found.contentUrl.lastIndexOf('/') + 1),
-    startSec: found.startOffset,
-    durationSec: found.duration,
-    // The event that announces a newly scanned file leaves its type out.
-    mimeType: found.mimeType || mimeTypeOfExtension(found.metadata.ext),
-    codec: found.codec,
-    sizeBytes: found.metadata.size,
-  })),
-)
-
-const episode = v.object({
-  id,
-  guid: optionalText,
-  enclosure: v.fallback(v.object({ url: optionalText }), { url: null }),
-  title: text,
-  publishedAt: optionalNumber,
-  duration: amount,
-  description: optionalText,
-  chapters,
-  audioTrack: v.fallback(v.nullable(track), null),
-  addedAt: amount,
-  ...numberingFields,
-})
-
-const itemFields = {
-  id,
-  libraryId: id,
-  mediaType: v.picklist(['book', 'podcast']),
-  addedAt: amount,
-  updatedAt: amount,
-  isMissing: flag,
-}
-const mediaFields = {
-  coverPath: optionalText,
-  duration: amount,
-  numTracks: amount,
-  numEpisodes: amount,
-  tags: optionalListOf(id),
-}
-const metadataFields = {
-  title: text,
-  subtitle: optionalText,
-  description: optionalText,
-  genres: optionalListOf(id),
-  author: optionalText,
-  feedUrl: optionalText,
-  itunesId: optionalText,
-  publishedYear: optionalText,
-  language: optionalText,
-  asin: optionalText,
-  isbn: optionalText,
-}
-
-const row = v.object({
-  ...itemFields,
-  media: v.object({
-    ...mediaFields,
-    metadata: v.object({ ...metadataFields, authorName: text, narratorName: text, seriesName: text }),
-  }),
-})
-
-export const expandedItem = v.object({
-  ...itemFields,
-  libraryFiles: documentsSchema,
-  media: v.object({
-    ...mediaFields,
-    chapters,
-    // One unreadable track would shift the whole timeline, so the book then has none.
-    tracks: v.fallback(v.array(track), []),
-    // Only the excluded ones fit.
-    audioFiles: optionalListOf(v.object({ exclude: v.literal(true), duration: amount })),
-    episodes: uncheckedList,
-    autoDownloadEpisodes: flag,
-    metadata: v.object({
-      ...metadataFields,
-      authors: optionalListOf(v.object({ name: id })),
-      narrators: optionalListOf(id),
-      series: optionalListOf(v.object({ name: id, sequence: optionalText })),
-      type: optionalText,
-    }),
-  }),
-})
-
-type ExpandedItem = v.InferOutput<typeof expandedItem>
+import { readAs } from './fields'
+import { episodeReply, listRowReply, type ExpandedItem, type ListRowReply } from './item-replies'
+import { isSerialType, numberingOf } from './podcast-numbering'
 
 /** A list's row. The server joins its names with commas, so `item` has none until they are split. */
 export interface ListRow {
@@ -124,7 +13,7 @@ export interface ListRow {
   editedAtMs: number
 }
 
-function summaryWithoutNames(found: v.InferOutput<typeof row> | ExpandedItem): ItemSummary {
+function summaryWithoutNames(found: ListRowReply | ExpandedItem): ItemSummary {
   const { media, mediaType } = found
   const { title, subtitle, genres, author, feedUrl, itunesId, publishedYear, language, asin, isbn } =
     media.metadata
@@ -157,7 +46,7 @@ function summaryWithoutNames(found: v.InferOutput<typeof row> | ExpandedItem): I
 }
 
 export function readListRow(input: unknown): ListRow | null {
-  const found = readAs(row, input)
+  const found = readAs(listRowReply, input)
   if (!found) return null
   const { authorName, narratorName, seriesName, description } = found.media.metadata
   return {
@@ -176,7 +65,7 @@ export function summaryOfExpanded(found: ExpandedItem): ItemSummary {
 }
 
 export function readEpisode(input: unknown): Episode | null {
-  const found = readAs(episode, input)
+  const found = readAs(episodeReply, input)
   if (!found) return null
   return tidyEpisode({
     id: found.id,

@@ -2,7 +2,7 @@ import * as v from 'valibot'
 import type { Collection, Library } from '../model/item'
 import type { ServerRequest } from './connection'
 import { listOf, optionalListOf, readAs, uncheckedList } from './fields'
-import { expandedItem } from './library-items'
+import { expandedItem } from './item-replies'
 import { itemPath, libraryPath } from './paths'
 
 /** For replies that cannot be paged, which a small server takes long to build for a large library. */

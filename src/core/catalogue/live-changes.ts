@@ -1,5 +1,6 @@
 import * as v from 'valibot'
-import { detailOfExpanded, expandedItem } from '../api/library-items'
+import { expandedItem } from '../api/item-replies'
+import { detailOfExpanded } from '../api/library-items'
 import { libraryEvent } from '../api/library-requests'
 import type { Foundation } from '../foundation'
 import type { ItemDetail } from '../model/item'

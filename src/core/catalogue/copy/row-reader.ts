@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import { hasStatus } from '../../api/errors'
-import { expandedItem, readListRow, summaryOfExpanded, type ListRow } from '../../api/library-items'
+import { expandedItem } from '../../api/item-replies'
+import { readListRow, summaryOfExpanded, type ListRow } from '../../api/library-items'
 import { batchRequest, namesRequest, readListedName } from '../../api/library-requests'
 import type { ItemSummary } from '../../model/item'
 import { each, type Work } from '../../async/interruptible-work'
