@@ -31,7 +31,7 @@ async function startFromCar(phone, first = (car) => car.connect()) {
   await phone.run((core) => core.storage.flush())
   killProcess()
   await phone.lock()
-  if (onAndroid) phone.freezeTimers()
+  phone.freezeTimers()
   const car = installCar()
   first(car)
   phone.core = await startRuntime()
@@ -104,6 +104,21 @@ test('before any sign-in, the car says what to do, in the language of the phone'
   const car = await startFromCar(await launchPhone({ library, url: null, user: null }))
   const shown = onAndroid ? car.state.problem : car.tabs[0].emptyText
   expect([car.tabs[0].title, shown]).toEqual(['Weiterhören', 'Melde dich am Handy an, wenn du geparkt hast'])
+})
+
+test("with the phone's screen off, a timer runs once and on time, unless it is cancelled", async () => {
+  const phone = await launchPhone({ library, url: null })
+  await startFromCar(phone)
+  const { clock } = await jest.requireActual('@/platform/create-ports').createPorts()
+  const ran: string[] = []
+  clock.setTimer(2000, () => ran.push('kept'))
+  clock.setTimer(2000, () => ran.push('cancelled'))()
+  await phone.wait(1)
+  expect(ran).toEqual([])
+  await phone.wait(1)
+  expect(ran).toEqual(['kept'])
+  await phone.thawTimers()
+  expect(ran).toEqual(['kept'])
 })
 
 if (onAndroid)

@@ -5,7 +5,8 @@ export interface CarModule {
   addListener(name: 'eventsWaiting', listener: () => void): unknown
   takeEvents(): Promise<string[]>
   showTabs(json: string): Promise<void>
-  /** iOS only. */
+  /** iOS only, as is the one below. */
+  wait(delayMs: number): Promise<void>
   answer(problem: string | null, dismissLabel: string | null): Promise<void>
   /** Android only, as are the two below. */
   showItem(json: string): Promise<void>

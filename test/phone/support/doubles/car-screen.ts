@@ -30,11 +30,17 @@ export function installCar() {
     },
   }
 
+  const ios = {
+    answer: async (problem, label) => void car.answers.push(label && problem),
+    // The fake clock's own timers are never frozen.
+    wait: (delayMs: number) => new Promise((resolve) => setTimeout.clock.setTimeout(resolve, delayMs)),
+  }
+
   globalThis.expo.modules.CarScreen = {
     addListener: (name, listener) => name === 'eventsWaiting' && (announce = listener),
     takeEvents: async () => events.splice(0),
     showTabs: shows((tabs) => Object.assign(car, { tabs, tabsSent: car.tabsSent + 1 })),
-    ...(onAndroid ? android : { answer: async (problem, label) => void car.answers.push(label && problem) }),
+    ...(onAndroid ? android : ios),
   }
 
   function send(name: string, fields = {}) {
