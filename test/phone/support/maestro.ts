@@ -15,10 +15,12 @@ export async function runMaestroFlow(phone, path: string, values: Record<string,
   let tapped = null
 
   async function waitFor(name: string) {
-    await phone.until(() => find(name), 20).catch(() => {
-      const shown = screen.queryAllByText(/./).map(({ children }) => children.join(''))
-      throw new Error(`${path} finds no "${name}" among: ${shown.join(' | ')}`)
-    })
+    await phone
+      .until(() => find(name), 20)
+      .catch(() => {
+        const shown = screen.queryAllByText(/./).map(({ children }) => children.join(''))
+        throw new Error(`${path} finds no "${name}" among: ${shown.join(' | ')}`)
+      })
     return find(name)
   }
 
