@@ -255,6 +255,21 @@ describe('beside another client', () => {
     expect(control.progress('long').currentTime).toBeCloseTo(ownSec, -1)
   })
 
+  test('one that was left running does not carry our place along as it passes it', async () => {
+    const world = await twoDevices()
+    const { phone, wait } = world
+    await startClient(world, { deviceId: 'x', clientName: 'Other' }, 1030)
+    await wait(22)
+    press(phone)
+    await wait(17)
+    phone.core.player.pause()
+    const ownSec = placeOf(phone)
+    await wait(45)
+    press(phone)
+    await wait(2)
+    expect([phaseOf(phone), placeOf(phone)]).toEqual(['playing', expect.closeTo(ownSec + 2, 0)])
+  })
+
   test('Play here stops the web client, and starts at its last report', async () => {
     const world = await twoDevices()
     const { phone, wait } = world

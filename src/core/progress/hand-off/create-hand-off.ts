@@ -6,6 +6,7 @@ import { waitAtMost } from '../../time/wait-at-most'
 import { choosePlace } from '../choose-place'
 import type { Merged } from '../merge'
 import type { HandOff } from './contract'
+import { keepOwnPlace } from './keep-own-place'
 import type { OtherDevice } from './other-device'
 import { createStopRequests, SILENT_AT_MOST_MS, type HandOffParts, type Play } from './stop-requests'
 import { saveTurn, standingSide } from './take-turn'
@@ -28,6 +29,9 @@ export function createHandOff(base: Foundation, parts: HandOffParts) {
   const starts = new Map<string, () => void>()
   const lastPlayMs = new Map<string, number>()
   const nowMsOf = (ref: PlayableRef) => tables.nowMs(ref.accountId)
+  /** A client that has played on through an earlier Play here is not the one being listened to. */
+  const isLeftRunning = ({ ref, isPlaying, runsThisApp, sinceMs }: OtherDevice) =>
+    isPlaying && !runsThisApp && (lastPlayMs.get(keyOf(ref)) ?? -Infinity) > sinceMs
 
   function begin(ref: PlayableRef, isInformed: boolean): Play {
     const play = { sinceMs: nowMsOf(ref), isInformed, awaited: null }
@@ -66,7 +70,8 @@ export function createHandOff(base: Foundation, parts: HandOffParts) {
     tables.change(() => {
       const merged = merge(turn ? standingSide(turn) : undefined)
       if (turn) return saveTurn(tables, turn, other, merged)
-      tables.put(merged.row, merged.history)
+      const row = isLeftRunning(other) ? keepOwnPlace(tables.rowOf(other.ref), merged.row, other) : merged.row
+      tables.put(row, merged.history)
       // The start of a session is what tells other devices when Play was pressed.
       if (!play) tables.sessions.close(other.ref)
     })
@@ -101,9 +106,7 @@ export function createHandOff(base: Foundation, parts: HandOffParts) {
       starts.set(keyOf(ref), startPlaying)
       if (isUnderWay) return
       const other = others.playing(ref)
-      // A client that has played on through an earlier Play here is not the one being listened to.
-      const isLeftRunning = other && (lastPlayMs.get(keyOf(ref)) ?? -Infinity) > other.sinceMs
-      const keepsOwn = isLeftRunning && !other.runsThisApp && !isPlaceChosen
+      const keepsOwn = other && isLeftRunning(other) && !isPlaceChosen
       tables.change(() => choosePlace(tables, ref, keepsOwn ? 'here' : 'there'))
       const play = begin(ref, true)
       const answer = other?.runsThisApp ? awaitAnswer(other, play) : null
