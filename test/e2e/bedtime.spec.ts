@@ -90,7 +90,7 @@ test('next morning, samples find where sleep came and move no place', async ({ a
   await expectSound(page)
   const sampleSec = await offsetSec(page)
   expect(sampleSec).toBeLessThan(stoppedAtSec - 20)
-  await button(page, 'Yes').click()
+  await button(page, 'Yes').dblclick({ delay: 80 })
   await expectAccessible(page, 'the drift search')
   expect(server.control.progress('tide').currentTime).toBe(stoppedAtSec)
   await button(page, /^Play from/).click()
@@ -116,4 +116,14 @@ test('a show’s opening and closing are skipped, and the episode is finished', 
   await page.evaluate(speedUpTime)
   await expect.poll(() => server.control.progress('talk', { episode: 'e1' })?.isFinished).toBe(true)
   expect(server.control.stats().totalTime).toBeLessThan(70 + 7)
+})
+
+test('the nightly timer takes any number of minutes', async ({ app, page }) => {
+  await app.signIn()
+  await app.open('/settings/listening')
+  await page.getByRole('switch', { name: /^Nightly sleep timer/ }).click()
+  await button(page, /^Timer length/).click()
+  await page.getByRole('textbox', { name: 'Minutes' }).fill('23 min')
+  await button(page, 'Save').click()
+  await expect(button(page, /^Timer length.*23 minutes/)).toBeVisible()
 })

@@ -177,7 +177,7 @@ test('going back after sleeping into the next book names the first, and restores
   ])
 
   await until(device.core.sleep.goBack())
-  await wait(3)
+  await wait(2.5)
   expect([loadedId(), heard().positionSec, queued()]).toEqual([
     'bells',
     expect.closeTo(63, 0),

@@ -103,6 +103,50 @@ test('it is offered when the book ended before the timer did, and says why a sam
   expect([drift.samplePhase.get(), row('weir').finishedAtMs]).toEqual(['playing', expect.any(Number)])
 })
 
+test.each([
+  { gone: 'weir', left: 'long', fromSec: 100 },
+  { gone: 'weir', left: 'long', fromSec: 450 },
+  { gone: 'long', left: 'weir', fromSec: 330 },
+])('with $gone deleted, the search goes on in $left (set at $fromSec s)', async ({ gone, left, fromSec }) => {
+  const { device, control, drift, wait, accept, loadedId, phase } = await nextMorning('weir', 8, {
+    fromSec,
+    queue: ['long'],
+  })
+  control.removeItem(gone)
+  await wait(2)
+  drift.start()
+  for (let taps = 0; taps < 9 && drift.step.get(); taps++) {
+    await wait(3)
+    expect(drift.sampleFailure.get()).toBeNull()
+    if (drift.step.get().isFound) await accept()
+    else drift.answer(false)
+  }
+  await wait(5)
+  expect([loadedId(), phase(), drift.leftOut.get().map(({ ref }) => ref.itemId)]).toEqual([
+    left,
+    'playing',
+    [gone],
+  ])
+  expect(device.core.sync.state(device.core.accounts.activeId.get()).get().waiting).toBeLessThan(2)
+})
+
+test('a place that cannot be played without a signal is kept until it can', async () => {
+  const { device, drift, search, accept, wait, loadedId } = await nextMorning('weir', 8, {
+    fromSec: 240,
+    queue: ['long'],
+  })
+  await search((id, sec) => id === 'weir' && sec < 400)
+  const found = drift.step.get()
+  device.setConnection('none')
+  await wait(5)
+  await accept()
+  expect([drift.step.get(), loadedId()]).toEqual([found, 'long'])
+  device.setConnection('unmetered')
+  await wait(5)
+  await accept()
+  expect([drift.step.get(), loadedId()]).toEqual([null, 'weir'])
+})
+
 test('the search starts at the last thing that the listener did', async () => {
   const { device, player, play, wait } = await createListener()
   await play('weir', 1)

@@ -96,7 +96,7 @@ test('next morning, after a restart, it offers to go back to where it was set', 
   await device.restart()
   expect(device.core.sleep.wayBack.get().positionSec).toBeCloseTo(10)
   await until(device.core.sleep.goBack())
-  await wait(2)
+  await wait(1.5)
   expect([heard().positionSec, device.core.sleep.wayBack.get()]).toEqual([expect.closeTo(12), null])
 })
 

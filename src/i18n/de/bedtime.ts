@@ -21,6 +21,7 @@ export default {
     no: 'Nein',
     back: 'Zurück',
     replay: 'Noch einmal',
+    leftOut: '„{{title}}“ hat auf dem Server keinen Ton mehr und wird ausgelassen.',
     found: 'Gefunden',
     foundHint: 'In der Minute danach bist du eingeschlafen.',
     play: 'Ab {{time}} abspielen',

@@ -20,6 +20,7 @@ export default {
     no: 'No',
     back: 'Back',
     replay: 'Play again',
+    leftOut: '“{{title}}” has no audio on the server any more, so it is left out.',
     found: 'Found it',
     foundHint: 'You drifted off in the minute after this.',
     play: 'Play from {{time}}',

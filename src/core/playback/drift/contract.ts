@@ -16,6 +16,8 @@ export interface DriftSearch {
   isOffered: ReadableAtom<boolean>
   /** Null unless a search is under way. Playing anything ends it. */
   step: ReadableAtom<DriftStep | null>
+  /** The items that the server turned out to have lost. The search starts again without each. */
+  leftOut: ReadableAtom<readonly NamedPlace[]>
   samplePhase: ReadableAtom<'waiting' | 'playing' | 'over'>
   sampleFailure: ReadableAtom<PlaybackFailure | null>
   start(): void

@@ -4,9 +4,9 @@ import { overtakingConflict } from '../../model/progress'
 import { keyOf, refFields } from '../../model/refs'
 import type { UserStore } from '../../store/user-store'
 import type { Controller } from '../controller'
-import { restoreSnapshots, type PlaybackParts } from '../effect-runner'
+import { describeItem, restoreSnapshots, type PlaybackParts } from '../effect-runner'
 import { snapshotSchema } from '../undo-snapshot'
-import { holds } from '../state'
+import { holds, isPlayIntended } from '../state'
 import type { NamedPlace } from './contract'
 import { stretchSchema } from './unattended-stretch'
 
@@ -59,8 +59,18 @@ export function createWayBack(store: UserStore, parts: PlaybackParts, controller
     async take(to: NamedPlace | null = offer.get()) {
       const sleptThrough = offer.get()?.sleptThrough
       if (!sleptThrough || !to) return
+      const stoppedIn = controller.state.get().item?.stated
       await controller.play({ ref: to.ref, by: 'screen', fromSec: to.positionSec })
-      const { item, failure } = controller.state.get()
+      // A book that was deleted overnight opens from its saved details, and only then fails.
+      const { item, failure } = await controller.until(
+        (now) => !holds(now.item, to.ref) || !isPlayIntended(now.item) || now.item.hasSounded.sincePlay,
+      )
+      if (failure && stoppedIn && !holds(item, stoppedIn.ref))
+        controller.dispatch({
+          type: 'item-restored',
+          found: describeItem(parts, stoppedIn),
+          wantsSound: false,
+        })
       if (failure || !holds(item, to.ref)) return
       dismiss()
       const later = sleptThrough.slice(sleptThrough.findIndex(({ ref }) => holds(item, ref)) + 1)

@@ -3,7 +3,7 @@ import { useCore } from '@/hooks/core-context'
 import { useValue } from '@/hooks/use-value'
 import type { DriftStep } from '@/core/playback/drift/contract'
 import { useFormat, useTranslation } from '@/i18n'
-import { Button, Inset, ProgressBar, Sheet, Text, dotted, space } from '@/ui'
+import { Button, Inset, ProgressBar, Sheet, Text, blockSecondTap, dotted, space } from '@/ui'
 import { usePlaybackFailureText } from '../use-failure-toasts'
 
 /** Shows the search for the last thing remembered, on whichever screen is open. */
@@ -12,13 +12,21 @@ export function DriftSheet() {
   const { t } = useTranslation('bedtime')
   const format = useFormat()
   const step = useValue(drift.step)
+  const leftOut = useValue(drift.leftOut).at(-1)
   if (!step) return null
   const { place, isFound, answerCount, questionCount } = step
   const time = format.clock(place.positionSec)
+
+  // A second tap would answer for a sample that has yet to be heard.
+  function answer(isRemembered: boolean) {
+    blockSecondTap()
+    drift.answer(isRemembered)
+  }
+
   return (
     <Sheet open title={t('drift.title')} onClose={drift.cancel}>
       <Inset gap={space.lg}>
-        <ProgressBar value={answerCount / questionCount} height={2} />
+        <ProgressBar value={isFound ? 1 : answerCount / questionCount} height={2} />
         <View aria-live="polite" style={styles.words}>
           <Text variant="title" center>
             {t(isFound ? 'drift.found' : 'drift.question')}
@@ -32,6 +40,11 @@ export function DriftSheet() {
             </Text>
           ) : (
             <SampleStatus step={step} />
+          )}
+          {leftOut && (
+            <Text variant="small" tone="soft" center>
+              {t('drift.leftOut', { title: leftOut.title })}
+            </Text>
           )}
         </View>
         {isFound ? (
@@ -47,13 +60,13 @@ export function DriftSheet() {
               variant="secondary"
               title={t('drift.no')}
               style={styles.answer}
-              onPress={() => drift.answer(false)}
+              onPress={() => answer(false)}
             />
             <Button
               variant="secondary"
               title={t('drift.yes')}
               style={styles.answer}
-              onPress={() => drift.answer(true)}
+              onPress={() => answer(true)}
             />
           </View>
         )}
