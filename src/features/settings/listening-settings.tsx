@@ -1,8 +1,8 @@
 import { useFormat, useTranslation } from '@/i18n'
 import { ChoiceRow, Screen, Section, SwitchRow } from '@/ui'
+import { NightlyLength } from './nightly-length'
 import { useSettings } from './use-settings'
 
-const SLEEP_MINUTES = [10, 15, 20, 30, 45, 60, 90]
 const HALF_HOURS = Array.from({ length: 48 }, (_, half) => half * 30)
 
 export function ListeningSettings() {
@@ -14,7 +14,6 @@ export function ListeningSettings() {
     label: t(`listening.span.${value}`),
   }))
   const times = HALF_HOURS.map((value) => ({ value, label: format.timeOfDay(value) }))
-  const lengths = SLEEP_MINUTES.map((value) => ({ value, label: format.duration(value * 60) }))
   const nightly = setting('nightlySleep')
 
   return (
@@ -48,7 +47,7 @@ export function ListeningSettings() {
               options={times}
               {...setting('nightlyUntilMinute')}
             />
-            <ChoiceRow title={t('nightly.length')} options={lengths} {...setting('nightlySleepMinutes')} />
+            <NightlyLength />
           </>
         )}
       </Section>

@@ -27,6 +27,7 @@ export default {
     from: 'Von',
     until: 'Bis',
     length: 'Dauer des Timers',
+    minutes: 'Minuten',
   },
   automatic: {
     title: 'Automatische Downloads',
@@ -43,9 +44,10 @@ export default {
   clear: {
     title: 'Alle Downloads löschen',
     question: 'Alle Downloads löschen?',
-    warning_one: '{{count}} Download wird von diesem Gerät entfernt. Dein Fortschritt bleibt erhalten.',
+    warning_one:
+      '{{count}} Download wird von diesem Gerät entfernt, egal wem er gehört. Dein Fortschritt bleibt erhalten.',
     warning_other:
-      '{{count}} Downloads aller Server werden von diesem Gerät entfernt. Dein Fortschritt bleibt erhalten.',
+      '{{count}} Downloads aller Personen und Server werden von diesem Gerät entfernt. Dein Fortschritt bleibt erhalten.',
     confirm: 'Alle löschen',
     nothing: 'Auf diesem Gerät gibt es keine Downloads.',
     done: 'Downloads gelöscht',

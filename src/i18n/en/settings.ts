@@ -27,6 +27,7 @@ export default {
     from: 'From',
     until: 'Until',
     length: 'Timer length',
+    minutes: 'Minutes',
   },
   automatic: {
     title: 'Automatic downloads',
@@ -43,9 +44,10 @@ export default {
   clear: {
     title: 'Clear all downloads',
     question: 'Clear all downloads?',
-    warning_one: 'This removes {{count}} download from this device. Your progress is kept.',
+    warning_one:
+      'This removes {{count}} download from this device, whoever it belongs to. Your progress is kept.',
     warning_other:
-      'This removes {{count}} downloads from this device, from all servers. Your progress is kept.',
+      'This removes {{count}} downloads from this device, for every person and server. Your progress is kept.',
     confirm: 'Clear all',
     nothing: 'There are no downloads on this device.',
     done: 'Downloads cleared',

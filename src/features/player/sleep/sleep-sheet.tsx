@@ -1,10 +1,10 @@
+import { MinutesField } from '@/components/minutes-field'
 import { useCore } from '@/hooks/core-context'
-import { useValue } from '@/hooks/use-value'
+import { useSelected, useValue } from '@/hooks/use-value'
 import type { Playable } from '@/core/model/item'
 import { SLEEP_CHOICES_MIN } from '@/core/playback/sleep/contract'
 import { useTranslation } from '@/i18n'
 import { Inset, Row, Sheet, Text, space } from '@/ui'
-import { TypedLength } from './typed-length'
 import { useWayBack } from './use-way-back'
 
 interface Props {
@@ -14,10 +14,11 @@ interface Props {
 }
 
 export function SleepSheet({ playable, ...sheet }: Props) {
-  const { sleep, drift } = useCore()
+  const { sleep, drift, settings } = useCore()
   const { t } = useTranslation('player')
   const bedtime = useTranslation('bedtime').t
   const isRunning = useValue(sleep.mode) !== 'off'
+  const typedMinutes = useSelected(settings.values, (values) => values.typedSleepMinutes)
   const wayBack = useWayBack()
   const itemEnd = playable.ref.episodeId === null ? 'sleep.bookEnd' : 'sleep.episodeEnd'
 
@@ -26,6 +27,11 @@ export function SleepSheet({ playable, ...sheet }: Props) {
     action()
   }
   const startMinutes = (minutes: number) => choose(() => sleep.startMinutes(minutes))
+
+  function startTyped(minutes: number) {
+    settings.change({ typedSleepMinutes: minutes })
+    startMinutes(minutes)
+  }
 
   return (
     <Sheet {...sheet} title={t('sleep.title')}>
@@ -48,7 +54,12 @@ export function SleepSheet({ playable, ...sheet }: Props) {
         onPress={() => choose(sleep.startUntilChapterEnd)}
       />
       <Inset gap={space.md} style={{ paddingVertical: space.sm }}>
-        <TypedLength onStart={startMinutes} />
+        <MinutesField
+          label={bedtime('minutes.label')}
+          action={bedtime('minutes.start')}
+          initialMinutes={typedMinutes}
+          onSubmit={startTyped}
+        />
         <Text variant="small" tone="soft">
           {bedtime(sleep.feelsShakes ? 'again.byShake' : 'again.byKey')}
         </Text>

@@ -1,30 +1,36 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useCore } from '@/hooks/core-context'
 import { LONGEST_SLEEP_MIN, parseMinutes } from '@/core/playback/sleep/typed-minutes'
 import { useFormat, useTranslation } from '@/i18n'
 import { Button, Text, TextField, space } from '@/ui'
 
-/** A field for any number of minutes. It starts with the last one typed. */
-export function TypedLength({ onStart }: { onStart: (minutes: number) => void }) {
-  const { settings } = useCore()
+interface Props {
+  label: string
+  action: string
+  initialMinutes: number | null
+  autoFocus?: boolean
+  onSubmit: (minutes: number) => void
+}
+
+/** A field for any length of the sleep timer, with its button. */
+export function MinutesField({ label, action, initialMinutes, autoFocus, onSubmit }: Props) {
   const { t } = useTranslation('bedtime')
   const format = useFormat()
-  const [typed, setTyped] = useState(() => String(settings.values.get().typedSleepMinutes ?? ''))
+  const [typed, setTyped] = useState(String(initialMinutes ?? ''))
   const [isRefused, setRefused] = useState(false)
 
-  function start() {
+  function submit() {
     const minutes = parseMinutes(typed)
-    if (minutes === null) return setRefused(true)
-    settings.change({ typedSleepMinutes: minutes })
-    onStart(minutes)
+    if (minutes === null) setRefused(true)
+    else onSubmit(minutes)
   }
 
   return (
     <View style={styles.row}>
       <TextField
         kind="number"
-        label={t('minutes.label')}
+        label={label}
+        autoFocus={autoFocus}
         value={typed}
         error={isRefused ? t('minutes.refused', { most: format.number(LONGEST_SLEEP_MIN) }) : null}
         selectTextOnFocus
@@ -33,14 +39,14 @@ export function TypedLength({ onStart }: { onStart: (minutes: number) => void })
           setTyped(text)
           setRefused(false)
         }}
-        onSubmitEditing={start}
+        onSubmitEditing={submit}
         style={styles.field}
       />
       <View style={styles.besideField}>
         <Text variant="small" aria-hidden>
           {'\u00a0'}
         </Text>
-        <Button variant="secondary" title={t('minutes.start')} onPress={start} />
+        <Button variant="secondary" title={action} onPress={submit} />
       </View>
     </View>
   )
