@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native'
+import { useRef } from 'react'
+import { ScrollView, type ScrollViewInstance } from 'react-native'
 import { useCore } from '@/hooks/core-context'
 import { useSelected, useValue } from '@/hooks/use-value'
 import { keyOf } from '@/core/model/refs'
@@ -25,7 +26,10 @@ export function UpNextList({ onPlay }: { onPlay?: () => void }) {
   const entries = useValue(upNext.entries)
   const autoplayNext = useSelected(settings.values, (values) => values.autoplayNext)
   const itemHeight = rowHeight(useLayout().fontScale, { leading: COVER_SIZE })
-  const drag = useRowDrag(entries.length, itemHeight)
+  const plainList = useRef<ScrollViewInstance>(null)
+  const drag = useRowDrag(entries.length, itemHeight, (y) =>
+    plainList.current?.scrollTo({ y, animated: false }),
+  )
 
   const keyOfEntry = ({ ref }: QueueEntry) => keyOf(ref)
   const row = (entry: QueueEntry, index: number) => (
@@ -52,7 +56,7 @@ export function UpNextList({ onPlay }: { onPlay?: () => void }) {
       />
     )
   return (
-    <ScrollView>
+    <ScrollView ref={plainList} scrollEventThrottle={16} onScroll={drag.onScroll} onLayout={drag.onLayout}>
       {total}
       {entries.map(row)}
       {entries.length === 0 && (

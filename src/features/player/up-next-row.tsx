@@ -6,7 +6,16 @@ import { PlayableCover } from '@/components/playable-cover'
 import { useItemLabel } from '@/hooks/use-item-label'
 import type { QueueEntry } from '@/core/playback/up-next/queue'
 import { useFormat, useTranslation } from '@/i18n'
-import { dotted, DraggableRow, IconButton, MoveButtons, Row, useLayout, type RowDrag } from '@/ui'
+import {
+  blockSecondTap,
+  dotted,
+  DraggableRow,
+  IconButton,
+  MoveButtons,
+  Row,
+  useLayout,
+  type RowDrag,
+} from '@/ui'
 import { useQueueLengthSec } from './use-queue-length'
 
 export const COVER_SIZE = 44
@@ -34,6 +43,12 @@ export function UpNextRow({ entry, index, drag, onPlay }: Props) {
   const named = (action: string) => t('named', { action, title })
   const move = (toIndex: number) => upNext.move(ref, toIndex)
   const { byline = title, coverVersion = null } = label ?? {}
+
+  // The next row moves up under the finger.
+  function remove() {
+    blockSecondTap()
+    upNext.remove(ref)
+  }
 
   return (
     <DraggableRow drag={drag} index={index} onMove={move}>
@@ -65,7 +80,7 @@ export function UpNextRow({ entry, index, drag, onPlay }: Props) {
                 size={18}
                 tone="soft"
                 label={named(t('remove', { ns: 'common' }))}
-                onPress={() => upNext.remove(ref)}
+                onPress={remove}
               />
               {asHandle(
                 <IconButton

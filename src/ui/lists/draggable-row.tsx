@@ -1,16 +1,9 @@
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { DragHandle, MovingView, useDragOffset } from '../gestures/drag'
 import { useTheme } from '../theme/theme'
 import { RAISED } from '../theme/tokens'
-
-export type RowDrag = ReturnType<typeof useRowDrag>
-
-/** What the rows of one list share while one of them is dragged. They all have the same height. */
-export function useRowDrag(count: number, rowHeightDp: number) {
-  const [move, setMove] = useState<{ fromIndex: number; toIndex: number } | null>(null)
-  return { count, rowHeightDp, move, setMove }
-}
+import type { RowDrag } from './use-row-drag'
 
 /** By how many rows one makes way for the dragged one. */
 function rowsShifted(index: number, move: RowDrag['move']): number {
@@ -27,35 +20,24 @@ interface Props {
   children: (asHandle: (part: ReactNode) => ReactNode) => ReactNode
 }
 
-export function DraggableRow({
-  drag: { count, rowHeightDp, move, setMove },
-  index,
-  onMove,
-  children,
-}: Props) {
+export function DraggableRow({ drag, index, onMove, children }: Props) {
+  const { rowHeightDp, move } = drag
   const { colors } = useTheme()
   const offset = useDragOffset(0)
   const isHeld = move?.fromIndex === index
-  const indexAt = (distanceDp: number) =>
-    Math.min(Math.max(index + Math.round(distanceDp / rowHeightDp), 0), count - 1)
-
-  function follow(distanceDp: number) {
-    const toIndex = indexAt(distanceDp)
-    setMove((before) => (before?.toIndex === toIndex ? before : { fromIndex: index, toIndex }))
-  }
 
   function release(distanceDp: number | null) {
-    setMove(null)
-    if (distanceDp !== null && indexAt(distanceDp) !== index) onMove(indexAt(distanceDp))
+    const toIndex = drag.release(index, distanceDp)
+    if (toIndex !== index) onMove(toIndex)
   }
 
   const asHandle = (part: ReactNode) => (
-    <DragHandle offset={offset} onDrag={follow} onRelease={release}>
+    <DragHandle offset={offset} onDrag={(distanceDp) => drag.follow(index, distanceDp)} onRelease={release}>
       {part}
     </DragHandle>
   )
   const shifted = {
-    transform: [{ translateY: rowsShifted(index, move) * rowHeightDp }],
+    transform: [{ translateY: isHeld ? move.scrolledDp : rowsShifted(index, move) * rowHeightDp }],
     zIndex: Number(isHeld),
   }
   const held = isHeld && { backgroundColor: colors.surface, boxShadow: RAISED }
