@@ -310,14 +310,14 @@ test('a Play that has made no sound does not overrule the place where another de
   await play('long', 2)
   device.core.player.pause()
   await wait(60)
-  device.setConnection('none')
+  const endOutage = control.fault({ kind: 'refuse' })
+  void device.core.sync.refresh(device.ref('long').accountId)
+  await wait(5)
   control.listen('long', { toSec: 500, listenedSec: 4 })
-  await device.restart()
-  control.fault({ kind: 'hang', route: '/file/' })
+  endOutage()
 
   press(device)
-  device.setConnection('unmetered')
-  await wait(5)
+  await wait(0)
 
   expect([control.progress('long').currentTime, row('long').positionSec]).toEqual([500, 500])
 })
@@ -332,5 +332,7 @@ test('taking over at a book’s last second does not finish it', async () => {
   press(laptop)
   await wait(0.5)
 
+  const reported = control.requests.flatMap(({ body }) => body?.sessions ?? [])
+  expect(Math.max(...reported.map(({ currentTime }) => currentTime))).toBe(14_397)
   expect(control.progress('long')).toMatchObject({ currentTime: 14_399, isFinished: false })
 })

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest'
+import { signInAsClient } from '../fakes/other-client'
 import { entryOf, setUp } from './restore-setup'
 
 describe.each([
@@ -280,8 +281,8 @@ test('a restore whose losses show only at the server’s next restart is still m
 })
 
 test('a lost session that is sent again does not bring back a jump that was undone', async () => {
-  const { world, control, phone, addDevice } = await setUp()
-  await addDevice({ live: true })
+  const { world, control, phone } = await setUp()
+  const call = await signInAsClient(world.server)
   const backup = control.backup()
   await world.until(phone.core.player.play(phone.ref('tide')))
   await world.wait(10)
@@ -291,7 +292,15 @@ test('a lost session that is sent again does not bring back a jump that was undo
   phone.core.player.pause()
   await world.wait(5)
 
-  await phone.whileAway(() => control.restoreBackup(backup, { live: true }))
+  const { currentTime, lastUpdate } = control.progress('tide')
 
-  expect(control.progress('tide').currentTime).toBeCloseTo(10, 0)
+  await phone.whileAway(async () => {
+    control.restoreBackup(backup, { live: true })
+    // A device with a slower clock is first to put the place back. Only a second write sets the date.
+    const place = { libraryItemId: 'tide', currentTime, lastUpdate: lastUpdate - 6000 }
+    await call('PATCH', '/api/me/progress/batch/update', [place, place])
+  })
+
+  expect(control.sessions()).toHaveLength(1)
+  expect(control.progress('tide').currentTime).toBe(currentTime)
 })

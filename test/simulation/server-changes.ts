@@ -78,18 +78,18 @@ export const OTHER_CLIENTS = {
   readEbook(run, book) {
     const isFinished = () => run.control.progress(book.ids.at(-1))?.isFinished
     const wasFinished = isFinished()
+    const writtenAtMs = run.control.progress(book.ids.at(-1))?.lastUpdate
     run.control.readEbook(book.ids.at(-1))
     // In a book's last seconds the server finishes it at any write, in just the way that it stores a mark.
     if (isFinished() && !wasFinished) return addSave(run, book, true)
     // A record has one date. To a device that never saw its place, that place is now as new as the page turn.
     const { currentTime, finishedAt } = run.control.progress(book.ids.at(-1))
     const rows = run.devices.map(({ watch }) => watch.savedRowOf(book))
-    const isSetBack = currentTime !== run.savesIn(book).at(-1)?.positionSec
+    const isSetBack = (row) => row?.seen?.updatedAtMs > writtenAtMs
     const isUninformed = (row) =>
-      row &&
-      (row.dirty || isSetBack) &&
+      (row?.dirty || isSetBack(row)) &&
       (row.seen?.positionSec !== currentTime || row.seen.finishedAtMs !== finishedAt)
-    if (rows.some(isUninformed) && (currentTime > 0 || wasFinished))
+    if (rows.some(isUninformed) && (currentTime > 0 || wasFinished || rows.some(isSetBack)))
       addSave(run, book, wasFinished).mayBeLost = true
     for (const save of run.savesIn(book)) save.isRedatedMark ||= save.isFinished
   },

@@ -20,7 +20,8 @@ test('a finish measured against too short a stated length is taken back', () => 
 
 test('a finish that waits to be taken back does not become a mark when it is read again', () => {
   const heard = { positionSec: 24, updatedAtMs: 5000 }
-  const row = { ...blankRow(ref), ...heard, durationSec: 40, sent: [{ positionSec: 24, atMs: 5000 }] }
+  const sent = [{ positionSec: 24, atMs: 5000 }]
+  const row = { ...blankRow(ref), ...heard, updatedAtMs: 4000, durationSec: 40, sent }
   const record = { ...ref, ...heard, durationSec: 30, finishedAtMs: 5020, hidden: false }
   expect(merge(merge(row, record, moment).row, record, moment).row.finishedAtMs).toBeNull()
 })
