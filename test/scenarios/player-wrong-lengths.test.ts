@@ -32,6 +32,17 @@ test.each([
   },
 )
 
+test('a stream that breaks off in the overrun is not taken for the end of the book', async () => {
+  const { device, play, wait, heard, row } = await withBook([LONGER])
+  await play('rip', 1)
+  const { source } = heard()
+  device.audio.traits.endsEarlyAtSec = (playing) => (playing === source ? 25 : Infinity)
+  await wait(31)
+  expect([row('rip').finishedAtMs, heard().offsetSec]).toEqual([null, expect.closeTo(31, -0.5)])
+  await wait(15)
+  expect(row('rip').finishedAtMs).not.toBeNull()
+})
+
 test('a kill in the overrun of a file loses no more than it does elsewhere', async () => {
   const { device, play, heard } = await withBook([LONGER, 60])
   await play('rip', 30)

@@ -61,8 +61,11 @@ export function fileEnded(draft: ItemDraft, index: number, lengthSec: number) {
   const endSec = positionAt(item.real.tracks, { index, offsetSec: lengthSec })
   const isLast = index === item.stated.tracks.length - 1
   const isEarly = lengthSec < expectedSec - BELIEVED_WITHIN_SEC
-  if (!isWithinReach(draft, endSec) || (isEarly && !isEarlyEndRepeated(draft, track.fileId, lengthSec)))
-    return recoverFrom(draft, 'cut-short')
+  // Past the stated length nothing says where a stream should end, and this end would finish the item.
+  const isUnforeseen =
+    isLast && item.recovery.delivery === 'direct' && lengthSec > expectedSec + BELIEVED_WITHIN_SEC
+  const isInDoubt = (isEarly || isUnforeseen) && !isEarlyEndRepeated(draft, track.fileId, lengthSec)
+  if (!isWithinReach(draft, endSec) || isInDoubt) return recoverFrom(draft, 'cut-short')
 
   const isNews = known?.isGuess || Math.abs(lengthSec - expectedSec) > SAME_LENGTH_SEC
   const startsOver = isNews && isLast && endsInOpening(item, draft.facts.skips, endSec)
