@@ -6,8 +6,8 @@ export default defineConfig({
   outputDir: process.env.DIST_DIR ? `${process.env.DIST_DIR}/test-results` : 'test-results',
   globalSetup: './test/e2e/support/build.ts',
   fullyParallel: true,
-  // Tests on a real server share its accounts. Others wait for audio so often that three fit on two cores.
-  workers: process.env.ABS_URL ? 1 : 3,
+  // Tests on a real server share its accounts.
+  workers: process.env.ABS_URL ? 1 : 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 20_000 },
