@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test'
 import { ACCOUNTS } from '../../demo-server'
 import { expect, expectSound, signInThrough, soundOf, test } from './support'
 import { expectAccessible } from './support/access'
-import { tab } from './support/controls'
+import { openTab, tab } from './support/controls'
 
 const series = (sequence: string) => [{ name: 'Coast', sequence }]
 const library = {
@@ -150,7 +150,7 @@ test.describe('axe finds nothing serious in either theme, and targets are 48 dp'
     await visit(button(page, /^Servers/), button(page, /^Edit/))
     await visit(button(page, /^Edit/), heading(page, 'Edit Server'))
 
-    await tab(page, 'Home').click()
+    await openTab(page, 'Home')
     await back()
     await visit(button(page, /^Podcasts/), button(page, /^The Ford/))
     await visit(button(page, /^Roads/), heading(page, 'Roads'))
@@ -191,7 +191,7 @@ test.describe('axe finds nothing serious in either theme, and targets are 48 dp'
     }
     await close()
 
-    await tab(page, 'Browse').click()
+    await openTab(page, 'Browse')
     await visit(button(page, 'Playlists'), button(page, /^Road,/))
     await visit(button(page, /^Road,/), button(page, 'Play playlist'))
     await visit(tab(page, 'Downloads'), button(page, /^Tide/))
@@ -202,7 +202,7 @@ test.describe('axe finds nothing serious in either theme, and targets are 48 dp'
     await visit(button(page, /^Open player/), button(page, /^Stay at/))
     await close()
     await app.goOffline()
-    await tab(page, 'Home').click()
+    await openTab(page, 'Home')
     await visit(button(page, 'Back'), heading(page, 'Continue listening'))
   })
 })

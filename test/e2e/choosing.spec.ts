@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { expect, test } from './support'
 import { expectAccessible } from './support/access'
-import { button, tab } from './support/controls'
+import { button, openTab, tab } from './support/controls'
 
 test.use({ serverOptions: { library: 'demo', ignorePrefixes: true }, viewport: { width: 390, height: 844 } })
 
@@ -20,7 +20,7 @@ test('Browse sorts, filters with a count and remembers, and See all ignores what
   page,
 }) => {
   await app.signIn()
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await button(page, 'Show list').click()
   await expectAbove(page, 'Bitter Oranges', 'A Key for Every Door')
 
@@ -37,7 +37,7 @@ test('Browse sorts, filters with a count and remembers, and See all ignores what
   await app.open('/')
   await button(page, 'See all: Recently added').click()
   await expect(page.getByText('14 titles · Date added, Newest first')).toBeVisible()
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await expect(page.getByText('3 titles · Bedtime · Length, Longest first')).toBeVisible()
   await expect(button(page, 'Show covers')).toBeVisible()
 })
@@ -125,7 +125,7 @@ test('a show and a row of Up Next have the menu, and related books come before a
 
   await page.setViewportSize({ width: 1280, height: 800 })
   await button(page, /^Podcasts/).click()
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   const show = await cover(page, 'Small Hours').boundingBox()
   await cover(page, 'Small Hours').click({ button: 'right', position: { x: 10, y: 10 } })
   const title = heading(page, 'Small Hours · Last Bus, First Bus')

@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import AxeBuilder from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
 import { expect, expectSound, soundOf, test } from './support'
-import { tab } from './support/controls'
+import { openTab } from './support/controls'
 
 const book = (id: string, title: string, sequence: string, files: number[]) => ({
   id,
@@ -19,7 +19,7 @@ const button = (page: Page, name: string | RegExp) =>
   page.getByRole('main').getByRole('button', { name, exact: true })
 
 async function openBook(page: Page, title: string) {
-  await tab(page, 'Home').click()
+  await openTab(page, 'Home')
   await button(page, new RegExp(`^${title}`))
     .first()
     .click()
@@ -48,7 +48,7 @@ test('Acceptance 4, Offline playback, and Acceptance 5, Offline sync', async ({ 
   await expectSound(page)
   await expect.poll(async () => (await soundOf(page)).offsetSec).toBeGreaterThan(2)
   await button(page, 'Pause').click()
-  await tab(page, 'Home').click()
+  await openTab(page, 'Home')
   await expect(page.getByText('1 change waiting')).toBeVisible()
   expect(server.control.progress('tide')).toBeUndefined()
 
@@ -66,7 +66,7 @@ test('a download pauses, resumes by range after a restart, and leaves no file wh
   await app.signIn()
   await openBook(page, 'Ebb')
   await button(page, 'Download').click()
-  await tab(page, 'Downloads').click()
+  await openTab(page, 'Downloads')
   await expect(button(page, /^Ebb.*Downloading/)).toBeVisible()
   await expect
     .poll(() => audioBytesIn(app.dataDir))
@@ -97,11 +97,11 @@ test('automatic downloads fetch the current book and the next in its series', as
 }) => {
   server.control.listen('tide', { toSec: 30 })
   await app.signIn()
-  await tab(page, 'Settings').click()
+  await openTab(page, 'Settings')
   await button(page, /^Automatic downloads/).click()
   await page.getByRole('switch', { name: /^Current book/ }).click()
   await page.getByRole('switch', { name: /^Next in series/ }).click()
-  await tab(page, 'Downloads').click()
+  await openTab(page, 'Downloads')
   await expect(button(page, /^Tide.*Complete.*Automatic/)).toBeVisible()
   await expect(button(page, /^Ebb.*Complete.*Automatic/)).toBeVisible()
 })
@@ -124,6 +124,6 @@ test('deleting an only copy asks first, and it is back after the saved data is l
   await app.restart()
   await expect(page.getByText(/1 download .* is still on this device/)).toBeVisible()
   await app.signIn()
-  await tab(page, 'Downloads').click()
+  await openTab(page, 'Downloads')
   await expect(button(page, /^Ebb.*Complete/)).toHaveCount(1)
 })

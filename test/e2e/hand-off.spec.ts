@@ -1,6 +1,6 @@
 import { ACCOUNTS } from '../../demo-server'
 import { expect, expectSound, signInThrough, soundOf, test } from './support'
-import { button, pressPlay, tab } from './support/controls'
+import { button, openTab, pressPlay } from './support/controls'
 import { startDesktopApp } from './support/desktop-app'
 
 const books = ['Tide', 'Weir', 'Coda'].map((title) => ({ id: title.toLowerCase(), title, durationSec: 1800 }))
@@ -15,7 +15,7 @@ test('a second window continues what the first is playing, and Up Next follows o
   const second = await browser.newPage()
   const secondApp = await startDesktopApp(second)
   await Promise.all([app.signIn(), secondApp.open().then(() => signInThrough(second, login))])
-  await tab(page, 'Settings').click()
+  await openTab(page, 'Settings')
   await button(page, /^Device name/).click()
   await page.getByRole('textbox', { name: 'Device name' }).fill('Kitchen')
   await button(page, 'Save').click()
@@ -66,18 +66,18 @@ test('another person is added without an address, and two taps change who is lis
   await expect(button(page, 'Listening as admin')).toBeVisible()
   await expect(inProgress).toHaveCount(0)
   const filter = page.getByRole('main').getByRole('textbox')
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await filter.fill('weir')
   await button(page, /^Weir/).click({ button: 'right' })
   await button(page, 'Download').click()
-  await tab(page, 'Downloads').click()
+  await openTab(page, 'Downloads')
   await expect(page.getByText(/used on this device/)).toBeVisible()
   await button(page, /^Weir/).click()
   await expect(button(page, /^Remove download/)).toBeVisible()
   await button(page, /^More/).first().click()
   await button(page, 'Add to Up Next').click()
   server.control.removeItem('weir')
-  await tab(page, 'Home').click()
+  await openTab(page, 'Home')
   await button(page, 'Listening as admin').click()
   await page
     .getByRole('dialog')
@@ -85,9 +85,9 @@ test('another person is added without an address, and two taps change who is lis
     .click()
   await expect(inProgress).toBeVisible()
   expect(await button(page, 'Dismiss').count(), 'the other person’s toast').toBe(0)
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await expect(filter).toHaveValue('')
-  await tab(page, 'Settings').click()
+  await openTab(page, 'Settings')
   await button(page, 'Clear all downloads').click()
   await expect(page.getByText(/1 download of another person/)).not.toContainText('Weir')
 })

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { expect, test } from './support'
+import { openTab } from './support/controls'
 
 const ink = (sequence: string) => [{ name: 'Ink, Salt & Iron', sequence }]
 const books = [
@@ -55,7 +56,7 @@ test('Acceptance 3, Browse by narrator: only items naming that narrator appear, 
   page,
 }) => {
   await app.signIn()
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await tab(page, 'Collections').click()
   await expect(page.getByText('No collections in this library')).toBeVisible()
   await tab(page, 'Narrators').click()
@@ -85,7 +86,7 @@ test('Titles sort and filter, and Home continues a series and hides a book', asy
   await button(page, 'Hide from Continue listening').click()
   await expect(page.getByRole('heading', { name: 'Continue listening' })).toBeHidden()
 
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await expectBooks(page, ['ten', 'two', 'one', 'snow'])
   await button(page, 'Sort by: Title').click()
   await page.getByRole('radio', { name: 'Author' }).click()
@@ -105,7 +106,7 @@ test('Titles sort and filter, and Home continues a series and hides a book', asy
 
 test('a series downloads in one action, and search finds books and shows offline', async ({ app, page }) => {
   await app.signIn()
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await tab(page, 'Series').click()
   await button(page, /^Ink, Salt & Iron/).click()
   await button(page, 'Download all').click()
@@ -140,7 +141,7 @@ test.describe('a long list', () => {
       await page.getByRole('dialog').getByRole('button', { name: place, exact: true }).click()
     }
     await app.signIn()
-    await tab(page, 'Browse').click()
+    await openTab(page, 'Browse')
     await expect(button(page, /^A Volume 0,/)).toBeVisible()
     await expect(page.getByText(/^Getting your library/)).toBeHidden()
     await jumpTo('End')

@@ -1,6 +1,6 @@
 import { expect, expectSound, signInThrough, soundOf, test } from './support'
 import { expectAccessible } from './support/access'
-import { button, pressPlay, tab } from './support/controls'
+import { button, openTab, pressPlay, tab } from './support/controls'
 import { createPresets } from './support/presets'
 
 const series = (sequence) => [{ name: 'Lamps', sequence }]
@@ -74,7 +74,7 @@ test('a phone keeps clear of its notch, home bar and keyboard, upright and on it
 
   await app.goOffline()
   await expect(page.getByText('Offline', { exact: true })).toHaveCount(1)
-  await tab(page, 'Downloads').click()
+  await openTab(page, 'Downloads')
   await button(page, /^Offline/).click()
   await expect(page.getByText('This device has no network connection.')).toBeVisible()
   await app.goOnline()
@@ -149,11 +149,11 @@ test('the demo says how to leave it, the sidebar leads on, and true black is the
   await show('phone')
   await app.open()
   await button(page, 'Try the demo').click()
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await tab(page, 'Authors').click()
   const author = page.getByText('Desmond Achterby', { exact: true }).filter({ visible: true })
   await expect(author).toBeVisible()
-  await tab(page, 'Settings').click()
+  await openTab(page, 'Settings')
   await button(page, /^Theme/).click()
   await page.getByRole('radio', { name: 'True black' }).click()
 
@@ -161,7 +161,7 @@ test('the demo says how to leave it, the sidebar leads on, and true black is the
   await expect(page.getByRole('group', { name: 'Libraries' })).toBeVisible()
 
   // Browse was hidden while the theme and the window changed.
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await expect(author).toHaveCSS('color', 'rgb(236, 237, 239)')
   const title = page.getByRole('heading', { name: 'Browse' })
   await expect

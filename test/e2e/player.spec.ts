@@ -1,5 +1,5 @@
 import { expect, expectSound, soundOf, test } from './support'
-import { button } from './support/controls'
+import { button, openTab } from './support/controls'
 
 const series = (sequence) => [{ name: 'Lamps', sequence }]
 const books = [
@@ -54,7 +54,7 @@ test('Acceptance 6, Progress on another device: a prompt offers 1:00:00, also at
   await expectSound(page)
   expect((await soundOf(page)).offsetSec).toBeCloseTo(3610, -1.4)
 
-  await page.getByRole('tab', { name: 'Settings' }).click()
+  await openTab(page, 'Settings')
   await button(page, 'Pause').click()
   await expect.poll(() => server.control.progress('long').currentTime).toBeGreaterThan(3600)
   server.control.listen('long', { toSec: 600, listenedSec: 60 })

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test'
 import { FEEDS } from '../../demo-server/library/directory'
 import { ACCOUNTS } from '../../demo-server/options'
 import { expect, expectSound, soundOf, test } from './support'
-import { button, tab } from './support/controls'
+import { button, openTab, tab } from './support/controls'
 
 const episodes = ['One', 'Two', 'Three', 'Four', 'Five'].map((title, index) => ({
   title,
@@ -99,7 +99,7 @@ test('OPML: a file is imported past a dead feed and exported again, and ticks ou
   ].map(({ title, url }) => `<outline text="${title}" xmlUrl="${url}"/>`)
   await app.signIn(ACCOUNTS.admin)
   await button(page, /^Podcasts/).click()
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await button(page, 'Add podcast').click()
   await button(page, 'Import OPML').click()
   await choose(Buffer.from('A shopping list'))

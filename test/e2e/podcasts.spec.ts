@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
 import { ACCOUNTS } from '../../demo-server/options'
 import { expect, expectSound, soundOf, test } from './support'
-import { button, tab } from './support/controls'
+import { button, openTab } from './support/controls'
 
 const DAY_MS = 86_400_000
 const roads = {
@@ -39,7 +39,7 @@ test('Acceptance 9, Episode download: only that episode is complete, and its pag
   await expect(button(page, /^The Ford/)).toHaveCount(0)
   expect(await violations(page)).toEqual([])
 
-  await tab(page, 'Downloads').click()
+  await openTab(page, 'Downloads')
   await expect(shown(page, /^Complete/)).toHaveCount(1)
   await expect(shown(page, 'The Ford')).toHaveCount(0)
 
@@ -59,7 +59,7 @@ test('Acceptance 10, Podcast search and add: it appears in the library, then as 
 }) => {
   server.control.fault({ kind: 'block-sockets' })
   async function search() {
-    await tab(page, 'Browse').click()
+    await openTab(page, 'Browse')
     await button(page, 'Add podcast').click()
     await page.getByRole('textbox', { name: 'Search' }).fill('history')
     await page.keyboard.press('Enter')
@@ -78,7 +78,7 @@ test('Acceptance 10, Podcast search and add: it appears in the library, then as 
   await expect(shown(page, 'The server could not fetch 1 episode')).toBeVisible()
   await expect(shown(page, /^On the server/)).toHaveCount(2)
 
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await expect(button(page, /^Kitchen History/)).toBeVisible()
   await search()
   await expect(shown(page, 'Already in library')).toHaveCount(1)

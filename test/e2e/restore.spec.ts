@@ -19,6 +19,8 @@ test('Home asks before places that the server has lost are erased, and puts them
   await expect(synced).toBeVisible()
 
   await app.goOffline()
+  // The app must have noticed, since it is its return that makes it look.
+  await expect(synced).toBeHidden()
   control.restoreBackup(backup, { live: false })
   await app.goOnline()
   const card = page.getByRole('region', { name: 'Put back what the server is missing?' })

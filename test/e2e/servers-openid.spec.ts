@@ -2,6 +2,7 @@ import { createServer } from 'node:http'
 import { once } from 'node:events'
 import type { AddressInfo } from 'node:net'
 import { expect, test } from './support'
+import { openTab } from './support/controls'
 
 const { ABS_URL, ABS_ADMIN_USERNAME, ABS_ADMIN_PASSWORD } = process.env
 const CLIENT = { client_id: 'audiobookshelf', client_secret: 'for-this-test-only' }
@@ -83,7 +84,7 @@ test('OpenID works end to end with a real server and a real provider', async ({
       url = new URL(step.headers().location, url).href
     }
     app.host().finishSignIn(url)
-    await page.getByRole('tab', { name: 'Settings' }).click()
+    await openTab(page, 'Settings')
     await expect(page.getByRole('button', { name: /^Servers/ })).toContainText(login.username)
   } finally {
     await configure({ authActiveAuthMethods: ['local'] })

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { ACCOUNTS, startStandIn } from '../../demo-server'
 import { expect, expectSound, signInThrough, soundOf, test } from './support'
-import { button, pressPlay } from './support/controls'
+import { button, openTab, pressPlay } from './support/controls'
 
 const field = (page: Page, name: string) => page.getByLabel(name, { exact: true })
 
@@ -17,7 +17,7 @@ test('Acceptance 1, First connection: Home shows the libraries, and Servers list
 }) => {
   await app.signIn({ address: ` ${login.address.replace('http://', '')}/library/any/bookshelf ` })
   await expect(page.getByText('Audiobooks').first()).toBeVisible()
-  await page.getByRole('tab', { name: 'Settings' }).click()
+  await openTab(page, 'Settings')
   await button(page, /^Servers/).click()
   await expect(button(page, /Active/)).toHaveCount(1)
   await expect(button(page, /Active/)).toContainText(login.address)
@@ -55,13 +55,13 @@ test('Acceptance 11, Two servers: switching changes the library and stops playba
   await pressPlay(page)
   await expectSound(page)
 
-  await page.getByRole('tab', { name: 'Settings' }).click()
+  await openTab(page, 'Settings')
   await button(page, new RegExp(`^127.0.0.1:${other.port}`)).click()
   await expect(button(page, /^Ember/).first()).toBeVisible()
   expect(server.control.progress('b1').currentTime).toBeGreaterThan(0)
   expect((await soundOf(page))?.playing ?? false).toBe(false)
 
-  await page.getByRole('tab', { name: 'Settings' }).click()
+  await openTab(page, 'Settings')
   await button(page, 'Delete Attic').click()
   await expect(page.getByRole('dialog')).toContainText('Downloads from this server will also be removed')
   await button(page, 'Delete').click()
@@ -121,7 +121,7 @@ test('a required header goes with everything, and a stream moves to the second a
   await button(page, 'Save anyway').click()
   await expect(page.getByRole('heading', { name: 'Servers' })).toBeVisible()
 
-  await page.getByRole('tab', { name: 'Home' }).click()
+  await openTab(page, 'Home')
   await button(page, /^Tide/).first().click()
   await pressPlay(page)
   await expectSound(page)

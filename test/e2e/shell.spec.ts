@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { expect, expectSound, soundOf, test } from './support'
 import { expectAccessible } from './support/access'
-import { tab } from './support/controls'
+import { openTab, tab } from './support/controls'
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
 const heading = (page: Page) => page.getByRole('heading', { level: 1 })
@@ -13,8 +13,7 @@ const covers = (page: Page) =>
 
 test('each tab keeps its own place, and back, forward and reload retrace the way', async ({ app, page }) => {
   await app.signIn()
-  await tab(page, 'Browse').click()
-  // Home's covers stay until Browse is drawn.
+  await openTab(page, 'Browse')
   await expect(heading(page)).toHaveText(['Browse'])
   const cover = covers(page).first()
   const name = await cover.getAttribute('aria-label')
@@ -22,7 +21,7 @@ test('each tab keeps its own place, and back, forward and reload retrace the way
   await expect(page).toHaveURL(/\/item\//)
   const book = page.url()
 
-  await tab(page, 'Settings').click()
+  await openTab(page, 'Settings')
   await button(page, /^Listening/).click()
   await expect(page).toHaveTitle('Listening – Audiobook Client')
   await expect(heading(page)).toHaveText(['Listening'])
@@ -32,22 +31,22 @@ test('each tab keeps its own place, and back, forward and reload retrace the way
   await page.goForward()
   await expect(heading(page)).toHaveText(['Listening'])
 
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await expect(page).toHaveURL(book)
   await button(page, /^Back$/).press('Enter')
   await expect(page.locator(':focus')).toHaveAccessibleName(name)
 
-  await tab(page, 'Settings').click()
+  await openTab(page, 'Settings')
   await expect(heading(page)).toHaveText(['Listening'])
   await page.reload()
   await expect(heading(page)).toHaveText(['Listening'])
-  await tab(page, 'Settings').click()
+  await openTab(page, 'Settings')
   await expect(heading(page)).toHaveText(['Settings'])
 })
 
 test('the focus stays with a book that moves in its list', async ({ app, page, server }) => {
   await app.signIn()
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await expect(heading(page)).toHaveText(['Browse'])
   await button(page, /^Low Water/).press('Enter')
   await expect(heading(page)).toHaveText(['Low Water'])
@@ -103,7 +102,7 @@ test('settings can be changed by keyboard on a small screen, and survive a resta
 
 test('shortcuts steer the player, and leave typing alone', async ({ app, page }) => {
   await app.signIn()
-  await tab(page, 'Browse').click()
+  await openTab(page, 'Browse')
   await covers(page).first().click()
   await page
     .getByRole('main')
@@ -113,7 +112,7 @@ test('shortcuts steer the player, and leave typing alone', async ({ app, page })
   await expectSound(page)
   const playing = async () => (await soundOf(page))?.playing
 
-  await tab(page, 'Home').click()
+  await openTab(page, 'Home')
   await page.keyboard.press('Space')
   await expect.poll(playing).toBe(false)
 

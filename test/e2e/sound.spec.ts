@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect, expectSound, test } from './support'
 import { projectRoot } from './support/build'
-import { button, pressPlay, tab } from './support/controls'
+import { button, openTab, pressPlay } from './support/controls'
 import { makeFile } from './support/real-audio'
 import { BLOCK_SEC, measure, tapEffects } from './support/recording'
 
@@ -57,6 +57,6 @@ test('a quiet narrator with long pauses is heard whole, at a normal level and in
   expect(heard.lengthSec).toBeLessThan(normal.lengthSec * 0.85)
   expect(server.control.stats().totalTime - listenedBeforeSec).toBeLessThan(file.durationSec * 0.85)
 
-  await tab(page, 'Statistics').click()
+  await openTab(page, 'Statistics')
   await expect(page.getByText(/^Shorter silences have saved you \d+ s/)).toBeVisible()
 })

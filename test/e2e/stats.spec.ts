@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import { expect, test } from './support'
 import { expectAccessible } from './support/access'
-import { button, tab } from './support/controls'
+import { button, openTab } from './support/controls'
 
 const DAY_MS = 86_400_000
 
@@ -20,7 +20,7 @@ test('Acceptance 12, Statistics offline: cached numbers show with an "as of" dat
   server.control.listen('tide', { toSec: 90, listenedSec: 2700, atMs: Date.now() })
   const total = page.getByRole('group', { name: 'Total time listened: 1 h 15 min' })
   await app.signIn()
-  await page.getByRole('tab', { name: 'Statistics' }).click()
+  await openTab(page, 'Statistics')
   await expect(total).toBeVisible()
   await expect(page.getByText(/^as of/)).toBeHidden()
 
@@ -43,7 +43,7 @@ test('Acceptance 12, Statistics offline: cached numbers show with an "as of" dat
 test('Your year shows the finished books, and is saved as a picture', async ({ app, page, server }) => {
   server.control.listen('tide', { toSec: 9000, listenedSec: 7200, atMs: Date.now() })
   await app.signIn()
-  await tab(page, 'Statistics').click()
+  await openTab(page, 'Statistics')
   await button(page, 'Your year').click()
   await expect(
     page.getByRole('img', {

@@ -1,6 +1,6 @@
 import { expect, test } from './support'
 import { expectAccessible } from './support/access'
-import { button, tab } from './support/controls'
+import { button, openTab } from './support/controls'
 
 const books = ['One', 'Two', 'Three'].map((title, index) => ({
   title,
@@ -13,7 +13,7 @@ test('a trip is proposed, adjusted, downloaded and reported ready', async ({ app
   server.control.listen('One', { toSec: 600, listenedSec: 600 })
   await app.signIn()
   await expect(button(page, /^Resume/).first()).toBeVisible()
-  await tab(page, 'Downloads').click()
+  await openTab(page, 'Downloads')
   await button(page, 'Pack for a trip').click()
   await page.getByRole('textbox', { name: 'Hours of listening' }).fill('0,5')
   await expect(page.getByText('30 min chosen')).toBeVisible()

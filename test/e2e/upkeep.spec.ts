@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import type { Page } from '@playwright/test'
 import { ACCOUNTS } from '../../demo-server'
 import { expect, expectSound, signInThrough, test } from './support'
-import { tab } from './support/controls'
+import { openTab } from './support/controls'
 
 const books = [
   { id: 'tide', title: 'Tide', files: [100, 100], chapters: 2 },
@@ -47,7 +47,7 @@ test('clean-up removes a finished download a day later, and Clear all downloads 
   await expect(button(page, /^Tide.*Complete/)).toBeVisible()
   await expect(button(page, /^Ebb.*Complete/)).toHaveCount(0)
 
-  await tab(page, 'Settings').click()
+  await openTab(page, 'Settings')
   await button(page, 'Clear all downloads').click()
   await choice(page, 'Clear all').click()
   await expect(words(page, 'Downloads cleared')).toBeVisible()
@@ -81,7 +81,7 @@ test('Home says Syncing during playback, History leads back, and diagnostics hol
   await app.open('/item/tide')
   await button(page, /^Chapter 2/).click()
   await expectSound(page)
-  await tab(page, 'Home').click()
+  await openTab(page, 'Home')
   await expect(words(page, 'Syncing')).toBeVisible()
 
   await page.getByRole('button', { name: /^Open player/ }).click()
