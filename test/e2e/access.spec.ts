@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test'
 import { ACCOUNTS } from '../../demo-server'
 import { expect, expectSound, signInThrough, soundOf, test } from './support'
 import { expectAccessible } from './support/access'
-import { openTab, tab } from './support/controls'
+import { openPlayer, openTab, tab } from './support/controls'
 
 const series = (sequence: string) => [{ name: 'Coast', sequence }]
 const library = {
@@ -178,7 +178,7 @@ test.describe('axe finds nothing serious in either theme, and targets are 48 dp'
     await button(page, 'Play').click()
     await expectSound(page)
     await button(page, 'Pause').click()
-    await button(page, /^Open player/).click()
+    await openPlayer(page)
     await visit(button(page, 'Add bookmark'), button(page, 'Show'))
     for (const name of ['Speed', 'Sleep timer', 'Chapters', 'Up Next']) {
       await visit(button(page, new RegExp(`^${name}`)), dialog(name))

@@ -1,5 +1,5 @@
 import { expect, expectSound, soundOf, test } from './support'
-import { button, pressPlay } from './support/controls'
+import { button, openPlayer, pressPlay } from './support/controls'
 import { makeFile, risingTone } from './support/real-audio'
 
 test.use({ serverOptions: { library: { books: [] } } })
@@ -20,7 +20,7 @@ test('an old rip resumes beyond its estimated length, and is not finished there'
   await app.open('/item/rip')
   await pressPlay(page)
   await expectSound(page)
-  await button(page, /^Open player/).click()
+  await openPlayer(page)
   await button(page, /^Speed/).click()
   await button(page, '2.0×').click()
   await button(page, 'Close').click()
@@ -74,7 +74,7 @@ test('chapters that overlap or lie past the end lead nowhere outside the audio',
   await app.open('/item/odd')
   await pressPlay(page)
   await expectSound(page)
-  await button(page, /^Open player/).click()
+  await openPlayer(page)
   await button(page, 'Next chapter').click()
   await expect.poll(() => offsetSec(page)).toBeGreaterThan(150)
   await expect(button(page, 'Next chapter')).toBeDisabled()

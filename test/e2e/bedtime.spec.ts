@@ -1,6 +1,6 @@
 import { expect, expectSound, soundOf, test } from './support'
 import { expectAccessible } from './support/access'
-import { button, pressPlay } from './support/controls'
+import { button, openPlayer, pressPlay } from './support/controls'
 
 const books = [
   {
@@ -23,7 +23,7 @@ async function playTide(app, page) {
   await app.open('/item/tide')
   await pressPlay(page)
   await expectSound(page)
-  await button(page, /^Open player/).click()
+  await openPlayer(page)
 }
 
 async function typeMinutes(page, minutes: string) {

@@ -1,6 +1,6 @@
 import { expect, expectSound, signInThrough, soundOf, test } from './support'
 import { expectAccessible } from './support/access'
-import { button, openTab, pressPlay, tab } from './support/controls'
+import { button, openPlayer, openTab, pressPlay, tab } from './support/controls'
 import { createPresets } from './support/presets'
 
 const series = (sequence) => [{ name: 'Lamps', sequence }]
@@ -65,7 +65,7 @@ test('a phone keeps clear of its notch, home bar and keyboard, upright and on it
         .or(controlsIn(bar(page)))
         .or(button(page, /^(Back|More)$/)),
     )
-    await button(page, /^Open player/).click()
+    await openPlayer(page)
     await expect(button(page, 'Chapters')).toBeVisible()
     await expectClear(controlsIn(page.getByRole('main')))
     await drag(page, page.getByRole('main').locator('img').last(), { y: 110 })

@@ -1,5 +1,5 @@
 import { expect, expectSound, soundOf, test } from './support'
-import { button, openTab } from './support/controls'
+import { button, openPlayer, openTab } from './support/controls'
 
 const series = (sequence) => [{ name: 'Lamps', sequence }]
 const books = [
@@ -20,7 +20,7 @@ async function playInPlayer(app, page, itemId) {
   await app.open(`/item/${itemId}`)
   await button(page, 'Play').first().click()
   await expectSound(page)
-  await button(page, /^Open player/).click()
+  await openPlayer(page)
 }
 
 test('Acceptance 8, Chapter navigation: previous restarts chapter 3, then goes to chapter 2', async ({

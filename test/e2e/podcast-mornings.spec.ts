@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test'
 import { FEEDS } from '../../demo-server/library/directory'
 import { ACCOUNTS } from '../../demo-server/options'
 import { expect, expectSound, soundOf, test } from './support'
-import { button, openTab, tab } from './support/controls'
+import { button, openPlayer, openTab, tab } from './support/controls'
 
 const episodes = ['One', 'Two', 'Three', 'Four', 'Five'].map((title, index) => ({
   title,
@@ -75,7 +75,7 @@ test('a morning: new episodes are cleared by swipes and keys, with Undo, and a s
 
   await page.getByRole('main').getByRole('button', { name: /^Play/ }).first().click()
   await expectSound(page)
-  await button(page, /^Open player/).click()
+  await openPlayer(page)
   await expect(page.getByRole('heading', { name: 'Two' })).toBeVisible()
   await button(page, 'Notes').click()
   await page.getByRole('link', { name: '1:30' }).click()

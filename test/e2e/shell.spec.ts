@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { expect, expectSound, soundOf, test } from './support'
 import { expectAccessible } from './support/access'
-import { openTab, tab } from './support/controls'
+import { openPlayer, openTab, tab } from './support/controls'
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
 const heading = (page: Page) => page.getByRole('heading', { level: 1 })
@@ -123,7 +123,7 @@ test('shortcuts steer the player, and leave typing alone', async ({ app, page })
   await expect(search).toHaveValue('a /?')
   expect(await playing()).toBe(false)
 
-  await button(page, /^Open player/).click()
+  await openPlayer(page)
   const position = page.getByRole('slider', { name: /^(?!Volume)/ })
   const before = await position.getAttribute('aria-valuetext')
   await page.keyboard.press('ArrowRight')

@@ -16,3 +16,8 @@ export async function openTab(page: Page, name: string) {
   await tab(page, name).click()
   await expect(tab(page, name)).toHaveAttribute('aria-selected', 'true')
 }
+
+export async function openPlayer(page: Page) {
+  await button(page, /^Open player/).click()
+  await expect(button(page, /^Open player/)).toBeHidden()
+}

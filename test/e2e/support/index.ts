@@ -7,6 +7,7 @@ import {
   type StartOptions,
 } from '../../../demo-server'
 import { type DesktopApp, type Login, signInThrough, startDesktopApp } from './desktop-app'
+import { settleAfterClicks } from './settled-clicks'
 
 export { expect }
 export { expectSound, signInThrough, soundOf } from './desktop-app'
@@ -57,6 +58,7 @@ export const test = base.extend<Fixtures>({
   },
 
   async app({ page, standIn, login, hasKeychain }, use) {
+    settleAfterClicks(page)
     const errors: Error[] = []
     page.on('pageerror', (error) => errors.push(error))
     const app = await startDesktopApp(page, hasKeychain)
